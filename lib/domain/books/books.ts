@@ -1,0 +1,66 @@
+import { TABLE_NAMES, type Changes, type Row, type TableName, type Tables } from '../records/tables';
+
+/**
+ * Something derived from tables, such as an index. It is built on first use and from then on
+ * updated in place, so that the cost of a commit does not grow with history.
+ */
+export interface View<State, Table extends TableName = TableName> {
+  tables: readonly Table[];
+  create(): State;
+  /** `before` is absent for a new row, and `after` for a removed one. */
+  update(state: State, before: Row<Table> | undefined, after: Row<Table> | undefined, table: Table): void;
+}
+
+/** Every record of the property, to read. */
+export interface Books {
+  get<Table extends TableName>(table: Table, id: string | undefined): Row<Table> | undefined;
+  all<Table extends TableName>(table: Table): Row<Table>[];
+  count(table: TableName): number;
+  view<State, Table extends TableName>(view: View<State, Table>): State;
+}
+
+export interface WritableBooks extends Books {
+  apply(changes: Changes): void;
+}
+
+function keyById(rows: readonly Row[]): Map<string, Row> {
+  const byId = new Map<string, Row>();
+  for (const row of rows) byId.set(row.id, row);
+  return byId;
+}
+
+export function createBooks(tables: Tables = {}): WritableBooks {
+  const rows = Object.fromEntries(TABLE_NAMES.map((table) => [table, keyById(tables[table] ?? [])])) as {
+    [Table in TableName]: Map<string, Row<Table>>;
+  };
+  const views = new Map<View<unknown>, unknown>();
+
+  function write<Table extends TableName>(table: Table, id: string, after: Row<Table> | undefined): void {
+    const before = rows[table].get(id);
+    if (after) rows[table].set(id, after);
+    else rows[table].delete(id);
+    for (const [view, state] of views) {
+      if (view.tables.includes(table)) view.update(state, before, after, table);
+    }
+  }
+
+  return {
+    get: (table, id) => (id === undefined ? undefined : rows[table].get(id)),
+    all: (table) => Array.from(rows[table].values()),
+    count: (table) => rows[table].size,
+    view<State, Table extends TableName>(view: View<State, Table>): State {
+      if (!views.has(view)) {
+        const state = view.create();
+        for (const table of view.tables) rows[table].forEach((row) => view.update(state, undefined, row, table));
+        views.set(view, state);
+      }
+      return views.get(view) as State;
+    },
+    apply({ put, remove }) {
+      for (const table of TABLE_NAMES) {
+        for (const row of put[table] ?? []) write(table, row.id, row);
+      }
+      for (const id of remove?.quarantine ?? []) write('quarantine', id, undefined);
+    },
+  };
+}

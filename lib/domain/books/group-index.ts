@@ -1,0 +1,31 @@
+import type { Row, TableName } from '../records/tables';
+import type { Books, View } from './books';
+
+/** Finds a table's rows by a key. The array it returns changes with later commits: copy it to keep it. */
+export type GroupIndex<Table extends TableName> = (books: Books, key: string) => readonly Row<Table>[];
+
+const NO_ROWS: readonly never[] = [];
+
+/** A row whose key is undefined is left out of the index. */
+export function groupIndex<Table extends TableName>(
+  table: Table,
+  keyOf: (row: Row<Table>) => string | undefined,
+): GroupIndex<Table> {
+  const view: View<Map<string, Row<Table>[]>, Table> = {
+    tables: [table],
+    create: () => new Map(),
+    update(groups, before, after) {
+      const oldKey = before && keyOf(before);
+      if (before && oldKey !== undefined) {
+        const group = groups.get(oldKey);
+        group?.splice(group.lastIndexOf(before), 1);
+      }
+      const key = after && keyOf(after);
+      if (!after || key === undefined) return;
+      const group = groups.get(key);
+      if (group) group.push(after);
+      else groups.set(key, [after]);
+    },
+  };
+  return (books, key) => books.view(view).get(key) ?? NO_ROWS;
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { amount, id, instant, optional, stamped, text } from './fields';
+
+export const bikeSchema = stamped.extend({
+  plate: z.string().min(1),
+  model: text,
+  dailyRate: amount,
+  status: z.enum(['available', 'rented', 'maintenance']),
+});
+
+export const bikeRentalSchema = stamped.extend({
+  bikeId: id,
+  stayId: optional(id),
+  guestId: id,
+  start: instant,
+  plannedEnd: optional(instant),
+  /** When the bike came back. */
+  end: optional(instant),
+  dailyRate: amount,
+  deposit: amount,
+});
+
+export type Bike = z.output<typeof bikeSchema>;
+export type BikeRental = z.output<typeof bikeRentalSchema>;

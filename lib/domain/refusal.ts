@@ -1,0 +1,20 @@
+import type { MessageKey } from '@/lib/i18n/keys';
+
+export interface RefusalDetails {
+  /** The form field that the message belongs beside. */
+  field?: string;
+  /** An amount in minor units, which the message shows as money in place of {{amount}}. */
+  amount?: number;
+  values?: Record<string, string | number>;
+}
+
+/** The rules said no. Nothing was changed, and the key names the message that says why. */
+export class Refusal extends Error {
+  constructor(
+    readonly key: MessageKey,
+    readonly details: RefusalDetails = {},
+  ) {
+    super(key);
+    this.name = 'Refusal';
+  }
+}

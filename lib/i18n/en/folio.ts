@@ -1,0 +1,1 @@
+export const folio = {} as const;
