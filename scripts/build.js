@@ -1,0 +1,4 @@
+const { buildWeb } = require('./lib/bundles');
+const { orExit } = require('./lib/run');
+
+orExit(buildWeb());

@@ -1,0 +1,14 @@
+require('react-native-reanimated').setUpTests();
+
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// jest-expo's own mock leaves the array at zero, which would give every record the same id.
+jest.mock('expo-crypto', () => {
+  const { randomFillSync, randomUUID } = require('node:crypto');
+  return { ...jest.requireActual('expo-crypto'), getRandomValues: (array) => randomFillSync(array), randomUUID };
+});
