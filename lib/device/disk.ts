@@ -1,0 +1,52 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { readText } from './disk-text';
+import { DiskFullError, type Disk } from './disk-types';
+
+const SPARE_BYTES = 1_000_000;
+
+const fileAt = (path: string): File => new File(Paths.document, path);
+const folderAt = (path: string): Directory => new Directory(Paths.document, path);
+
+function lacksRoomFor(text: string): boolean {
+  // iOS gives null when it can't tell.
+  return (Paths.availableDiskSpace ?? Infinity) < text.length + SPARE_BYTES;
+}
+
+async function put(path: string, text: string, append: boolean): Promise<void> {
+  // Asked first, because iOS appends with a call that raises an Objective-C exception on a full disk.
+  if (lacksRoomFor(text)) throw new DiskFullError();
+  const file = fileAt(path);
+  try {
+    if (!append) file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await file.write(text, { append });
+  } catch (error) {
+    throw lacksRoomFor(text) ? new DiskFullError() : error;
+  }
+}
+
+const disk: Disk = {
+  async list(path) {
+    const folder = folderAt(path);
+    return folder.exists ? folder.list().map((entry) => entry.name) : [];
+  },
+  async read(path) {
+    const file = fileAt(path);
+    return file.exists ? readText(file) : undefined;
+  },
+  digest: async (path) => fileAt(path).md5 ?? undefined,
+  write: (path, text) => put(path, text, false),
+  append: (path, text) => put(path, text, true),
+  async moveFolder(from, to) {
+    const target = folderAt(to);
+    // A move to a folder that exists would land inside it.
+    if (target.exists) throw new Error(`${to} already exists`);
+    await folderAt(from).move(target);
+  },
+  async remove(path) {
+    [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
+  },
+};
+
+export async function openDisk(): Promise<Disk> {
+  return disk;
+}

@@ -1,0 +1,91 @@
+import { hex } from '@scure/base';
+import { createStore, promisifyRequest } from 'idb-keyval';
+import { Refusal } from '@/lib/domain/refusal';
+import { DiskFullError, type Disk } from './disk-types';
+
+const DATABASE = 'small-hotel';
+/** Long enough for the page that is being reloaded to let go of the lock. */
+const LOCK_WAIT_MS = 2000;
+
+/** A file is a run of pieces, so that an append adds a record and rewrites nothing. */
+type PieceKey = [path: string, index: number];
+
+const withFiles = createStore(DATABASE, 'files');
+const fileRange = (path: string): IDBKeyRange => IDBKeyRange.bound([path, 0], [path, Infinity]);
+const folderRange = (path: string): IDBKeyRange => IDBKeyRange.bound([`${path}/`], [`${path}/\uffff`]);
+
+async function change(work: (files: IDBObjectStore) => void): Promise<void> {
+  try {
+    await withFiles('readwrite', (files) => {
+      work(files);
+      return promisifyRequest(files.transaction);
+    });
+  } catch (error) {
+    throw error instanceof DOMException && error.name === 'QuotaExceededError' ? new DiskFullError() : error;
+  }
+}
+
+async function read(path: string): Promise<string | undefined> {
+  const pieces = await withFiles('readonly', (files) => promisifyRequest<string[]>(files.getAll(fileRange(path))));
+  return pieces.length > 0 ? pieces.join('') : undefined;
+}
+
+const disk: Disk = {
+  read,
+  async list(folder) {
+    const keys = await withFiles('readonly', (files) => promisifyRequest(files.getAllKeys(folderRange(folder))));
+    return [...new Set((keys as PieceKey[]).map(([path]) => path.slice(folder.length + 1).replace(/\/.*/, '')))];
+  },
+  async digest(path) {
+    const bytes = new TextEncoder().encode(await read(path));
+    return hex.encode(new Uint8Array(await crypto.subtle.digest('SHA-1', bytes)));
+  },
+  write: (path, text) =>
+    change((files) => {
+      files.delete(fileRange(path));
+      files.add(text, [path, 0]);
+    }),
+  append: (path, text) =>
+    change((files) => {
+      const last = files.openKeyCursor(fileRange(path), 'prev');
+      last.onsuccess = () => files.add(text, [path, last.result ? (last.result.key as PieceKey)[1] + 1 : 0]);
+    }),
+  moveFolder: (from, to) =>
+    change((files) => {
+      const pieces = files.openCursor(folderRange(from));
+      pieces.onsuccess = () => {
+        const piece = pieces.result;
+        if (!piece) return;
+        const [path, index] = piece.key as PieceKey;
+        files.add(piece.value, [to + path.slice(from.length), index]);
+        piece.delete();
+        piece.continue();
+      };
+    }),
+  remove: (path) =>
+    change((files) => {
+      files.delete(fileRange(path));
+      files.delete(folderRange(path));
+    }),
+};
+
+/** Takes the lock and keeps it until the page closes. */
+function claimForThisTab(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request(DATABASE, { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => new Promise(() => resolve()))
+      .catch(() => reject(new Refusal('data.open.otherTab')));
+  });
+}
+
+let claim: Promise<void> | undefined;
+
+export async function openDisk(): Promise<Disk> {
+  if (!isSecureContext) throw new Refusal('data.open.insecure');
+  claim ??= claimForThisTab().catch((error: unknown) => {
+    claim = undefined;
+    throw error;
+  });
+  await claim;
+  return disk;
+}

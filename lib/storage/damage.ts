@@ -1,0 +1,43 @@
+import type { Books } from '@/lib/domain/books/books';
+import type { QuarantineRecord } from '@/lib/domain/records/quarantine';
+import { TABLE_NAMES, type TableName } from '@/lib/domain/records/tables';
+import type { StoreEnv } from './store-types';
+
+export const DAMAGE_REASONS = ['unreadable', 'invalid', 'duplicate', 'unknown', 'missing', 'changed'] as const;
+export type DamageReason = (typeof DAMAGE_REASONS)[number];
+
+/** Stands in for the table where damage has made it impossible to tell. */
+export const UNKNOWN_TABLE = 'unknown';
+
+export interface Damage {
+  table: string;
+  raw: string;
+  reason: DamageReason;
+  /** The fields at fault. */
+  detail?: string;
+}
+
+export function isTableName(name: unknown): name is TableName {
+  return TABLE_NAMES.includes(name as TableName);
+}
+
+/** Only an id that names a folio counts, since the damage may be in the id itself. */
+function folioOf(raw: string, books: Books): string | undefined {
+  const ids = new Set(Array.from(raw.matchAll(/"stayId"\s*:\s*"([^"]+)"/g), (match) => match[1]));
+  const [id] = ids;
+  return ids.size === 1 && (books.get('stays', id) ?? books.get('bikeRentals', id)) ? id : undefined;
+}
+
+export function toQuarantine(damage: Damage[], books: Books, env: StoreEnv): QuarantineRecord[] {
+  const foundAt = env.now().toISOString();
+  return damage.map(({ table, raw, reason, detail }) => ({
+    id: env.newId(),
+    updatedAt: foundAt,
+    deviceId: '',
+    table,
+    rawJson: raw,
+    error: detail ? `${reason}: ${detail}` : reason,
+    foundAt,
+    stayId: folioOf(raw, books),
+  }));
+}

@@ -1,0 +1,90 @@
+import type { Disk } from '@/lib/device/disk-types';
+import type { Books } from '@/lib/domain/books/books';
+import { TABLE_NAMES, type TableName } from '@/lib/domain/records/tables';
+import { arrayOfLines, withChecksum } from './json';
+import { manifestText, shapeOf, type Manifest } from './manifest';
+import type { OnProgress } from './store-types';
+
+const ROOT = 'books';
+const SCRATCH = `${ROOT}/scratch`;
+
+/** One numbered folder of tables with its journal. */
+export interface Generation {
+  number: number;
+  /** The number at which these books began, by a fresh install or a restore. Folding keeps it. */
+  origin: number;
+}
+
+export const folderOf = ({ number, origin }: Generation): string => `${ROOT}/${number}-${origin}`;
+export const tablePath = (folder: string, table: TableName): string => `${folder}/${table}.json`;
+export const journalPath = (folder: string): string => `${folder}/journal.jsonl`;
+export const manifestPath = (folder: string): string => `${folder}/manifest.json`;
+export const sparePropertyPath = (folder: string): string => `${folder}/property-spare.json`;
+
+/** Newest first. */
+export async function listGenerations(disk: Disk): Promise<Generation[]> {
+  return (await disk.list(ROOT))
+    .map((name) => /^(\d+)-(\d+)$/.exec(name))
+    .flatMap((match) => (match ? [{ number: Number(match[1]), origin: Number(match[2]) }] : []))
+    .sort((a, b) => b.number - a.number);
+}
+
+/** The generation that was folded into this one. */
+export function parentOf(current: Generation, all: Generation[]): Generation | undefined {
+  return all.find(({ number, origin }) => number === current.number - 1 && origin === current.origin);
+}
+
+/** The books as they were before the last restore. */
+export function safetyCopyOf(current: Generation, all: Generation[]): Generation | undefined {
+  return all.find(({ number }) => number === current.origin - 1);
+}
+
+/** No amount can be read without the property's currency, so its row is kept twice. */
+export function writeSpareProperty(disk: Disk, folder: string, books: Books): Promise<void> {
+  return disk.write(sparePropertyPath(folder), withChecksum(JSON.stringify(books.all('property'))));
+}
+
+async function writeScratch(disk: Disk, books: Books, head: Omit<Manifest, 'tables'>, onProgress?: OnProgress) {
+  const tables: Manifest['tables'] = {};
+  await disk.remove(SCRATCH);
+  for (const [index, table] of TABLE_NAMES.entries()) {
+    const path = tablePath(SCRATCH, table);
+    const lines = books.all(table).map((row) => JSON.stringify(row));
+    await disk.write(path, `${arrayOfLines(lines)}\n`);
+    tables[table] = { rows: lines.length, digest: await disk.digest(path), shape: shapeOf(table) };
+    if (lines.length > 0) await onProgress?.((index + 1) / TABLE_NAMES.length);
+  }
+  await writeSpareProperty(disk, SCRATCH, books);
+  await disk.write(journalPath(SCRATCH), '');
+  await disk.write(manifestPath(SCRATCH), manifestText({ ...head, tables }));
+}
+
+async function removeOlder(disk: Disk, current: Generation): Promise<void> {
+  const all = await listGenerations(disk);
+  const kept = [parentOf(current, all), safetyCopyOf(current, all)];
+  for (const generation of all) {
+    if (generation.number < current.number && !kept.includes(generation)) await disk.remove(folderOf(generation));
+  }
+}
+
+/** Writes the books aside and moves them into place, so that the generation is there whole or not at all. */
+export async function writeGeneration(
+  disk: Disk,
+  generation: Generation,
+  books: Books,
+  head: Omit<Manifest, 'tables'>,
+  onProgress?: OnProgress,
+): Promise<void> {
+  try {
+    await writeScratch(disk, books, head, onProgress);
+    await disk.moveFolder(SCRATCH, folderOf(generation));
+  } catch (error) {
+    // A move that reports an error may have happened all the same, and the next opening would read it.
+    if (!(await listGenerations(disk)).some(({ number }) => number === generation.number)) {
+      await disk.remove(SCRATCH).catch(() => undefined);
+      throw error;
+    }
+  }
+  // The next generation clears up whatever this one can't.
+  await removeOlder(disk, generation).catch(() => undefined);
+}

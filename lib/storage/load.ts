@@ -1,0 +1,89 @@
+import type { Disk } from '@/lib/device/disk-types';
+import { createBooks, type WritableBooks } from '@/lib/domain/books/books';
+import { TABLE_NAMES, TABLE_SCHEMAS, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
+import { UNKNOWN_TABLE, toQuarantine, type Damage } from './damage';
+import { folderOf, journalPath, manifestPath, parentOf, sparePropertyPath, type Generation } from './generations';
+import { readJournal } from './journal';
+import { parseChecked } from './json';
+import { parseManifest, type Manifest } from './manifest';
+import type { StoreEnv } from './store-types';
+import { readTableFile } from './table-file';
+
+export interface Loaded {
+  /** With whatever was damaged already in `quarantine`. */
+  books: WritableBooks;
+  manifest: Manifest | undefined;
+  seq: number;
+  damaged: boolean;
+  /** Every table was exactly as this version of the app wrote it. */
+  trusted: boolean;
+  journalLength: number;
+  journalEndsOpen: boolean;
+}
+
+async function readSpareProperty(disk: Disk, folder: string): Promise<Row<'property'>[]> {
+  const spare = parseChecked((await disk.read(sparePropertyPath(folder))) ?? '');
+  return TABLE_SCHEMAS.property.array().safeParse(spare).data ?? [];
+}
+
+function highestSeq(books: WritableBooks): number {
+  return TABLE_NAMES.flatMap((table): Row[] => books.all(table)).reduce((seq, row) => Math.max(seq, row.seq ?? 0), 0);
+}
+
+/** Reads a generation and replays its journal. It writes nothing, and rejects if a file can't be read. */
+export async function loadGeneration(
+  disk: Disk,
+  generation: Generation,
+  all: Generation[],
+  env: StoreEnv,
+): Promise<Loaded> {
+  const folder = folderOf(generation);
+  const manifest = parseManifest(await disk.read(manifestPath(folder)));
+  const parent = parentOf(generation, all);
+  let parentLoad: Promise<Loaded> | undefined;
+
+  /** The parent's tables with its journal are what this generation's tables were written from. */
+  async function rebuild(table: TableName): Promise<Row[] | undefined> {
+    if (!parent) return undefined;
+    const { books, damaged } = await (parentLoad ??= loadGeneration(disk, parent, all, env));
+    const isWhole = manifest ? books.count(table) === manifest.tables[table]?.rows : !damaged;
+    return isWhole ? books.all(table) : undefined;
+  }
+
+  const tables: { [Table in TableName]?: Row[] } = {};
+  let damage: Damage[] = [];
+  let trusted = true;
+  for (const table of TABLE_NAMES) {
+    const file = await readTableFile(disk, folder, table, manifest);
+    const rebuilt = file.cutShort ? await rebuild(table) : undefined;
+    tables[table] = rebuilt ?? file.rows;
+    if (!rebuilt) damage = damage.concat(file.damage);
+    trusted &&= file.trusted;
+  }
+
+  const books = createBooks(tables as Tables);
+  const journalText = await disk.read(journalPath(folder));
+  if (journalText === undefined) damage.push({ table: UNKNOWN_TABLE, raw: '', reason: 'missing' });
+  const journal = readJournal(journalText ?? '', manifest?.seq, damage);
+  for (const changes of journal.commits) books.apply(changes);
+
+  const damaged = damage.length > 0;
+  if (damaged) {
+    const spare = await readSpareProperty(disk, folder);
+    const [property] = books.all('property');
+    // The spare can be one commit behind, so it wins only over a row that is no newer.
+    if (spare[0] && (spare[0].seq ?? 0) >= (property?.seq ?? 0)) {
+      if (!property || property.id === spare[0].id) books.apply({ put: { property: spare } });
+    }
+    books.apply({ put: { quarantine: toQuarantine(damage, books, env) } });
+  }
+  return {
+    books,
+    manifest,
+    seq: manifest && !damaged ? journal.seq : Math.max(journal.seq, highestSeq(books)),
+    damaged,
+    trusted,
+    journalLength: journalText?.length ?? 0,
+    journalEndsOpen: journal.endsOpen,
+  };
+}

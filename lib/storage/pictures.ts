@@ -1,0 +1,74 @@
+import type { Disk } from '@/lib/device/disk-types';
+import type { Books } from '@/lib/domain/books/books';
+import type { Tables } from '@/lib/domain/records/tables';
+import { Refusal } from '@/lib/domain/refusal';
+import type { Contents, Pictures, StoreEnv } from './store-types';
+import { refuseWrite } from './write-failure';
+
+const FOLDER = 'pictures';
+
+const pathOf = (name: string): string => `${FOLDER}/${name}`;
+
+/** Names also arrive in backups, so nothing that could lead out of the folder is one. */
+const isPictureName = (name: string): boolean => /^\w[\w.-]{0,99}$/.test(name);
+
+export function isPicture(dataUri: string): boolean {
+  const head = /^data:image\/[\w.+-]+;base64,/.exec(dataUri);
+  return head !== null && !/[^A-Za-z0-9+/=]/.test(dataUri.slice(head[0].length));
+}
+
+export function openPictures(disk: Disk, env: StoreEnv): Pictures {
+  return {
+    async save(dataUri) {
+      if (!isPicture(dataUri)) throw new Refusal('data.write.notPicture');
+      const name = env.newId();
+      await disk.write(pathOf(name), dataUri).catch(refuseWrite);
+      return name;
+    },
+    async read(name) {
+      const dataUri = isPictureName(name) ? await disk.read(pathOf(name)) : undefined;
+      return dataUri && isPicture(dataUri) ? dataUri : undefined;
+    },
+    async remove(name) {
+      if (isPictureName(name)) await disk.remove(pathOf(name));
+    },
+  };
+}
+
+/** The pictures that records name: the logo, then documents from the newest, then those of set-aside rows. */
+export function pictureNames(books: Books): string[] {
+  const guests = books.all('guests').filter((guest) => guest.docImageUri);
+  const names = [
+    ...books.all('property').map((property) => property.logoUri),
+    ...guests.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)).map((guest) => guest.docImageUri),
+    ...books.all('quarantine').map((row) => /"(?:logoUri|docImageUri)"\s*:\s*"([^"]+)"/.exec(row.rawJson)?.[1]),
+  ];
+  return [...new Set(names.filter((name) => name !== undefined))];
+}
+
+/**
+ * Writes a restore's pictures without touching any that the present books use. One whose name is unsafe,
+ * or taken by another picture, gets a new name, and the tables that come back use it.
+ */
+export async function placePictures(disk: Disk, { tables, pictures }: Contents, env: StoreEnv): Promise<Tables> {
+  const renamed = new Map<string | undefined, string>();
+  for (const [name, dataUri] of pictures) {
+    const present = isPictureName(name) ? await disk.read(pathOf(name)) : '';
+    if (present === dataUri) continue;
+    if (present !== undefined) renamed.set(name, env.newId());
+    await disk.write(pathOf(renamed.get(name) ?? name), dataUri);
+  }
+  if (renamed.size === 0) return tables;
+  return {
+    ...tables,
+    property: tables.property?.map((row) => ({ ...row, logoUri: renamed.get(row.logoUri) ?? row.logoUri })),
+    guests: tables.guests?.map((row) => ({ ...row, docImageUri: renamed.get(row.docImageUri) ?? row.docImageUri })),
+  };
+}
+
+export async function removePicturesExcept(disk: Disk, names: string[]): Promise<void> {
+  const kept = new Set(names);
+  for (const name of await disk.list(FOLDER)) {
+    if (!kept.has(name)) await disk.remove(pathOf(name));
+  }
+}

@@ -1,0 +1,7 @@
+import { DiskFullError } from '@/lib/device/disk-types';
+import { Refusal } from '@/lib/domain/refusal';
+
+/** Turns a failed write into the message that nothing was recorded. */
+export function refuseWrite(error: unknown): never {
+  throw new Refusal(error instanceof DiskFullError ? 'data.write.diskFull' : 'data.write.failed');
+}
