@@ -1,1 +1,20 @@
-export const checkOut = {} as const;
+export const checkOut = {
+  open: 'Check out',
+  title: 'Check out {{guest}}',
+  early: 'Leaving early. Charge for:',
+  late: 'Stayed longer than booked. Charge for:',
+  basis: { booked: 'Booked: {{units}}, {{amount}}', used: 'Used: {{units}}, {{amount}}' },
+  bikeOut: 'Bike {{plate}} is still out.',
+  pay: 'Take {{amount}} and check out',
+  payBlank: 'Take payment and check out',
+  owing: 'Check out owing {{amount}}',
+  refund: 'Refund {{amount}} and check out',
+  refundBlank: 'Refund and check out',
+  keepCredit: 'Keep {{amount}} credit and check out',
+  goBack: 'Go back',
+  done: '{{guest}} checked out',
+  refused: {
+    chooseBasis: 'Choose the booked price or the price of the time used.',
+    billChanged: 'The bill has just changed. Check the new figures, then try again.',
+  },
+} as const;

@@ -1,1 +1,21 @@
-export const payments = {} as const;
+export const payments = {
+  title: 'Payments',
+  subtitle: 'Who owes what, and what came in',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  received: 'Received in {{month}}',
+  outstanding: 'Outstanding now',
+  held: 'Deposits held',
+  credits: 'Guest credit',
+  filter: { due: 'Due', credit: 'Credit', history: 'History' },
+  owedToday: 'Owed since today',
+  owedDays_one: 'Owed for {{count}} day',
+  owedDays_other: 'Owed for {{count}} days',
+  openFolio: 'Open the folio',
+  incomplete: 'Some charges or payments could not be read, so totals may be wrong. See Data needing review.',
+  empty: {
+    due: { title: 'Nobody owes anything', message: 'Unpaid bills appear here, also after the guest has left.' },
+    credit: { title: 'No credits or deposits', message: 'Money that you hold for guests appears here.' },
+    history: { title: 'No payments this month', message: 'Use the arrows to see another month.' },
+  },
+} as const;

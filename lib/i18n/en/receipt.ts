@@ -1,1 +1,8 @@
-export const receipt = {} as const;
+export const receipt = {
+  open: 'Receipt',
+  hint: 'Share as a PDF',
+  title: { deposit: 'Deposit receipt', payment: 'Payment receipt', refund: 'Refund receipt' },
+  reference: 'Reference {{reference}}',
+  taxId: 'Tax ID {{taxId}}',
+  remaining: 'Balance on {{when}}',
+} as const;

@@ -1,0 +1,28 @@
+import { checkRoomAllowance } from '@/lib/domain/plans';
+import type { Housekeeping, Room } from '@/lib/domain/records/lodging';
+import { Refusal } from '@/lib/domain/refusal';
+import { activeStays } from '@/lib/domain/stays/occupancy';
+import { checkManager, type Desk } from './desk';
+
+export type RoomInput = Pick<Room, 'id' | 'name' | 'type' | 'capacity' | 'rateHour' | 'rateNight' | 'rateMonth'> &
+  Partial<Pick<Room, 'archived'>>;
+
+export function saveRoom(desk: Desk, input: RoomInput): Room {
+  checkManager(desk);
+  const { books } = desk;
+  const { id, name, archived = false } = input;
+  const before = books.get('rooms', id);
+  if (archived) {
+    if (activeStays(books, id).length > 0) throw new Refusal('rooms.refused.hasStays', { field: 'archived' });
+  } else {
+    if (!before || before.archived) checkRoomAllowance(books, desk.tier);
+    const isTwin = (other: Room): boolean =>
+      other.id !== id && !other.archived && other.name.toLowerCase() === name.toLowerCase();
+    if (books.all('rooms').some(isTwin)) throw new Refusal('rooms.refused.nameTaken', { field: 'name' });
+  }
+  return desk.put('rooms', { ...(before ?? { housekeeping: 'clean', createdAt: desk.now }), ...input, archived });
+}
+
+export function setHousekeeping(desk: Desk, input: { roomId: string; housekeeping: Housekeeping }): void {
+  desk.put('rooms', { ...desk.need('rooms', input.roomId), housekeeping: input.housekeeping });
+}

@@ -1,0 +1,78 @@
+import type { Books } from './books/books';
+import { readAccount, type Account } from './folio/account';
+import { amountDue } from './folio/folio';
+import { sumOf } from './money/arithmetic';
+import { propertyOf } from './property';
+import type { Room, Stay } from './records/lodging';
+import { activeStays, allActiveStays, hasClashingBookings, isOverdue } from './stays/occupancy';
+import { naturalKey } from './text';
+import { ascending, dayOf, shiftDay, startOfDay, type Instant } from './time/calendar';
+
+export const ROOM_STATES = ['occupied', 'reserved', 'vacant', 'dirty', 'out_of_order'] as const;
+export type RoomState = (typeof ROOM_STATES)[number];
+
+export interface RoomStatus {
+  room: Room;
+  state: RoomState;
+  /** More than one only after two devices each checked a guest in. */
+  occupants: Account[];
+  reservations: Stay[];
+  /** The guest whom the tile shows: the one who is in, or else the one expected by today. */
+  featured: Account | undefined;
+  overdue: boolean;
+  doubleBooked: boolean;
+}
+
+/** Every room, archived ones too, in the order of their names. */
+export function sortedRooms(books: Books): Room[] {
+  return books.all('rooms').sort((a, b) => ascending(naturalKey(a.name), naturalKey(b.name)));
+}
+
+function startOfTomorrow(books: Books, now: Instant): Instant {
+  const { timeZone } = propertyOf(books);
+  return startOfDay(shiftDay(dayOf(now, timeZone), 1), timeZone);
+}
+
+function stateOf(room: Room, isOccupied: boolean, isExpected: boolean): RoomState {
+  if (isOccupied) return 'occupied';
+  if (room.housekeeping !== 'clean') return room.housekeeping;
+  return isExpected ? 'reserved' : 'vacant';
+}
+
+export function roomStatus(books: Books, room: Room, now: Instant, tomorrow = startOfTomorrow(books, now)): RoomStatus {
+  const stays = activeStays(books, room.id);
+  const checkedIn = stays.filter((stay) => stay.status === 'checked_in');
+  const reservations = stays.filter((stay) => stay.status === 'reserved');
+  const occupants = checkedIn.map((stay) => readAccount(books, stay.id));
+  const expected = reservations.find((stay) => stay.plannedStart < tomorrow);
+  return {
+    room,
+    state: stateOf(room, occupants.length > 0, expected !== undefined),
+    occupants,
+    reservations,
+    featured: occupants[0] ?? (expected && readAccount(books, expected.id)),
+    overdue: checkedIn.some((stay) => isOverdue(stay, now)),
+    doubleBooked: occupants.length < 2 && hasClashingBookings(stays),
+  };
+}
+
+export interface Board {
+  tiles: RoomStatus[];
+  /** What the guests who are in owe. */
+  dueInHouse: number;
+  /** Active stays whose room's row was set aside, which no tile would show. */
+  roomless: Account[];
+}
+
+export function readBoard(books: Books, now: Instant): Board {
+  const tomorrow = startOfTomorrow(books, now);
+  const tiles = sortedRooms(books)
+    .map((room) => roomStatus(books, room, now, tomorrow))
+    // Another device can archive a room while this one books it.
+    .filter((tile) => !tile.room.archived || tile.occupants.length + tile.reservations.length > 0);
+  const roomless = allActiveStays(books)
+    .filter((stay) => !books.get('rooms', stay.roomId))
+    .map((stay) => readAccount(books, stay.id));
+  const inHouse = [...tiles.flatMap((tile) => tile.occupants), ...roomless];
+  return { tiles, roomless, dueInHouse: sumOf(inHouse, ({ folio }) => amountDue(folio)) };
+}

@@ -1,0 +1,54 @@
+import type { Folio, FolioLine } from '../folio/folio';
+import type { Stay, StayStatus } from '../records/lodging';
+import { Refusal } from '../refusal';
+import type { Instant } from '../time/calendar';
+import { bookedPeriod, unitsOf } from './pricing';
+import { roomCharges } from './room-charges';
+
+const COMES_FROM: Record<StayStatus, StayStatus | undefined> = {
+  reserved: undefined,
+  checked_in: 'reserved',
+  checked_out: 'checked_in',
+  cancelled: 'reserved',
+  no_show: 'reserved',
+};
+
+const nextMove = (stay: Stay): number => (stay.moves ?? 0) + 1;
+
+export const wrongStatus = (stay: Stay): Refusal => new Refusal(`stays.refused.status.${stay.status}`);
+
+export function moved(stay: Stay, status: StayStatus, now: Instant): Stay {
+  if (COMES_FROM[status] !== stay.status) throw wrongStatus(stay);
+  return {
+    ...stay,
+    status,
+    moves: nextMove(stay),
+    ...(status === 'checked_in' && { actualIn: now }),
+    ...(status === 'checked_out' && { actualOut: now }),
+  };
+}
+
+export function movedBack(stay: Stay): Stay {
+  const status = COMES_FROM[stay.status];
+  if (!status) throw wrongStatus(stay);
+  const actualIn = status === 'checked_in' ? stay.actualIn : undefined;
+  return { ...stay, status, moves: nextMove(stay), actualIn, actualOut: undefined };
+}
+
+/** What undoing the last move voids. A reservation has no room charge, so extensions go with the check-in. */
+export function linesOfLastMove(stay: Stay, folio: Folio): FolioLine[] {
+  if (stay.status === 'checked_in') return roomCharges(folio);
+  return folio.lines.filter(
+    (line) => line.type === 'charge' && !line.voidedBy && line.record.move !== undefined && line.record.move === stay.moves,
+  );
+}
+
+export type PriceBasis = 'booked' | 'used';
+
+/** The hours, nights or months of a stay that ends now, as booked and as used. */
+export function unitsAtCheckOut(stay: Stay, now: Instant, zone: string): Record<PriceBasis, number> {
+  return {
+    booked: unitsOf(stay.rateType, bookedPeriod(stay), zone),
+    used: unitsOf(stay.rateType, { start: stay.actualIn ?? stay.plannedStart, end: now }, zone),
+  };
+}
