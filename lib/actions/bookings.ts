@@ -47,7 +47,8 @@ export function reserve(desk: Desk, input: ReservationInput): Posted {
   if (rate === undefined) throw new Refusal('stays.refused.rateNotOffered', { field: 'rateType' });
   if (channelId) checkFeature(desk.tier, 'commissions');
 
-  const guest = 'id' in input.guest ? desk.need('guests', input.guest.id) : saveGuest(desk, { ...input.guest, id: desk.newId() });
+  const guest =
+    'id' in input.guest ? desk.need('guests', input.guest.id) : saveGuest(desk, { ...input.guest, id: desk.newId() });
   const stay = desk.put('stays', {
     id,
     roomId,

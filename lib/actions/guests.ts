@@ -8,5 +8,11 @@ export type GuestFields = Pick<Guest, 'fullName'> & Partial<Omit<Unstamped<'gues
 /** Fields that are left out keep their values. */
 export function saveGuest(desk: Desk, input: GuestFields & { id: string }): Guest {
   if (!input.fullName.trim()) throw new Refusal('input.required', { field: 'fullName' });
-  return desk.put('guests', { idType: '', idNumber: '', nationality: '', ...desk.books.get('guests', input.id), ...input });
+  return desk.put('guests', {
+    idType: '',
+    idNumber: '',
+    nationality: '',
+    ...desk.books.get('guests', input.id),
+    ...input,
+  });
 }

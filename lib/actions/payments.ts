@@ -33,7 +33,14 @@ export function recordPayment(desk: Desk, input: PaymentInput): Posted {
   const { id, method, note } = input;
   return postOnce(desk, input, (account) => {
     const amount = amountToRecord(account, input.amount, input.overpayment);
-    postPayment(desk, account.id, { id, kind: receiptKind(account), method, amount, note, at: receivedAt(desk, input.day) });
+    postPayment(desk, account.id, {
+      id,
+      kind: receiptKind(account),
+      method,
+      amount,
+      note,
+      at: receivedAt(desk, input.day),
+    });
   });
 }
 

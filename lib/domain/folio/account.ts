@@ -43,7 +43,13 @@ export function totalsIncomplete(books: Books): boolean {
 export function ownerOf(books: Books, id: string, pending: Tables = {}): FolioOwner {
   const stay = pending.stays?.find((row) => row.id === id) ?? books.get('stays', id);
   const rental = pending.bikeRentals?.find((row) => row.id === id) ?? books.get('bikeRentals', id);
-  return { id, stay, rental, guest: books.get('guests', (stay ?? rental)?.guestId), room: books.get('rooms', stay?.roomId) };
+  return {
+    id,
+    stay,
+    rental,
+    guest: books.get('guests', (stay ?? rental)?.guestId),
+    room: books.get('rooms', stay?.roomId),
+  };
 }
 
 /** Nothing has been billed yet, so money taken is a deposit rather than credit. */

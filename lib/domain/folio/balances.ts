@@ -88,7 +88,8 @@ export function debtsAsOf(books: Books, moment: Instant): BalanceGroup {
   const debts: FolioBalance[] = [];
   for (const summary of summaries(books).byFolio.values()) {
     if (summary.firstAt >= moment) continue;
-    const { balance, owedSince } = summary.lastAt < moment ? summary : computeFolio(folioRows(books, summary.id), moment);
+    const { balance, owedSince } =
+      summary.lastAt < moment ? summary : computeFolio(folioRows(books, summary.id), moment);
     if (balance > 0) debts.push({ id: summary.id, balance, owedSince });
   }
   return toGroup(debts.sort(oldestDebtFirst));

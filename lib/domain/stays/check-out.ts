@@ -34,9 +34,14 @@ export function checkOutTerms(books: Books, stay: Stay, now: Instant): CheckOutT
   const account = readAccount(books, stay.id);
   const units = unitsAtCheckOut(stay, now, propertyOf(books).timeZone);
   const drafts = draftRepricing(stay, account.folio, { from: units.booked, to: units.used }, currentTax(books));
-  const charges = drafts.map(
-    (draft, index): Charge => ({ ...draft, id: `draft-${index}`, stayId: stay.id, date: now, updatedAt: now, deviceId: '' }),
-  );
+  const charges = drafts.map((draft, index): Charge => ({
+    ...draft,
+    id: `draft-${index}`,
+    stayId: stay.id,
+    date: now,
+    updatedAt: now,
+    deviceId: '',
+  }));
   const option = (basis: PriceBasis, priced: Account): CheckOutOption => ({
     units: units[basis],
     roomTotal: sumOf(roomCharges(priced.folio), ({ left }) => left),

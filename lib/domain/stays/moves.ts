@@ -39,7 +39,8 @@ export function movedBack(stay: Stay): Stay {
 export function linesOfLastMove(stay: Stay, folio: Folio): FolioLine[] {
   if (stay.status === 'checked_in') return roomCharges(folio);
   return folio.lines.filter(
-    (line) => line.type === 'charge' && !line.voidedBy && line.record.move !== undefined && line.record.move === stay.moves,
+    (line) =>
+      line.type === 'charge' && !line.voidedBy && line.record.move !== undefined && line.record.move === stay.moves,
   );
 }
 

@@ -24,7 +24,10 @@ export function activeStays(books: Books, roomId: string): Stay[] {
 export function occupiedPeriod(stay: Stay, now: Instant): Period {
   if (stay.status !== 'checked_in') return bookedPeriod(stay);
   const arrived = stay.actualIn ?? stay.plannedStart;
-  return { start: arrived < stay.plannedStart ? arrived : stay.plannedStart, end: isOverdue(stay, now) ? now : stay.plannedEnd };
+  return {
+    start: arrived < stay.plannedStart ? arrived : stay.plannedStart,
+    end: isOverdue(stay, now) ? now : stay.plannedEnd,
+  };
 }
 
 const overlaps = (a: Period, b: Period): boolean => a.start < b.end && b.start < a.end;

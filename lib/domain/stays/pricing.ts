@@ -47,7 +47,13 @@ export function quoteStay(
   tax: TaxTerms,
 ): Quote {
   const units = unitsOf(rateType, period, zone);
-  return { rateType, rate, units, days: calendarDays(period, zone), ...priceLine({ qty: units, unitPrice: rate, ...tax }) };
+  return {
+    rateType,
+    rate,
+    units,
+    days: calendarDays(period, zone),
+    ...priceLine({ qty: units, unitPrice: rate, ...tax }),
+  };
 }
 
 export function checkPeriod(period: Period, zone: string): void {

@@ -98,7 +98,8 @@ export const folio = {
     refundTooLarge: 'A refund cannot exceed what was paid. At most {{amount}} can go back.',
     nothingToRefund: 'No money is left on this folio, so {{amount}} can go back.',
     alreadyVoided: 'This line is already voided.',
-    voidUnderRefunds: 'Refunds would then exceed payments: only {{amount}} has not been refunded. Void the refund first.',
+    voidUnderRefunds:
+      'Refunds would then exceed payments: only {{amount}} has not been refunded. Void the refund first.',
     reasonNeeded: 'Give a reason.',
     notDiscountable: 'This charge is voided, so it cannot be discounted.',
     discountTooLarge: 'Only {{amount}} is left of this charge, so that is the most you can take off.',

@@ -40,7 +40,8 @@ export const stays = {
   checkedInToast: '{{guest}} checked in',
   earlyArrival: {
     title: 'Check in early?',
-    message: 'This stay is booked from {{day}}. The room is charged for the booked dates, so change them first if the whole stay has moved.',
+    message:
+      'This stay is booked from {{day}}. The room is charged for the booked dates, so change them first if the whole stay has moved.',
   },
   changeDates: {
     title: 'Change dates',
