@@ -1,4 +1,6 @@
 const { buildWeb } = require('./lib/bundles');
+const { installPackages } = require('./lib/install');
 const { orExit } = require('./lib/run');
 
+installPackages();
 orExit(buildWeb());

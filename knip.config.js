@@ -1,0 +1,27 @@
+module.exports = {
+  entry: [
+    '{babel,metro}.config.js',
+    'app/**/*.tsx',
+    // Metro picks a browser twin by its name, so nothing imports it.
+    '{components,lib}/**/*.web.{ts,tsx}',
+    'scripts/*.js',
+    'scripts/plugins/*.js',
+    'bench/*.mjs',
+    'tests/**/*.{test,spec}.js',
+    // Jest puts these in the place of a library.
+    'tests/{setup,fakes}/*.js',
+  ],
+  ignoreDependencies: [
+    // These come with expo, jest and eslint-config-expo, at the versions that they need.
+    'babel-preset-expo',
+    'jest-environment-node',
+    'globals',
+    // Run by scripts/test.js.
+    'jest',
+    'prettier',
+    // Pinned to React's version for the testing library.
+    'react-test-renderer',
+    // Knip expects it in every Expo app. This one has no over-the-air updates.
+    'expo-updates',
+  ],
+};
