@@ -18,8 +18,9 @@ export function arrayOfLines(lines: string[]): string {
 
 /** 32-bit FNV-1a. It notices accidents, and is too slow in JavaScript for a whole table. */
 export function checksum(text: string): number {
+  const { imul } = Math;
   let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  for (let index = 0; index < text.length; index++) hash = imul(hash ^ text.charCodeAt(index), 0x01000193);
   return hash >>> 0;
 }
 

@@ -1,5 +1,5 @@
 import type { Disk } from '@/lib/device/disk-types';
-import { createBooks, type WritableBooks } from '@/lib/domain/books/books';
+import { createBooks, type Books, type WritableBooks } from '@/lib/domain/books/books';
 import { TABLE_NAMES, TABLE_SCHEMAS, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
 import { UNKNOWN_TABLE, toQuarantine, type Damage } from './damage';
 import { folderOf, journalPath, manifestPath, parentOf, sparePropertyPath, type Generation } from './generations';
@@ -21,9 +21,16 @@ export interface Loaded {
   journalEndsOpen: boolean;
 }
 
-async function readSpareProperty(disk: Disk, folder: string): Promise<Row<'property'>[]> {
-  const spare = parseChecked((await disk.read(sparePropertyPath(folder))) ?? '');
-  return TABLE_SCHEMAS.property.array().safeParse(spare).data ?? [];
+/** The spare can be one commit behind, so it wins only over a row that is no newer. */
+async function withSpareProperty(disk: Disk, folder: string, books: WritableBooks): Promise<WritableBooks> {
+  const text = await disk.read(sparePropertyPath(folder));
+  const [spare] = TABLE_SCHEMAS.property.array().safeParse(parseChecked(text ?? '')).data ?? [];
+  if (!spare || books.all('property').some((row) => (row.seq ?? 0) > (spare.seq ?? 0))) return books;
+  return createBooks({ ...tablesOf(books), property: [spare] });
+}
+
+export function tablesOf(books: Books): Tables {
+  return Object.fromEntries(TABLE_NAMES.map((table) => [table, books.all(table)]));
 }
 
 function highestSeq(books: WritableBooks): number {
@@ -61,7 +68,7 @@ export async function loadGeneration(
     trusted &&= file.trusted;
   }
 
-  const books = createBooks(tables as Tables);
+  let books = createBooks(tables as Tables);
   const journalText = await disk.read(journalPath(folder));
   if (journalText === undefined) damage.push({ table: UNKNOWN_TABLE, raw: '', reason: 'missing' });
   const journal = readJournal(journalText ?? '', manifest?.seq, damage);
@@ -69,12 +76,7 @@ export async function loadGeneration(
 
   const damaged = damage.length > 0;
   if (damaged) {
-    const spare = await readSpareProperty(disk, folder);
-    const [property] = books.all('property');
-    // The spare can be one commit behind, so it wins only over a row that is no newer.
-    if (spare[0] && (spare[0].seq ?? 0) >= (property?.seq ?? 0)) {
-      if (!property || property.id === spare[0].id) books.apply({ put: { property: spare } });
-    }
+    books = await withSpareProperty(disk, folder, books);
     books.apply({ put: { quarantine: toQuarantine(damage, books, env) } });
   }
   return {

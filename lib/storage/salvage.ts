@@ -7,6 +7,10 @@ export class Unparsed {
   constructor(readonly raw: string) {}
 }
 
+export function rawText(candidate: unknown): string {
+  return candidate instanceof Unparsed ? candidate.raw : JSON.stringify(candidate ?? null);
+}
+
 /** The row as its schema reads it, or undefined once the reason has been added to `damage`. */
 export function checkRow(table: TableName, candidate: unknown, damage: Damage[]): Row | undefined {
   if (candidate instanceof Unparsed) {
@@ -16,7 +20,7 @@ export function checkRow(table: TableName, candidate: unknown, damage: Damage[])
   const result = TABLE_SCHEMAS[table].safeParse(candidate);
   if (result.success) return result.data;
   const fields = new Set(result.error.issues.map((issue) => issue.path.join('.')));
-  damage.push({ table, raw: JSON.stringify(candidate ?? null), reason: 'invalid', detail: [...fields].join(', ') });
+  damage.push({ table, raw: rawText(candidate), reason: 'invalid', detail: [...fields].join(', ') });
   return undefined;
 }
 
@@ -28,7 +32,7 @@ export function checkRows(table: TableName, candidates: unknown[], rows: Map<str
     const first = rows.get(row.id);
     if (!first) rows.set(row.id, row);
     else if (JSON.stringify(first) !== JSON.stringify(row)) {
-      damage.push({ table, raw: JSON.stringify(candidate), reason: 'duplicate' });
+      damage.push({ table, raw: rawText(candidate), reason: 'duplicate' });
     }
   }
 }

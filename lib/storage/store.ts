@@ -12,7 +12,7 @@ import {
   writeSpareProperty,
 } from './generations';
 import { ABANDONED, journalLine } from './journal';
-import { loadGeneration } from './load';
+import { loadGeneration, tablesOf } from './load';
 import { openPictures, pictureNames, placePictures, removePicturesExcept } from './pictures';
 import { recover } from './recover';
 import { checkRow } from './salvage';
@@ -105,7 +105,7 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
     const generation = safetyCopyOf(state.generation, all);
     const books = generation && (await loadGeneration(disk, generation, all, env).catch(refuseOpening)).books;
     if (!books?.count('property')) throw new Refusal('data.restore.noSafetyCopy');
-    return { tables: Object.fromEntries(TABLE_NAMES.map((table) => [table, books.all(table)])), pictures: new Map() };
+    return { tables: tablesOf(books), pictures: new Map() };
   }
 
   return {

@@ -13,7 +13,20 @@ export const data = {
     invalid: 'Nothing was recorded, because a value cannot be stored ({{fields}}).',
     notPicture: 'That file is not a picture.',
   },
+  backup: {
+    tooLarge: 'The records alone are over the {{limit}} MB that a backup can hold, so none was made.',
+    nothingToRescue: 'No records were found on this device.',
+  },
   restore: {
+    tooLarge: 'This file is over {{limit}} MB, which is more than a backup can be.',
+    unreadable: 'This file could not be opened. Copy it to this device and choose it again.',
+    empty: 'This file is empty.',
+    notBackup: 'This file is not a backup from this app.',
+    newer: 'This backup is from a newer version of the app. Update the app to restore it.',
+    cutOff: 'This backup is cut off before its end. Copy or download it again.',
+    damagedProperty: 'This backup is damaged, and its property and currency cannot be read. Try an earlier one.',
+    twoProperties: 'This file holds more than one property, so it is not a backup from this app.',
+    unknownZone: 'This backup uses the time zone “{{zone}}”, which this device does not know.',
     noSafetyCopy: 'The safety copy can no longer be read.',
   },
 } as const;

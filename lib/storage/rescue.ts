@@ -1,0 +1,20 @@
+import type { Disk } from '@/lib/device/disk-types';
+import type { Books } from '@/lib/domain/books/books';
+import { Refusal } from '@/lib/domain/refusal';
+import { listGenerations } from './generations';
+import { loadGeneration } from './load';
+import { openPictures } from './pictures';
+import type { Pictures, StoreEnv } from './store-types';
+
+/** Reads what it can straight from the files, and writes nothing. A file that can't be read is listed as missing. */
+export async function rescueBooks(disk: Disk, env: StoreEnv): Promise<{ books: Books; pictures: Pictures }> {
+  const all = await listGenerations(disk);
+  if (!all[0]) throw new Refusal('data.backup.nothingToRescue');
+  const forgiving: Disk = {
+    ...disk,
+    read: (path) => disk.read(path).catch(() => undefined),
+    digest: (path) => disk.digest(path).catch(() => undefined),
+  };
+  const { books } = await loadGeneration(forgiving, all[0], all, env);
+  return { books, pictures: openPictures(disk, env) };
+}

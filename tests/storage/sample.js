@@ -1,0 +1,66 @@
+const { createHash } = require('node:crypto');
+const { TABLE_NAMES } = require('@/lib/domain/records/tables');
+
+const AT = '2027-03-01T09:00:00.000Z';
+const PICTURE = 'data:image/png;base64,iVBORw0KGgo=';
+
+let ids = 0;
+const env = { now: () => new Date('2027-03-02T10:00:00.000Z'), newId: () => `id-${++ids}` };
+
+const property = { id: 'inn', name: 'Nhà nghỉ Sông Hàn', currency: 'VND', currencyDigits: 0, timeZone: 'Asia/Bangkok' };
+const room = { id: 'room', name: '1', capacity: 2, rateNight: 350000, housekeeping: 'clean' };
+const guest = (id, more) => ({ id, fullName: `Đỗ Thị ${id} 🌸`, ...more });
+const stay = (id, guestId, status = 'checked_in') => ({
+  id,
+  roomId: 'room',
+  guestId,
+  rateType: 'night',
+  rate: 350000,
+  plannedStart: AT,
+  plannedEnd: '2027-03-03T04:00:00.000Z',
+  status,
+});
+const charge = (id, stayId) => ({ id, stayId, kind: 'room', qty: 2, unitPrice: 350000, taxRate: 0, date: AT });
+const payment = (id, stayId, amount = 100000) => ({ id, stayId, kind: 'payment', method: 'cash', amount, at: AT });
+
+/** A check-in that touches four tables. */
+const checkIn = (name) => ({
+  put: {
+    guests: [guest(`guest-${name}`)],
+    stays: [stay(`stay-${name}`, `guest-${name}`)],
+    charges: [charge(`charge-${name}`, `stay-${name}`)],
+    payments: [payment(`payment-${name}`, `stay-${name}`)],
+  },
+});
+const onboarding = { put: { property: [property], rooms: [room] } };
+
+/** Makes the journal long enough that the next opening folds it. */
+const longNote = (id) => ({ put: { guests: [guest(id, { note: 'n'.repeat(200_000) })] } });
+
+/** Every record as it would be in a backup, by table. */
+function recordsOf(books) {
+  const plain = (row) => JSON.parse(JSON.stringify({ ...row, seq: undefined }));
+  return Object.fromEntries(TABLE_NAMES.map((table) => [table, books.all(table).map(plain)]));
+}
+
+const fingerprint = (books) =>
+  createHash('md5')
+    .update(JSON.stringify(recordsOf(books)))
+    .digest('hex');
+const idsOf = (books, table) => books.all(table).map((row) => row.id);
+const asFile = (text) => ({ size: Buffer.byteLength(text), text: async () => text });
+
+module.exports = {
+  PICTURE,
+  env,
+  property,
+  guest,
+  payment,
+  checkIn,
+  onboarding,
+  longNote,
+  recordsOf,
+  fingerprint,
+  idsOf,
+  asFile,
+};
