@@ -9,6 +9,7 @@ export type PropertyBasics = Pick<Property, 'name' | 'currency' | 'timeZone'>;
 
 /** Checks the basics, and adds the currency's digits. */
 export function checkedBasics(basics: PropertyBasics): PropertyBasics & { currencyDigits: Currency['digits'] } {
+  if (!basics.name.trim()) throw new Refusal('input.required', { field: 'name' });
   const currency = CURRENCIES.find(({ code }) => code === basics.currency);
   if (!currency) throw new Refusal('input.choose', { field: 'currency' });
   if (!isKnownZone(basics.timeZone)) throw new Refusal('onboarding.refused.zone', { field: 'timeZone' });

@@ -2,6 +2,7 @@ import { checkRoomAllowance } from '@/lib/domain/plans';
 import type { Housekeeping, Room } from '@/lib/domain/records/lodging';
 import { Refusal } from '@/lib/domain/refusal';
 import { activeStays } from '@/lib/domain/stays/occupancy';
+import { tidyLine } from '@/lib/domain/text';
 import { checkManager, type Desk } from './desk';
 
 export type RoomInput = Pick<Room, 'id' | 'name' | 'type' | 'capacity' | 'rateHour' | 'rateNight' | 'rateMonth'> &
@@ -10,7 +11,9 @@ export type RoomInput = Pick<Room, 'id' | 'name' | 'type' | 'capacity' | 'rateHo
 export function saveRoom(desk: Desk, input: RoomInput): Room {
   checkManager(desk);
   const { books } = desk;
-  const { id, name, archived = false } = input;
+  const { id, archived = false } = input;
+  const name = tidyLine(input.name);
+  if (!name) throw new Refusal('input.required', { field: 'name' });
   const before = books.get('rooms', id);
   if (archived) {
     if (activeStays(books, id).length > 0) throw new Refusal('rooms.refused.hasStays', { field: 'archived' });
@@ -20,7 +23,7 @@ export function saveRoom(desk: Desk, input: RoomInput): Room {
       other.id !== id && !other.archived && other.name.toLowerCase() === name.toLowerCase();
     if (books.all('rooms').some(isTwin)) throw new Refusal('rooms.refused.nameTaken', { field: 'name' });
   }
-  return desk.put('rooms', { ...(before ?? { housekeeping: 'clean', createdAt: desk.now }), ...input, archived });
+  return desk.put('rooms', { ...(before ?? { housekeeping: 'clean', createdAt: desk.now }), ...input, name, archived });
 }
 
 export function setHousekeeping(desk: Desk, input: { roomId: string; housekeeping: Housekeeping }): void {

@@ -5,7 +5,7 @@ import type { Housekeeping, Stay } from '@/lib/domain/records/lodging';
 import { Refusal } from '@/lib/domain/refusal';
 import { checkOutTerms } from '@/lib/domain/stays/check-out';
 import { linesOfLastMove, moved, movedBack, wrongStatus, type PriceBasis } from '@/lib/domain/stays/moves';
-import { checkRoomFree } from '@/lib/domain/stays/occupancy';
+import { checkRoomFree, isActive } from '@/lib/domain/stays/occupancy';
 import { bookedPeriod, unitsOf } from '@/lib/domain/stays/pricing';
 import { draftRepricing } from '@/lib/domain/stays/room-charges';
 import { checkManager, type Desk } from './desk';
@@ -104,6 +104,7 @@ export function undoMove(desk: Desk, { stayId, status }: StayRef & Pick<Stay, 's
   // Naming the move keeps a second tap from undoing the one before it.
   if (before.status !== status) throw wrongStatus(before);
   const stay = desk.put('stays', movedBack(before));
+  if (!isActive(before) && desk.books.get('rooms', stay.roomId)?.archived) throw new Refusal('stays.refused.archived');
   checkRoomFree(desk.books, stay, desk.now);
   if (before.status === 'checked_out') shiftHousekeeping(desk, stay.roomId, 'dirty', 'clean');
   for (const { id } of linesOfLastMove(before, desk.account(stayId).folio)) postVoid(desk, stayId, id, '');

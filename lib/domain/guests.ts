@@ -11,14 +11,17 @@ interface Directory {
   sorted: boolean;
 }
 
+// People space and punctuate the same number in many ways.
+const PUNCTUATION = /[()+./-]/g;
+
 const directoryView: View<Directory, 'guests'> = {
   tables: ['guests'],
   create: () => ({ entries: [], sorted: true }),
   update(directory, before, guest) {
     if (before) directory.entries = directory.entries.filter((entry) => entry.guest !== before);
     if (!guest) return;
-    const phone = guest.phone ?? '';
-    const folded = foldText(`${guest.fullName} ${guest.idNumber} ${phone} ${phone.replace(/\D/g, '')}`);
+    const numbers = [guest.idNumber, guest.phone ?? ''].map((number) => number.replace(/\s/g, ''));
+    const folded = foldText([guest.fullName, ...numbers].join(' ').replace(PUNCTUATION, ''));
     directory.entries.push({ guest, folded });
     directory.sorted = false;
   },
@@ -29,7 +32,7 @@ export function searchGuests(books: Books, query: string): Guest[] {
   const directory = books.view(directoryView);
   if (!directory.sorted) directory.entries.sort((a, b) => ascending(a.folded, b.folded));
   directory.sorted = true;
-  const matches = matcherFor(query);
+  const matches = matcherFor(query.replace(PUNCTUATION, ''));
   return directory.entries.filter(({ folded }) => matches(folded)).map(({ guest }) => guest);
 }
 

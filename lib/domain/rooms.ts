@@ -52,7 +52,7 @@ export function roomStatus(books: Books, room: Room, now: Instant, tomorrow = st
     reservations,
     featured: occupants[0] ?? (expected && readAccount(books, expected.id)),
     overdue: checkedIn.some((stay) => isOverdue(stay, now)),
-    doubleBooked: occupants.length < 2 && hasClashingBookings(stays),
+    doubleBooked: occupants.length < 2 && hasClashingBookings(stays.filter((stay) => stay.plannedEnd > now)),
   };
 }
 
@@ -73,6 +73,9 @@ export function readBoard(books: Books, now: Instant): Board {
   const roomless = allActiveStays(books)
     .filter((stay) => !books.get('rooms', stay.roomId))
     .map((stay) => readAccount(books, stay.id));
-  const inHouse = [...tiles.flatMap((tile) => tile.occupants), ...roomless];
+  const inHouse = [
+    ...tiles.flatMap((tile) => tile.occupants),
+    ...roomless.filter(({ stay }) => stay?.status === 'checked_in'),
+  ];
   return { tiles, roomless, dueInHouse: sumOf(inHouse, ({ folio }) => amountDue(folio)) };
 }

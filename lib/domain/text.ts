@@ -1,12 +1,13 @@
 // Letters that are not an accent over a plain one, so that decomposing leaves them as they are.
 const PLAIN_LETTERS: Record<string, string> = { đ: 'd', ð: 'd', ł: 'l', ø: 'o', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
 
-/** The text without case or accents, for searching. */
+/** The text without case, accents or curly apostrophes, for searching. */
 export function foldText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
     .replace(/[đðłøıßæœ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 

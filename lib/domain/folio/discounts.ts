@@ -1,7 +1,7 @@
-import { percentOf } from '../money/arithmetic';
+import { percentOf, sumOf } from '../money/arithmetic';
 import type { Unstamped } from '../records/tables';
 import { Refusal } from '../refusal';
-import { liveCharges, type ChargeLine, type Folio } from './folio';
+import { liveCharges, liveDiscounts, type ChargeLine, type Folio } from './folio';
 import { checkAboveZero } from './payment-rules';
 
 /** A charge before it is given its id, folio, date and author. */
@@ -22,10 +22,16 @@ export function discountOn(charge: ChargeLine, saved: number): ChargeDraft {
   };
 }
 
+/** A charge less the time given back from it, so that 10% off a shortened stay is 10% of the nights that remain. */
+function priceOfTimeKept(folio: Folio, charge: ChargeLine): number {
+  const returns = liveDiscounts(folio, charge.id).filter(({ record }) => record.unitsReturned);
+  return charge.price.total - sumOf(returns, ({ price }) => price.total);
+}
+
 export function draftDiscount(folio: Folio, chargeId: string, saving: Saving): ChargeDraft {
   const charge = liveCharges(folio).find(({ id }) => id === chargeId);
   if (!charge) throw new Refusal('folio.refused.notDiscountable');
-  const saved = 'amount' in saving ? saving.amount : percentOf(charge.price.total, saving.percent);
+  const saved = 'amount' in saving ? saving.amount : percentOf(priceOfTimeKept(folio, charge), saving.percent);
   checkAboveZero(saved);
   if (saved > charge.left) {
     throw new Refusal('folio.refused.discountTooLarge', { field: 'amount', amount: Math.max(0, charge.left) });

@@ -7,14 +7,19 @@ export type Parsed = { value: number; problem?: undefined } | { value?: undefine
 
 type ReadingStyle = Pick<MoneyStyle, 'digits' | 'decimal' | 'group' | 'spellings'>;
 
-// Groups of two before the last are the South Asian way: 1,00,000.
-const GROUPED = /^[1-9]\d{0,2}([.,]\d{2,3})*[.,]\d{3}$/;
+// In threes, or the South Asian way: 1,00,000.
+const GROUPED = /^[1-9](\d{0,2}([.,]\d{3})*|\d?([.,]\d{2})+)[.,]\d{3}$/;
 
-const tidy = (text: string): string => text.normalize('NFKC').replace(/\s/g, '').toLowerCase();
+// The dot in "Rs. 50" or "S/. 50" ends the sign. Taken for a decimal mark, it would make that 0.50.
+const DOT_AFTER_SIGN = /([a-z/])\./g;
+
+const tidy = (text: string): string =>
+  text.normalize('NFKC').toLowerCase().replace(DOT_AFTER_SIGN, '$1').replace(/\s/g, '');
 
 function withoutCurrency(typed: string, spellings: string[]): string {
   let text = tidy(typed);
-  for (const spelling of spellings.map(tidy)) {
+  // Longest first, since a sign can contain the code: MOP$.
+  for (const spelling of spellings.map(tidy).sort((a, b) => b.length - a.length)) {
     if (text.startsWith(spelling)) text = text.slice(spelling.length);
     if (text.endsWith(spelling)) text = text.slice(0, -spelling.length);
   }

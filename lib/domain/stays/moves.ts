@@ -2,7 +2,7 @@ import type { Folio, FolioLine } from '../folio/folio';
 import type { Stay, StayStatus } from '../records/lodging';
 import { Refusal } from '../refusal';
 import type { Instant } from '../time/calendar';
-import { bookedPeriod, unitsOf } from './pricing';
+import { bookedPeriod, unitsOf, usedPeriod } from './pricing';
 import { roomCharges } from './room-charges';
 
 const COMES_FROM: Record<StayStatus, StayStatus | undefined> = {
@@ -50,6 +50,6 @@ export type PriceBasis = 'booked' | 'used';
 export function unitsAtCheckOut(stay: Stay, now: Instant, zone: string): Record<PriceBasis, number> {
   return {
     booked: unitsOf(stay.rateType, bookedPeriod(stay), zone),
-    used: unitsOf(stay.rateType, { start: stay.actualIn ?? stay.plannedStart, end: now }, zone),
+    used: unitsOf(stay.rateType, usedPeriod(stay, now, zone), zone),
   };
 }

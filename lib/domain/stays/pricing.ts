@@ -33,6 +33,14 @@ export function unitsOf(rateType: RateType, period: Period, zone: string): numbe
   return Math.max(1, Math.ceil(started));
 }
 
+/** From arrival until now. A guest who came after midnight has still had the booked night that was under way. */
+export function usedPeriod(stay: Stay, now: Instant, zone: string): Period {
+  const start = stay.actualIn ?? stay.plannedStart;
+  const { day, time } = toWallTime(start, zone);
+  const cameOvernight = stay.rateType !== 'hour' && time < DEPARTURE_TIME && dayOf(stay.plannedStart, zone) < day;
+  return { start: cameOvernight ? fromWallTime({ day: shiftDay(day, -1), time }, zone) : start, end: now };
+}
+
 export interface Quote extends Priced {
   rateType: RateType;
   rate: number;
@@ -65,7 +73,7 @@ export function checkLineSize({ qty, unitPrice }: { qty: number; unitPrice: numb
   if (qty * unitPrice > MAX_AMOUNT) throw new Refusal('folio.refused.lineTooLarge', { amount: MAX_AMOUNT });
 }
 
-/** Hourly guests come at once. Others come at the usual hour, unless they are at the desk already. */
+/** An hourly stay for today starts at once, and any other at the usual hour. */
 export function defaultStart(rateType: RateType, day: Day, now: Instant, zone: string): WallTime {
   const clock = toWallTime(now, zone);
   return rateType === 'hour' && day === clock.day ? clock : { day, time: ARRIVAL_TIME };
@@ -80,5 +88,6 @@ export function endAfter(rateType: RateType, start: WallTime, units: number, zon
 /** The end that keeps a stay as long as it was, after its start has moved. */
 export function endAfterMoving(rateType: RateType, was: Period, start: WallTime, zone: string): WallTime {
   if (rateType === 'hour') return endAfter('hour', start, unitsOf('hour', was, zone), zone);
-  return { day: shiftDay(start.day, unitsOf('night', was, zone)), time: toWallTime(was.end, zone).time };
+  const { time } = toWallTime(was.end, zone);
+  return { day: shiftDay(start.day, Math.max(calendarDays(was, zone), time > start.time ? 0 : 1)), time };
 }

@@ -11,6 +11,20 @@ function unitsStanding(folio: Folio, charge: ChargeLine): number {
   return charge.record.qty - sumOf(liveDiscounts(folio, charge.id), ({ record }) => record.unitsReturned ?? 0);
 }
 
+/** How many of the units still charged come after the stay's first `kept`. Waived time keeps its place in the stay. */
+function unitsChargedAfter(folio: Folio, kept: number): number {
+  let reached = 0;
+  let after = 0;
+  for (const line of folio.lines) {
+    // A void without a reason undid a move, so its time was never part of the stay.
+    if (line.type !== 'charge' || line.record.kind !== 'room' || line.voidedBy?.reason === '') continue;
+    const units = unitsStanding(folio, line);
+    reached += units;
+    if (!line.voidedBy) after += Math.min(units, Math.max(0, reached - kept));
+  }
+  return after;
+}
+
 function draftReturns(stay: Stay, folio: Folio, units: number): ChargeDraft[] {
   const drafts: ChargeDraft[] = [];
   let remaining = units;
@@ -38,7 +52,10 @@ export function draftRepricing(
   tax: TaxTerms,
 ): ChargeDraft[] {
   const posted = sumOf(roomCharges(folio), (charge) => unitsStanding(folio, charge));
-  if (units.to < units.from) return draftReturns(stay, folio, posted - units.to);
+  if (units.to < units.from) {
+    const givenUp = Math.max(units.from, posted) - units.to;
+    return draftReturns(stay, folio, Math.min(givenUp, unitsChargedAfter(folio, units.to)));
+  }
   const qty = units.to - Math.max(units.from, posted);
   return qty > 0 ? [{ kind: 'room', label: stay.rateType, description: '', qty, unitPrice: stay.rate, ...tax }] : [];
 }
