@@ -155,7 +155,7 @@ class Hotel {
   charge = (folioId, unitPrice, fields) =>
     this.post(addCharge, folioId, { kind: 'extra', description: 'Breakfast', qty: 1, unitPrice, ...fields });
 
-  discount = (folioId, chargeId, saving) => this.post(addDiscount, folioId, { chargeId, saving });
+  discount = (folioId, chargeId, saving, fields) => this.post(addDiscount, folioId, { chargeId, saving, ...fields });
 
   pay = (folioId, amount, fields) => this.post(recordPayment, folioId, { amount, method: 'cash', ...fields });
 
