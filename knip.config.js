@@ -12,8 +12,7 @@ module.exports = {
     'tests/{setup,fakes}/*.js',
   ],
   ignoreDependencies: [
-    // These come with expo, jest and eslint-config-expo, at the versions that they need.
-    'babel-preset-expo',
+    // These come with jest and eslint-config-expo, at the versions that they need.
     'jest-environment-node',
     'globals',
     // Run by scripts/test.js.
