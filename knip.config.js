@@ -8,6 +8,7 @@ module.exports = {
     'scripts/plugins/*.js',
     'bench/*.mjs',
     'tests/**/*.{test,spec}.js',
+    'tests/**/environment.js',
     // Jest puts these in the place of a library.
     'tests/{setup,fakes}/*.js',
   ],
@@ -22,5 +23,7 @@ module.exports = {
     'react-test-renderer',
     // Knip expects it in every Expo app. This one has no over-the-air updates.
     'expo-updates',
+    // Knip reads a @jest-environment comment as the name of a Vitest package.
+    /^vitest-environment-/,
   ],
 };
