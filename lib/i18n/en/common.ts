@@ -8,6 +8,7 @@ export const common = {
   edit: 'Edit',
   delete: 'Delete',
   change: 'Change',
+  clear: 'Clear',
   more: 'More',
   undo: 'Undo',
   search: 'Search',

@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/lib/theme/colors';
+import { SPACE } from '@/lib/theme/tokens';
+import { Card } from './Card';
+import { Icon, IconTile, type Emblem } from './Icon';
+import { Column, Inline } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowProps extends Emblem {
+  title: string;
+  details?: string;
+  /** A voided line. */
+  struck?: boolean;
+  /** A pill or an amount. A row that can be tapped has a chevron by default. */
+  trailing?: ReactNode;
+  /** More lines under the details. */
+  children?: ReactNode;
+  onPress?(): void;
+  testID?: string;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: 14, paddingVertical: SPACE.md },
+  // The trailing part drops to a line of its own before a long amount can crush the text.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+  struck: { textDecorationLine: 'line-through' },
+  shrink: { flexShrink: 1 },
+});
+
+export function Row({ title, details, struck, trailing, children, onPress, testID, ...emblem }: RowProps): ReactElement {
+  const content = (
+    <>
+      {(emblem.icon ?? emblem.initials) !== undefined && <IconTile {...emblem} />}
+      <Inline grow wrap>
+        <Column gap="none" style={styles.text}>
+          <Text variant="strong" tone={struck ? 'neutral' : undefined} style={struck && styles.struck}>
+            {title}
+          </Text>
+          {!!details && (
+            <Text variant="caption" tone="neutral">
+              {details}
+            </Text>
+          )}
+          {children}
+        </Column>
+        <View style={styles.trailing}>{trailing ?? (onPress && <Icon name="chevron-right" />)}</View>
+      </Inline>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} testID={testID} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={testID} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+/** A row of a list: a card of its own. */
+export function CardRow(props: RowProps): ReactElement {
+  return (
+    <Card flush>
+      <Row {...props} />
+    </Card>
+  );
+}
+
+interface FigureRowProps {
+  label: string;
+  value: string;
+  strong?: boolean;
+  tone?: Tone;
+  testID?: string;
+}
+
+/** A label with its value opposite. */
+export function FigureRow({ label, value, strong, tone, testID }: FigureRowProps): ReactElement {
+  return (
+    <Inline spread wrap testID={testID}>
+      <Text variant={strong ? 'strong' : 'body'} tone={strong ? undefined : 'neutral'} style={styles.shrink}>
+        {label}
+      </Text>
+      <Text variant="strong" tone={tone} figures style={[styles.shrink, styles.trailing]}>
+        {value}
+      </Text>
+    </Inline>
+  );
+}

@@ -1,0 +1,147 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '@/lib/theme/paper-theme';
+import { SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
+import { Button, type ButtonProps } from './Button';
+import { EmptyState } from './EmptyState';
+import { Column, Inline } from './Layout';
+import { Scroller } from './Scroller';
+import { Text } from './Text';
+import { useKeyboardHeight } from './use-keyboard-height';
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** A tab has a large title, no way back, and room for the tab bar. 'bare' has no header at all. */
+  kind?: 'tab' | 'detail' | 'bare';
+  /** Uses a tablet's whole width. */
+  wide?: boolean;
+  /** The square green button at the top right. */
+  add?: Pick<ButtonProps, 'label' | 'onPress' | 'testID'>;
+  /** Icon buttons at the top right. */
+  actions?: ButtonProps[];
+  /** Stays in view below the content, above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.lg },
+  header: { paddingVertical: SPACE.md },
+  back: { marginLeft: -SPACE.md },
+  footer: { borderTopWidth: 1, paddingTop: SPACE.md },
+});
+
+/** Goes to the board where there is nothing to go back to, as after a reload. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+const columnStyle = ({ wide }: ScreenProps): ViewStyle[] => [styles.column, { maxWidth: wide ? WIDTH.wide : WIDTH.readable }];
+
+function Header(props: ScreenProps): ReactElement {
+  const { title, subtitle, kind, add, actions } = props;
+  const { t } = useTranslation();
+  return (
+    <Inline style={[columnStyle(props), styles.header]}>
+      {kind !== 'tab' && (
+        <View style={styles.back}>
+          <Button kind="plain" icon="arrow-left" iconOnly label={t('common.back')} onPress={goBack} />
+        </View>
+      )}
+      <Column gap="none" grow>
+        <Text variant={kind === 'tab' ? 'pageTitle' : 'title'} role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text tone="neutral" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {actions?.map((action) => <Button key={action.label} kind="plain" tone="neutral" iconOnly {...action} />)}
+      {add && <Button kind="filled" icon="plus" iconOnly {...add} />}
+    </Inline>
+  );
+}
+
+/** A screen without scrolling of its own, for content that scrolls itself. */
+export function Frame(props: ScreenProps): ReactElement {
+  const { page, card, border } = useColors();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  const edges = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: keyboard };
+  const footerEdges = { backgroundColor: card, borderColor: border, paddingBottom: SPACE.md + (keyboard ? 0 : bottom) };
+  return (
+    <View role="main" style={[styles.fill, edges, { backgroundColor: page }]}>
+      {props.kind !== 'bare' && <Header {...props} />}
+      {props.children}
+      {props.footer !== undefined && (
+        <View style={[styles.footer, footerEdges]}>
+          <Column gap="sm" style={columnStyle(props)}>
+            {props.footer}
+          </Column>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function useContentStyle(props: ScreenProps): ViewStyle[] {
+  const { bottom } = useSafeAreaInsets();
+  // The clearance also lets the last row scroll out from under a toast.
+  return [...columnStyle(props), { gap: SPACE.md, paddingBottom: props.footer ? SPACE.lg : bottom + TAB_BAR_CLEARANCE + SPACE.lg }];
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const contentStyle = useContentStyle(props);
+  return (
+    <Frame {...props}>
+      <Scroller style={contentStyle}>
+        {props.children}
+      </Scroller>
+    </Frame>
+  );
+}
+
+interface ListScreenProps<Item> extends ScreenProps {
+  items: readonly Item[];
+  renderItem(item: Item): ReactElement;
+  empty: ReactElement;
+}
+
+/** A virtualised list, with the screen's children above it. */
+export function ListScreen<Item extends { id: string }>(props: ListScreenProps<Item>): ReactElement {
+  const { items, renderItem, empty, children } = props;
+  const contentStyle = useContentStyle(props);
+  return (
+    <Frame {...props}>
+      <FlatList
+        data={items}
+        renderItem={({ item }) => renderItem(item)}
+        ListHeaderComponent={children ? <Column>{children}</Column> : undefined}
+        ListEmptyComponent={empty}
+        initialNumToRender={8}
+        maxToRenderPerBatch={6}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      />
+    </Frame>
+  );
+}
+
+export function MissingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const action = { label: t('common.missing.home'), onPress: () => router.dismissTo('/') };
+  return (
+    <Screen title={t('common.appName')}>
+      <EmptyState icon="help-circle-outline" title={t('common.missing.title')} message={t('common.missing.message')} action={action} />
+    </Screen>
+  );
+}

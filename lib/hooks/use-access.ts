@@ -1,0 +1,16 @@
+import { tierAt } from '@/lib/domain/entitlement';
+import { hasFeature, type Feature } from '@/lib/domain/plans';
+import { isManager } from '@/lib/domain/roles';
+import { useEntitlement } from '@/lib/stores/entitlement-store';
+import { useSignedInStaff } from '@/lib/stores/staff-store';
+import { useSelected } from './use-books';
+import { currentInstant } from './use-now';
+
+export function useHasFeature(feature: Feature): boolean {
+  return useEntitlement(({ entitlement }) => hasFeature(tierAt(entitlement, currentInstant()), feature));
+}
+
+export function useIsManager(): boolean {
+  const { staffId } = useSignedInStaff();
+  return useSelected((books) => isManager(books, staffId));
+}

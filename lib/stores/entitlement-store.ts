@@ -1,0 +1,5 @@
+import type { Entitlement } from '@/lib/domain/entitlement';
+import { persistedStore } from './persisted';
+
+/** The plan as Billing last reported it. */
+export const useEntitlement = persistedStore<{ entitlement?: Entitlement }>('entitlement', () => ({}));
