@@ -25,9 +25,18 @@ export function ChoiceField<Value extends string>({ hint, error, ...chips }: Cho
 export function CheckField({ label, hint, error, value, onChange }: FieldProps & Binding<boolean>): ReactElement {
   return (
     <Field error={error}>
-      <Touchable role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={{ justifyContent: 'center' }}>
+      <Touchable
+        role="checkbox"
+        aria-checked={value}
+        onPress={() => onChange(!value)}
+        style={{ justifyContent: 'center' }}
+      >
         <Inline gap="md">
-          <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} tone={value ? 'brand' : 'neutral'} size={26} />
+          <Icon
+            name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            tone={value ? 'brand' : 'neutral'}
+            size={26}
+          />
           <Column gap="none" grow>
             <Text variant="strong">{label}</Text>
             {!!hint && (

@@ -24,11 +24,28 @@ export function ClockInput({ mode, label, value, onChange }: ClockInputProps): R
   };
 
   if (Platform.OS === 'ios' && value) {
-    return <DateTimePicker {...picker} display="compact" locale={i18n.language} themeVariant={dark ? 'dark' : 'light'} accessibilityLabel={label} />;
+    return (
+      <DateTimePicker
+        {...picker}
+        display="compact"
+        locale={i18n.language}
+        themeVariant={dark ? 'dark' : 'light'}
+        accessibilityLabel={label}
+      />
+    );
   }
   // iOS's picker cannot be blank, so there a tap gives it a value to start from.
   const open = (): void =>
-    Platform.OS === 'ios' ? picker.onValueChange(undefined, picker.value) : DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+    Platform.OS === 'ios'
+      ? picker.onValueChange(undefined, picker.value)
+      : DateTimePickerAndroid.open({ ...picker, is24Hour: true });
   const text = value && mode === 'date' ? format.day(value) : value;
-  return <InputButton label={label} text={text || t('input.choose')} icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'} onPress={open} />;
+  return (
+    <InputButton
+      label={label}
+      text={text || t('input.choose')}
+      icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
+      onPress={open}
+    />
+  );
 }

@@ -17,7 +17,15 @@ interface DateFieldProps extends FieldProps, Binding<Day> {
 }
 
 /** A day, or with mode "time", a time of day. */
-export function DateField({ mode = 'date', label, hint, error, value, onChange, clearable }: DateFieldProps): ReactElement {
+export function DateField({
+  mode = 'date',
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  clearable,
+}: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Field label={label} hint={hint} error={error}>
@@ -25,7 +33,9 @@ export function DateField({ mode = 'date', label, hint, error, value, onChange, 
         <Column grow>
           <ClockInput mode={mode} label={label} value={value} onChange={onChange} />
         </Column>
-        {clearable && !!value && <Button icon="close" iconOnly label={t('common.clear')} onPress={() => onChange('')} />}
+        {clearable && !!value && (
+          <Button icon="close" iconOnly label={t('common.clear')} onPress={() => onChange('')} />
+        )}
       </Inline>
     </Field>
   );
@@ -37,10 +47,20 @@ export function DateTimeField({ label, hint, error, value, onChange }: FieldProp
     <Field label={label} hint={hint} error={error}>
       <Inline wrap>
         <View style={styles.day}>
-          <ClockInput mode="date" label={t('common.datePart', { label })} value={value.day} onChange={(day) => onChange({ ...value, day })} />
+          <ClockInput
+            mode="date"
+            label={t('common.datePart', { label })}
+            value={value.day}
+            onChange={(day) => onChange({ ...value, day })}
+          />
         </View>
         <View style={styles.time}>
-          <ClockInput mode="time" label={t('common.timePart', { label })} value={value.time} onChange={(time) => onChange({ ...value, time })} />
+          <ClockInput
+            mode="time"
+            label={t('common.timePart', { label })}
+            value={value.time}
+            onChange={(time) => onChange({ ...value, time })}
+          />
         </View>
       </Inline>
     </Field>

@@ -1,6 +1,6 @@
 import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column } from '@/components/ui/Layout';
+import { Column, Inline } from '@/components/ui/Layout';
 import { RevealContext } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
 
@@ -39,5 +39,15 @@ export function Field({ label, hint, error, children }: Partial<FieldProps> & { 
         )
       )}
     </Column>
+  );
+}
+
+/** Two short fields side by side. */
+export function FieldPair({ children: [left, right] }: { children: [ReactNode, ReactNode] }): ReactElement {
+  return (
+    <Inline gap="md" style={{ alignItems: 'flex-start' }}>
+      <Column grow>{left}</Column>
+      <Column grow>{right}</Column>
+    </Inline>
   );
 }

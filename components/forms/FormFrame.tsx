@@ -30,7 +30,7 @@ export function FormOutcome({ form, sentence }: Pick<SaveProps, 'form' | 'senten
   ) : null;
 }
 
-function SaveBar({ form, saveLabel, saveTone, sentence }: SaveProps): ReactElement {
+export function SaveBar({ form, saveLabel, saveTone, sentence }: SaveProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>

@@ -14,7 +14,14 @@ interface InputButtonProps {
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, padding: SPACE.md, borderWidth: 1, borderRadius: RADIUS.control },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
   text: { flex: 1, fontSize: 16 },
 });
 
@@ -22,7 +29,11 @@ const styles = StyleSheet.create({
 export function InputButton({ label, text, icon, onPress }: InputButtonProps): ReactElement {
   const { page, outline } = useColors();
   return (
-    <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={[styles.box, { backgroundColor: page, borderColor: outline }]}>
+    <Touchable
+      aria-label={`${label}: ${text}`}
+      onPress={onPress}
+      style={[styles.box, { backgroundColor: page, borderColor: outline }]}
+    >
       <Text style={styles.text}>{text}</Text>
       <Icon name={icon} />
     </Touchable>

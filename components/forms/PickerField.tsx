@@ -29,7 +29,9 @@ function PickerSheet({ label, options, value, onChange }: PickerProps): ReactEle
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = matcherFor(query);
-  const found = options.filter((option) => matches(foldText([option.label, option.details, option.keywords].join(' '))));
+  const found = options.filter((option) =>
+    matches(foldText([option.label, option.details, option.keywords].join(' '))),
+  );
   const choose = (option: PickerOption): void => {
     closeSheet();
     onChange(option.value);
@@ -44,9 +46,18 @@ function PickerSheet({ label, options, value, onChange }: PickerProps): ReactEle
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         windowSize={5}
-        ListEmptyComponent={<Text tone="neutral" style={styles.padded}>{t('common.noMatches')}</Text>}
+        ListEmptyComponent={
+          <Text tone="neutral" style={styles.padded}>
+            {t('common.noMatches')}
+          </Text>
+        }
         renderItem={({ item }) => (
-          <Row title={item.label} details={item.details} trailing={item.value === value && <Icon name="check" tone="brand" />} onPress={() => choose(item)} />
+          <Row
+            title={item.label}
+            details={item.details}
+            trailing={item.value === value && <Icon name="check" tone="brand" />}
+            onPress={() => choose(item)}
+          />
         )}
       />
     </Sheet>
@@ -60,7 +71,12 @@ export function PickerField(props: PickerProps): ReactElement {
   const text = options.find((option) => option.value === value)?.label ?? (value || t('input.choose'));
   return (
     <Field label={label} hint={hint} error={error}>
-      <InputButton label={label} text={text} icon="chevron-down" onPress={() => openSheet(<PickerSheet {...props} />)} />
+      <InputButton
+        label={label}
+        text={text}
+        icon="chevron-down"
+        onPress={() => openSheet(<PickerSheet {...props} />)}
+      />
     </Field>
   );
 }

@@ -10,7 +10,15 @@ import type { Binding } from './use-action-form';
 
 type InputOptions = Pick<
   TextInputProps,
-  'inputMode' | 'autoCapitalize' | 'autoFocus' | 'multiline' | 'placeholder' | 'secureTextEntry' | 'selectTextOnFocus' | 'onSubmitEditing' | 'testID'
+  | 'inputMode'
+  | 'autoCapitalize'
+  | 'autoFocus'
+  | 'multiline'
+  | 'placeholder'
+  | 'secureTextEntry'
+  | 'selectTextOnFocus'
+  | 'onSubmitEditing'
+  | 'testID'
 >;
 
 type TextFieldProps = FieldProps & Binding<string> & InputOptions;

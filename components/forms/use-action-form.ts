@@ -48,10 +48,15 @@ function messageOf(error: unknown): string | undefined {
   return 'message' in error ? String(error.message) : Object.values(error).map(messageOf).find(Boolean);
 }
 
-export function useActionForm<Typed extends FieldValues, Read>(options: FormOptions<Typed, Read>): ActionForm<Typed, Read> {
+export function useActionForm<Typed extends FieldValues, Read>(
+  options: FormOptions<Typed, Read>,
+): ActionForm<Typed, Read> {
   const { schema, defaults, save } = options;
   const failureText = useFailureText();
-  const form = useForm<Typed, unknown, Read>({ resolver: zodResolver(schema), defaultValues: defaults as DefaultValues<Typed> });
+  const form = useForm<Typed, unknown, Read>({
+    resolver: zodResolver(schema),
+    defaultValues: defaults as DefaultValues<Typed>,
+  });
   const values = useWatch({ control: form.control }) as Typed;
   const { errors, isDirty, isSubmitted } = form.formState;
   const [refused, setRefused] = useState<{ field?: string; message: string }>();
@@ -88,7 +93,7 @@ export function useActionForm<Typed extends FieldValues, Read>(options: FormOpti
     fill,
     bind: (name) => ({
       value: values[name],
-      onChange: (value) => fill({ [name]: value } as Partial<Typed>),
+      onChange: (value) => fill({ [name]: value } as unknown as Partial<Typed>),
       error: refused?.field === name ? refused.message : messageOf(errors[name]),
     }),
     submit: () =>

@@ -1,8 +1,10 @@
+import { useMemo } from 'react';
 import { z } from 'zod';
 import type { Words } from '@/lib/documents/wording';
 import { parseAmount, parseDecimal, type AmountProblem, type Parsed } from '@/lib/domain/money/parse-amount';
 import { MAX_AMOUNT } from '@/lib/domain/records/fields';
 import { tidyLine } from '@/lib/domain/text';
+import { fromWallTime } from '@/lib/domain/time/calendar';
 import { useWords } from '@/lib/hooks/use-property';
 
 const LINE_LIMIT = 200;
@@ -25,16 +27,21 @@ function createRules({ t, format }: Words) {
   };
   const moneyExample = format.typed(format.style.digits === 0 ? 150_000 : 1500 * 10 ** format.style.digits);
   const money = number((typed) => parseAmount(typed, format.style), moneyExample, format.money(MAX_AMOUNT));
-  const decimal = number((typed) => parseDecimal(typed, format.style), format.decimal(2.5), format.decimal(MAX_AMOUNT / 1000));
+  const decimal = number(
+    (typed) => parseDecimal(typed, format.style),
+    format.decimal(2.5),
+    format.decimal(MAX_AMOUNT / 1000),
+  );
 
   // A browser's date input passes through years such as 0002 while one is typed.
   const day = z.iso.date(t('input.day')).refine((value) => value >= '1900' && value < '2200', t('input.day'));
+  const time = z.iso.time({ precision: -1, error: t('input.time') });
 
   return {
     text: optionalText.refine(Boolean, t('input.required')),
     optionalText,
     /** Keeps its line breaks. */
-    note: limited(NOTE_LIMIT).transform((typed) => typed.trim()),
+    optionalNote: limited(NOTE_LIMIT).transform((typed) => typed.trim() || undefined),
     /** Zero or more, in minor units. */
     money: money.required,
     positiveMoney: money.required.refine((value) => value > 0, t('input.aboveZero')),
@@ -49,11 +56,19 @@ function createRules({ t, format }: Words) {
     /** The id of a chosen record. */
     chosen: z.string().min(1, t('input.choose')),
     day,
-    optionalDay: z.string().transform((value) => value || undefined).pipe(day.optional()),
-    wallTime: z.object({ day, time: z.iso.time({ precision: -1, error: t('input.time') }) }),
+    optionalDay: z
+      .string()
+      .transform((value) => value || undefined)
+      .pipe(day.optional()),
+    time,
+    /** A day and a time on the property's clock. */
+    instant: z.object({ day, time }).transform((wall) => fromWallTime(wall, format.zone)),
   };
 }
 
 export type Rules = ReturnType<typeof createRules>;
 
-export const useRules = (): Rules => createRules(useWords());
+export function useRules(): Rules {
+  const words = useWords();
+  return useMemo(() => createRules(words), [words]);
+}

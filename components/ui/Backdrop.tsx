@@ -21,7 +21,12 @@ export function Backdrop({ onDismiss, style, children }: BackdropProps): ReactEl
   useDismissKey(onDismiss);
   return (
     <View style={StyleSheet.absoluteFill} accessibilityViewIsModal>
-      <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
+      />
       <View style={[styles.area, { top, bottom }, style]}>{children}</View>
     </View>
   );

@@ -37,7 +37,16 @@ const styles = StyleSheet.create({
 });
 
 // Not Paper's Button, which cuts its label to one line and would clip an amount.
-export function Button({ label, kind = 'outlined', tone, icon, iconOnly, grow, onPress, ...rest }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  kind = 'outlined',
+  tone,
+  icon,
+  iconOnly,
+  grow,
+  onPress,
+  ...rest
+}: ButtonProps): ReactElement {
   const colors = useColors();
   const { ink } = colors.tones[tone ?? 'brand'];
   const { color, ...surface } = {

@@ -10,6 +10,8 @@ import { Text } from './Text';
 interface CardProps {
   title?: string;
   icon?: IconName;
+  /** Stands opposite the title. */
+  action?: ReactNode;
   /** Without padding, for rows that bring their own. */
   flush?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -20,11 +22,12 @@ interface CardProps {
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   padded: { padding: SPACE.lg },
-  flushTitle: { padding: 14, paddingBottom: SPACE.sm },
+  title: { flex: 1 },
+  flushTitle: { minHeight: 46, paddingLeft: 14, paddingRight: 2 },
   caption: { textTransform: 'uppercase', letterSpacing: 0.6, paddingHorizontal: SPACE.xs, paddingTop: SPACE.sm },
 });
 
-export function Card({ title, icon, flush, style, testID, children }: CardProps): ReactElement {
+export function Card({ title, icon, action, flush, style, testID, children }: CardProps): ReactElement {
   const { card, border } = useColors();
   return (
     <Column
@@ -35,9 +38,10 @@ export function Card({ title, icon, flush, style, testID, children }: CardProps)
       {title !== undefined && (
         <Inline style={flush && styles.flushTitle}>
           {icon && <Icon name={icon} />}
-          <Text variant="strong" role="heading">
+          <Text variant="strong" role="heading" style={styles.title}>
             {title}
           </Text>
+          {action}
         </Inline>
       )}
       {children}

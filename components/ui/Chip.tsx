@@ -17,7 +17,13 @@ export interface Option<Value> {
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%' },
-  chip: { borderWidth: 1, borderRadius: RADIUS.pill, paddingHorizontal: SPACE.md, paddingVertical: 9, justifyContent: 'center' },
+  chip: {
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 9,
+    justifyContent: 'center',
+  },
   pill: { borderRadius: RADIUS.pill, paddingHorizontal: SPACE.sm, paddingVertical: 3 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   label: { flexShrink: 1 },
@@ -36,7 +42,12 @@ export function Chip({ label, icon, count, selected, onPress }: ChipProps): Reac
     ? { backgroundColor: tones.brand.tint, borderColor: tones.brand.ink }
     : { backgroundColor: card, borderColor: border };
   return (
-    <Touchable role={selected === undefined ? 'button' : 'radio'} aria-checked={selected} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <Inline gap="xs" style={[styles.chip, surface]}>
         {icon && <Icon name={icon} tone={tone} size={16} />}
         <Text variant="label" tone={tone} style={styles.label}>

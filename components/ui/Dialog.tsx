@@ -32,7 +32,13 @@ export function Dialog({ title, actions, cancelLabel, testID, children }: Dialog
   const { card, border } = useColors();
   return (
     <Backdrop onDismiss={closeDialog} style={styles.center}>
-      <View role="dialog" aria-modal aria-label={title} testID={testID} style={[styles.dialog, { backgroundColor: card, borderColor: border }]}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        testID={testID}
+        style={[styles.dialog, { backgroundColor: card, borderColor: border }]}
+      >
         <Scroller style={styles.body}>
           <Text variant="title" role="heading">
             {title}
@@ -62,7 +68,9 @@ export function confirm({ title, message, confirmLabel, cancelLabel, destructive
     closeDialog();
     onConfirm();
   };
-  const button = <Button kind="filled" tone={destructive ? 'red' : 'brand'} label={confirmLabel} onPress={accept} testID="confirm" />;
+  const button = (
+    <Button kind="filled" tone={destructive ? 'red' : 'brand'} label={confirmLabel} onPress={accept} testID="confirm" />
+  );
   openDialog(
     <Dialog title={title} cancelLabel={cancelLabel} actions={button}>
       <Text tone="neutral">{message}</Text>

@@ -32,7 +32,10 @@ export function IconTile({ icon, initials, tone = 'neutral', size = 36 }: Emblem
   const { tones } = useColors();
   const shape = { width: size, height: size, borderRadius: icon ? RADIUS.tile : RADIUS.pill };
   return (
-    <View aria-hidden style={[shape, { backgroundColor: tones[tone].tint, alignItems: 'center', justifyContent: 'center' }]}>
+    <View
+      aria-hidden
+      style={[shape, { backgroundColor: tones[tone].tint, alignItems: 'center', justifyContent: 'center' }]}
+    >
       {icon ? (
         <Icon name={icon} tone={tone} size={size / 2} />
       ) : (

@@ -28,6 +28,12 @@ export function Column({ gap = 'md', grow, style, ...rest }: StackProps): ReactE
   return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
-export function Inline({ gap = 'sm', wrap, spread, style, ...rest }: StackProps & { wrap?: boolean; spread?: boolean }): ReactElement {
+export function Inline({
+  gap = 'sm',
+  wrap,
+  spread,
+  style,
+  ...rest
+}: StackProps & { wrap?: boolean; spread?: boolean }): ReactElement {
   return <Column {...rest} gap={gap} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} />;
 }

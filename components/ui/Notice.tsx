@@ -19,7 +19,13 @@ interface NoticeProps {
 const styles = StyleSheet.create({ notice: { borderRadius: RADIUS.control, padding: SPACE.md }, message: { flex: 1 } });
 
 /** A tinted sentence that the desk should not miss. */
-export function Notice({ message, tone = 'amber', icon = 'alert-circle-outline', onPress, testID }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  tone = 'amber',
+  icon = 'alert-circle-outline',
+  onPress,
+  testID,
+}: NoticeProps): ReactElement {
   const { tones } = useColors();
   const notice = (
     <Inline role={onPress ? undefined : 'alert'} style={[styles.notice, { backgroundColor: tones[tone].tint }]}>

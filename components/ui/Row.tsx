@@ -26,17 +26,25 @@ const styles = StyleSheet.create({
   // The trailing part drops to a line of its own before a long amount can crush the text.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
-  struck: { textDecorationLine: 'line-through' },
   shrink: { flexShrink: 1 },
 });
 
-export function Row({ title, details, struck, trailing, children, onPress, testID, ...emblem }: RowProps): ReactElement {
+export function Row({
+  title,
+  details,
+  struck,
+  trailing,
+  children,
+  onPress,
+  testID,
+  ...emblem
+}: RowProps): ReactElement {
   const content = (
     <>
       {(emblem.icon ?? emblem.initials) !== undefined && <IconTile {...emblem} />}
       <Inline grow wrap>
         <Column gap="none" style={styles.text}>
-          <Text variant="strong" tone={struck ? 'neutral' : undefined} style={struck && styles.struck}>
+          <Text variant="strong" struck={struck}>
             {title}
           </Text>
           {!!details && (

@@ -42,7 +42,10 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-const columnStyle = ({ wide }: ScreenProps): ViewStyle[] => [styles.column, { maxWidth: wide ? WIDTH.wide : WIDTH.readable }];
+const columnStyle = ({ wide }: ScreenProps): ViewStyle[] => [
+  styles.column,
+  { maxWidth: wide ? WIDTH.wide : WIDTH.readable },
+];
 
 function Header(props: ScreenProps): ReactElement {
   const { title, subtitle, kind, add, actions } = props;
@@ -64,7 +67,9 @@ function Header(props: ScreenProps): ReactElement {
           </Text>
         )}
       </Column>
-      {actions?.map((action) => <Button key={action.label} kind="plain" tone="neutral" iconOnly {...action} />)}
+      {actions?.map((action) => (
+        <Button key={action.label} kind="plain" tone="neutral" iconOnly {...action} />
+      ))}
       {add && <Button kind="filled" icon="plus" iconOnly {...add} />}
     </Inline>
   );
@@ -95,16 +100,17 @@ export function Frame(props: ScreenProps): ReactElement {
 function useContentStyle(props: ScreenProps): ViewStyle[] {
   const { bottom } = useSafeAreaInsets();
   // The clearance also lets the last row scroll out from under a toast.
-  return [...columnStyle(props), { gap: SPACE.md, paddingBottom: props.footer ? SPACE.lg : bottom + TAB_BAR_CLEARANCE + SPACE.lg }];
+  return [
+    ...columnStyle(props),
+    { gap: SPACE.md, paddingBottom: props.footer ? SPACE.lg : bottom + TAB_BAR_CLEARANCE + SPACE.lg },
+  ];
 }
 
 export function Screen(props: ScreenProps): ReactElement {
   const contentStyle = useContentStyle(props);
   return (
     <Frame {...props}>
-      <Scroller style={contentStyle}>
-        {props.children}
-      </Scroller>
+      <Scroller style={contentStyle}>{props.children}</Scroller>
     </Frame>
   );
 }
@@ -141,7 +147,12 @@ export function MissingScreen(): ReactElement {
   const action = { label: t('common.missing.home'), onPress: () => router.dismissTo('/') };
   return (
     <Screen title={t('common.appName')}>
-      <EmptyState icon="help-circle-outline" title={t('common.missing.title')} message={t('common.missing.message')} action={action} />
+      <EmptyState
+        icon="help-circle-outline"
+        title={t('common.missing.title')}
+        message={t('common.missing.message')}
+        action={action}
+      />
     </Screen>
   );
 }

@@ -83,13 +83,7 @@ export function Sheet({ title, subtitle, footer, onDismiss, tall, children, ...e
                 <Button kind="plain" tone="neutral" icon="close" iconOnly label={t('common.close')} onPress={dismiss} />
               </Inline>
               <Divider bold />
-              {tall ? (
-                children
-              ) : (
-                <Scroller style={styles.body}>
-                  {children}
-                </Scroller>
-              )}
+              {tall ? children : <Scroller style={styles.body}>{children}</Scroller>}
               {footer !== undefined && (
                 <>
                   <Divider bold />
@@ -119,7 +113,10 @@ function Handle(): ReactElement {
 export type SheetAction = Pick<RowProps, 'title' | 'details' | 'icon' | 'tone' | 'testID'> & { onPress(): void };
 
 /** A sheet of things to do. Those that are false are left out. */
-export function ActionSheet({ actions, ...sheet }: Omit<SheetProps, 'children'> & { actions: (SheetAction | false | undefined)[] }): ReactElement {
+export function ActionSheet({
+  actions,
+  ...sheet
+}: Omit<SheetProps, 'children'> & { actions: (SheetAction | false | undefined)[] }): ReactElement {
   return (
     <Sheet {...sheet}>
       <RowGroup>

@@ -12,16 +12,42 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
   /** For money, so that digits line up. */
   figures?: boolean;
+  /** Voided: grey, with a line through it. */
+  struck?: boolean;
 }
 
 const variants = StyleSheet.create(TYPE);
-const styles = StyleSheet.create({ centered: { textAlign: 'center' }, figures: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  figures: { fontVariant: ['tabular-nums'] },
+  struck: { textDecorationLine: 'line-through' },
+});
 
-export function Text({ variant = 'body', tone, centered, figures, style, children, ...rest }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  tone,
+  centered,
+  figures,
+  struck,
+  style,
+  children,
+  ...rest
+}: TextProps): ReactElement {
   const colors = useColors();
-  const color = tone ? colors.tones[tone].ink : colors.text;
+  const shade = struck ? 'neutral' : tone;
+  const color = shade ? colors.tones[shade].ink : colors.text;
   return (
-    <PaperText {...rest} style={[variants[variant], { color }, centered && styles.centered, figures && styles.figures, style]}>
+    <PaperText
+      {...rest}
+      style={[
+        variants[variant],
+        { color },
+        centered && styles.centered,
+        figures && styles.figures,
+        struck && styles.struck,
+        style,
+      ]}
+    >
       {children}
     </PaperText>
   );

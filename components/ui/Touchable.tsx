@@ -9,7 +9,10 @@ const styles = StyleSheet.create({
 });
 
 /** Everything that can be tapped: large enough for a thumb, and it presses in. */
-export function Touchable({ style, ...rest }: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactElement {
+export function Touchable({
+  style,
+  ...rest
+}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactElement {
   return (
     <Pressable
       role="button"

@@ -8,7 +8,8 @@ import { closeSheet, showToast } from './overlays';
 export function useFailureText(): (error: unknown) => string {
   const { t, format } = useWords();
   return (error) => {
-    if (!(error instanceof Refusal)) return t('common.failed', { cause: error instanceof Error ? error.message : String(error) });
+    if (!(error instanceof Refusal))
+      return t('common.failed', { cause: error instanceof Error ? error.message : String(error) });
     const { amount, values } = error.details;
     return t(error.key, { ...values, amount: amount === undefined ? '' : format.money(amount) });
   };

@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 import type { Account, FolioOwner, Standing } from '@/lib/domain/folio/account';
 import type { Folio, FolioLine } from '@/lib/domain/folio/folio';
 import type { Charge } from '@/lib/domain/records/ledger';
+import type { RateType, Room } from '@/lib/domain/records/lodging';
+import { bookedPeriod, offeredRateTypes, rateOf } from '@/lib/domain/stays/pricing';
 import type { Format } from './format';
 
 /** What it takes to put records into the user's language. */
@@ -21,6 +23,21 @@ export function placeName({ t }: Words, { room, rental }: Pick<FolioOwner, 'room
   if (!room) return t('common.unknownRoom');
   // A name in words, such as "Garden suite", says what it is by itself.
   return /^\p{L}{3}/u.test(room.name) ? room.name : t('rooms.named', { name: room.name });
+}
+
+export const rateText = ({ t, format }: Words, rateType: RateType, rate: number): string =>
+  t(`rooms.per.${rateType}`, { amount: format.money(rate) });
+
+export function roomDetails(words: Words, room: Room): string {
+  const rates = offeredRateTypes(room).map((rateType) => rateText(words, rateType, rateOf(room, rateType) ?? 0));
+  return joinDetails(room.type, words.t('rooms.sleeps', { count: room.capacity }), ...rates);
+}
+
+export function periodText(
+  { format }: Words,
+  { stay, rental }: Pick<FolioOwner, 'stay' | 'rental'>,
+): string | undefined {
+  return stay ? format.period(bookedPeriod(stay)) : rental && format.moment(rental.start);
 }
 
 function chargeTitle({ t }: Words, { label, description, kind, qty, unitsReturned }: Charge): string {
@@ -46,7 +63,32 @@ export function balanceText({ t, format }: Words, balance: number, standing: Sta
   return `${format.money(Math.abs(balance))} ${t(`folio.standing.${standing}`)}`;
 }
 
-/** Where a folio stands, as a sentence. */
-export function resultSentence({ t, format }: Words, { folio, standing }: Account): string {
-  return t(`folio.result.${standing}`, { amount: format.figure(Math.abs(folio.balance)) });
+/** A folio after an action, and the line that the action posted. */
+interface Outcome {
+  account: Account;
+  lineId?: string;
+}
+
+export const postedLine = ({ account, lineId }: Outcome): FolioLine | undefined =>
+  account.folio.lines.find(({ id }) => id === lineId);
+
+export const postedAmount = (outcome: Outcome): number => Math.abs(postedLine(outcome)?.amount ?? 0);
+
+/** What saving will do, such as "Record 90.00 cash. Nothing left to pay." */
+export function outcomeSentence({ t, format }: Words, outcome: Outcome): string {
+  const { folio, standing } = outcome.account;
+  const result = t(`folio.result.${standing}`, { amount: format.figure(Math.abs(folio.balance)) });
+  const line = postedLine(outcome);
+  if (line?.type !== 'payment') return result;
+  const { kind, amount, method } = line.record;
+  const key = kind === 'refund' ? 'folio.refund.sentence' : 'folio.payment.sentence';
+  return `${t(key, { amount: format.figure(amount), method: t(`folio.byMethod.${method}`) })} ${result}`;
+}
+
+export const ID_TYPES = ['passport', 'id_card', 'licence', 'other'] as const;
+
+/** A restored or scanned ID type that is none of the usual ones stays as it was written. */
+export function idTypeName({ t }: Words, idType: string): string {
+  const known = ID_TYPES.find((each) => each === idType);
+  return known ? t(`guests.idTypes.${known}`) : idType;
 }

@@ -11,10 +11,15 @@ export const TAB_BAR_CLEARANCE = 92;
 
 export const MOTION_MS = 180;
 
-export const FONT = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold', display: 'SpaceGrotesk_700Bold' } as const;
+export const FONT = {
+  regular: 'Inter_400Regular',
+  strong: 'Inter_600SemiBold',
+  display: 'SpaceGrotesk_700Bold',
+} as const;
 
 export const TYPE = {
   display: { fontFamily: FONT.display, fontSize: 30, lineHeight: 36 },
+  brand: { fontFamily: FONT.display, fontSize: 17, lineHeight: 22 },
   figure: { fontFamily: FONT.strong, fontSize: 28, lineHeight: 34 },
   pageTitle: { fontFamily: FONT.strong, fontSize: 22, lineHeight: 28 },
   title: { fontFamily: FONT.strong, fontSize: 17, lineHeight: 22 },

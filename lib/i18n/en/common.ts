@@ -11,6 +11,7 @@ export const common = {
   clear: 'Clear',
   more: 'More',
   undo: 'Undo',
+  undone: 'Undone',
   search: 'Search',
   note: 'Note',
   date: 'Date',

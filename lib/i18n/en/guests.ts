@@ -17,6 +17,7 @@ export const guests = {
   },
   idTypes: { passport: 'Passport', id_card: 'ID card', licence: 'Driving licence', other: 'Other' },
   nameHint: 'Type to find a guest, or to add a new one.',
+  requiredHint: 'Needed for the guest-stay declaration.',
   addDetails: 'Add phone and ID',
   details: 'Details',
   balance: 'Balance over all stays',

@@ -5,4 +5,5 @@ export const receipt = {
   reference: 'Reference {{reference}}',
   taxId: 'Tax ID {{taxId}}',
   remaining: 'Balance on {{when}}',
+  incomplete: 'A line of this bill could not be read, so the balance is provisional.',
 } as const;

@@ -1,1 +1,5 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  subtitle: 'The property, its data and this device',
+  manage: 'Manage',
+} as const;

@@ -33,11 +33,16 @@ export const stays = {
   saveReservation: 'Save reservation',
   saveAndCheckIn: 'Save and check in',
   withDeposit: '{{action}} · {{amount}} deposit',
-  reservedToast: 'Reserved for {{guest}}',
+  moved: {
+    reserved: 'Reserved for {{guest}}',
+    checked_in: '{{guest}} checked in',
+    checked_out: '{{guest}} checked out',
+    cancelled: 'Reservation of {{guest}} cancelled',
+    no_show: '{{guest}} marked as a no-show',
+  },
   expectedTotal: 'Expected total',
   leftToPay: 'Left to pay',
   checkIn: 'Check in',
-  checkedInToast: '{{guest}} checked in',
   earlyArrival: {
     title: 'Check in early?',
     message:
@@ -64,10 +69,8 @@ export const stays = {
     choice: { refund: 'Refund it', keep: 'Keep some or all', later: 'Decide later' },
     keep: 'Amount to keep',
     keeps: 'Keep {{amount}} as a fee.',
-    refunds: 'Refund {{amount}} {{method}}.',
     later: 'The {{amount}} stays listed under Credit in Payments.',
     frees: 'The room becomes free for these dates.',
-    done: { cancelled: 'Reservation cancelled', no_show: 'Marked as no-show' },
   },
   undo: {
     checked_in: 'Undo check-in',
@@ -75,8 +78,8 @@ export const stays = {
     cancelled: 'Undo cancellation',
     no_show: 'Undo no-show',
     message: 'What it added to the bill is voided. Payments and refunds stay as they are.',
-    done: 'Undone',
   },
+  invoice: 'Invoice',
   openGuest: 'Guest details',
   refused: {
     endBeforeStart: 'The end must be after the start.',

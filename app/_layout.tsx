@@ -1,0 +1,5 @@
+export { ErrorScreen as ErrorBoundary } from '@/components/data/ErrorScreen';
+export { AppRoot as default } from '@/components/shell/AppRoot';
+
+// A reload on any screen has the board beneath it to go back to.
+export const unstable_settings = { anchor: '(tabs)' };

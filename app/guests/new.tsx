@@ -1,0 +1,1 @@
+export { GuestFormScreen as default } from '@/components/guests/GuestFormScreen';

@@ -1,0 +1,4 @@
+import { RoomScreen } from '@/components/rooms/RoomScreen';
+import { withParams } from '@/components/shell/with-params';
+
+export default withParams(RoomScreen);

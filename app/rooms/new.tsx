@@ -1,0 +1,1 @@
+export { RoomFormScreen as default } from '@/components/rooms/RoomFormScreen';

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Balance } from '@/components/folio/Balance';
+import { PaymentSheet } from '@/components/folio/PaymentSheet';
+import { ROOM_LOOKS } from '@/components/rooms/looks';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Inline } from '@/components/ui/Layout';
+import { openSheet } from '@/components/ui/overlays';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { balanceText } from '@/lib/documents/wording';
+import { useWords } from '@/lib/hooks/use-property';
+import { useColors } from '@/lib/theme/paper-theme';
+import { SPACE } from '@/lib/theme/tokens';
+import { ChooseStaySheet } from './ChooseStaySheet';
+import type { TileFacts } from './tile-facts';
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  band: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, rowGap: 0 },
+  body: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, minHeight: 52 },
+  shrink: { flexShrink: 1 },
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 1,
+  },
+});
+
+function TileFoot({ roomId, headline, stays, folioId, balance, standing }: TileFacts): ReactElement | null {
+  const words = useWords();
+  const { t } = words;
+  const { border, card } = useColors();
+  const style = [styles.foot, { borderColor: border, backgroundColor: card }];
+  if (stays > 1) {
+    return (
+      <Touchable
+        style={style}
+        testID={`room-conflict-${roomId}`}
+        onPress={() => openSheet(<ChooseStaySheet roomId={roomId} />)}
+      >
+        <Pill tone="red" icon="alert" label={t('rooms.board.stays', { count: stays })} />
+      </Touchable>
+    );
+  }
+  if (!folioId || balance === undefined || !standing) return null;
+  return (
+    <Touchable
+      style={style}
+      testID={`room-balance-${roomId}`}
+      aria-label={t('rooms.board.takeMoney', { guest: headline, balance: balanceText(words, balance, standing) })}
+      onPress={() => openSheet(<PaymentSheet folioId={folioId} />)}
+    >
+      <Column grow>
+        <Balance balance={balance} standing={standing} />
+      </Column>
+      {standing === 'due' && <Icon name="cash-plus" tone="amber" />}
+    </Touchable>
+  );
+}
+
+export const RoomTile = memo(function RoomTile(facts: TileFacts): ReactElement {
+  const { roomId, name, state, headline, detail, alert } = facts;
+  const { t } = useWords();
+  const colors = useColors();
+  const { icon, tone } = ROOM_LOOKS[state];
+  const { ink, tint } = colors.tones[tone];
+  // A solid band sets an occupied room apart from a vacant one, whose tint is green too.
+  const isOccupied = state === 'occupied';
+  const color = isOccupied ? colors.onFill : ink;
+  return (
+    <Card flush testID={`room-${roomId}`} style={[styles.fill, !isOccupied && { backgroundColor: tint }]}>
+      <Touchable style={styles.fill} onPress={() => router.push({ pathname: '/rooms/[id]', params: { id: roomId } })}>
+        <Inline spread wrap style={[styles.band, isOccupied && { backgroundColor: ink }]}>
+          <Text variant="title" numberOfLines={2} style={[styles.shrink, { color }]}>
+            {name}
+          </Text>
+          <Inline gap="xs">
+            <Icon name={icon} color={color} size={14} />
+            <Text variant="label" style={{ color }}>
+              {t(`rooms.state.${state}`)}
+            </Text>
+          </Inline>
+        </Inline>
+        <Column gap="none" style={styles.body}>
+          <Text variant={facts.folioId ? 'strong' : 'body'} numberOfLines={facts.stays > 1 ? 2 : 1}>
+            {headline}
+          </Text>
+          <Text variant={alert ? 'label' : 'caption'} tone={alert ? 'red' : isOccupied ? 'neutral' : tone}>
+            {alert ?? detail}
+          </Text>
+        </Column>
+      </Touchable>
+      <TileFoot {...facts} />
+    </Card>
+  );
+});

@@ -1,0 +1,49 @@
+import { guestName, type Words } from '@/lib/documents/wording';
+import type { Standing } from '@/lib/domain/folio/account';
+import type { RoomState, RoomStatus } from '@/lib/domain/rooms';
+
+/** What a tile shows, as plain values, so that a payment renders its own tile and no other. */
+export interface TileFacts {
+  roomId: string;
+  name: string;
+  state: RoomState;
+  /** The guest, or else the room's type. */
+  headline: string;
+  detail: string;
+  /** Takes the place of the detail, in red. */
+  alert?: string;
+  /** How many guests are checked in. */
+  stays: number;
+  folioId?: string;
+  balance?: number;
+  standing?: Standing;
+}
+
+function detailOf({ t, format }: Words, { featured, reservations: [next] }: RoomStatus): string {
+  const stay = featured?.stay;
+  if (stay?.status === 'checked_in') return t('rooms.board.until', { when: format.brief(stay.plannedEnd) });
+  return next ? t(stay ? 'rooms.board.arrives' : 'rooms.board.next', { when: format.brief(next.plannedStart) }) : '';
+}
+
+function alertOf({ t }: Words, { overdue, doubleBooked, featured }: RoomStatus): string | undefined {
+  if (featured?.incomplete || featured?.overRefunded) return t('folio.needsReview');
+  if (overdue) return t('stays.overdue');
+  return doubleBooked ? t('rooms.board.doubleBooked') : undefined;
+}
+
+export function tileFacts(words: Words, status: RoomStatus): TileFacts {
+  const { room, state, featured, occupants } = status;
+  const guests = occupants.length > 1 ? occupants : featured ? [featured] : [];
+  return {
+    roomId: room.id,
+    name: room.name,
+    state,
+    headline: guests.map((account) => guestName(words, account)).join(', ') || room.type,
+    detail: detailOf(words, status),
+    alert: alertOf(words, status),
+    stays: occupants.length,
+    folioId: featured?.id,
+    balance: featured?.folio.balance,
+    standing: featured?.standing,
+  };
+}

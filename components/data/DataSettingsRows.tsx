@@ -1,0 +1,1 @@
+export const DataSettingsRows = (): null => null;

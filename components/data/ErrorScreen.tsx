@@ -1,0 +1,1 @@
+export const ErrorScreen = (_props: { error: Error; retry(): Promise<void> }): null => null;

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CardRow, type RowProps } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { guestName, joinDetails, periodText, placeName } from '@/lib/documents/wording';
+import { initialsOf } from '@/lib/domain/text';
+import { useAccount } from '@/lib/hooks/use-folios';
+import { useWords } from '@/lib/hooks/use-property';
+import { Balance } from './Balance';
+
+export const openFolio = (id: string): void => router.push({ pathname: '/stays/[id]', params: { id } });
+
+/** A stay or a rental in a list, with its balance. A tap opens its folio. */
+export function AccountRow({ folioId, children, ...row }: Partial<RowProps> & { folioId: string }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const account = useAccount(folioId);
+  const name = guestName(words, account);
+  return (
+    <CardRow
+      initials={initialsOf(name)}
+      title={name}
+      details={joinDetails(
+        placeName(words, account),
+        periodText(words, account),
+        account.stay && t(`stays.status.${account.stay.status}`),
+      )}
+      trailing={<Balance balance={account.folio.balance} standing={account.standing} />}
+      onPress={() => openFolio(folioId)}
+      testID={`folio-${folioId}`}
+      {...row}
+    >
+      {children}
+      {(account.incomplete || account.overRefunded) && (
+        <Text variant="label" tone="red">
+          {t('folio.needsReview')}
+        </Text>
+      )}
+    </CardRow>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { openSheet } from '@/components/ui/overlays';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { joinDetails, lineTitle } from '@/lib/documents/wording';
+import type { Account } from '@/lib/domain/folio/account';
+import type { FolioLine } from '@/lib/domain/folio/folio';
+import type { Void } from '@/lib/domain/records/ledger';
+import { dayOf } from '@/lib/domain/time/calendar';
+import { useStaffName } from '@/lib/hooks/use-folios';
+import { useWords } from '@/lib/hooks/use-property';
+import { LineSheet } from './LineSheet';
+import { LINE_EMBLEMS } from './looks';
+
+function VoidNote({ entry }: { entry: Void }): ReactElement {
+  const { t, format } = useWords();
+  const name = useStaffName(entry.staffId) ?? t('folio.owner');
+  return (
+    <Text variant="caption" tone="red">
+      {t('folio.voided', { when: format.moment(entry.at), name, reason: entry.reason || t('folio.undone') })}
+    </Text>
+  );
+}
+
+export function FolioLineRow({ account, line }: { account: Account; line: FolioLine }): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const { record, voidedBy } = line;
+  const author = useStaffName(record.staffId) ?? t('folio.owner');
+  const isBackdated = line.type === 'payment' && dayOf(line.at, format.zone) < dayOf(record.updatedAt, format.zone);
+  const particulars =
+    line.type === 'payment'
+      ? line.record.note
+      : joinDetails(
+          line.record.qty !== 1 && `${format.decimal(line.record.qty)} × ${format.money(line.record.unitPrice)}`,
+          line.price.tax > 0 && t('folio.withTax', { amount: format.money(line.price.tax) }),
+        );
+  return (
+    <Row
+      {...LINE_EMBLEMS[record.kind]}
+      testID="folio-line"
+      title={lineTitle(words, line, account.folio)}
+      details={particulars}
+      struck={Boolean(voidedBy)}
+      onPress={voidedBy ? undefined : () => openSheet(<LineSheet account={account} line={line} />)}
+      trailing={
+        <>
+          <Text variant="strong" figures struck={Boolean(voidedBy)}>
+            {format.money(line.amount)}
+          </Text>
+          {!voidedBy && (
+            <Text variant="caption" tone="neutral" figures>
+              {t('folio.balanceAfter', { amount: format.money(line.balanceAfter) })}
+            </Text>
+          )}
+        </>
+      }
+    >
+      <Text variant="caption" tone="neutral">
+        {isBackdated
+          ? joinDetails(format.date(line.at), t('folio.entered', { when: format.moment(record.updatedAt) }), author)
+          : joinDetails(format.moment(line.at), author)}
+      </Text>
+      {voidedBy && <VoidNote entry={voidedBy} />}
+    </Row>
+  );
+}

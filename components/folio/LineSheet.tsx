@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { openSheet } from '@/components/ui/overlays';
+import { ActionSheet } from '@/components/ui/Sheet';
+import { useAttempt } from '@/components/ui/use-failure';
+import { joinDetails, lineTitle } from '@/lib/documents/wording';
+import type { Account } from '@/lib/domain/folio/account';
+import type { FolioLine } from '@/lib/domain/folio/folio';
+import { useWords } from '@/lib/hooks/use-property';
+import { useShareReceipt } from '@/lib/hooks/use-receipts';
+import { DiscountSheet } from './DiscountSheet';
+import { LINE_EMBLEMS } from './looks';
+import { VoidSheet } from './VoidSheet';
+
+/** What can be done with one line of a folio. */
+export function LineSheet({ account, line }: { account: Account; line: FolioLine }): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const attempt = useAttempt();
+  const shareReceipt = useShareReceipt();
+  return (
+    <ActionSheet
+      {...LINE_EMBLEMS[line.record.kind]}
+      title={lineTitle(words, line, account.folio)}
+      subtitle={joinDetails(format.money(Math.abs(line.amount)), format.moment(line.at))}
+      actions={[
+        line.type === 'payment' && {
+          icon: 'receipt-text-outline',
+          tone: 'blue',
+          title: t('receipt.open'),
+          details: t('receipt.hint'),
+          onPress: () => attempt(() => shareReceipt(line.record)),
+        },
+        line.type === 'charge' &&
+          line.record.kind !== 'discount' && {
+            ...LINE_EMBLEMS.discount,
+            title: t('folio.discount.open'),
+            onPress: () => openSheet(<DiscountSheet charge={line} />),
+          },
+        {
+          icon: 'cancel',
+          tone: 'red',
+          title: t('folio.void.open'),
+          details: t('folio.void.hint'),
+          onPress: () => openSheet(<VoidSheet line={line} />),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { showToast, type Toast } from '@/components/ui/overlays';
+import { useAttempt } from '@/components/ui/use-failure';
+import type { Posted } from '@/lib/actions/posting';
+import { postedAmount, postedLine } from '@/lib/documents/wording';
+import { UNDO_WINDOW_MS, useUndoLine } from '@/lib/hooks/use-folios';
+import { useWords } from '@/lib/hooks/use-property';
+import { useShareReceipt } from '@/lib/hooks/use-receipts';
+
+interface Announcement {
+  /** The message, given the amount of the line that was posted. */
+  message(amount: string): string;
+  /** What Undo does. By default it voids the posted line, and with null it is not offered. */
+  undo?: (() => Promise<unknown>) | null;
+}
+
+/** Says that an action is saved, and offers to undo it and, where money changed hands, a receipt. */
+export function useSavedToast(): (posted: Posted, announcement: Announcement) => void {
+  const { t, format } = useWords();
+  const attempt = useAttempt();
+  const undoLine = useUndoLine();
+  const shareReceipt = useShareReceipt();
+
+  return (posted, announcement) => {
+    const line = postedLine(posted);
+    const { message, undo = line && (() => undoLine.run({ folioId: posted.account.id, lineId: line.id })) } =
+      announcement;
+    const actions: Toast['actions'] = [];
+    if (undo) {
+      const undoAndSay = (): Promise<void> => undo().then(() => showToast({ message: t('common.undone') }));
+      actions.push({ label: t('common.undo'), onPress: () => attempt(undoAndSay) });
+    }
+    if (line?.type === 'payment') {
+      actions.push({ label: t('receipt.open'), onPress: () => attempt(() => shareReceipt(line.record)) });
+    }
+    const durationMs = actions.length > 0 ? UNDO_WINDOW_MS : undefined;
+    showToast({ message: message(format.money(postedAmount(posted))), actions, durationMs });
+  };
+}

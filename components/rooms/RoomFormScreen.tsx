@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { CheckField } from '@/components/forms/ChoiceField';
+import { FieldPair } from '@/components/forms/Field';
+import { FormScreen } from '@/components/forms/FormFrame';
+import { MoneyField, TextField } from '@/components/forms/TextField';
+import { useActionForm } from '@/components/forms/use-action-form';
+import { useRules } from '@/components/forms/use-rules';
+import { Card } from '@/components/ui/Card';
+import { showToast } from '@/components/ui/overlays';
+import { goBack } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { roomDetails } from '@/lib/documents/wording';
+import { useRecordId } from '@/lib/hooks/use-action';
+import { useWords } from '@/lib/hooks/use-property';
+import { useRoom, useSaveRoom } from '@/lib/hooks/use-rooms';
+
+export function RoomFormScreen({ id: existingId }: { id?: string }): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const rules = useRules();
+  const id = useRecordId(existingId);
+  const room = useRoom(existingId);
+  const saveRoom = useSaveRoom();
+  const form = useActionForm({
+    schema: z.object({
+      name: rules.text,
+      type: rules.optionalText,
+      capacity: rules.wholeNumber(1, 99),
+      rateNight: rules.optionalMoney,
+      rateHour: rules.optionalMoney,
+      rateMonth: rules.optionalMoney,
+      archived: z.boolean(),
+    }),
+    defaults: {
+      name: room?.name ?? '',
+      type: room?.type ?? '',
+      capacity: String(room?.capacity ?? 2),
+      rateNight: format.typed(room?.rateNight),
+      rateHour: format.typed(room?.rateHour),
+      rateMonth: format.typed(room?.rateMonth),
+      archived: room?.archived ?? false,
+    },
+    async save(fields) {
+      await saveRoom.run({ id, ...fields });
+      goBack();
+      showToast({ message: t('rooms.saved', { name: fields.name }) });
+    },
+  });
+  const { result } = saveRoom.preview(form.read && { id, ...form.read });
+  return (
+    <FormScreen
+      title={t(room ? 'rooms.edit' : 'rooms.add')}
+      form={form}
+      sentence={result && roomDetails(words, result)}
+    >
+      <Card>
+        <TextField label={t('rooms.name')} {...form.bind('name')} />
+        <FieldPair>
+          <TextField label={t('rooms.type')} {...form.bind('type')} />
+          <TextField label={t('rooms.capacity')} inputMode="numeric" selectTextOnFocus {...form.bind('capacity')} />
+        </FieldPair>
+      </Card>
+      <Card title={t('rooms.rates')} icon="tag-outline">
+        <Text tone="neutral">{t('rooms.ratesHint')}</Text>
+        <MoneyField label={t('rooms.rate.night')} {...form.bind('rateNight')} />
+        <MoneyField label={t('rooms.rate.hour')} {...form.bind('rateHour')} />
+        <MoneyField label={t('rooms.rate.month')} {...form.bind('rateMonth')} />
+      </Card>
+      {room && (
+        <Card>
+          <CheckField label={t('rooms.archive')} hint={t('rooms.archiveHint')} {...form.bind('archived')} />
+        </Card>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
+import { useProperty } from '@/lib/hooks/use-property';
+import { useWarmUp } from '@/lib/hooks/use-warm-up';
+import { useColors } from '@/lib/theme/paper-theme';
+
+/** Until there is a property, every route shows onboarding. */
+export function AppStack(): ReactElement {
+  const { page } = useColors();
+  const hasProperty = useProperty() !== undefined;
+  useWarmUp();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
+      screenLayout={({ children }) => (hasProperty ? children : <OnboardingScreen />)}
+    />
+  );
+}

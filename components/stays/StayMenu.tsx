@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { openSheet } from '@/components/ui/overlays';
+import { ActionSheet } from '@/components/ui/Sheet';
+import { guestName, placeName } from '@/lib/documents/wording';
+import type { Account } from '@/lib/domain/folio/account';
+import { isActive } from '@/lib/domain/stays/occupancy';
+import { useIsManager } from '@/lib/hooks/use-access';
+import { useWords } from '@/lib/hooks/use-property';
+import { CancelSheet } from './CancelSheet';
+import { ChangeDatesSheet } from './ChangeDatesSheet';
+import { MoveRoomSheet } from './MoveRoomSheet';
+import { useStayMoves } from './use-stay-moves';
+
+/** What is done to a stay less often than taking money. */
+export function StayMenu({ account }: { account: Account }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const moves = useStayMoves();
+  const isManager = useIsManager();
+  const { id, stay, guest } = account;
+  const status = stay?.status;
+  const cancel = (as: 'cancelled' | 'no_show') => () => openSheet(<CancelSheet stayId={id} status={as} />);
+  return (
+    <ActionSheet
+      icon="bed-outline"
+      title={guestName(words, account)}
+      subtitle={placeName(words, account)}
+      actions={[
+        stay &&
+          isActive(stay) && {
+            icon: 'calendar-edit',
+            tone: 'blue',
+            title: t('stays.changeDates.title'),
+            details: t('stays.changeDates.hint'),
+            onPress: () => openSheet(<ChangeDatesSheet stay={stay} />),
+          },
+        stay &&
+          isActive(stay) && {
+            icon: 'swap-horizontal',
+            tone: 'blue',
+            title: t('stays.moveRoom.title'),
+            onPress: () => openSheet(<MoveRoomSheet stay={stay} />),
+          },
+        {
+          icon: 'file-document-outline',
+          tone: 'brand',
+          title: t('stays.invoice'),
+          onPress: () => router.push({ pathname: '/stays/[id]/invoice', params: { id } }),
+        },
+        guest && {
+          icon: 'account-outline',
+          tone: 'brand',
+          title: t('stays.openGuest'),
+          onPress: () => router.push({ pathname: '/guests/[id]', params: { id: guest.id } }),
+        },
+        status === 'reserved' && {
+          icon: 'calendar-remove-outline',
+          tone: 'red',
+          title: t('stays.cancel.cancelled'),
+          onPress: cancel('cancelled'),
+        },
+        status === 'reserved' && {
+          icon: 'account-off-outline',
+          tone: 'red',
+          title: t('stays.cancel.no_show'),
+          onPress: cancel('no_show'),
+        },
+        isManager &&
+          status &&
+          status !== 'reserved' && {
+            icon: 'undo',
+            tone: 'amber',
+            title: t(`stays.undo.${status}`),
+            onPress: () => moves.undo(id, status),
+          },
+      ]}
+    />
+  );
+}

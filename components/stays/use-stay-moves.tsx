@@ -1,0 +1,79 @@
+import { useSavedToast } from '@/components/folio/use-saved-toast';
+import { confirm } from '@/components/ui/Dialog';
+import { openDialog, showToast } from '@/components/ui/overlays';
+import { useAttempt } from '@/components/ui/use-failure';
+import type { Posted } from '@/lib/actions/posting';
+import type { CheckOutInput } from '@/lib/actions/stay-moves';
+import { guestName } from '@/lib/documents/wording';
+import type { Stay, StayStatus } from '@/lib/domain/records/lodging';
+import { dayOf } from '@/lib/domain/time/calendar';
+import { useIsManager } from '@/lib/hooks/use-access';
+import { currentInstant } from '@/lib/hooks/use-now';
+import { useWords } from '@/lib/hooks/use-property';
+import { useCheckIn, useCheckOut, useCheckOutTerms, useUndoMove } from '@/lib/hooks/use-stays';
+import { CheckOutPrompt } from './CheckOutPrompt';
+
+type Moved = Exclude<StayStatus, 'reserved'>;
+
+/** Says where a stay has moved to. A manager can undo it, unless money changed hands with it. */
+export function useMovedToast(): (posted: Posted) => void {
+  const words = useWords();
+  const announce = useSavedToast();
+  const undoMove = useUndoMove();
+  const isManager = useIsManager();
+  return (posted) => {
+    const { id: stayId, stay } = posted.account;
+    if (!stay) return;
+    announce(posted, {
+      message: () => words.t(`stays.moved.${stay.status}`, { guest: guestName(words, posted.account) }),
+      undo:
+        isManager && !posted.lineId && stay.status !== 'reserved'
+          ? () => undoMove.run({ stayId, status: stay.status })
+          : null,
+    });
+  };
+}
+
+interface StayMoves {
+  checkIn(stay: Stay): void;
+  checkOut(stay: Stay): void;
+  undo(stayId: string, status: Moved): void;
+}
+
+/** The state moves as the desk makes them: each asks only when there is something to ask. */
+export function useStayMoves(): StayMoves {
+  const { t, format } = useWords();
+  const attempt = useAttempt();
+  const announce = useMovedToast();
+  const readTerms = useCheckOutTerms();
+  const [checkIn, checkOut, undoMove] = [useCheckIn(), useCheckOut(), useUndoMove()];
+  const commitCheckOut = (input: CheckOutInput): Promise<void> => checkOut.run(input).then(announce);
+
+  return {
+    checkIn({ id: stayId, plannedStart }) {
+      const commit = (): void => attempt(() => checkIn.run({ stayId }).then(announce));
+      if (dayOf(plannedStart, format.zone) <= dayOf(currentInstant(), format.zone)) return commit();
+      confirm({
+        title: t('stays.earlyArrival.title'),
+        message: t('stays.earlyArrival.message', { day: format.date(plannedStart) }),
+        confirmLabel: t('stays.checkIn'),
+        onConfirm: commit,
+      });
+    },
+    checkOut(stay) {
+      if (readTerms(stay).needsNoPrompt) attempt(() => commitCheckOut({ stayId: stay.id, shownBalance: 0 }));
+      else openDialog(<CheckOutPrompt stay={stay} commit={commitCheckOut} />);
+    },
+    undo(stayId, status) {
+      const label = t(`stays.undo.${status}`);
+      const commit = (): Promise<void> =>
+        undoMove.run({ stayId, status }).then(() => showToast({ message: t('common.undone') }));
+      confirm({
+        title: label,
+        message: t('stays.undo.message'),
+        confirmLabel: label,
+        onConfirm: () => attempt(commit),
+      });
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { sharePdf } from '@/lib/device/print';
+import { receiptDocument } from '@/lib/documents/receipt';
+import { readAccount } from '@/lib/domain/folio/account';
+import { propertyOf } from '@/lib/domain/property';
+import type { Payment } from '@/lib/domain/records/ledger';
+import { currentInstant } from './use-now';
+import { useWords } from './use-property';
+import { useStore } from './use-store';
+
+export function useShareReceipt(): (payment: Payment) => Promise<void> {
+  const store = useStore();
+  const words = useWords();
+  return async (payment) => {
+    const business = propertyOf(store.books);
+    const logo = business.logoUri && (await store.pictures.read(business.logoUri));
+    const account = readAccount(store.books, payment.stayId);
+    await sharePdf(receiptDocument(words, { business, logo, account, payment, now: currentInstant() }));
+  };
+}
