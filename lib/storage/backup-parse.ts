@@ -34,7 +34,10 @@ function salvage(text: string): BackupParts {
     throw new Refusal('data.restore.notBackup');
   }
   checkVersion(Number(version[1]));
-  if (!text.endsWith('\n}')) throw new Refusal('data.restore.cutOff');
+  if (!text.endsWith('\n}')) {
+    const endsOnOneLine = /\] ?\}\}?$/.test(text.slice(-4));
+    throw new Refusal(endsOnOneLine ? 'data.restore.damagedProperty' : 'data.restore.cutOff');
+  }
 
   const sections = new Map<string, unknown[]>();
   let section: string | undefined;

@@ -59,6 +59,7 @@ test.each([
   ['notBackup', '{"name": "other", "version": 3}'],
   ['notBackup', '{"version": 1, "tables": {"rooms": []}}'],
   ['damagedProperty', changed((file) => (file.tables.property[0].currencyDigits = 7))],
+  ['damagedProperty', JSON.stringify(JSON.parse(fixture)).replace('3000', 'NaN')],
   ['twoProperties', changed((file) => file.tables.property.push({ ...file.tables.property[0], id: 'other' }))],
   ['unknownZone', changed((file) => (file.tables.property[0].timeZone = 'Mars/Olympus'))],
 ])('refuses a file as %s', async (cause, text) => {
