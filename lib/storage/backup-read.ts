@@ -55,8 +55,7 @@ function checkPictures(parts: BackupParts, damage: Damage[]): Contents['pictures
     if (isObject(entry) && typeof entry.name === 'string' && typeof entry.data === 'string' && isPicture(entry.data)) {
       pictures.set(entry.name, entry.data);
     } else {
-      const raw = rawText(entry);
-      damage.push({ table: raw.includes('"stayId"') ? UNKNOWN_TABLE : 'pictures', raw, reason: 'unreadable' });
+      damage.push({ table: 'guests', raw: rawText(entry), reason: 'picture' });
     }
   }
   return pictures;

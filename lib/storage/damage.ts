@@ -3,7 +3,7 @@ import type { QuarantineRecord } from '@/lib/domain/records/quarantine';
 import { TABLE_NAMES, type TableName } from '@/lib/domain/records/tables';
 import type { StoreEnv } from './store-types';
 
-export const DAMAGE_REASONS = ['unreadable', 'invalid', 'duplicate', 'unknown', 'missing', 'changed'] as const;
+const DAMAGE_REASONS = ['unreadable', 'invalid', 'duplicate', 'unknown', 'missing', 'changed', 'picture'] as const;
 export type DamageReason = (typeof DAMAGE_REASONS)[number];
 
 /** Stands in for the table where damage has made it impossible to tell. */
@@ -40,4 +40,10 @@ export function toQuarantine(damage: Damage[], books: Books, env: StoreEnv): Qua
     foundAt,
     stayId: folioOf(raw, books),
   }));
+}
+
+/** Reads back what `toQuarantine` wrote as a record's error. Any other text is kept as the detail. */
+export function reasonOf({ error }: QuarantineRecord): Required<Pick<Damage, 'reason' | 'detail'>> {
+  const reason = DAMAGE_REASONS.find((each) => error === each || error.startsWith(`${each}: `));
+  return reason ? { reason, detail: error.slice(reason.length + 2) } : { reason: 'unreadable', detail: error };
 }
