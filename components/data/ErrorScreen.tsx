@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Appearance } from '@/components/shell/Appearance';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { closeDialog, closeSheet } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { Refusal } from '@/lib/domain/refusal';
 import { backUpFromFiles } from '@/lib/hooks/use-backup';
-import { usePreferences } from '@/lib/stores/preferences-store';
 import type { Tone } from '@/lib/theme/colors';
-import { THEMES } from '@/lib/theme/paper-theme';
+import { useColors } from '@/lib/theme/paper-theme';
 import { SPACE, WIDTH } from '@/lib/theme/tokens';
 import { JobProgress } from './JobProgress';
 import { describePictureGaps } from './picture-gaps';
@@ -29,19 +29,28 @@ const styles = StyleSheet.create({
   },
 });
 
-/** Stands outside the app's providers, since any of them may be what failed. */
-export function ErrorScreen({ error, retry }: { error: unknown; retry(): unknown }): ReactElement {
+interface ErrorScreenProps {
+  error: unknown;
+  retry(): unknown;
+}
+
+function ErrorPage({ error, retry }: ErrorScreenProps): ReactElement {
   const { t } = useTranslation();
   const [outcome, setOutcome] = useState<{ message: string; tone: Tone } | 'working'>();
-  const preferred = usePreferences((preferences) => preferences.theme);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = THEMES[preferred === 'system' ? system : preferred];
+  const { page } = useColors();
   const isRefusal = error instanceof Refusal;
   // The records are fine in these cases, only out of this page's reach.
   const canBackUp = !isRefusal || !['data.open.otherTab', 'data.open.insecure'].includes(error.key);
 
   const describe = (cause: unknown): string =>
     cause instanceof Refusal ? t(cause.key, { ...cause.details.values }) : String(cause);
+
+  function tryAgain(): void {
+    // An open sheet or dialog may be what crashed, and would come straight back.
+    closeSheet();
+    closeDialog();
+    retry();
+  }
 
   function backUp(): void {
     setOutcome('working');
@@ -53,35 +62,42 @@ export function ErrorScreen({ error, retry }: { error: unknown; retry(): unknown
   }
 
   return (
-    <ThemeProvider theme={theme}>
-      <ScrollView
-        role="main"
-        testID="error-screen"
-        style={{ backgroundColor: theme.app.page }}
-        contentContainerStyle={styles.content}
-      >
-        <EmptyState
-          icon="alert-circle-outline"
-          title={t(isRefusal ? 'data.error.cannotOpen' : 'data.error.title')}
-          message={isRefusal ? describe(error) : t('data.error.crashed')}
-          action={{ label: t('data.error.retry'), onPress: retry, testID: 'retry' }}
+    <ScrollView
+      role="main"
+      testID="error-screen"
+      style={{ backgroundColor: page }}
+      contentContainerStyle={styles.content}
+    >
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t(isRefusal ? 'data.error.cannotOpen' : 'data.error.title')}
+        message={isRefusal ? describe(error) : t('data.error.crashed')}
+        action={{ label: t('data.error.retry'), onPress: tryAgain, testID: 'retry' }}
+      />
+      {canBackUp && (
+        <Button
+          icon="content-save-outline"
+          label={t('data.backup.save')}
+          onPress={backUp}
+          disabled={outcome === 'working'}
+          testID="save-backup"
         />
-        {canBackUp && (
-          <Button
-            icon="content-save-outline"
-            label={t('data.backup.save')}
-            onPress={backUp}
-            disabled={outcome === 'working'}
-            testID="save-backup"
-          />
-        )}
-        {outcome === 'working' ? <JobProgress title={t('data.backup.working')} /> : outcome && <Notice {...outcome} />}
-        {!isRefusal && (
-          <Text variant="caption" tone="neutral" centered selectable>
-            {describe(error)}
-          </Text>
-        )}
-      </ScrollView>
-    </ThemeProvider>
+      )}
+      {outcome === 'working' ? <JobProgress title={t('data.backup.working')} /> : outcome && <Notice {...outcome} />}
+      {!isRefusal && (
+        <Text variant="caption" tone="neutral" centered selectable>
+          {describe(error)}
+        </Text>
+      )}
+    </ScrollView>
+  );
+}
+
+/** Needs none of the app's providers, since any of them may be what failed. */
+export function ErrorScreen(props: ErrorScreenProps): ReactElement {
+  return (
+    <Appearance>
+      <ErrorPage {...props} />
+    </Appearance>
   );
 }
