@@ -10,7 +10,7 @@ const LINE_END = '\t]}}';
 /** Closes a line that a crash or a failed write left open, so that it is never taken for a damaged one. */
 export const ABANDONED = '~';
 
-export interface Journal {
+interface Journal {
   commits: Changes[];
   /** The last commit's number. */
   seq: number;

@@ -9,7 +9,7 @@ import { parseManifest, type Manifest } from './manifest';
 import type { StoreEnv } from './store-types';
 import { readTableFile } from './table-file';
 
-export interface Loaded {
+interface Loaded {
   /** With whatever was damaged already in `quarantine`. */
   books: WritableBooks;
   manifest: Manifest | undefined;

@@ -9,7 +9,7 @@ import type { StoreEnv } from './store-types';
 /** In characters: some hundreds of commits, which replay in far less time than the tables take to parse. */
 const FOLD_AT_JOURNAL_LENGTH = 200_000;
 
-export interface OpenBooks {
+interface OpenBooks {
   generation: Generation;
   books: WritableBooks;
   epoch: string;

@@ -6,7 +6,7 @@ import { parseJson } from './json';
 import { shapeOf, type Manifest } from './manifest';
 import { checkRows, salvageLine } from './salvage';
 
-export interface TableFile {
+interface TableFile {
   rows: Row[];
   damage: Damage[];
   /** The file is exactly as this version of the app wrote it. */

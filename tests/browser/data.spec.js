@@ -1,4 +1,3 @@
-/* global indexedDB */
 const { readFileSync } = require('node:fs');
 const { test, expect } = require('./support/fixtures');
 
