@@ -16,6 +16,7 @@ module.exports = defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    timezoneId: 'UTC',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: launchOptions(),

@@ -26,6 +26,10 @@
       #root {
         display: flex;
       }
+      /* A browser scrolls even a hidden overflow to reach a focused input, which would lift the sheet off the edge. */
+      #sheet > div {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

@@ -1,4 +1,4 @@
-import { guestName, type Words } from '@/lib/documents/wording';
+import { guestName, roomRates, type Words } from '@/lib/documents/wording';
 import type { Standing } from '@/lib/domain/folio/account';
 import type { RoomState, RoomStatus } from '@/lib/domain/rooms';
 
@@ -19,10 +19,12 @@ export interface TileFacts {
   standing?: Standing;
 }
 
-function detailOf({ t, format }: Words, { featured, reservations: [next] }: RoomStatus): string {
+function detailOf(words: Words, { room, featured, reservations: [next] }: RoomStatus): string {
+  const { t, format } = words;
   const stay = featured?.stay;
   if (stay?.status === 'checked_in') return t('rooms.board.until', { when: format.brief(stay.plannedEnd) });
-  return next ? t(stay ? 'rooms.board.arrives' : 'rooms.board.next', { when: format.brief(next.plannedStart) }) : '';
+  if (next) return t(stay ? 'rooms.board.arrives' : 'rooms.board.next', { when: format.brief(next.plannedStart) });
+  return roomRates(words, room)[0] ?? '';
 }
 
 function alertOf({ t }: Words, { overdue, doubleBooked, featured }: RoomStatus): string | undefined {
@@ -38,7 +40,10 @@ export function tileFacts(words: Words, status: RoomStatus): TileFacts {
     roomId: room.id,
     name: room.name,
     state,
-    headline: guests.map((account) => guestName(words, account)).join(', ') || room.type,
+    headline:
+      guests.map((account) => guestName(words, account)).join(', ') ||
+      room.type ||
+      words.t('rooms.sleeps', { count: room.capacity }),
     detail: detailOf(words, status),
     alert: alertOf(words, status),
     stays: occupants.length,

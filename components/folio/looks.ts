@@ -5,11 +5,10 @@ import type { Tone } from '@/lib/theme/colors';
 
 export const STANDING_TONES: Record<Standing, Tone> = { due: 'amber', credit: 'blue', held: 'blue', settled: 'green' };
 
-export const METHOD_ICONS: Record<PaymentMethod, IconName> = {
+export const METHOD_ICONS: Partial<Record<PaymentMethod, IconName>> = {
   cash: 'cash',
   card: 'credit-card-outline',
   transfer: 'bank-outline',
-  other: 'dots-horizontal',
 };
 
 export const LINE_EMBLEMS: Record<(Charge | Payment)['kind'], Emblem> = {

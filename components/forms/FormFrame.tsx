@@ -1,12 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
-import { closeSheet } from '@/components/ui/overlays';
+import { closeSheet, hideToast } from '@/components/ui/overlays';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -67,6 +67,8 @@ export function FormSheet({ form, saveLabel, saveTone, sentence, ...sheet }: Sav
 export function FormScreen({ form, saveLabel, saveTone, sentence, ...screen }: SaveProps & ScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The last screen's toast would cover a field.
+  useEffect(hideToast, []);
   usePreventRemove(form.isDirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (form.isSaved()) leave();

@@ -81,7 +81,12 @@ export function ReservationScreen({ roomId, guestId, day }: ReservationParams): 
         <RoomConflict refusal={reservation.refusal} />
       </Card>
       <Card>
-        <MoneyField label={t('stays.deposit')} testID="deposit" {...form.bind('deposit')} />
+        <MoneyField
+          label={t('stays.deposit')}
+          hint={t('stays.depositHint')}
+          testID="deposit"
+          {...form.bind('deposit')}
+        />
         {deposit.trim() !== '' && <MethodField {...form.bind('method')} />}
       </Card>
     </FormScreen>

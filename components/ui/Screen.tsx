@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/lib/theme/paper-theme';
-import { SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
+import { MOTION_MS, SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import { Column, Inline } from './Layout';
@@ -35,6 +36,12 @@ const styles = StyleSheet.create({
   back: { marginLeft: -SPACE.md },
   footer: { borderTopWidth: 1, paddingTop: SPACE.md },
 });
+
+// It starts legible, so that motion never delays a figure.
+const ENTRANCE = {
+  animationName: { from: { opacity: 0.6, transform: [{ translateY: SPACE.sm }] } },
+  animationDuration: MOTION_MS,
+};
 
 /** Goes to the board where there is nothing to go back to, as after a reload. */
 export function goBack(): void {
@@ -80,12 +87,13 @@ export function Frame(props: ScreenProps): ReactElement {
   const { page, card, border } = useColors();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
+  const reducesMotion = useReducedMotion();
   const edges = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: keyboard };
   const footerEdges = { backgroundColor: card, borderColor: border, paddingBottom: SPACE.md + (keyboard ? 0 : bottom) };
   return (
     <View role="main" style={[styles.fill, edges, { backgroundColor: page }]}>
       {props.kind !== 'bare' && <Header {...props} />}
-      {props.children}
+      <Animated.View style={[styles.fill, !reducesMotion && ENTRANCE]}>{props.children}</Animated.View>
       {props.footer !== undefined && (
         <View style={[styles.footer, footerEdges]}>
           <Column gap="sm" style={columnStyle(props)}>

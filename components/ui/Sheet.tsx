@@ -53,7 +53,7 @@ export function Sheet({ title, subtitle, footer, onDismiss, tall, children, ...e
   const bounds = { [tall ? 'height' : 'maxHeight']: room, paddingBottom: keyboard ? 0 : insets.bottom };
   return (
     <Backdrop onDismiss={dismiss} style={styles.center}>
-      <View role="dialog" aria-modal aria-label={title} style={styles.area}>
+      <View id="sheet" role="dialog" aria-modal aria-label={title} style={styles.area}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}

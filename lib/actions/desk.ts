@@ -1,4 +1,4 @@
-import type { Books } from '@/lib/domain/books/books';
+import { latestRow, type Books } from '@/lib/domain/books/books';
 import { accountExists, readAccount, type Account } from '@/lib/domain/folio/account';
 import type { Tier } from '@/lib/domain/plans';
 import type { Changes, Row, TableName, Tables, Unstamped } from '@/lib/domain/records/tables';
@@ -59,7 +59,7 @@ export function rehearse<Input, Result>(
       return row;
     },
     need(table, id) {
-      const row = pendingIn(table).find((other) => other.id === id) ?? books.get(table, id);
+      const row = latestRow(books, pending, table, id);
       if (!row) throw new Refusal('common.refused.notFound');
       return row;
     },

@@ -28,10 +28,11 @@ export function placeName({ t }: Words, { room, rental }: Pick<FolioOwner, 'room
 export const rateText = ({ t, format }: Words, rateType: RateType, rate: number): string =>
   t(`rooms.per.${rateType}`, { amount: format.money(rate) });
 
-export function roomDetails(words: Words, room: Room): string {
-  const rates = offeredRateTypes(room).map((rateType) => rateText(words, rateType, rateOf(room, rateType) ?? 0));
-  return joinDetails(room.type, words.t('rooms.sleeps', { count: room.capacity }), ...rates);
-}
+export const roomRates = (words: Words, room: Room): string[] =>
+  offeredRateTypes(room).map((rateType) => rateText(words, rateType, rateOf(room, rateType) ?? 0));
+
+export const roomDetails = (words: Words, room: Room): string =>
+  joinDetails(room.type, words.t('rooms.sleeps', { count: room.capacity }), ...roomRates(words, room));
 
 export function periodText(
   { format }: Words,

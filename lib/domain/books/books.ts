@@ -23,6 +23,17 @@ export interface WritableBooks extends Books {
   apply(changes: Changes): void;
 }
 
+/** A row as an action under way has left it: its pending version, or else the saved one. */
+export function latestRow<Table extends TableName>(
+  books: Books,
+  pending: Tables,
+  table: Table,
+  id: string | undefined,
+): Row<Table> | undefined {
+  const rows: Row<Table>[] | undefined = pending[table];
+  return rows?.find((row) => row.id === id) ?? books.get(table, id);
+}
+
 function keyById(rows: readonly Row[]): Map<string, Row> {
   const byId = new Map<string, Row>();
   for (const row of rows) byId.set(row.id, row);

@@ -1,4 +1,4 @@
-import type { Books } from '../books/books';
+import { latestRow, type Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
 import type { BikeRental } from '../records/bikes';
 import type { Guest, Room, Stay } from '../records/lodging';
@@ -41,15 +41,10 @@ export function totalsIncomplete(books: Books): boolean {
 }
 
 export function ownerOf(books: Books, id: string, pending: Tables = {}): FolioOwner {
-  const stay = pending.stays?.find((row) => row.id === id) ?? books.get('stays', id);
-  const rental = pending.bikeRentals?.find((row) => row.id === id) ?? books.get('bikeRentals', id);
-  return {
-    id,
-    stay,
-    rental,
-    guest: books.get('guests', (stay ?? rental)?.guestId),
-    room: books.get('rooms', stay?.roomId),
-  };
+  const stay = latestRow(books, pending, 'stays', id);
+  const rental = latestRow(books, pending, 'bikeRentals', id);
+  const guest = latestRow(books, pending, 'guests', (stay ?? rental)?.guestId);
+  return { id, stay, rental, guest, room: latestRow(books, pending, 'rooms', stay?.roomId) };
 }
 
 /** Nothing has been billed yet, so money taken is a deposit rather than credit. */

@@ -1,7 +1,9 @@
 const { test: base, expect } = require('@playwright/test');
+const { deskAt } = require('./desk');
 
 /** Every test fails on a console error, an uncaught exception or a request that leaves the app's origin. */
 const test = base.extend({
+  desk: ({ page }, use) => use(deskAt(page)),
   context: async ({ context, baseURL }, use) => {
     const faults = [];
     const { host } = new URL(baseURL);
