@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
 import { useProperty } from '@/lib/hooks/use-property';
+import { useReminderSchedule } from '@/lib/hooks/use-reminders';
+import { useSyncListener } from '@/lib/hooks/use-sync';
 import { useWarmUp } from '@/lib/hooks/use-warm-up';
 import { useColors } from '@/lib/theme/paper-theme';
 
@@ -10,6 +12,8 @@ export function AppStack(): ReactElement {
   const { page } = useColors();
   const hasProperty = useProperty() !== undefined;
   useWarmUp();
+  useReminderSchedule();
+  useSyncListener();
   return (
     <Stack
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}

@@ -23,6 +23,8 @@ const PLAN_GATES = {
 
 export type Feature = keyof typeof PLAN_GATES;
 
+export const planNeeded = (feature: Feature): Exclude<Tier, 'free'> => PLAN_GATES[feature];
+
 export function hasFeature(tier: Tier, feature: Feature): boolean {
   return TIERS.indexOf(tier) >= TIERS.indexOf(PLAN_GATES[feature]);
 }

@@ -38,6 +38,11 @@ export const common = {
   },
   tabs: { index: 'Board', calendar: 'Calendar', payments: 'Payments', reports: 'Reports', settings: 'Settings' },
   failed: 'That did not work: {{cause}}',
+  gate: {
+    plan: 'Not on your plan',
+    seePlans: 'See plans',
+    manager: 'For managers',
+  },
   refused: {
     notFound: 'That record is not on this device. Nothing was changed.',
     managerOnly: 'Only a manager can do this.',

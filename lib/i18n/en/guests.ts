@@ -1,6 +1,5 @@
 export const guests = {
   title: 'Guests',
-  subtitle: 'Details and balances',
   guest: 'Guest',
   add: 'Add guest',
   edit: 'Edit guest',

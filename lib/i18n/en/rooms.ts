@@ -1,6 +1,5 @@
 export const rooms = {
   title: 'Rooms & Rates',
-  subtitle: 'Names, sizes and prices',
   room: 'Room',
   named: 'Room {{name}}',
   add: 'Add room',

@@ -1,5 +1,21 @@
 export const settings = {
   title: 'Settings',
   subtitle: 'The property, its data and this device',
-  manage: 'Manage',
+  groups: { manage: 'Manage', property: 'Property', device: 'This device', about: 'About' },
+  rows: {
+    guests: { title: 'Guests', details: 'Details and balances' },
+    rooms: { title: 'Rooms & Rates', details: 'Names, sizes and prices' },
+    expenses: { title: 'Expenses', details: 'What the property spends' },
+    bikes: { title: 'Bikes', details: 'Motorbikes and their rentals' },
+    staff: { title: 'Staff & Shifts', details: 'PINs, cash counts and handovers' },
+    channels: { title: 'Channels', details: 'Booking sites and their commission' },
+    business: { title: 'Business details', details: 'Name, address, logo, currency and time zone' },
+    tax: { title: 'Tax and invoices', details: 'Tax rate and invoice numbers' },
+    declaration: { title: 'Guest-stay declaration', details: 'Required fields and export' },
+    reminders: { title: 'Checkout reminders', details: 'The time of day to be reminded' },
+    sync: { title: 'Sync', details: 'Other devices on this Wi-Fi' },
+    guide: { title: 'User guide', details: 'How the desk’s jobs are done' },
+    plans: { title: 'Plans', details: 'Free, Pro, Business and Remove Ads' },
+  },
+  theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
 } as const;
