@@ -20,7 +20,7 @@ export function Backdrop({ onDismiss, style, children }: BackdropProps): ReactEl
   const bottom = useKeyboardHeight();
   useDismissKey(onDismiss);
   return (
-    <View style={StyleSheet.absoluteFill} accessibilityViewIsModal>
+    <View style={StyleSheet.absoluteFill}>
       <Pressable
         accessible={false}
         tabIndex={-1}

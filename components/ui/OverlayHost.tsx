@@ -15,19 +15,28 @@ function TapShield(): ReactElement | null {
   return isUp ? <View testID="tap-shield" style={StyleSheet.absoluteFill} /> : null;
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' } });
+
+/** A covered layer is out of reach of screen readers and, by `inert` in a browser, of the Tab key. */
+function Layer({ covered, children }: { covered: boolean; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.layer} aria-hidden={covered} {...{ inert: covered }}>
+      {children}
+    </View>
+  );
+}
 
 /** The screens, and above them the toast, the sheet and the dialog. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const { sheet, dialog, toast, closings } = useOverlays();
   return (
     <>
-      <View style={styles.fill} aria-hidden={Boolean(sheet ?? dialog)}>
+      <Layer covered={Boolean(sheet ?? dialog)}>
         {children}
         {toast && <ToastBar toast={toast} />}
-      </View>
+      </Layer>
       {closings > 0 && <TapShield key={closings} />}
-      {sheet}
+      {sheet && <Layer covered={Boolean(dialog)}>{sheet}</Layer>}
       {dialog}
     </>
   );

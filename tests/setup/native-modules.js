@@ -12,3 +12,15 @@ jest.mock('expo-crypto', () => {
   const { randomFillSync, randomUUID } = require('node:crypto');
   return { ...jest.requireActual('expo-crypto'), getRandomValues: (array) => randomFillSync(array), randomUUID };
 });
+
+for (const [name, fake] of [
+  ['DatePicker', 'datePicker'],
+  ['MaterialDatePicker', 'datePicker'],
+  ['TimePicker', 'timePicker'],
+  ['MaterialTimePicker', 'timePicker'],
+]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({
+    __esModule: true,
+    default: require('../fakes/android-pickers')[fake],
+  }));
+}
