@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ChannelField } from '@/components/channels/ChannelField';
 import { MethodField } from '@/components/folio/MoneyFields';
 import { CheckField, ChoiceField } from '@/components/forms/ChoiceField';
 import { FieldPair } from '@/components/forms/Field';
@@ -88,6 +89,7 @@ export function ReservationScreen({ roomId, guestId, day }: ReservationParams): 
           {...form.bind('deposit')}
         />
         {deposit.trim() !== '' && <MethodField {...form.bind('method')} />}
+        <ChannelField {...form.bind('channelId')} />
       </Card>
     </FormScreen>
   );

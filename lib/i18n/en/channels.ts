@@ -1,1 +1,21 @@
-export const channels = {} as const;
+export const channels = {
+  title: 'Channels',
+  channel: 'Channel',
+  direct: 'Direct',
+  unknown: 'Unknown channel',
+  add: 'Add channel',
+  edit: 'Edit channel',
+  saved: '{{name}} saved',
+  name: 'Channel name',
+  percent: 'Commission (%)',
+  percentHint: 'Of room charges, after discounts and without tax. Stays already booked keep their percentage.',
+  commission: '{{percent}}% commission',
+  delete: {
+    label: 'Delete channel',
+    title: 'Delete {{name}}?',
+    message: 'It will no longer be offered on reservations. Stays booked through it keep their commission.',
+    done: 'Channel deleted',
+  },
+  empty: { title: 'No channels yet', message: 'Add a booking site or an agent, then choose it on a reservation.' },
+  refused: { nameTaken: 'Another channel has this name.' },
+} as const;

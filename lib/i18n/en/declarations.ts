@@ -1,1 +1,13 @@
-export const declarations = {} as const;
+export const declarations = {
+  title: 'Guest-stay declaration',
+  required: 'Required fields',
+  requiredHint: 'The guest form will not save without the fields ticked here.',
+  export: 'Stays to declare',
+  stays_one: '{{count}} stay had its guest in the house on these dates.',
+  stays_other: '{{count}} stays had their guests in the house on these dates.',
+  none: 'No guest was in the house on these dates.',
+  gaps_one: '{{count}} guest lacks a required field, which will be blank in the file.',
+  gaps_other: '{{count}} guests lack a required field, which will be blank in the file.',
+  missing: 'Missing: {{fields}}',
+  incomplete: 'Some stays or guests could not be read, so the file may be incomplete. See Data needing review.',
+} as const;

@@ -1,1 +1,48 @@
-export const reports = {} as const;
+export const reports = {
+  title: 'Reports',
+  subtitle: 'What came in, what is owed and what went out',
+  range: {
+    label: 'Date range',
+    first: 'From',
+    last: 'To',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+  },
+  sections: {
+    revenue: 'Revenue',
+    methods: 'Payments by method',
+    outstanding: 'Outstanding balances',
+    expenses: 'Expenses',
+    commissions: 'Commissions',
+  },
+  received: 'Money received',
+  billed: 'Charges billed',
+  owedOn: 'Owed at the end of {{day}}',
+  more_one: '{{count}} more, listed in the export',
+  more_other: '{{count}} more, listed in the export',
+  chart: {
+    day: 'By day. The highest is {{amount}}, on {{when}}.',
+    month: 'By month. The highest is {{amount}}, in {{when}}.',
+  },
+  empty: {
+    revenue: 'No money came in or went back on these dates.',
+    outstanding: 'Nobody owed anything.',
+    expenses: 'No expenses on these dates.',
+    commissions: 'No rooms were billed through a channel on these dates.',
+  },
+  export: 'Export CSV',
+  incomplete: 'Some records could not be read, so these totals may be incomplete. See Data needing review.',
+  columns: {
+    kind: 'Type',
+    owedSince: 'Owed since',
+    roomRevenue: 'Room revenue',
+    arrival: 'Arrival',
+    departure: 'Departure',
+    status: 'Status',
+  },
+  refused: {
+    backwards: 'The end is before the start.',
+    tooLong: 'Choose at most {{years}} years.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { DeclarationScreen as default } from '@/components/declarations/DeclarationScreen';

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { DateField } from '@/components/forms/DateField';
+import { DeleteButton } from '@/components/forms/DeleteButton';
+import { FormSheet } from '@/components/forms/FormFrame';
+import { MoneyField, TextField } from '@/components/forms/TextField';
+import { useActionForm } from '@/components/forms/use-action-form';
+import { useRules } from '@/components/forms/use-rules';
+import { Chips } from '@/components/ui/Chip';
+import { closeSheet, showToast } from '@/components/ui/overlays';
+import type { Expense } from '@/lib/domain/records/expenses';
+import { dayOf, type Day } from '@/lib/domain/time/calendar';
+import { useRecordId } from '@/lib/hooks/use-action';
+import { useDeleteExpense, useSaveExpense } from '@/lib/hooks/use-expenses';
+import { currentInstant } from '@/lib/hooks/use-now';
+import { useWords } from '@/lib/hooks/use-property';
+
+export function ExpenseSheet({ expense, onSaved }: { expense?: Expense; onSaved(date: Day): void }): ReactElement {
+  const { t, format } = useWords();
+  const rules = useRules();
+  const id = useRecordId(expense?.id);
+  const saveExpense = useSaveExpense();
+  const deleteExpense = useDeleteExpense();
+  const form = useActionForm({
+    schema: z.object({ amount: rules.positiveMoney, category: rules.text, date: rules.day, note: rules.optionalNote }),
+    defaults: {
+      amount: format.typed(expense?.amount),
+      category: expense?.category ?? '',
+      date: expense?.date ?? dayOf(currentInstant(), format.zone),
+      note: expense?.note ?? '',
+    },
+    async save({ note = '', ...fields }) {
+      await saveExpense.run({ id, note, ...fields });
+      closeSheet();
+      onSaved(fields.date);
+      showToast({ message: t('expenses.saved') });
+    },
+  });
+  const usual = Object.values(t('expenses.categories', { returnObjects: true }));
+  return (
+    <FormSheet
+      icon="receipt-text-outline"
+      tone="brand"
+      title={t(expense ? 'expenses.edit' : 'expenses.add')}
+      form={form}
+      saveLabel={form.read && t('expenses.saveAmount', { amount: format.money(form.read.amount) })}
+    >
+      <MoneyField label={t('common.amount')} testID="amount" {...form.bind('amount')} />
+      <TextField label={t('expenses.category')} {...form.bind('category')} />
+      <Chips<string>
+        label={t('expenses.usual')}
+        options={usual.map((label) => ({ label, value: label }))}
+        {...form.bind('category')}
+      />
+      <DateField label={t('common.date')} {...form.bind('date')} />
+      <TextField label={t('common.note')} multiline {...form.bind('note')} />
+      {expense && (
+        <DeleteButton
+          texts={t('expenses.delete', { returnObjects: true, amount: format.money(expense.amount) })}
+          form={form}
+          remove={() => deleteExpense.run(id)}
+        />
+      )}
+    </FormSheet>
+  );
+}

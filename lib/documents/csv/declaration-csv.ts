@@ -1,0 +1,29 @@
+import type { OutgoingFile } from '@/lib/device/save-file-types';
+import type { Books } from '@/lib/domain/books/books';
+import { DECLARATION_FIELDS, arrivalOf, buildDeclaration, departureOf } from '@/lib/domain/declarations';
+import { ownerOf } from '@/lib/domain/folio/account';
+import type { DayRange } from '@/lib/domain/reports/range';
+import { wallClock } from '@/lib/domain/reports/wall-clock';
+import type { Instant } from '@/lib/domain/time/calendar';
+import { idTypeName, type Words } from '../wording';
+import { csvFile, tableOf, type Column } from './csv-file';
+import { ownerColumns } from './owner-columns';
+
+export function declarationCsv(words: Words, books: Books, range: DayRange, now: Instant): OutgoingFile {
+  const { t, format } = words;
+  const clock = wallClock(format.zone);
+  const rows = buildDeclaration(books, range, now).stays.map((stay) => ({ stay, owner: ownerOf(books, stay.id) }));
+  const guestColumns = DECLARATION_FIELDS.map((field): Column<(typeof rows)[number]> => [
+    t(`guests.field.${field}`),
+    ({ owner: { guest } }) => (guest && field === 'idType' ? idTypeName(words, guest.idType) : guest?.[field]),
+  ]);
+  const table = tableOf(rows, [
+    ...ownerColumns(words),
+    ...guestColumns,
+    [t('stays.adults'), ({ stay }) => stay.adults],
+    [t('reports.columns.arrival'), ({ stay }) => clock(arrivalOf(stay))],
+    [t('reports.columns.departure'), ({ stay }) => clock(departureOf(stay))],
+    [t('reports.columns.status'), ({ stay }) => t(`stays.status.${stay.status}`)],
+  ]);
+  return csvFile(t('declarations.title'), range, table);
+}

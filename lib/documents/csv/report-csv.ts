@@ -1,0 +1,80 @@
+import type { OutgoingFile } from '@/lib/device/save-file-types';
+import type { Books } from '@/lib/domain/books/books';
+import { arrivalOf } from '@/lib/domain/declarations';
+import { ownerOf, type FolioOwner } from '@/lib/domain/folio/account';
+import { moneyIn } from '@/lib/domain/folio/folio';
+import { propertyOf } from '@/lib/domain/property';
+import type { DayRange } from '@/lib/domain/reports/range';
+import { buildReport, type ReportSection } from '@/lib/domain/reports/report';
+import { wallClock } from '@/lib/domain/reports/wall-clock';
+import type { Words } from '../wording';
+import { csvFile, tableOf, type Column } from './csv-file';
+import { ownerColumns } from './owner-columns';
+
+export function reportCsv(words: Words, books: Books, range: DayRange, section: ReportSection): OutgoingFile {
+  const { t } = words;
+  const { currency, currencyDigits, timeZone } = propertyOf(books);
+  const report = buildReport(books, range);
+  const clock = wallClock(timeZone);
+  // Looked up once, since translating by the row would take longer than all the rest.
+  const kinds = t('folio.kind', { returnObjects: true });
+  const methods = t('folio.methods', { returnObjects: true });
+
+  const money = <Item>(heading: string, amountOf: (item: Item) => number): Column<Item> => [
+    `${heading} (${currency})`,
+    (item) => amountOf(item) / 10 ** currencyDigits,
+  ];
+  const withOwners = <Item>(items: Item[], folioOf: (item: Item) => string): { item: Item; owner: FolioOwner }[] =>
+    items.map((item) => ({ item, owner: ownerOf(books, folioOf(item)) }));
+
+  const tables = {
+    revenue: () =>
+      tableOf(
+        withOwners(report.revenue.payments, ({ stayId }) => stayId),
+        [
+          [t('common.date'), ({ item }) => clock(item.at)],
+          ...ownerColumns(words),
+          [t('reports.columns.kind'), ({ item }) => kinds[item.kind]],
+          [t('folio.method'), ({ item }) => methods[item.method]],
+          [t('common.note'), ({ item }) => item.note],
+          money(t('common.amount'), ({ item }) => moneyIn(item)),
+        ],
+      ),
+    methods: () =>
+      tableOf(report.methods, [
+        [t('folio.method'), ({ method }) => methods[method]],
+        money(t('folio.totals.received'), ({ received }) => received),
+        money(t('folio.totals.refunded'), ({ refunded }) => refunded),
+        money(t('common.amount'), ({ total }) => total),
+      ]),
+    outstanding: () =>
+      tableOf(
+        withOwners(report.outstanding.folios, ({ id }) => id),
+        [
+          [t('reports.columns.owedSince'), ({ item }) => item.owedSince && clock(item.owedSince)],
+          ...ownerColumns(words),
+          money(t('common.amount'), ({ item }) => item.balance),
+        ],
+      ),
+    expenses: () =>
+      tableOf(report.expenses.items, [
+        [t('common.date'), ({ date }) => date],
+        [t('expenses.category'), ({ category }) => category],
+        [t('common.note'), ({ note }) => note],
+        money(t('common.amount'), ({ amount }) => amount),
+      ]),
+    commissions: () =>
+      tableOf(
+        withOwners(report.commissions.items, ({ stay }) => stay.id),
+        [
+          [t('reports.columns.arrival'), ({ item }) => clock(arrivalOf(item.stay))],
+          ...ownerColumns(words),
+          [t('channels.channel'), ({ item }) => item.channel?.name ?? t('channels.unknown')],
+          money(t('reports.columns.roomRevenue'), ({ item }) => item.roomRevenue),
+          [t('channels.percent'), ({ item }) => item.percent],
+          money(t('common.amount'), ({ item }) => item.amount),
+        ],
+      ),
+  };
+  return csvFile(t(`reports.sections.${section}`), range, tables[section]());
+}

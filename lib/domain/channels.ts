@@ -1,0 +1,12 @@
+import type { Books } from './books/books';
+import type { Channel } from './records/channels';
+import { naturalKey } from './text';
+import { ascending } from './time/calendar';
+
+/** The channels that take bookings, by name. */
+export function activeChannels(books: Books): Channel[] {
+  return books
+    .all('channels')
+    .filter(({ deleted }) => !deleted)
+    .sort((a, b) => ascending(naturalKey(a.name), naturalKey(b.name)));
+}

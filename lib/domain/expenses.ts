@@ -1,0 +1,23 @@
+import type { Books } from './books/books';
+import { groupIndex } from './books/group-index';
+import { propertyOf } from './property';
+import type { Expense } from './records/expenses';
+import type { DayRange } from './reports/range';
+import { ascending, dayOf, firstOfMonth, shiftDay, shiftMonth } from './time/calendar';
+
+const expensesInMonth = groupIndex('expenses', ({ date, deleted }) => (deleted ? undefined : firstOfMonth(date)));
+
+/** Oldest first, each dated with a day on the property's calendar. */
+export function expensesWithin(books: Books, { first, last }: DayRange): Expense[] {
+  const { timeZone } = propertyOf(books);
+  const found: Expense[] = [];
+  // A backup may date an expense with an instant, whose day here can be the one before or after its day in UTC.
+  const end = shiftDay(last, 1);
+  for (let month = firstOfMonth(shiftDay(first, -1)); month <= end; month = shiftMonth(month, 1)) {
+    for (const expense of expensesInMonth(books, month)) {
+      const date = expense.date.includes('T') ? dayOf(expense.date, timeZone) : expense.date;
+      if (date >= first && date <= last) found.push({ ...expense, date });
+    }
+  }
+  return found.sort((a, b) => ascending(a.date, b.date) || ascending(a.updatedAt, b.updatedAt));
+}

@@ -1,0 +1,31 @@
+import { Refusal } from '../refusal';
+import { firstOfMonth, lastOfMonth, shiftMonth, type Day } from '../time/calendar';
+
+/** Days on the property's calendar, both included. */
+export interface DayRange {
+  first: Day;
+  last: Day;
+}
+
+const MAX_YEARS = 10;
+
+export const monthRange = (day: Day): DayRange => ({ first: firstOfMonth(day), last: lastOfMonth(day) });
+
+export const QUICK_RANGES = {
+  thisMonth: monthRange,
+  lastMonth: (today) => monthRange(shiftMonth(today, -1)),
+  thisYear: (today) => ({ first: `${today.slice(0, 4)}-01-01`, last: `${today.slice(0, 4)}-12-31` }),
+} satisfies Record<string, (today: Day) => DayRange>;
+
+export type QuickRange = keyof typeof QUICK_RANGES;
+
+export function rangeRefusal({ first, last }: DayRange): Refusal | undefined {
+  if (last < first) return new Refusal('reports.refused.backwards', { field: 'last' });
+  if (last < shiftMonth(first, MAX_YEARS * 12)) return undefined;
+  return new Refusal('reports.refused.tooLong', { field: 'last', values: { years: MAX_YEARS } });
+}
+
+export function checkRange(range: DayRange): void {
+  const refusal = rangeRefusal(range);
+  if (refusal) throw refusal;
+}

@@ -1,0 +1,71 @@
+import type { Books } from '../books/books';
+import { expensesWithin } from '../expenses';
+import { totalsIncomplete } from '../folio/account';
+import { debtsAsOf, type BalanceGroup } from '../folio/balances';
+import { takingsWithin, type Takings } from '../folio/ledger';
+import { sumOf } from '../money/arithmetic';
+import { propertyOf } from '../property';
+import type { Expense } from '../records/expenses';
+import { periodOfDays } from '../time/calendar';
+import { billChangesWithin, commissionsOn, totalBilled, type Commission } from './billing';
+import { checkRange, type DayRange } from './range';
+import { revenueTrend, totalsByMethod, type MethodTotal, type Trend } from './revenue';
+
+interface Subtotal {
+  name: string;
+  total: number;
+}
+
+interface Costs<Item> {
+  items: Item[];
+  /** Largest first. */
+  groups: Subtotal[];
+  total: number;
+}
+
+/** The screen and the exports both show this, which is why their totals agree. */
+export interface Report {
+  revenue: Takings;
+  billed: number;
+  trend: Trend;
+  methods: MethodTotal[];
+  outstanding: BalanceGroup;
+  expenses: Costs<Expense>;
+  commissions: Costs<Commission>;
+  /** A row that these figures may depend on was set aside. */
+  incomplete: boolean;
+}
+
+export type ReportSection = 'revenue' | 'methods' | 'outstanding' | 'expenses' | 'commissions';
+
+const COST_TABLES = ['expenses', 'stays', 'channels'];
+
+function costsBy<Item extends { amount: number }>(items: Item[], nameOf: (item: Item) => string): Costs<Item> {
+  const groups = new Map<string, Subtotal>();
+  for (const item of items) {
+    const name = nameOf(item);
+    const group = groups.get(name.toLowerCase()) ?? { name, total: 0 };
+    group.total += item.amount;
+    groups.set(name.toLowerCase(), group);
+  }
+  const total = sumOf(items, ({ amount }) => amount);
+  return { items, groups: Array.from(groups.values()).sort((a, b) => b.total - a.total), total };
+}
+
+export function buildReport(books: Books, range: DayRange): Report {
+  checkRange(range);
+  const { timeZone } = propertyOf(books);
+  const period = periodOfDays(range.first, range.last, timeZone);
+  const revenue = takingsWithin(books, period);
+  const billChanges = billChangesWithin(books, period);
+  return {
+    revenue,
+    billed: totalBilled(billChanges),
+    trend: revenueTrend(revenue.payments, range, timeZone),
+    methods: totalsByMethod(revenue.payments),
+    outstanding: debtsAsOf(books, period.end),
+    expenses: costsBy(expensesWithin(books, range), ({ category }) => category),
+    commissions: costsBy(commissionsOn(books, billChanges), ({ channel }) => channel?.name ?? ''),
+    incomplete: totalsIncomplete(books) || books.all('quarantine').some(({ table }) => COST_TABLES.includes(table)),
+  };
+}

@@ -1,0 +1,22 @@
+import { exportReport } from '@/lib/actions/reports';
+import { ownerOf, type FolioOwner } from '@/lib/domain/folio/account';
+import type { DayRange } from '@/lib/domain/reports/range';
+import { buildReport, type Report, type ReportSection } from '@/lib/domain/reports/report';
+import { useIsManager } from './use-access';
+import { useBooks } from './use-books';
+import { useCsvExport } from './use-csv';
+import { useStore } from './use-store';
+
+/** Undefined for anybody but a manager. */
+export function useReport(range: DayRange): Report | undefined {
+  const isAllowed = useIsManager();
+  return useBooks(['report', range, isAllowed], (books) => (isAllowed ? buildReport(books, range) : undefined));
+}
+
+/** Names the few folios of a report that are shown. */
+export function useOwnerLookup(): (folioId: string) => FolioOwner {
+  const store = useStore();
+  return (folioId) => ownerOf(store.books, folioId);
+}
+
+export const useExportReport = () => useCsvExport<{ range: DayRange; section: ReportSection }>(exportReport);
