@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Caption, Card } from '@/components/ui/Card';
 import { PlanOffer } from '@/components/ui/Gate';
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
@@ -126,9 +126,10 @@ export function ReportSections({ range }: { range: DayRange }): ReactNode {
           />
         </Section>
       ) : (
-        <Card title={t('reports.sections.commissions')} icon={ICONS.commissions}>
+        <>
+          <Caption>{t('reports.sections.commissions')}</Caption>
           <PlanOffer feature="commissions" />
-        </Card>
+        </>
       )}
     </>
   );

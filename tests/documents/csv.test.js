@@ -76,6 +76,13 @@ test('an empty range gives a header alone, and a bad one is refused', async () =
   expect((await hotel.refusal(() => section('revenue', { range }))).key).toBe('reports.refused.backwards');
 });
 
+test('reports are exported on any plan, but not by the desk', async () => {
+  hotel.tier = 'free';
+  expect(await section('methods')).toHaveLength(4);
+  hotel.staffId = await hotel.addStaff('desk');
+  expect((await hotel.refusal(() => section('methods'))).key).toBe('common.refused.managerOnly');
+});
+
 test('the declaration lists those who were in the house, and who lacks a required field', async () => {
   const guest = { fullName: 'Lan', idType: 'passport', idNumber: 'C123', nationality: 'Việt Nam', phone: '+84 90' };
   hotel.setClock('2027-05-28 14:00');

@@ -104,6 +104,12 @@ describe('commissions', () => {
     expect(activeChannels(hotel.books)).toEqual([]);
   });
 
+  test('a restored stay without a percentage takes that of its channel', async () => {
+    const [stay, { id: channelId }] = [await hotel.walkIn(), await channel()];
+    await hotel.put('stays', { ...hotel.stay(stay), channelId });
+    expect(month(6).commissions.total).toBe(1500);
+  });
+
   test('a later discount comes off its own month, and the months add up to the whole', async () => {
     const stay = await hotel.walkIn({ channelId: (await channel()).id, room: { rateNight: 5005 } });
     hotel.setClock('2027-07-01 09:00');

@@ -11,7 +11,7 @@ import type { Period } from '../time/calendar';
 const chargesWithin = periodIndex('charges', (charge) => charge.date);
 
 /** A folio's bill at a period's start and at its end. What the period adds is the difference. */
-export interface BillChange {
+interface BillChange {
   folioId: string;
   before: Folio;
   after: Folio;
