@@ -5,6 +5,7 @@ export const bikeSchema = stamped.extend({
   plate: z.string().min(1),
   model: text,
   dailyRate: amount,
+  /** Only `maintenance` is relied on. Whether a bike is out follows from its rentals. */
   status: z.enum(['available', 'rented', 'maintenance']),
 });
 

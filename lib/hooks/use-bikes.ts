@@ -1,0 +1,27 @@
+import { rentBike, returnBike, saveBike } from '@/lib/actions/bikes';
+import { inHouseStays, readFleet, rentalDays, type Fleet, type InHouseStay } from '@/lib/domain/bikes';
+import { priceLine } from '@/lib/domain/money/arithmetic';
+import { currentTax } from '@/lib/domain/property';
+import type { Bike } from '@/lib/domain/records/bikes';
+import type { Period } from '@/lib/domain/time/calendar';
+import { useAction } from './use-action';
+import { useBooks, useSelected } from './use-books';
+
+export const useFleet = (): Fleet => useBooks(['fleet'], readFleet);
+
+export const useBike = (id: string | undefined): Bike | undefined => useSelected((books) => books.get('bikes', id));
+
+export const useInHouseStays = (): InHouseStay[] => useBooks(['in-house'], inHouseStays);
+
+/** What a rental comes to if it ends as planned, at today's tax. */
+export function useRentalQuote(): (terms: Period & { dailyRate: number }) => { days: number; total: number } {
+  const tax = useBooks(['current-tax'], currentTax);
+  return (terms) => {
+    const days = rentalDays(terms);
+    return { days, total: priceLine({ qty: days, unitPrice: terms.dailyRate, ...tax }).total };
+  };
+}
+
+export const useSaveBike = () => useAction(saveBike);
+export const useRentBike = () => useAction(rentBike);
+export const useReturnBike = () => useAction(returnBike);
