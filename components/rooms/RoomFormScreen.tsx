@@ -7,6 +7,7 @@ import { MoneyField, TextField } from '@/components/forms/TextField';
 import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { Card } from '@/components/ui/Card';
+import { ManagerGate } from '@/components/ui/Gate';
 import { showToast } from '@/components/ui/overlays';
 import { goBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +16,7 @@ import { useRecordId } from '@/lib/hooks/use-action';
 import { useWords } from '@/lib/hooks/use-property';
 import { useRoom, useSaveRoom } from '@/lib/hooks/use-rooms';
 
-export function RoomFormScreen({ id: existingId }: { id?: string }): ReactElement {
+function RoomForm({ id: existingId }: { id?: string }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
@@ -73,5 +74,14 @@ export function RoomFormScreen({ id: existingId }: { id?: string }): ReactElemen
         </Card>
       )}
     </FormScreen>
+  );
+}
+
+export function RoomFormScreen({ id }: { id?: string }): ReactElement {
+  const { t } = useWords();
+  return (
+    <ManagerGate title={t('rooms.title')}>
+      <RoomForm id={id} />
+    </ManagerGate>
   );
 }

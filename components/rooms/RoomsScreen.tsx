@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pill } from '@/components/ui/Chip';
+import { ManagerGate } from '@/components/ui/Gate';
 import { CardRow } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
 import { roomDetails } from '@/lib/documents/wording';
@@ -8,7 +9,7 @@ import { useWords } from '@/lib/hooks/use-property';
 import { useRooms } from '@/lib/hooks/use-rooms';
 import { NoRooms, openNewRoom } from './NoRooms';
 
-export function RoomsScreen(): ReactElement {
+function RoomList(): ReactElement {
   const words = useWords();
   const { t } = words;
   return (
@@ -28,5 +29,14 @@ export function RoomsScreen(): ReactElement {
         />
       )}
     />
+  );
+}
+
+export function RoomsScreen(): ReactElement {
+  const { t } = useWords();
+  return (
+    <ManagerGate title={t('rooms.title')}>
+      <RoomList />
+    </ManagerGate>
   );
 }

@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorScreen } from '@/components/data/ErrorScreen';
+import { PinGate } from '@/components/staff/PinGate';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { StoreContext, queryClient, useOpenedStore } from '@/lib/hooks/use-store';
 import { FONT_FILES } from '@/lib/theme/fonts';
@@ -28,9 +29,11 @@ function OpenedApp(): ReactElement | null {
   if (!store) return error && <ErrorScreen error={error} retry={async () => void (await refetch())} />;
   return (
     <StoreContext value={store}>
-      <OverlayHost>
-        <AppStack />
-      </OverlayHost>
+      <PinGate>
+        <OverlayHost>
+          <AppStack />
+        </OverlayHost>
+      </PinGate>
     </StoreContext>
   );
 }

@@ -1,0 +1,61 @@
+import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { base32crockford, hex } from '@scure/base';
+import type { Staff } from './records/staff';
+import { Refusal } from './refusal';
+
+// Few, because a phone runs this without a JIT while a guest waits. Another count needs another scheme name.
+const ROUNDS = 1000;
+const SCHEME = 'p1';
+
+export const PIN_DIGITS = { min: 4, max: 8 };
+export const RECOVERY_CODE_BYTES = 10;
+
+const FREE_TRIES = 4;
+const FIRST_WAIT_MS = 30_000;
+const LONGEST_WAIT_MS = 15 * 60_000;
+
+/** A PIN or a code without the spacing, case and look-alike letters that people type it with. */
+function plain(secret: string): string {
+  return secret
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s\-–—]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+}
+
+export function isPin(typed: string): boolean {
+  const digits = typed.normalize('NFKC').replace(/\s/g, '');
+  return /^\d+$/.test(digits) && digits.length >= PIN_DIGITS.min && digits.length <= PIN_DIGITS.max;
+}
+
+export function hashSecret(secret: string, salt: string): string {
+  return [SCHEME, salt, hex.encode(pbkdf2(sha256, plain(secret), salt, { c: ROUNDS }))].join('$');
+}
+
+export const isReadableHash = (hash: string): boolean => new RegExp(`^${SCHEME}\\$[^$]+\\$[0-9a-f]{64}$`).test(hash);
+
+export const recoveryCodeFrom = (bytes: Uint8Array): string =>
+  base32crockford.encode(bytes).replace(/(.{4})(?=.)/g, '$1-');
+
+/** What someone types to show who they are. A recovery code comes with the PIN that it sets. */
+export type Proof = { pin: string } | { code: string; newPin: string };
+
+export const hashFor = (profile: Staff, proof: Proof): string =>
+  'code' in proof ? (profile.recoveryHash ?? '') : profile.pinHash;
+
+/** A refusal that counts as a wrong try. */
+export class WrongSecret extends Refusal {}
+
+export function checkProof(profile: Staff, proof: Proof): void {
+  const [field, typed] = 'code' in proof ? (['code', proof.code] as const) : (['pin', proof.pin] as const);
+  const hash = hashFor(profile, proof);
+  if (hashSecret(typed, hash.split('$')[1] ?? '') !== hash)
+    throw new WrongSecret(`staff.refused.wrong.${field}`, { field });
+}
+
+/** How long the next try must wait, in milliseconds. */
+export function waitAfter(wrongTries: number): number {
+  return wrongTries <= FREE_TRIES ? 0 : Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** (wrongTries - FREE_TRIES - 1));
+}
