@@ -1,0 +1,117 @@
+const { readFileSync } = require('node:fs');
+const { test, expect } = require('./support/fixtures');
+
+async function setPin(desk, pin) {
+  await desk.field('New PIN').fill(pin);
+  await desk.field('New PIN again').fill(pin);
+}
+
+async function enterPin(desk, pin) {
+  await desk.field('PIN').fill(pin);
+  await desk.id('save').click();
+}
+
+async function signIn(desk, name, pin) {
+  await desk.button(new RegExp(`^${name}`)).click();
+  await enterPin(desk, pin);
+}
+
+async function takeRecoveryCode(desk) {
+  const code = await desk.id('recovery-code').innerText();
+  await desk.button('I have written it down').click();
+  return code;
+}
+
+/** Lan, a manager with PIN 2580, ends up signed in on Staff & Shifts. Gives her recovery code. */
+async function setUpManager(desk) {
+  await desk.page.goto('/staff');
+  await desk.button('Set up a manager').click();
+  await desk.field('Name').fill('Lan');
+  await setPin(desk, '2580');
+  await desk.save();
+  const code = await takeRecoveryCode(desk);
+  await expect(desk.text('Signed in as Lan')).toBeVisible();
+  return code;
+}
+
+test('a clerk signs in, runs a shift and hands over, and is kept out of rooms and staff', async ({ desk, page }) => {
+  await desk.open({ plan: 'business' });
+  await setUpManager(desk);
+  await desk.button('Add staff').click();
+  await desk.field('Name').fill('Mai');
+  await setPin(desk, '1234');
+  await desk.save();
+  await expect(desk.toast).toBeVisible();
+  await desk.id('switch-user').click();
+  await expect(page.getByTestId('toast')).toHaveCount(0);
+  await expect(desk.text('Staff & Shifts')).toHaveCount(0);
+
+  await signIn(desk, 'Mai', '1234');
+  await desk.button('Open a shift').click();
+  await expect(desk.button('Add staff')).toHaveCount(0);
+  await desk.id('amount').fill('100');
+  await desk.save();
+  await desk.button('Back').click();
+  await desk.book({ guest: 'Ana Silva', deposit: '20' });
+
+  await page.goto('/rooms/new');
+  await signIn(desk, 'Mai', '1234');
+  await expect(desk.text('Only a manager can do this.')).toBeVisible();
+  await desk.button('Back').click();
+  await desk.tab('settings');
+  await desk.button(/^Staff & Shifts/).click();
+  await desk.button('Close shift').click();
+  await expect(desk.id('cash-expected')).toContainText('$120.00');
+  await desk.id('amount').fill('115');
+  await desk.field('Handover note').fill('Key 4 is missing');
+  await expect(desk.sentence).toHaveText('The drawer is $5.00 short.');
+  await desk.save();
+  await expect(desk.id('handover')).toContainText(/Key 4 is missing.*Mai.*\$5\.00 short/);
+});
+
+test('wrong PINs wait through a restart and a changed clock, and the recovery code gets in', async ({ desk, page }) => {
+  await desk.open({ plan: 'business' });
+  const code = await setUpManager(desk);
+  await desk.id('switch-user').click();
+  await desk.button(/^Lan/).click();
+  for (let tries = 0; tries < 5; tries++) {
+    await enterPin(desk, '0000');
+    await expect(desk.error).toHaveText('That is not the right PIN.');
+    await expect(desk.field('PIN')).toHaveValue('');
+  }
+  await page.reload();
+  await desk.button(/^Lan/).click();
+  for (const moment of ['2026-01-01T00:00:00Z', '2028-01-01T00:00:00Z']) {
+    await desk.setClock(moment);
+    await enterPin(desk, '2580');
+    await expect(desk.field('PIN')).toHaveValue('');
+    await expect(desk.error).toContainText(/try again in \d+ seconds/);
+  }
+
+  await desk.button('Forgot your PIN?').click();
+  await desk.field('Recovery code').fill(code.toLowerCase());
+  await setPin(desk, '4444');
+  await desk.save();
+  expect(await takeRecoveryCode(desk)).not.toBe(code);
+  await desk.id('switch-user').click();
+  await signIn(desk, 'Lan', '4444');
+  await expect(desk.text('Signed in as Lan')).toBeVisible();
+});
+
+test('a restore without the signed-in manager signs her out, and her PIN brings her back', async ({ desk, page }) => {
+  await desk.open({ plan: 'business' });
+  await setUpManager(desk);
+  await desk.button('Back').click();
+  await desk.tab('settings');
+  const backup = readFileSync('tests/fixtures/format-1.backup', 'utf8');
+  const buffer = Buffer.from(backup.replace('"active":false', '"active":true'));
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), desk.id('restore-backup').click()]);
+  await chooser.setFiles({ name: 'desk-only.json', mimeType: 'application/json', buffer });
+  await desk.id('confirm').click();
+  await expect(desk.text('The records have no active manager.')).toBeVisible();
+
+  await page.goto('/rooms');
+  await expect(desk.button('Set up a manager')).toHaveCount(0);
+  await signIn(desk, 'Lan', '2580');
+  await expect(desk.id('add-room')).toBeVisible();
+});

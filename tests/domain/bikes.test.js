@@ -1,0 +1,123 @@
+const { rentBike, returnBike, saveBike } = require('@/lib/actions/bikes');
+const { readFleet } = require('@/lib/domain/bikes');
+const { createBooks } = require('@/lib/domain/books/books');
+const { rehearse } = require('@/lib/actions/desk');
+const { openHotel } = require('../support/hotel');
+
+const WAVE = { id: 'wave', plate: '59-X1 123.45', model: 'Wave', dailyRate: 1500, inMaintenance: false };
+
+let hotel;
+beforeEach(async () => {
+  hotel = await openHotel({ tier: 'free' });
+  await hotel.do(saveBike, WAVE);
+});
+
+async function rent({ deposit, ...fields } = {}) {
+  const { account } = await hotel.do(rentBike, {
+    id: hotel.newId(),
+    bikeId: 'wave',
+    guest: { fullName: 'Ben Thomas' },
+    start: hotel.now,
+    end: hotel.at('2027-06-12 14:00'),
+    dailyRate: 1500,
+    deposit: deposit && { amount: deposit, method: 'card' },
+    ...fields,
+  });
+  return account.id;
+}
+
+const giveBack = (rentalId, end = hotel.now) => hotel.do(returnBike, { rentalId, end, description: 'Wave' });
+const status = () => readFleet(hotel.books).bikes[0].status;
+const refused = async (attempt) => (await hotel.refusal(attempt)).key;
+
+test.each([
+  [{ minutes: 0 }, 1],
+  [{ hours: 24 }, 1],
+  [{ hours: 24, minutes: 1 }, 2],
+  [{ days: 3 }, 3],
+])('a bike out for %j costs %i days', async (time, days) => {
+  const rental = await rent();
+  hotel.wait(time);
+  expect(await giveBack(rental)).toMatchObject({ days, total: days * 1500 });
+  expect(hotel.account(rental)).toMatchObject({ standing: 'due', folio: { balance: days * 1500 } });
+});
+
+test('without a stay, the deposit is held and then set against the charge with its tax', async () => {
+  await hotel.setTax(10);
+  const rental = await rent({ deposit: 5000 });
+  expect(hotel.account(rental).standing).toBe('held');
+  expect(hotel.folio(rental).lines[0].record).toMatchObject({ kind: 'deposit', method: 'card', amount: 5000 });
+  hotel.wait({ days: 2 });
+  await giveBack(rental);
+  expect(hotel.account(rental)).toMatchObject({ standing: 'credit', folio: { balance: -1700 } });
+  expect(readFleet(hotel.books).unsettledIds).toEqual([rental]);
+  await hotel.refund(rental, 1700);
+  expect(readFleet(hotel.books).unsettledIds).toEqual([]);
+});
+
+describe('rented by a guest who is checked in', () => {
+  let stay, rental;
+  beforeEach(async () => {
+    stay = await hotel.walkIn();
+    rental = await rent({ guest: { id: hotel.stay(stay).guestId }, deposit: 5000 });
+  });
+
+  test('the charge goes to the stay, and the whole deposit is left to refund', async () => {
+    expect(hotel.checkOutTerms(stay).bikesOut).toHaveLength(1);
+    await giveBack(rental);
+    expect([hotel.balance(stay), hotel.balance(rental)]).toEqual([11500, -5000]);
+    expect(hotel.checkOutTerms(stay).bikesOut).toEqual([]);
+  });
+
+  test('after check-out, it goes to the rental', async () => {
+    await hotel.checkOut(stay, { basis: 'booked' });
+    await giveBack(rental);
+    expect([hotel.balance(stay), hotel.balance(rental)]).toEqual([10000, -3500]);
+  });
+});
+
+test('a bike is out for as long as a rental is open, whatever its own row says', async () => {
+  const rental = await rent();
+  await hotel.do(saveBike, WAVE);
+  expect([status(), await refused(rent)]).toEqual(['rented', 'bikes.refused.rented']);
+  await hotel.put('bikes', { ...WAVE, status: 'rented' });
+  await giveBack(rental);
+  expect(status()).toBe('available');
+  await hotel.do(saveBike, { ...WAVE, inMaintenance: true });
+  expect([status(), await refused(rent)]).toEqual(['maintenance', 'bikes.refused.maintenance']);
+});
+
+test('saving twice takes one deposit, and returning twice charges once', async () => {
+  await rent({ id: 'once', deposit: 5000 });
+  await rent({ id: 'once', deposit: 5000 });
+  await giveBack('once');
+  expect(await refused(() => giveBack('once'))).toBe('bikes.refused.returned');
+  expect(hotel.folio('once')).toMatchObject({ received: 5000, billed: 1500 });
+});
+
+test('two devices that each return the bike post one and the same charge', async () => {
+  const input = { rentalId: await rent(), end: hotel.now, description: '' };
+  const [first, second] = ['a', 'b'].map((deviceId) => {
+    const actor = { ...hotel.actor, deviceId };
+    return rehearse(createBooks(hotel.snapshot()), actor, returnBike, input).changes.put.charges[0].id;
+  });
+  expect(first).toBe(second);
+});
+
+test('a return entered late is charged to the time that the bike came back', async () => {
+  const rental = await rent();
+  hotel.wait({ days: 2 });
+  expect(await refused(() => giveBack(rental, hotel.at('2027-06-13 09:00')))).toBe('bikes.refused.futureReturn');
+  expect(await refused(() => giveBack(rental, hotel.at('2027-06-09 09:00')))).toBe('stays.refused.endBeforeStart');
+  expect((await giveBack(rental, hotel.at('2027-06-11 09:00'))).days).toBe(1);
+});
+
+test('a rental that has not started can be returned', async () => {
+  expect((await giveBack(await rent({ start: hotel.at('2027-06-11 09:00') }))).days).toBe(1);
+});
+
+test('an end before the start and a plate in use are refused', async () => {
+  expect(await refused(() => rent({ end: hotel.now }))).toBe('stays.refused.endBeforeStart');
+  const twin = { ...WAVE, id: 'twin', plate: '59x1 12345' };
+  expect(await refused(() => hotel.do(saveBike, twin))).toBe('bikes.refused.plateTaken');
+});
