@@ -42,6 +42,8 @@ export const recoveryCodeFrom = (bytes: Uint8Array): string =>
 /** What someone types to show who they are. A recovery code comes with the PIN that it sets. */
 export type Proof = { pin: string } | { code: string; newPin: string };
 
+export const fieldOf = (proof: Proof): 'code' | 'pin' => ('code' in proof ? 'code' : 'pin');
+
 export const hashFor = (profile: Staff, proof: Proof): string =>
   'code' in proof ? (profile.recoveryHash ?? '') : profile.pinHash;
 
@@ -49,7 +51,8 @@ export const hashFor = (profile: Staff, proof: Proof): string =>
 export class WrongSecret extends Refusal {}
 
 export function checkProof(profile: Staff, proof: Proof): void {
-  const [field, typed] = 'code' in proof ? (['code', proof.code] as const) : (['pin', proof.pin] as const);
+  const field = fieldOf(proof);
+  const typed = 'code' in proof ? proof.code : proof.pin;
   const hash = hashFor(profile, proof);
   if (hashSecret(typed, hash.split('$')[1] ?? '') !== hash)
     throw new WrongSecret(`staff.refused.wrong.${field}`, { field });

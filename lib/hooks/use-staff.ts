@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { saveStaff, signIn, type DeviceSecrets, type SavedProfile, type StaffInput } from '@/lib/actions/staff';
 import { randomBytes } from '@/lib/device/random';
-import { RECOVERY_CODE_BYTES, hashFor, recoveryCodeFrom, type Proof } from '@/lib/domain/pins';
+import { RECOVERY_CODE_BYTES, fieldOf, hashFor, recoveryCodeFrom, type Proof } from '@/lib/domain/pins';
 import type { Staff } from '@/lib/domain/records/staff';
 import { usesPins } from '@/lib/domain/roles';
 import { isUnclaimed, lacksManager, managersToRemember, signInProfiles, sortedStaff } from '@/lib/domain/staff';
@@ -66,9 +66,8 @@ export function useSaveStaff(): (input: StaffInput) => Promise<void> {
 
 export function useSignIn(): (profile: Staff, proof: Proof) => Promise<void> {
   const { run } = useAction(signIn);
-  return async (profile, proof) =>
-    admit(
-      await limitTries(hashFor(profile, proof), () => run({ staffId: profile.id, proof, ...deviceSecrets() })),
-      true,
-    );
+  return async (profile, proof) => {
+    const attempt = (): Promise<SavedProfile> => run({ staffId: profile.id, proof, ...deviceSecrets() });
+    admit(await limitTries(hashFor(profile, proof), fieldOf(proof), attempt), true);
+  };
 }

@@ -17,16 +17,17 @@ const wrongTries = persistedStore<{ counts: Record<string, number> }>('wrong-tri
 const launchedAt = performance.now();
 const lastWrongAt = new Map<string, number>();
 
-function checkWaitOver(hash: string, count: number): void {
+function checkWaitOver(hash: string, count: number, field: string): void {
   const seconds = Math.ceil(((lastWrongAt.get(hash) ?? launchedAt) + waitAfter(count) - performance.now()) / 1000);
-  if (seconds > 60) throw new Refusal('staff.refused.waitMinutes', { values: { count: Math.ceil(seconds / 60) } });
-  if (seconds > 0) throw new Refusal('staff.refused.waitSeconds', { values: { count: seconds } });
+  if (seconds > 60)
+    throw new Refusal('staff.refused.waitMinutes', { field, values: { count: Math.ceil(seconds / 60) } });
+  if (seconds > 0) throw new Refusal('staff.refused.waitSeconds', { field, values: { count: seconds } });
 }
 
-/** Runs a try at a hash, unless earlier wrong ones still make it wait. */
-export async function limitTries<Result>(hash: string, attempt: () => Promise<Result>): Promise<Result> {
+/** Runs a try at a hash, unless earlier wrong ones still make it wait. The wait is told beside `field`. */
+export async function limitTries<Result>(hash: string, field: string, attempt: () => Promise<Result>): Promise<Result> {
   const { [hash]: count = 0, ...others } = wrongTries.getState().counts;
-  checkWaitOver(hash, count);
+  checkWaitOver(hash, count, field);
   try {
     const result = await attempt();
     if (count > 0) wrongTries.setState({ counts: others });

@@ -13,7 +13,7 @@ async function launch() {
   const { limitTries } = require('@/lib/stores/pin-store');
   await require('@/lib/stores/persisted').settingsLoaded();
   return (hash, isRight) =>
-    limitTries(hash, () => (isRight ? Promise.resolve('in') : Promise.reject(new WrongSecret('wrong')))).catch(
+    limitTries(hash, 'pin', () => (isRight ? Promise.resolve('in') : Promise.reject(new WrongSecret('wrong')))).catch(
       ({ key, details }) => [key.replace('staff.refused.', ''), details.values?.count].join(' ').trim(),
     );
 }
