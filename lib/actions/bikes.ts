@@ -13,7 +13,7 @@ import type { Desk } from './desk';
 import { saveGuest, type GuestFields } from './guests';
 import { eventChargeId, postCharge, postPayment, type Posted } from './posting';
 
-export type BikeInput = Pick<Bike, 'id' | 'plate' | 'model' | 'dailyRate'> & { inMaintenance: boolean };
+type BikeInput = Pick<Bike, 'id' | 'plate' | 'model' | 'dailyRate'> & { inMaintenance: boolean };
 
 const plateKey = (plate: string): string => foldText(plate).replace(/[\s.-]/g, '');
 
@@ -26,7 +26,7 @@ export function saveBike(desk: Desk, { inMaintenance, ...input }: BikeInput): Bi
   return desk.put('bikes', { ...input, plate, status: inMaintenance ? 'maintenance' : 'available' });
 }
 
-export interface RentalInput extends Period {
+interface RentalInput extends Period {
   /** Made when the form opens, so that a second press of save rents nothing more. */
   id: string;
   bikeId: string;
@@ -64,7 +64,7 @@ export function rentBike(desk: Desk, input: RentalInput): Posted {
   return { account: desk.account(id), lineId };
 }
 
-export interface ReturnInput {
+interface ReturnInput {
   rentalId: string;
   end: Instant;
   /** Names the bike on the bill. */

@@ -58,7 +58,7 @@ export function saveStaff(desk: Desk, { spareCode, remembered, ...input }: Staff
   return putProfile(desk, input, spareCode, before);
 }
 
-export interface SignInInput {
+interface SignInInput {
   staffId: string;
   proof: Proof;
 }
