@@ -6,12 +6,13 @@ import { PAYMENT_METHODS, type PaymentMethod } from '@/lib/domain/records/ledger
 import { useWords } from '@/lib/hooks/use-property';
 import { METHOD_ICONS } from './looks';
 
-export function MethodField(binding: Binding<PaymentMethod>): ReactElement {
+/** `narrow` leaves out the icons, so that the methods fit on one line of a dialog. */
+export function MethodField({ narrow, ...binding }: Binding<PaymentMethod> & { narrow?: boolean }): ReactElement {
   const { t } = useWords();
   const options = PAYMENT_METHODS.map((value) => ({
     value,
     label: t(`folio.methods.${value}`),
-    icon: METHOD_ICONS[value],
+    icon: narrow ? undefined : METHOD_ICONS[value],
   }));
   return <ChoiceField label={t('folio.method')} options={options} {...binding} />;
 }

@@ -136,7 +136,7 @@ export function CheckOutPrompt({ stay, commit }: CheckOutPromptProps): ReactElem
             value={values.amount ?? suggested.amount}
           />
           <OverpaymentField excess={overpayment(account, read?.amount ?? 0)} {...form.bind('overpayment')} />
-          <MethodField {...form.bind('method')} value={values.method ?? suggested.method} />
+          <MethodField narrow {...form.bind('method')} value={values.method ?? suggested.method} />
         </>
       )}
     </Dialog>

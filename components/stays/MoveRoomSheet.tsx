@@ -4,11 +4,12 @@ import { FolioSheet } from '@/components/folio/FolioSheet';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
+import { ROOM_LOOKS } from '@/components/rooms/looks';
 import { closeSheet, showToast } from '@/components/ui/overlays';
 import type { Stay } from '@/lib/domain/records/lodging';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
-import { useRooms } from '@/lib/hooks/use-rooms';
+import { useBoard } from '@/lib/hooks/use-rooms';
 import { useMoveRoom } from '@/lib/hooks/use-stays';
 import { RoomConflict } from './RoomConflict';
 
@@ -18,9 +19,13 @@ export function MoveRoomSheet({ stay }: { stay: Stay }): ReactElement {
   const account = useAccount(stay.id);
   const moveRoom = useMoveRoom();
   const previewIn = (roomId: string) => moveRoom.preview({ stayId: stay.id, roomId });
-  const options = useRooms()
-    .filter((room) => !room.archived && room.id !== stay.roomId)
-    .map(({ id, name }) => ({ value: id, label: name, icon: previewIn(id).refusal && ('lock-outline' as const) }));
+  const options = useBoard()
+    .tiles.filter(({ room }) => !room.archived && room.id !== stay.roomId)
+    .map(({ room, state }) => ({
+      value: room.id,
+      label: room.name,
+      icon: previewIn(room.id).refusal ? ('lock-outline' as const) : ROOM_LOOKS[state].icon,
+    }));
 
   const form = useActionForm({
     schema: z.object({ roomId: rules.chosen }),

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   labelled: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.md, minHeight: 46 },
-  grow: { flexGrow: 1, flexBasis: 'auto', maxWidth: '100%' },
+  grow: { flexGrow: 1, flexBasis: 'auto', maxWidth: '100%', paddingHorizontal: SPACE.sm },
   label: { flexShrink: 1 },
 });
 

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '@/lib/theme/paper-theme';
 import { SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -22,6 +23,7 @@ const styles = StyleSheet.create({
 
 export function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const { t } = useTranslation();
+  const { tones } = useColors();
   const { bottom } = useSafeAreaInsets();
   const { message, failed, actions } = toast;
 
@@ -33,7 +35,7 @@ export function ToastBar({ toast }: { toast: Toast }): ReactElement {
 
   return (
     <View style={[styles.place, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
-      <Card flush style={styles.card} testID="toast">
+      <Card flush style={[styles.card, { borderColor: tones[failed ? 'red' : 'brand'].ink }]} testID="toast">
         <Inline gap="none" wrap>
           <Icon name={failed ? 'alert-circle' : 'check-circle'} tone={failed ? 'red' : 'green'} />
           <Text role="status" style={styles.message}>

@@ -59,7 +59,7 @@ export const stays = {
   },
   moveRoom: {
     title: 'Move room',
-    hint: 'The folio and the rate stay the same',
+    hint: 'The folio and the rate stay the same. A lock marks a room that is not free.',
     noOther: 'There is no other room.',
     done: 'Moved to room {{name}}',
   },
