@@ -3,12 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { ReviewNotice } from '@/components/data/ReviewNotice';
 import { AccountRow } from '@/components/folio/AccountRow';
+import { AdBanner } from '@/components/plans/AdBanner';
+import { BannerClearance, ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { NoRooms, openNewRoom } from '@/components/rooms/NoRooms';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { useIsManager } from '@/lib/hooks/use-access';
+import { usePlanCheck } from '@/lib/hooks/use-plans';
 import { useProperty, useWords } from '@/lib/hooks/use-property';
+import { useBannerRooms } from '@/lib/hooks/use-reminders';
 import { useBoard } from '@/lib/hooks/use-rooms';
 import { SPACE, WIDTH } from '@/lib/theme/tokens';
 import { RoomTile } from './RoomTile';
@@ -27,6 +31,8 @@ export function BoardScreen(): ReactElement {
   const property = useProperty();
   const isManager = useIsManager();
   const { tiles, roomless, dueInHouse } = useBoard();
+  const leaving = useBannerRooms();
+  usePlanCheck();
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(
     1,
@@ -35,39 +41,45 @@ export function BoardScreen(): ReactElement {
   const occupied = tiles.filter(({ state }) => state === 'occupied').length;
   const hasRooms = tiles.length > 0;
   return (
-    <Screen
-      kind="tab"
-      wide
-      title={t('rooms.board.title')}
-      subtitle={property?.name}
-      add={
-        hasRooms
-          ? { label: t('stays.new'), testID: 'new-reservation', onPress: () => router.push('/stays/new') }
-          : undefined
-      }
-    >
-      <ReviewNotice />
-      {hasRooms ? (
-        <StatStrip
-          label={t('rooms.board.dueInHouse')}
-          value={format.money(dueInHouse)}
-          aside={t('rooms.board.occupancy', { occupied, total: tiles.length })}
-          progress={occupied / tiles.length}
-        />
-      ) : (
-        <NoRooms />
-      )}
-      {roomless.map(({ id }) => (
-        <AccountRow key={id} folioId={id} />
-      ))}
-      <View style={styles.grid}>
-        {tiles.map((tile) => (
-          <View key={tile.room.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
-            <RoomTile {...tileFacts(words, tile)} />
-          </View>
+    <>
+      <Screen
+        kind="tab"
+        wide
+        title={t('rooms.board.title')}
+        subtitle={property?.name}
+        add={
+          hasRooms
+            ? { label: t('stays.new'), testID: 'new-reservation', onPress: () => router.push('/stays/new') }
+            : undefined
+        }
+      >
+        <ReviewNotice />
+        {hasRooms ? (
+          <StatStrip
+            label={t('rooms.board.dueInHouse')}
+            value={format.money(dueInHouse)}
+            aside={t('rooms.board.occupancy', { occupied, total: tiles.length })}
+            progress={occupied / tiles.length}
+          />
+        ) : (
+          <NoRooms />
+        )}
+        {roomless.map(({ id }) => (
+          <AccountRow key={id} folioId={id} />
         ))}
-      </View>
-      {hasRooms && isManager && <Button kind="plain" icon="plus" label={t('rooms.add')} onPress={openNewRoom} />}
-    </Screen>
+        <View style={styles.grid}>
+          {tiles.map((tile) => (
+            <View key={tile.room.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+              <RoomTile {...tileFacts(words, tile)} />
+            </View>
+          ))}
+        </View>
+        {hasRooms && isManager && <Button kind="plain" icon="plus" label={t('rooms.add')} onPress={openNewRoom} />}
+        {/* Below the tiles, so that none moves when an ad arrives. */}
+        <AdBanner />
+        {leaving.length > 0 && <BannerClearance />}
+      </Screen>
+      {leaving.length > 0 && <ReminderBanner rooms={leaving} />}
+    </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AccountRow } from '@/components/folio/AccountRow';
 import { Balance } from '@/components/folio/Balance';
 import { STANDING_TONES } from '@/components/folio/looks';
+import { SavedDocument } from '@/components/scan/DocumentCards';
 import { Button } from '@/components/ui/Button';
 import { Caption, Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -76,6 +77,7 @@ export function GuestScreen({ id }: { id: string }): ReactElement {
         />
       </Card>
       <GuestDetails guest={guest} />
+      <SavedDocument guest={guest} />
       <Caption>{t('guests.folios')}</Caption>
     </ListScreen>
   );

@@ -1,6 +1,9 @@
+import { checkFeature } from '@/lib/domain/plans';
 import type { Guest } from '@/lib/domain/records/lodging';
 import type { Unstamped } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusal';
+import { pictureNames } from '@/lib/storage/pictures';
+import type { Store } from '@/lib/storage/store-types';
 import type { Desk } from './desk';
 
 export type GuestFields = Pick<Guest, 'fullName'> & Partial<Omit<Unstamped<'guests'>, 'id'>>;
@@ -8,11 +11,30 @@ export type GuestFields = Pick<Guest, 'fullName'> & Partial<Omit<Unstamped<'gues
 /** Fields that are left out keep their values. */
 export function saveGuest(desk: Desk, input: GuestFields & { id: string }): Guest {
   if (!input.fullName.trim()) throw new Refusal('input.required', { field: 'fullName' });
-  return desk.put('guests', {
-    idType: '',
-    idNumber: '',
-    nationality: '',
-    ...desk.books.get('guests', input.id),
-    ...input,
-  });
+  const before = desk.books.get('guests', input.id);
+  if (input.docImageUri && input.docImageUri !== before?.docImageUri) checkFeature(desk.tier, 'scanning');
+  return desk.put('guests', { idType: '', idNumber: '', nationality: '', ...before, ...input });
+}
+
+/**
+ * Gives a guest this picture of their document, or none. `save` commits the guest with the name that it is given.
+ * Whichever picture ends up unused is deleted: the old one, or the new one if the save fails.
+ */
+export async function replaceDocument(
+  store: Pick<Store, 'books' | 'pictures'>,
+  guestId: string,
+  picture: string | undefined,
+  save: (docImageUri: string | undefined) => Promise<unknown>,
+): Promise<void> {
+  const oldName = store.books.get('guests', guestId)?.docImageUri;
+  const newName = picture && (await store.pictures.save(picture));
+  try {
+    await save(newName);
+  } finally {
+    const inUse = pictureNames(store.books);
+    for (const name of [oldName, newName]) {
+      // A picture that can't be deleted is no reason to call a saved guest unsaved.
+      if (name && !inUse.includes(name)) await store.pictures.remove(name).catch(() => undefined);
+    }
+  }
 }

@@ -50,3 +50,16 @@ export async function shrinkImage(uri: string, { maxSide, crop = WHOLE_PICTURE, 
     for (const object of held) object.release();
   }
 }
+
+/** Width over height of the upright picture, as `shrinkImage` will see it. */
+export async function aspectRatioOf(uri: string): Promise<number> {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    const image = await context.renderAsync();
+    const ratio = image.width / image.height;
+    image.release();
+    return ratio;
+  } finally {
+    context.release();
+  }
+}

@@ -6,7 +6,7 @@ import { ascending } from './time/calendar';
 const TIERS = ['free', 'pro', 'business'] as const;
 export type Tier = (typeof TIERS)[number];
 
-const FREE_ROOMS = 5;
+export const FREE_ROOMS = 5;
 
 /** The lowest plan that has each feature. */
 const PLAN_GATES = {
@@ -24,6 +24,10 @@ const PLAN_GATES = {
 export type Feature = keyof typeof PLAN_GATES;
 
 export const planNeeded = (feature: Feature): Exclude<Tier, 'free'> => PLAN_GATES[feature];
+
+/** What a plan adds to the one below it. */
+export const featuresAddedBy = (tier: Tier): Feature[] =>
+  (Object.keys(PLAN_GATES) as Feature[]).filter((feature) => PLAN_GATES[feature] === tier);
 
 export function hasFeature(tier: Tier, feature: Feature): boolean {
   return TIERS.indexOf(tier) >= TIERS.indexOf(PLAN_GATES[feature]);

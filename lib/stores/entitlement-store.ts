@@ -1,5 +1,9 @@
-import type { Entitlement } from '@/lib/domain/entitlement';
+import { withReport, type Entitlement } from '@/lib/domain/entitlement';
 import { persistedStore } from './persisted';
 
 /** The plan as Billing last reported it. */
 export const useEntitlement = persistedStore<{ entitlement?: Entitlement }>('entitlement', () => ({}));
+
+export function cacheEntitlement(report: Entitlement): void {
+  useEntitlement.setState(({ entitlement }) => ({ entitlement: withReport(entitlement, report) }));
+}

@@ -1,1 +1,41 @@
-export const plans = {} as const;
+export const plans = {
+  title: 'Plans',
+  takesNoMoney: 'This build takes no money. Buying unlocks a plan on this device for a year.',
+  name: { free: 'Free', pro: 'Pro', business: 'Business', removeAds: 'Remove Ads' },
+  buy: { pro: 'Buy Pro', business: 'Buy Business', removeAds: 'Buy Remove Ads' },
+  perYear: '{{price}} a year',
+  free: {
+    rooms: 'Up to {{rooms}} rooms, with ads',
+    desk: 'Bookings, payments, invoices and reports',
+    backup: 'Backup and restore',
+  },
+  everythingInPro: 'Everything in Pro',
+  feature: {
+    unlimitedRooms: 'Unlimited rooms',
+    noAds: 'No ads',
+    taxSettings: 'Tax settings',
+    invoiceSettings: 'Invoice settings',
+    declarations: 'Guest-stay declaration exports',
+    staff: 'Staff and shifts',
+    sync: 'Sync on the same Wi-Fi',
+    scanning: 'Document scanning',
+    commissions: 'Channel commissions',
+  },
+  state: { current: 'Current plan', active: 'Active', included: 'Included' },
+  term: {
+    active: 'Runs until {{date}}.',
+    grace: 'Ended on {{date}}. It keeps working until {{until}}.',
+    lapsed: 'Ended on {{date}}. All your records are kept.',
+  },
+  restore: 'Restore Purchases',
+  outcome: {
+    bought: 'Your purchase is active.',
+    restored: 'Your purchases are restored.',
+    nothingToRestore: 'There is no active purchase to restore.',
+    cancelled: 'Cancelled. Your plan has not changed.',
+  },
+  offline: 'Connect to the internet to buy or restore.',
+  refused: 'The store refused. Your plan has not changed.',
+  noPrices: 'The store did not give its prices. Tap to try again.',
+  ad: 'Advertisement',
+} as const;

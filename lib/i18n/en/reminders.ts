@@ -1,1 +1,22 @@
-export const reminders = {} as const;
+export const reminders = {
+  title: 'Checkout reminders',
+  time: 'Reminder time',
+  timeIs: 'Remind at {{time}}',
+  timeHint: 'On each day that a guest is due to leave, by the property’s clock.',
+  today: 'Checking out today',
+  nobody: 'Nobody is due to leave today.',
+  rooms_one: 'Room {{rooms}}',
+  rooms_other: 'Rooms {{rooms}}',
+  banner_one: 'Room {{rooms}} checks out today',
+  banner_other: 'Rooms {{rooms}} check out today',
+  bannerCount_one: '{{count}} room checks out today',
+  bannerCount_other: '{{count}} rooms check out today',
+  allow: 'Allow notifications',
+  delivery: {
+    granted: 'Reminders come as notifications on this device, even when the app is closed.',
+    askable: 'Notifications are not allowed yet, so reminders appear as a banner on the Room Board.',
+    blocked: 'Notifications are turned off for this app, so reminders appear as a banner on the Room Board.',
+    failed: 'This device could not schedule notifications, so reminders appear as a banner on the Room Board.',
+    unsupported: 'In a browser, reminders appear as a banner on the Room Board.',
+  },
+} as const;

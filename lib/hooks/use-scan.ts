@@ -1,0 +1,80 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+import { replaceDocument, type GuestFields } from '@/lib/actions/guests';
+import { askForCamera, isCameraAllowed } from '@/lib/device/camera';
+import { shrinkImage, type Crop } from '@/lib/device/images';
+import { textReader, type DocumentText } from '@/lib/device/text-reader';
+import { useSaveGuest } from './use-guests';
+import { useStore } from './use-store';
+
+/** Keeps a passport's small print legible, and a backup with many documents small. */
+const MAX_SIDE = 1280;
+
+interface Scan {
+  /** A data URI. It is written nowhere until the guest is saved. */
+  picture: string;
+  text: DocumentText;
+}
+
+/** The open guest forms, the topmost last. A picture is too large to travel as a route's parameter. */
+const receivers: ((scan: Scan) => void)[] = [];
+
+export function useScanReceiver(receive: (scan: Scan) => void): void {
+  const onScan = useEffectEvent(receive);
+  useEffect(() => {
+    const receiver = (scan: Scan): void => onScan(scan);
+    receivers.push(receiver);
+    return () => void receivers.splice(receivers.indexOf(receiver), 1);
+  }, []);
+}
+
+export const isScanAwaited = (): boolean => receivers.length > 0;
+
+/** Crops and reads a photo, and hands both to the guest form that asked. */
+export async function deliverScan(photoUri: string, crop: Crop): Promise<void> {
+  const receiver = receivers.at(-1);
+  const picture = await shrinkImage(photoUri, { maxSide: MAX_SIDE, crop, format: 'jpeg' });
+  // The picture is worth keeping even if it can't be read.
+  const text = await textReader.read(picture).catch(() => ({}));
+  if (receiver && receivers.includes(receiver)) receiver({ picture, text });
+}
+
+/** Asks for the camera, and notices when it has been allowed in the settings. Undefined until the user answers. */
+export function useCameraAllowed(): boolean | undefined {
+  const [allowed, setAllowed] = useState<boolean>();
+  useEffect(() => {
+    askForCamera().then(setAllowed, () => setAllowed(false));
+    const waking = AppState.addEventListener('change', async (state) => {
+      if (state === 'active' && (await isCameraAllowed().catch(() => false))) setAllowed(true);
+    });
+    return () => waking.remove();
+  }, []);
+  return allowed;
+}
+
+/** Null where the picture is not on this device, and undefined while it is being read. */
+export function useDocumentPicture(name: string): string | null | undefined {
+  const { pictures } = useStore();
+  const queryFn = async (): Promise<string | null> => (await pictures.read(name).catch(() => null)) ?? null;
+  return useQuery({ queryKey: ['document', name], queryFn, gcTime: 0 }).data;
+}
+
+type NamedGuest = GuestFields & { id: string };
+
+interface GuestDocument {
+  /** Without a scan, the guest keeps the picture that they have. */
+  saveWithScan(guest: NamedGuest, scan: string): Promise<unknown>;
+  removeDocument(guest: NamedGuest): Promise<void>;
+}
+
+export function useGuestDocument(): GuestDocument {
+  const store = useStore();
+  const { run } = useSaveGuest();
+  const replace = (guest: NamedGuest, picture?: string): Promise<void> =>
+    replaceDocument(store, guest.id, picture, (docImageUri) => run({ ...guest, docImageUri }));
+  return {
+    saveWithScan: (guest, scan) => (scan ? replace(guest, scan) : run(guest)),
+    removeDocument: ({ id, fullName }) => replace({ id, fullName }),
+  };
+}
