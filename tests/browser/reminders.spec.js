@@ -21,7 +21,10 @@ test('the banner comes at the set time without moving a tile, and goes with the 
   expect(await desk.tile('101').boundingBox()).toEqual(place);
 
   await banner.click();
-  await desk.button(/Ana Silva/).first().click();
+  await desk
+    .button(/Ana Silva/)
+    .first()
+    .click();
   await desk.id('check-out').click();
   await expect(desk.id('check-out')).toHaveCount(0);
   await desk.board();

@@ -7,7 +7,10 @@ test('netinfo is told never to poll before anything uses it', () => {
 });
 
 test.each([
-  [{ ipAddress: '192.168.1.20', subnet: '255.255.255.0' }, { address: '192.168.1.20', subnet: '255.255.255.0' }],
+  [
+    { ipAddress: '192.168.1.20', subnet: '255.255.255.0' },
+    { address: '192.168.1.20', subnet: '255.255.255.0' },
+  ],
   [{ ipAddress: '0.0.0.0', subnet: '0.0.0.0' }, undefined],
   [{}, undefined],
 ])('Wi-Fi details %j give %j', async (details, expected) => {

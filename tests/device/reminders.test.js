@@ -9,11 +9,13 @@ import { fakeAppState } from '../fakes/app-state';
 import { system } from '../fakes/expo-notifications';
 import { openHotel } from '../support/hotel';
 
-jest.mock('expo-notifications', () => require('../fakes/expo-notifications'));
-
 let hotel, app, switchTo;
 
-const useReminders = () => ({ schedule: useReminderSchedule(), banner: useBannerRooms(), setTime: useSetReminderTime() });
+const useReminders = () => ({
+  schedule: useReminderSchedule(),
+  banner: useBannerRooms(),
+  setTime: useSetReminderTime(),
+});
 
 async function launch(access) {
   system.reset(access);
