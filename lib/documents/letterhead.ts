@@ -16,9 +16,11 @@ const STYLE = new Markup(`<style>
   table { width: 100%; margin-top: 20px; border-collapse: collapse; }
   tr { break-inside: avoid; }
   th, td { padding: 7px 0 7px 12px; border-bottom: 1px solid ${border}; text-align: left; vertical-align: top; }
-  th:first-child, td:first-child { padding-left: 0; }
+  th:first-child, td:first-child { width: 100%; padding-left: 0; }
   .figure { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
   .muted { color: ${tones.neutral.ink}; white-space: pre-line; }
+  .totals { width: 60%; margin-left: auto; break-inside: avoid; }
+  .references { max-width: 50%; flex-shrink: 0; text-align: right; }
   .strong { font-size: 15px; font-weight: 700; }
 </style>`);
 
@@ -35,7 +37,7 @@ interface Letter {
 }
 
 /** A printable page under the business's details. */
-export function onLetterhead({ t }: Words, { business, logo, title, references, body }: Letter): string {
+export function onLetterhead({ t }: Pick<Words, 't'>, { business, logo, title, references, body }: Letter): string {
   return html`<!doctype html>
     <html>
       <head>
@@ -46,12 +48,12 @@ export function onLetterhead({ t }: Words, { business, logo, title, references, 
       <body>
         <header>
           <div>
-            ${logo !== undefined && html`<img src="${logo}" alt="" />`}
+            ${!!logo && html`<img src="${logo}" alt="" />`}
             <h2>${business.name}</h2>
             <p class="muted">${business.address}</p>
             <p class="muted">${business.taxId && t('receipt.taxId', { taxId: business.taxId })}</p>
           </div>
-          <div class="figure">
+          <div class="references">
             <h1>${title}</h1>
             ${references.map((reference) => html`<p class="muted">${reference}</p>`)}
           </div>

@@ -3,6 +3,7 @@ import { receiptDocument } from '@/lib/documents/receipt';
 import { readAccount } from '@/lib/domain/folio/account';
 import { propertyOf } from '@/lib/domain/property';
 import type { Payment } from '@/lib/domain/records/ledger';
+import { readLogo } from './use-business';
 import { currentInstant } from './use-now';
 import { useWords } from './use-property';
 import { useStore } from './use-store';
@@ -12,7 +13,7 @@ export function useShareReceipt(): (payment: Payment) => Promise<void> {
   const words = useWords();
   return async (payment) => {
     const business = propertyOf(store.books);
-    const logo = business.logoUri && (await store.pictures.read(business.logoUri));
+    const logo = await readLogo(store, business.logoUri);
     const account = readAccount(store.books, payment.stayId);
     await sharePdf(receiptDocument(words, { business, logo, account, payment, now: currentInstant() }));
   };

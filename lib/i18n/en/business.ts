@@ -1,1 +1,24 @@
-export const business = {} as const;
+export const business = {
+  onDocuments: 'On invoices and receipts',
+  address: 'Address',
+  taxId: 'Tax ID',
+  logo: { label: 'Logo', choose: 'Choose a picture', remove: 'Remove logo' },
+  currencyLocked: 'Charges or payments are recorded in this currency, so it cannot change.',
+  currencyChange:
+    'Rates and expenses keep their figures, rounded to the decimals of {{currency}}. They are not converted.',
+  tax: {
+    rate: 'Tax rate (%)',
+    rateHint: 'For charges from now on. Those already on a folio keep their tax.',
+    label: 'Name on invoices',
+    labelHint: 'Such as VAT or GST.',
+    included: 'Prices include tax',
+    includedHint: 'Otherwise it is added on top.',
+  },
+  numbers: {
+    title: 'Invoice numbers',
+    prefix: 'Prefix',
+    next: 'Next number',
+    sentence: 'The next invoice will be {{number}}.',
+  },
+  refused: { numberUsed: 'Numbers up to {{last}} are used. Enter {{next}} or higher.' },
+} as const;

@@ -1,1 +1,24 @@
-export const invoices = {} as const;
+export const invoices = {
+  title: 'Invoice',
+  numbered: 'Invoice {{number}}',
+  draft: 'New invoice',
+  choose: 'Invoices of this folio',
+  notIssued: 'Preview. It gets its number when you share or save it.',
+  issued: 'Issued {{date}}',
+  replaces: 'Replaces {{number}}',
+  replacedBy: 'Invoice {{number}} has replaced this one.',
+  outdated: 'The folio has changed since this invoice was issued.',
+  billedTo: 'Billed to',
+  net: 'Before tax',
+  subtotal: 'Subtotal',
+  taxAt: '{{label}} {{rate}}%',
+  taxIncluded: '{{tax}} included',
+  share: 'Share',
+  saved: 'Invoice {{number}} saved',
+  noCopy: 'Only the number and total of this invoice were kept, so it cannot be printed again.',
+  printFailed: 'Invoice {{number}} is issued, but its PDF failed. Try again: it keeps its number. ({{cause}})',
+  empty: {
+    title: 'Nothing to invoice yet',
+    message: 'An invoice needs a charge. Check the guest in, or add a charge.',
+  },
+} as const;

@@ -1,0 +1,4 @@
+import { InvoiceScreen } from '@/components/invoices/InvoiceScreen';
+import { withParams } from '@/components/shell/with-params';
+
+export default withParams(InvoiceScreen);

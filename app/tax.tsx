@@ -1,0 +1,1 @@
+export { TaxScreen as default } from '@/components/business/TaxScreen';

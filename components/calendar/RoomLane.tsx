@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AccountRow, openFolio } from '@/components/folio/AccountRow';
+import { closeSheet, openSheet } from '@/components/ui/overlays';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { joinDetails, placeName, type Words } from '@/lib/documents/wording';
+import type { Stay } from '@/lib/domain/records/lodging';
+import { isActive } from '@/lib/domain/stays/occupancy';
+import type { Day } from '@/lib/domain/time/calendar';
+import type { Span, TimelineRow } from '@/lib/domain/timeline';
+import type { Tone } from '@/lib/theme/colors';
+import { useColors } from '@/lib/theme/paper-theme';
+import { SPACE } from '@/lib/theme/tokens';
+import { CELL_TEXT_SCALE } from './DayNumber';
+
+const styles = StyleSheet.create({
+  lane: { flexDirection: 'row', minHeight: 52, borderBottomWidth: 1 },
+  name: { alignSelf: 'center', paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+  cell: { borderLeftWidth: 1, padding: 2 },
+  bar: { flex: 1, justifyContent: 'center', borderRadius: SPACE.sm, paddingHorizontal: SPACE.xs },
+});
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: CELL_TEXT_SCALE };
+
+function toneOf({ stays, overdue }: Span): Tone {
+  if (overdue) return 'red';
+  if (stays.some(({ status }) => status === 'checked_in')) return 'brand';
+  return stays.some(isActive) ? 'blue' : 'neutral';
+}
+
+function barText({ t }: Words, { stays: [stay, ...others], guestName, overdue }: Span): string[] {
+  if (!stay || others.length > 0) return [t('calendar.stays', { count: others.length + 1 })];
+  return [guestName ?? t('common.unknownGuest'), t(overdue ? 'stays.overdue' : `stays.status.${stay.status}`)];
+}
+
+function openStays(stays: Stay[], title: string, subtitle: string | undefined): void {
+  if (stays.length === 1 && stays[0]) return openFolio(stays[0].id);
+  const open = (id: string): void => {
+    closeSheet();
+    openFolio(id);
+  };
+  openSheet(
+    <Sheet icon="account-multiple" title={title} subtitle={subtitle}>
+      {stays.map(({ id }) => (
+        <AccountRow key={id} folioId={id} onPress={() => open(id)} />
+      ))}
+    </Sheet>,
+  );
+}
+
+/** What every lane shares, worked out once. */
+export interface Grid {
+  words: Words;
+  today: Day;
+  dayNames: Map<Day, string>;
+  nameWidth: number;
+  dayWidth: number;
+}
+
+export function RoomLane({ row: { room, spans }, grid }: { row: TimelineRow; grid: Grid }): ReactElement {
+  const { words, today, dayNames, nameWidth, dayWidth } = grid;
+  const { card, page, border, tones } = useColors();
+  const place = placeName(words, { room });
+
+  // Keyed by column, so that turning the page reuses the cells.
+  const renderSpan = (span: Span, column: number): ReactElement => {
+    const { day, stays } = span;
+    const dayName = dayNames.get(day);
+    const style = [styles.cell, { width: dayWidth * span.length, borderColor: border }];
+    if (stays.length === 0) {
+      return (
+        <Touchable
+          key={column}
+          aria-label={words.t('calendar.free', { room: place, day: dayName })}
+          disabled={room.archived}
+          onPress={() => router.push({ pathname: '/stays/new', params: { roomId: room.id, day } })}
+          style={[style, day === today && { backgroundColor: page }]}
+        />
+      );
+    }
+    const tone = toneOf(span);
+    const [title, status] = barText(words, span);
+    return (
+      <Touchable
+        key={column}
+        aria-label={joinDetails(title, status, place, dayName)}
+        onPress={() => openStays(stays, place, dayName)}
+        style={style}
+      >
+        <View style={[styles.bar, { backgroundColor: tones[tone].tint }]}>
+          <Text variant="label" tone={tone} {...ONE_LINE} numberOfLines={status && span.length > 1 ? 1 : 2}>
+            {title}
+          </Text>
+          {status !== undefined && span.length > 1 && (
+            <Text variant="caption" tone={tone} {...ONE_LINE}>
+              {status}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+    );
+  };
+
+  return (
+    <View style={[styles.lane, { backgroundColor: card, borderColor: border }]}>
+      <Text variant="label" {...ONE_LINE} numberOfLines={2} style={[styles.name, { width: nameWidth }]}>
+        {room.name}
+      </Text>
+      {spans.map(renderSpan)}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Day, Instant } from '@/lib/domain/time/calendar';
+import { readTimeline, type TimelineRow } from '@/lib/domain/timeline';
+import { useBooks } from './use-books';
+
+export const useTimeline = (days: Day[], now: Instant): TimelineRow[] =>
+  useBooks(['timeline', days, now], (books) => readTimeline(books, days, now));

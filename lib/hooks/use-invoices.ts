@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { issueInvoice } from '@/lib/actions/invoices';
+import { savePdf, sharePdf } from '@/lib/device/print';
+import { invoiceDocument } from '@/lib/documents/invoice';
+import { invoiceText, type InvoiceText } from '@/lib/documents/invoice-text';
+import { readInvoices, type FolioInvoices, type InvoiceContent } from '@/lib/domain/invoices/snapshots';
+import type { Invoice } from '@/lib/domain/records/invoices';
+import { Refusal } from '@/lib/domain/refusal';
+import { currentNumbering, rememberPrinted } from '@/lib/stores/invoice-store';
+import { usePreferences } from '@/lib/stores/preferences-store';
+import { useAction } from './use-action';
+import { useBooks } from './use-books';
+import { readLogo } from './use-business';
+import { useStore } from './use-store';
+
+export const useInvoices = (folioId: string): FolioInvoices =>
+  useBooks(['invoices', folioId], (books) => readInvoices(books, folioId));
+
+export function useInvoiceText(): (invoice: InvoiceContent) => InvoiceText {
+  const { t } = useTranslation();
+  const language = usePreferences((preferences) => preferences.language);
+  return (invoice) => invoiceText(t, language, invoice);
+}
+
+export function useIssueInvoice(): (folioId: string) => Promise<Invoice> {
+  const issue = useAction(issueInvoice);
+  return (folioId) => issue.run({ folioId, ...currentNumbering() });
+}
+
+/** True only where a file is known to have been saved. */
+export function usePrintInvoice(): (invoice: Invoice, how: 'share' | 'save') => Promise<boolean> {
+  const { t } = useTranslation();
+  const store = useStore();
+  const textOf = useInvoiceText();
+  return async ({ snapshot, ...invoice }, how) => {
+    if (!snapshot) throw new Refusal('invoices.noCopy');
+    try {
+      await rememberPrinted(invoice.sequence ?? 0);
+      const logo = await readLogo(store, snapshot.business.logoUri);
+      const document = invoiceDocument(t, textOf({ ...invoice, snapshot }), logo);
+      return await (how === 'save' ? savePdf(document) : sharePdf(document).then(() => false));
+    } catch (error) {
+      const said = error instanceof Error ? error.message : String(error);
+      const cause = error instanceof Refusal ? t(error.key, { ...error.details.values }) : said;
+      throw new Refusal('invoices.printFailed', { values: { number: invoice.number, cause } });
+    }
+  };
+}
