@@ -36,7 +36,7 @@ function barText({ t }: Words, { stays: [stay, ...others], guestName, overdue }:
   return [guestName ?? t('common.unknownGuest'), t(overdue ? 'stays.overdue' : `stays.status.${stay.status}`)];
 }
 
-function openStays(stays: Stay[], title: string, subtitle: string | undefined): void {
+function openStays(stays: Stay[], title: string, subtitle: string): void {
   if (stays.length === 1 && stays[0]) return openFolio(stays[0].id);
   const open = (id: string): void => {
     closeSheet();
@@ -68,7 +68,7 @@ export function RoomLane({ row: { room, spans }, grid }: { row: TimelineRow; gri
   // Keyed by column, so that turning the page reuses the cells.
   const renderSpan = (span: Span, column: number): ReactElement => {
     const { day, stays } = span;
-    const dayName = dayNames.get(day);
+    const dayName = dayNames.get(day) ?? day;
     const style = [styles.cell, { width: dayWidth * span.length, borderColor: border }];
     if (stays.length === 0) {
       return (
