@@ -6,7 +6,14 @@ import { RADIUS } from '@/lib/theme/tokens';
 
 // On white in either theme, as it will be on paper.
 const styles = StyleSheet.create({
-  logo: { width: 128, height: 64, borderRadius: RADIUS.tile, backgroundColor: LIGHT.card },
+  logo: {
+    width: 128,
+    height: 64,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: LIGHT.border,
+    backgroundColor: LIGHT.card,
+  },
 });
 
 export function Logo({ uri }: { uri: string }): ReactElement {

@@ -1,0 +1,155 @@
+const { makeBackup } = require('@/lib/actions/backup');
+const { planGoingBack, planRestore, restore } = require('@/lib/actions/backup-restore');
+const { saveBusiness } = require('@/lib/actions/business');
+const { issueInvoice, saveInvoiceSettings } = require('@/lib/actions/invoices');
+const { invoiceText } = require('@/lib/documents/invoice-text');
+const { readInvoices } = require('@/lib/domain/invoices/snapshots');
+const { propertyOf } = require('@/lib/domain/property');
+const { i18n } = require('@/lib/i18n');
+const { asFile } = require('../storage/sample');
+const { openHotel } = require('../support/hotel');
+
+const SETTINGS = { defaultRate: 10, pricesIncludeTax: false, label: 'VAT', invoicePrefix: 'INV-', nextInvoiceNo: 1 };
+
+/** A hotel with a guest in for 100.00, and the numbering that its device keeps outside the books. */
+async function openDesk({ settings, ...options } = {}) {
+  const hotel = await openHotel(options);
+  const device = { lastPrinted: 0, hasPaired: false };
+  const configure = (fields) => hotel.do(saveInvoiceSettings, { ...SETTINGS, ...fields, ...device });
+  if (settings) await configure(settings);
+  const stay = await hotel.walkIn();
+  async function issue(folioId = stay) {
+    const invoice = await hotel.do(issueInvoice, { folioId, ...device });
+    device.lastPrinted = Math.max(device.lastPrinted, invoice.sequence);
+    return invoice;
+  }
+  const issueAnother = async () => (await issue(await hotel.walkIn())).number;
+  const backUp = async () => (await makeBackup(hotel.store, hotel.actor)).file.content;
+  const restoreFrom = async (text) =>
+    restore(hotel.store, hotel.actor, await planRestore(hotel.store, hotel.actor, asFile(text)));
+  return { hotel, device, stay, configure, issue, issueAnother, backUp, restoreFrom };
+}
+
+const textOf = (invoice) => invoiceText(i18n.t, 'en', invoice);
+const figuresOf = (invoice) => textOf(invoice).figures.map(({ label, value }) => `${label}: ${value}`);
+
+describe('numbers', () => {
+  test('worked case 23: back up after 41, issue 42, restore, and the next is 43', async () => {
+    const { hotel, issueAnother, backUp, restoreFrom } = await openDesk({ settings: { nextInvoiceNo: 41 } });
+    expect(await issueAnother()).toBe('INV-41');
+    const backup = await backUp();
+    expect(await issueAnother()).toBe('INV-42');
+    await restoreFrom(backup);
+    expect(await issueAnother()).toBe('INV-43');
+    await restore(hotel.store, hotel.actor, await planGoingBack(hotel.store, hotel.actor));
+    expect(await issueAnother()).toBe('INV-44');
+  });
+
+  test('they go on through another property’s backup and back, and on a new device', async () => {
+    const [ours, theirs, fresh] = [
+      await openDesk(),
+      await openDesk({ deviceId: 'b' }),
+      await openDesk({ deviceId: 'c' }),
+    ];
+    await ours.issue();
+    const backup = await ours.backUp();
+    await ours.restoreFrom(await theirs.backUp());
+    expect(await ours.issueAnother()).toBe('INV-2');
+    await ours.restoreFrom(backup);
+    expect(await ours.issueAnother()).toBe('INV-3');
+    await fresh.restoreFrom(await ours.backUp());
+    expect(await fresh.issueAnother()).toBe('INV-4');
+  });
+
+  test('a used number cannot be set by hand, and a skip can be taken back until it is used', async () => {
+    const { hotel, configure, issueAnother } = await openDesk();
+    await issueAnother();
+    expect(await hotel.refusal(() => configure({ invoicePrefix: 'B-' }))).toMatchObject({
+      details: { field: 'nextInvoiceNo', values: { next: 2 } },
+    });
+    await configure({ nextInvoiceNo: 5000 });
+    await configure({ invoicePrefix: '2027', nextInvoiceNo: 2 });
+    expect(await issueAnother()).toBe('2027-2');
+  });
+
+  test('one that came without a sequence is skipped and replaced', async () => {
+    const { hotel, stay, issue } = await openDesk();
+    await hotel.put('invoices', { stayId: stay, number: 'INV-1', issuedAt: hotel.now, total: 10000 });
+    expect(await issue()).toMatchObject({ number: 'INV-2', replaces: ['INV-1'] });
+  });
+
+  test('a paired device adds its suffix, and neither issuing nor a tax change writes the property', async () => {
+    const { hotel, device, configure, issueAnother } = await openDesk({ deviceId: '0000-9f3a1c' });
+    const property = propertyOf(hotel.books);
+    device.hasPaired = true;
+    expect(await issueAnother()).toBe('INV-1-9F3A1C');
+    await configure({ defaultRate: 8, nextInvoiceNo: 2 });
+    expect(propertyOf(hotel.books)).toBe(property);
+  });
+});
+
+describe('snapshots', () => {
+  test('it shows discounts, each tax rate, payments and refunds, and no voided line', async () => {
+    const { hotel, stay, configure, issue } = await openDesk({ settings: {} });
+    await hotel.discount(stay, hotel.folio(stay).lines[0].id, { amount: 2200 });
+    await configure({ defaultRate: 5, pricesIncludeTax: true });
+    await hotel.charge(stay, 1050, { qty: 2 });
+    await hotel.void(stay, await hotel.charge(stay, 99900));
+    await hotel.pay(stay, 6000);
+    await hotel.refund(stay, 1000);
+    const invoice = await issue();
+    expect(textOf(invoice).lines.map(({ net, tax, total }) => [net, tax, total])).toEqual([
+      ['$100.00', '$10.00', '$110.00'],
+      ['$20.00', '$1.00', '$21.00'],
+      ['−$20.00', '−$2.00', '−$22.00'],
+    ]);
+    expect(figuresOf(invoice)).toEqual([
+      'Subtotal: $100.00',
+      'VAT 5%: $1.00',
+      'VAT 10%: $8.00',
+      'Total: $109.00',
+      'Payment · Cash · 10 Jun 2027: −$60.00',
+      'Refund · Cash · 10 Jun 2027: $10.00',
+      'Balance: $59.00 Due',
+    ]);
+    expect([invoice.total, hotel.balance(stay)]).toEqual([10900, 5900]);
+  });
+
+  test('asking twice gives one invoice, also after a restart', async () => {
+    const { hotel, issue } = await openDesk();
+    const both = await Promise.all([issue(), issue()]);
+    await hotel.reopen();
+    expect([...both, await issue()].map(({ number }) => number)).toEqual(['INV-1', 'INV-1', 'INV-1']);
+  });
+
+  test('a changed folio gets a new invoice, and the old one reads as it did', async () => {
+    const { hotel, stay, issue } = await openDesk();
+    const before = textOf(await issue());
+    await hotel.do(saveBusiness, { ...propertyOf(hotel.books), name: 'New Inn', timeZone: 'Pacific/Auckland' });
+    expect(readInvoices(hotel.books, stay)).toMatchObject({ current: { number: 'INV-1' }, draft: {} });
+    await hotel.void(stay, hotel.folio(stay).lines[0].id);
+    expect(readInvoices(hotel.books, stay).current).toBeUndefined();
+    expect(await issue()).toMatchObject({ number: 'INV-2', replaces: ['INV-1'], total: 0 });
+    await hotel.charge(stay, 500);
+    expect(await issue()).toMatchObject({ number: 'INV-3', replaces: ['INV-2'] });
+    await hotel.reopen();
+    expect(textOf(readInvoices(hotel.books, stay).issued[2])).toEqual(before);
+  });
+
+  test('a folio without a charge has none', async () => {
+    const { hotel, issue } = await openDesk();
+    const reserved = await hotel.reserve({ deposit: 2000 });
+    expect((await hotel.refusal(() => issue(reserved))).key).toBe('invoices.empty.message');
+  });
+});
+
+test('settings need Pro and a manager, while anybody on any plan invoices with the configured tax', async () => {
+  const { hotel, configure, issue } = await openDesk({ settings: {} });
+  hotel.tier = 'free';
+  expect((await hotel.refusal(configure)).key).toBe('common.refused.needs.pro');
+  const stay = await hotel.walkIn();
+  hotel.staffId = await hotel.addStaff('desk');
+  expect((await issue(stay)).total).toBe(11000);
+  hotel.tier = 'pro';
+  expect((await hotel.refusal(configure)).key).toBe('common.refused.managerOnly');
+});
