@@ -19,9 +19,6 @@ import { useAccount } from '@/lib/hooks/use-folios';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 
-// The next sheet waits this long, or the second half of a double tap would save it unseen.
-const DOUBLE_TAP_MS = 300;
-
 function ReturnFigures({ days, total, billedTo, account, rate }: Returned & { rate: number }): ReactElement {
   const words = useWords();
   const { t, format } = words;
@@ -60,7 +57,7 @@ export function ReturnSheet({ rental }: { rental: BikeRental }): ReactElement {
       showToast({ message: t('bikes.return.done', { amount: format.money(total) }) });
       if (account.standing === 'settled') return;
       const Settle = account.standing === 'due' ? PaymentSheet : RefundSheet;
-      setTimeout(() => openSheet(<Settle folioId={rental.id} />), DOUBLE_TAP_MS);
+      openSheet(<Settle folioId={rental.id} />);
     },
   });
   const { result } = returnBike.preview(form.read && { ...line, ...form.read });

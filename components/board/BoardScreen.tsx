@@ -6,11 +6,11 @@ import { AccountRow } from '@/components/folio/AccountRow';
 import { AdBanner } from '@/components/plans/AdBanner';
 import { BannerClearance, ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { NoRooms, openNewRoom } from '@/components/rooms/NoRooms';
+import { useSwitchUserActions } from '@/components/staff/use-switch-user';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { useIsManager } from '@/lib/hooks/use-access';
-import { usePlanCheck } from '@/lib/hooks/use-plans';
 import { useProperty, useWords } from '@/lib/hooks/use-property';
 import { useBannerRooms } from '@/lib/hooks/use-reminders';
 import { useBoard } from '@/lib/hooks/use-rooms';
@@ -32,7 +32,7 @@ export function BoardScreen(): ReactElement {
   const isManager = useIsManager();
   const { tiles, roomless, dueInHouse } = useBoard();
   const leaving = useBannerRooms();
-  usePlanCheck();
+  const switchUser = useSwitchUserActions();
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(
     1,
@@ -47,6 +47,7 @@ export function BoardScreen(): ReactElement {
         wide
         title={t('rooms.board.title')}
         subtitle={property?.name}
+        actions={switchUser}
         add={
           hasRooms
             ? { label: t('stays.new'), testID: 'new-reservation', onPress: () => router.push('/stays/new') }

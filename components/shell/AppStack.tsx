@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
+import { usePlanCheck } from '@/lib/hooks/use-plans';
 import { useProperty } from '@/lib/hooks/use-property';
 import { useReminderSchedule } from '@/lib/hooks/use-reminders';
 import { useSyncListener } from '@/lib/hooks/use-sync';
@@ -12,6 +13,7 @@ export function AppStack(): ReactElement {
   const { page } = useColors();
   const hasProperty = useProperty() !== undefined;
   useWarmUp();
+  usePlanCheck();
   useReminderSchedule();
   useSyncListener();
   return (

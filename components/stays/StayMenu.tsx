@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ReturnSheet } from '@/components/bikes/ReturnSheet';
 import { openSheet } from '@/components/ui/overlays';
 import { ActionSheet } from '@/components/ui/Sheet';
 import { guestName, placeName } from '@/lib/documents/wording';
@@ -18,7 +19,7 @@ export function StayMenu({ account }: { account: Account }): ReactElement {
   const { t } = words;
   const moves = useStayMoves();
   const isManager = useIsManager();
-  const { id, stay, guest } = account;
+  const { id, stay, rental, guest } = account;
   const status = stay?.status;
   const cancel = (as: 'cancelled' | 'no_show') => () => openSheet(<CancelSheet stayId={id} status={as} />);
   return (
@@ -27,6 +28,13 @@ export function StayMenu({ account }: { account: Account }): ReactElement {
       title={guestName(words, account)}
       subtitle={placeName(words, account)}
       actions={[
+        rental &&
+          !rental.end && {
+            icon: 'motorbike',
+            tone: 'blue',
+            title: t('bikes.return.open'),
+            onPress: () => openSheet(<ReturnSheet rental={rental} />),
+          },
         stay &&
           isActive(stay) && {
             icon: 'calendar-edit',

@@ -5,7 +5,7 @@ import { ToastBar } from './ToastBar';
 
 const SHIELD_MS = 250;
 
-/** The second half of a double tap on save must not land on whatever the sheet covered. */
+/** The second half of a double tap on save must not land on what the sheet covered, or on the sheet that follows it. */
 function TapShield(): ReactElement | null {
   const [isUp, setIsUp] = useState(true);
   useEffect(() => {
@@ -35,9 +35,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
         {children}
         {toast && <ToastBar toast={toast} />}
       </Layer>
-      {closings > 0 && <TapShield key={closings} />}
       {sheet && <Layer covered={Boolean(dialog)}>{sheet}</Layer>}
       {dialog}
+      {closings > 0 && <TapShield key={closings} />}
     </>
   );
 }

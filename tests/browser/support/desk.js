@@ -67,6 +67,17 @@ function deskAt(page) {
       await desk.save();
     },
 
+    /** On a fresh install. */
+    async restore(backup) {
+      await page.goto('/');
+      const chooser = page.waitForEvent('filechooser');
+      await id('restore-backup').click();
+      const buffer = Buffer.from(JSON.stringify(backup));
+      await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+      await id('confirm').click();
+      await expect(id('new-reservation')).toBeVisible();
+    },
+
     /** From the board, and back to it. */
     async addRoom(name, rates = { Nightly: '50' }) {
       await button('Add room').click();

@@ -1,0 +1,76 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+const { NOW, crowdedHotel } = require('../support/crowded-hotel');
+const { ROUTES } = require('../support/routes');
+const { test, expect } = require('./support/fixtures');
+
+/** Each is a route, and the testID to tap there. */
+const OVERLAYS = [
+  ['/', 'room-conflict-room-6'],
+  ['/', 'room-balance-room-1'],
+  ['/stays/stay-in', 'refund'],
+  ['/stays/stay-in', 'add-charge'],
+  ['/stays/stay-in', 'check-out'],
+  ['/stays/stay-in', 'folio-line'],
+  ['/stays/stay-booked', 'stay-menu'],
+];
+
+/** Runs in the page: the long figures that are broken over two lines, or cut off at a side. */
+function clippedFigures() {
+  const clipped = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const node = texts.currentNode;
+    for (const { 0: figure, index } of node.data.matchAll(/\d{1,3}([.,]\d{3}){2,}/g)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + figure.length);
+      const { left, right, width } = range.getBoundingClientRect();
+      if (width === 0 || node.parentElement.closest('[inert]')) continue;
+      let isClipped = range.getClientRects().length > 1;
+      for (let box = node.parentElement; box; box = box.parentElement) {
+        const edges = box.getBoundingClientRect();
+        if (getComputedStyle(box).overflowX === 'hidden')
+          isClipped ||= left < edges.left - 1 || right > edges.right + 1;
+      }
+      if (isClipped) clipped.push(node.data);
+    }
+  }
+  return clipped;
+}
+
+async function faultsOf(page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await page.evaluate(() => Promise.all(document.getAnimations().map((animation) => animation.finished)));
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  return [
+    ...serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`)),
+    ...(await page.evaluate(clippedFigures)).map((text) => `clipped: ${text}`),
+  ];
+}
+
+for (const [name, options] of [
+  ['a small phone in light', { viewport: { width: 360, height: 740 }, colorScheme: 'light' }],
+  [
+    'a small phone in dark, in Spanish',
+    { viewport: { width: 360, height: 740 }, colorScheme: 'dark', locale: 'es-ES' },
+  ],
+]) {
+  test.describe(name, () => {
+    test.use({ ...options, reducedMotion: 'reduce' });
+
+    test('no screen has a serious accessibility fault or a clipped ten-digit amount', async ({ desk, page }) => {
+      test.setTimeout(400_000);
+      await desk.setClock(NOW);
+      await desk.grantPlan('business');
+      await page.goto('/');
+      expect.soft(await faultsOf(page), 'onboarding').toEqual([]);
+      await desk.restore(crowdedHotel);
+      for (const [route, opener] of [...ROUTES.map((each) => [each]), ...OVERLAYS]) {
+        await page.goto(route);
+        if (opener) await desk.id(opener).first().click();
+        expect.soft(await faultsOf(page), `${route} ${opener ?? ''}`).toEqual([]);
+      }
+    });
+  });
+}
