@@ -27,7 +27,7 @@ export function RoomScreen({ id }: { id: string }): ReactElement {
   return (
     <ListScreen
       title={placeName(words, { room })}
-      subtitle={roomDetails(words, room)}
+      subtitle={room.type}
       actions={[
         {
           icon: 'pencil-outline',
@@ -53,6 +53,9 @@ export function RoomScreen({ id }: { id: string }): ReactElement {
         testID="book-room"
         onPress={() => router.push({ pathname: '/stays/new', params: { roomId: id } })}
       />
+      <Text variant="caption" tone="neutral" centered>
+        {roomDetails(words, { ...room, type: '' })}
+      </Text>
       <Card title={t('rooms.housekeeping.title')} icon="broom">
         <Chips
           label={t('rooms.housekeeping.title')}

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 const SPACE_ABOVE = 110;
 const SAME_SAVE_MS = 100;
@@ -18,7 +18,7 @@ export function Scroller({ style, children }: { style: StyleProp<ViewStyle>; chi
     view?.measureLayout(content.current, (_x, y) => scroll.current?.scrollTo({ y: Math.max(0, y - SPACE_ABOVE) }));
   }, []);
   return (
-    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
+    <ScrollView ref={scroll} tabIndex={Platform.OS === 'web' ? 0 : undefined} keyboardShouldPersistTaps="handled">
       <View ref={content} collapsable={false} style={style}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
