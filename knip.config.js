@@ -7,6 +7,7 @@ module.exports = {
     'scripts/*.js',
     'scripts/plugins/*.js',
     'bench/*.mjs',
+    'bench/node/jobs.mjs',
     'tests/**/*.{test,spec}.js',
     'tests/**/environment.js',
     // Jest puts these in the place of a library.
@@ -17,10 +18,7 @@ module.exports = {
     'jest-environment-node',
     'globals',
     // Run by scripts/test.js.
-    'jest',
     'prettier',
-    // Pinned to React's version for the testing library.
-    'react-test-renderer',
     // Knip expects it in every Expo app. This one has no over-the-air updates.
     'expo-updates',
     // Knip reads a @jest-environment comment as the name of a Vitest package.

@@ -1,5 +1,5 @@
 import { guestName, roomRates, type Words } from '@/lib/documents/wording';
-import type { Standing } from '@/lib/domain/folio/account';
+import { needsReview, type Standing } from '@/lib/domain/folio/account';
 import type { RoomState, RoomStatus } from '@/lib/domain/rooms';
 
 /** What a tile shows, as plain values, so that a payment renders its own tile and no other. */
@@ -28,7 +28,7 @@ function detailOf(words: Words, { room, featured, reservations: [next] }: RoomSt
 }
 
 function alertOf({ t }: Words, { overdue, doubleBooked, featured }: RoomStatus): string | undefined {
-  if (featured?.incomplete || featured?.overRefunded) return t('folio.needsReview');
+  if (featured && needsReview(featured)) return t('folio.needsReview');
   if (overdue) return t('stays.overdue');
   return doubleBooked ? t('rooms.board.doubleBooked') : undefined;
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { CardRow, type RowProps } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { guestName, joinDetails, periodText, placeName } from '@/lib/documents/wording';
+import { needsReview } from '@/lib/domain/folio/account';
 import { initialsOf } from '@/lib/domain/text';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
@@ -31,7 +32,7 @@ export function AccountRow({ folioId, children, ...row }: Partial<RowProps> & { 
       {...row}
     >
       {children}
-      {(account.incomplete || account.overRefunded) && (
+      {needsReview(account) && (
         <Text variant="label" tone="red">
           {t('folio.needsReview')}
         </Text>

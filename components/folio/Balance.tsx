@@ -35,6 +35,7 @@ export function FolioWarnings({ account, testID }: { account: Account; testID?: 
     <>
       {account.incomplete && <Notice tone="red" message={t('folio.incomplete')} testID={testID} />}
       {account.overRefunded && <Notice tone="red" message={t('folio.overRefunded')} />}
+      {account.overDiscounted && <Notice tone="red" message={t('folio.overDiscounted')} />}
     </>
   );
 }

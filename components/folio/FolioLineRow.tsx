@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { joinDetails, lineTitle } from '@/lib/documents/wording';
 import type { Account } from '@/lib/domain/folio/account';
 import type { FolioLine } from '@/lib/domain/folio/folio';
+import { SUPERSEDED } from '@/lib/domain/folio/ledger';
 import type { Void } from '@/lib/domain/records/ledger';
 import { dayOf } from '@/lib/domain/time/calendar';
 import { useStaffName } from '@/lib/hooks/use-folios';
@@ -17,7 +18,9 @@ function VoidNote({ entry }: { entry: Void }): ReactElement {
   const name = useStaffName(entry.staffId) ?? t('folio.owner');
   return (
     <Text variant="caption" tone="red">
-      {t('folio.voided', { when: format.moment(entry.at), name, reason: entry.reason || t('folio.undone') })}
+      {entry.id === SUPERSEDED
+        ? t('folio.superseded')
+        : t('folio.voided', { when: format.moment(entry.at), name, reason: entry.reason || t('folio.undone') })}
     </Text>
   );
 }

@@ -23,7 +23,7 @@ export interface FormStatus {
   isSaved(): boolean;
 }
 
-export interface ActionForm<Typed, Read> extends FormStatus {
+interface ActionForm<Typed, Read> extends FormStatus {
   /** As typed. */
   values: Typed;
   /** As read, while everything is valid. */

@@ -8,6 +8,7 @@ import { SaveBar } from '@/components/forms/FormFrame';
 import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { LanguageField } from '@/components/settings/LanguageField';
+import { JoinButton } from '@/components/sync/JoinButton';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
@@ -51,6 +52,7 @@ export function OnboardingScreen(): ReactElement {
         <LanguageField />
       </Card>
       <RestoreButton />
+      <JoinButton />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ export function AppStack(): ReactElement {
   useWarmUp();
   usePlanCheck();
   useReminderSchedule();
-  useSyncListener();
+  useSyncListener(hasProperty);
   return (
     <Stack
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}

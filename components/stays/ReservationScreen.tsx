@@ -18,7 +18,7 @@ import { RoomConflict } from './RoomConflict';
 import { StayDatesFields } from './StayDatesFields';
 import { useReservationForm } from './use-reservation-form';
 
-export type ReservationParams = { roomId?: string; guestId?: string; day?: Day };
+type ReservationParams = { roomId?: string; guestId?: string; day?: Day };
 
 export function ReservationScreen({ roomId, guestId, day }: ReservationParams): ReactElement {
   const words = useWords();

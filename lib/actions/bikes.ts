@@ -11,7 +11,7 @@ import { foldText, tidyLine } from '@/lib/domain/text';
 import type { Instant, Period } from '@/lib/domain/time/calendar';
 import type { Desk } from './desk';
 import { saveGuest, type GuestFields } from './guests';
-import { eventChargeId, postCharge, postPayment, type Posted } from './posting';
+import { postChargeFrom, postPayment, type Posted } from './posting';
 
 type BikeInput = Pick<Bike, 'id' | 'plate' | 'model' | 'dailyRate'> & { inMaintenance: boolean };
 
@@ -100,6 +100,6 @@ export function returnBike(desk: Desk, { rentalId, end, description }: ReturnInp
     unitPrice: rental.dailyRate,
     ...currentTax(desk.books),
   } as const;
-  postCharge(desk, folioId, draft, eventChargeId(desk, 'bike', rentalId));
+  postChargeFrom(desk, ['bikeRentals', rentalId], folioId, draft);
   return { days, total: priceLine(draft).total, billedTo: desk.account(folioId), account: desk.account(rentalId) };
 }

@@ -5,7 +5,7 @@ import { Refusal } from '@/lib/domain/refusal';
 import type { Desk } from './desk';
 import { postCharge, postOnce, type LineInput, type Posted } from './posting';
 
-export interface ChargeInput extends LineInput {
+interface ChargeInput extends LineInput {
   kind: 'service' | 'extra';
   description: string;
   qty: number;

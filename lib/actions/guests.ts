@@ -2,7 +2,7 @@ import { checkFeature } from '@/lib/domain/plans';
 import type { Guest } from '@/lib/domain/records/lodging';
 import type { Unstamped } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusal';
-import { pictureNames } from '@/lib/storage/pictures';
+import { discardUnused } from '@/lib/storage/pictures';
 import type { Store } from '@/lib/storage/store-types';
 import type { Desk } from './desk';
 
@@ -13,7 +13,9 @@ export function saveGuest(desk: Desk, input: GuestFields & { id: string }): Gues
   if (!input.fullName.trim()) throw new Refusal('input.required', { field: 'fullName' });
   const before = desk.books.get('guests', input.id);
   if (input.docImageUri && input.docImageUri !== before?.docImageUri) checkFeature(desk.tier, 'scanning');
-  return desk.put('guests', { idType: '', idNumber: '', nationality: '', ...before, ...input });
+  const guest = { idType: '', idNumber: '', nationality: '', ...before, ...input };
+  if (before?.docImageUri && !guest.docImageUri) guest.documentsRemoved = (before.documentsRemoved ?? 0) + 1;
+  return desk.put('guests', guest);
 }
 
 /**
@@ -31,10 +33,6 @@ export async function replaceDocument(
   try {
     await save(newName);
   } finally {
-    const inUse = pictureNames(store.books);
-    for (const name of [oldName, newName]) {
-      // A picture that can't be deleted is no reason to call a saved guest unsaved.
-      if (name && !inUse.includes(name)) await store.pictures.remove(name).catch(() => undefined);
-    }
+    await discardUnused(store, [oldName, newName]);
   }
 }

@@ -44,7 +44,7 @@ export function recordPayment(desk: Desk, input: PaymentInput): Posted {
   });
 }
 
-export interface RefundInput extends MoneyInput {
+interface RefundInput extends MoneyInput {
   /** Takes off the bill whatever the refund would leave the guest owing. */
   reduceBill?: boolean;
 }

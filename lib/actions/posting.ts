@@ -13,18 +13,33 @@ export interface Posted {
 
 const ID_NAMESPACE = '5d0f6a0e-8b1c-4c57-9a44-2f6f1f0c7b31';
 
+/** The stay or the rental whose change posts a line. */
+type Source = [table: 'stays' | 'bikeRentals', id: string];
+
+function unusedId(desk: Desk, name: string): string {
+  const id = uuidFromName(name, ID_NAMESPACE);
+  return (desk.books.get('charges', id) ?? desk.books.get('voids', id)) ? unusedId(desk, id) : id;
+}
+
 /**
- * The id of a charge that follows from an event, such as a check-in. Two devices that each record
- * the event give its charge the same id, so that syncing leaves one.
+ * Lists a new line on its source. Two devices that make the same change give the line the same id, so syncing leaves
+ * one. Where their changes differ, only the lines of the version that is kept count.
  */
-export function eventChargeId(desk: Desk, ...event: (string | number | undefined)[]): string {
-  const id = uuidFromName(JSON.stringify(event), ID_NAMESPACE);
-  return desk.books.get('charges', id) ? eventChargeId(desk, id) : id;
+function listLine(desk: Desk, [table, sourceId]: Source, content: unknown): { id: string; sourceId: string } {
+  const { lineIds = [], ...source } = desk.need(table, sourceId);
+  const id = unusedId(desk, JSON.stringify([sourceId, lineIds, content]));
+  desk.put(table, { ...source, lineIds: [...lineIds, id] });
+  return { id, sourceId };
 }
 
 export function postCharge(desk: Desk, folioId: string, draft: ChargeDraft, id = desk.newId()): Charge {
   checkLineSize(draft);
   return desk.put('charges', { ...draft, id, stayId: folioId, date: desk.now, staffId: desk.staffId });
+}
+
+export function postChargeFrom(desk: Desk, source: Source, folioId: string, draft: ChargeDraft): void {
+  const { id, sourceId } = listLine(desk, source, { ...draft, folioId, description: undefined });
+  postCharge(desk, folioId, { ...draft, sourceId }, id);
 }
 
 type PaymentDraft = Pick<Payment, 'kind' | 'method' | 'amount'> & Partial<Pick<Payment, 'id' | 'at' | 'note'>>;
@@ -34,8 +49,9 @@ export function postPayment(desk: Desk, folioId: string, draft: PaymentDraft): P
   return desk.put('payments', { ...draft, id, at, stayId: folioId, staffId: desk.staffId });
 }
 
-export function postVoid(desk: Desk, folioId: string, targetId: string, reason: string): void {
-  desk.put('voids', { id: desk.newId(), stayId: folioId, targetId, reason, at: desk.now, staffId: desk.staffId });
+export function postVoid(desk: Desk, folioId: string, targetId: string, reason: string, source?: Source): void {
+  const identity = source ? listLine(desk, source, targetId) : { id: desk.newId() };
+  desk.put('voids', { ...identity, stayId: folioId, targetId, reason, at: desk.now, staffId: desk.staffId });
 }
 
 /** A form names its line when it opens, so that however often save is pressed, the line is posted once. */

@@ -5,7 +5,7 @@ import { activeStays } from '@/lib/domain/stays/occupancy';
 import { tidyLine } from '@/lib/domain/text';
 import { checkManager, type Desk } from './desk';
 
-export type RoomInput = Pick<Room, 'id' | 'name' | 'type' | 'capacity' | 'rateHour' | 'rateNight' | 'rateMonth'> &
+type RoomInput = Pick<Room, 'id' | 'name' | 'type' | 'capacity' | 'rateHour' | 'rateNight' | 'rateMonth'> &
   Partial<Pick<Room, 'archived'>>;
 
 export function saveRoom(desk: Desk, input: RoomInput): Room {

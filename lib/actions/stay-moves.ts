@@ -10,7 +10,7 @@ import { bookedPeriod, unitsOf } from '@/lib/domain/stays/pricing';
 import { draftRepricing } from '@/lib/domain/stays/room-charges';
 import { checkManager, type Desk } from './desk';
 import { recordPayment, recordRefund, type PaymentInput } from './payments';
-import { eventChargeId, postCharge, postVoid, type Posted } from './posting';
+import { postChargeFrom, postVoid, type Posted } from './posting';
 
 export interface StayRef {
   stayId: string;
@@ -19,9 +19,7 @@ export interface StayRef {
 /** Posts the difference between two lengths of a stay. `move` marks the lines as that state move's. */
 export function postRepricing(desk: Desk, stay: Stay, units: { from: number; to: number }, move?: number): void {
   for (const draft of draftRepricing(stay, desk.account(stay.id).folio, units, currentTax(desk.books))) {
-    // A check-in is one event whatever dates each device had. A change of dates is one per pair of lengths.
-    const event = units.from === 0 ? [stay.moves] : [units.from, units.to, draft.targetId];
-    postCharge(desk, stay.id, { ...draft, move }, eventChargeId(desk, stay.id, 'room', ...event));
+    postChargeFrom(desk, ['stays', stay.id], stay.id, { ...draft, move });
   }
 }
 
@@ -90,8 +88,7 @@ export function cancelStay(desk: Desk, { stayId, status, settle }: CancelInput):
   if (keep < 0 || keep > held) throw new Refusal('stays.refused.keepTooLarge', { field: 'amount', amount: held });
   if (keep > 0) {
     const fee = { kind: 'fee', label: status, description: '', qty: 1, unitPrice: keep, move: stay.moves } as const;
-    const id = eventChargeId(desk, stayId, 'fee', stay.moves);
-    postCharge(desk, stayId, { ...fee, ...currentTax(desk.books), taxIncluded: true }, id);
+    postChargeFrom(desk, ['stays', stayId], stayId, { ...fee, ...currentTax(desk.books), taxIncluded: true });
   }
   if (keep === held) return { account: desk.account(stayId) };
   return recordRefund(desk, { id: desk.newId(), folioId: stayId, amount: held - keep, method });
@@ -107,6 +104,8 @@ export function undoMove(desk: Desk, { stayId, status }: StayRef & Pick<Stay, 's
   if (!isActive(before) && desk.books.get('rooms', stay.roomId)?.archived) throw new Refusal('stays.refused.archived');
   checkRoomFree(desk.books, stay, desk.now);
   if (before.status === 'checked_out') shiftHousekeeping(desk, stay.roomId, 'dirty', 'clean');
-  for (const { id } of linesOfLastMove(before, desk.account(stayId).folio)) postVoid(desk, stayId, id, '');
+  for (const { id } of linesOfLastMove(before, desk.account(stayId).folio)) {
+    postVoid(desk, stayId, id, '', ['stays', stayId]);
+  }
   return { account: desk.account(stayId) };
 }

@@ -9,7 +9,7 @@ export const UNDO_WINDOW_MS = 10_000;
 // The toast appears a moment after the line is stamped, and a tap takes a moment to arrive.
 const UNDO_GRACE_MS = 2_000;
 
-export interface LineRef {
+interface LineRef {
   folioId: string;
   lineId: string;
 }

@@ -1,6 +1,7 @@
 import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { base32crockford, hex } from '@scure/base';
+import { hex } from '@scure/base';
+import { plainCode } from './codes';
 import type { Staff } from './records/staff';
 import { Refusal } from './refusal';
 
@@ -9,21 +10,10 @@ const ROUNDS = 1000;
 const SCHEME = 'p1';
 
 export const PIN_DIGITS = { min: 4, max: 8 };
-export const RECOVERY_CODE_BYTES = 10;
 
 const FREE_TRIES = 4;
 const FIRST_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
-
-/** A PIN or a code without the spacing, case and look-alike letters that people type it with. */
-function plain(secret: string): string {
-  return secret
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s\-–—]/g, '')
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
-}
 
 export function isPin(typed: string): boolean {
   const digits = typed.normalize('NFKC').replace(/\s/g, '');
@@ -31,13 +21,10 @@ export function isPin(typed: string): boolean {
 }
 
 export function hashSecret(secret: string, salt: string): string {
-  return [SCHEME, salt, hex.encode(pbkdf2(sha256, plain(secret), salt, { c: ROUNDS }))].join('$');
+  return [SCHEME, salt, hex.encode(pbkdf2(sha256, plainCode(secret), salt, { c: ROUNDS }))].join('$');
 }
 
 export const isReadableHash = (hash: string): boolean => new RegExp(`^${SCHEME}\\$[^$]+\\$[0-9a-f]{64}$`).test(hash);
-
-export const recoveryCodeFrom = (bytes: Uint8Array): string =>
-  base32crockford.encode(bytes).replace(/(.{4})(?=.)/g, '$1-');
 
 /** What someone types to show who they are. A recovery code comes with the PIN that it sets. */
 export type Proof = { pin: string } | { code: string; newPin: string };

@@ -1,6 +1,6 @@
 import type { MessageKey } from '@/lib/i18n/keys';
 
-export interface RefusalDetails {
+interface RefusalDetails {
   /** The form field that the message belongs beside. */
   field?: string;
   /** An amount in minor units, which the message shows as money in place of {{amount}}. */

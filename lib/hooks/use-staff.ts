@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { saveStaff, signIn, type DeviceSecrets, type SavedProfile, type StaffInput } from '@/lib/actions/staff';
 import { randomBytes } from '@/lib/device/random';
-import { RECOVERY_CODE_BYTES, fieldOf, hashFor, recoveryCodeFrom, type Proof } from '@/lib/domain/pins';
+import { newCode } from '@/lib/domain/codes';
+import { fieldOf, hashFor, type Proof } from '@/lib/domain/pins';
 import type { Staff } from '@/lib/domain/records/staff';
 import { usesPins } from '@/lib/domain/roles';
 import { isUnclaimed, lacksManager, managersToRemember, signInProfiles, sortedStaff } from '@/lib/domain/staff';
@@ -48,7 +49,7 @@ export function useStaffWatch(): void {
 }
 
 const deviceSecrets = (): DeviceSecrets => ({
-  spareCode: recoveryCodeFrom(randomBytes(RECOVERY_CODE_BYTES)),
+  spareCode: newCode(randomBytes),
   remembered: useRememberedManagers.getState().managers,
 });
 

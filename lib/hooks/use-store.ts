@@ -14,7 +14,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-export const STORE_KEY = ['store'];
+const STORE_KEY = ['store'];
 
 async function openAppStore(): Promise<Store> {
   const [store] = await Promise.all([

@@ -22,13 +22,13 @@ export function isTableName(name: unknown): name is TableName {
 }
 
 /** Only an id that names a folio counts, since the damage may be in the id itself. */
-function folioOf(raw: string, books: Books): string | undefined {
+function folioOf(raw: string, books: Pick<Books, 'get'>): string | undefined {
   const ids = new Set(Array.from(raw.matchAll(/"stayId"\s*:\s*"([^"]+)"/g), (match) => match[1]));
   const [id] = ids;
   return ids.size === 1 && (books.get('stays', id) ?? books.get('bikeRentals', id)) ? id : undefined;
 }
 
-export function toQuarantine(damage: Damage[], books: Books, env: StoreEnv): QuarantineRecord[] {
+export function toQuarantine(damage: Damage[], books: Pick<Books, 'get'>, env: StoreEnv): QuarantineRecord[] {
   const foundAt = env.now().toISOString();
   return damage.map(({ table, raw, reason, detail }) => ({
     id: env.newId(),

@@ -2,7 +2,7 @@ import type { Disk } from '@/lib/device/disk-types';
 import type { Books } from '@/lib/domain/books/books';
 import type { Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusal';
-import type { Contents, Pictures, StoreEnv } from './store-types';
+import type { Contents, Pictures, Store, StoreEnv } from './store-types';
 import { refuseWrite } from './write-failure';
 
 const FOLDER = 'pictures';
@@ -19,9 +19,8 @@ export function isPicture(dataUri: string): boolean {
 
 export function openPictures(disk: Disk, env: StoreEnv): Pictures {
   return {
-    async save(dataUri) {
-      if (!isPicture(dataUri)) throw new Refusal('data.write.notPicture');
-      const name = env.newId();
+    async save(dataUri, name = env.newId()) {
+      if (!isPicture(dataUri) || !isPictureName(name)) throw new Refusal('data.write.notPicture');
       await disk.write(pathOf(name), dataUri).catch(refuseWrite);
       return name;
     },
@@ -35,15 +34,25 @@ export function openPictures(disk: Disk, env: StoreEnv): Pictures {
   };
 }
 
-/** The pictures that records name: the logo, then documents from the newest, then those of set-aside rows. */
+/** The pictures that records name: logos, then documents from the newest, then those of set-aside rows. */
 export function pictureNames(books: Books): string[] {
   const guests = books.all('guests').filter((guest) => guest.docImageUri);
   const names = [
     ...books.all('property').map((property) => property.logoUri),
+    ...books.all('invoices').map((invoice) => invoice.snapshot?.business.logoUri),
     ...guests.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)).map((guest) => guest.docImageUri),
     ...books.all('quarantine').map((row) => /"(?:logoUri|docImageUri)"\s*:\s*"([^"]+)"/.exec(row.rawJson)?.[1]),
   ];
   return [...new Set(names.filter((name) => name !== undefined))];
+}
+
+/** Deletes those of the pictures that no record names. One that can't be deleted is no reason to call a save failed. */
+export async function discardUnused(
+  { books, pictures }: Pick<Store, 'books' | 'pictures'>,
+  names: (string | undefined)[],
+): Promise<void> {
+  const inUse = new Set(names.some(Boolean) ? pictureNames(books) : []);
+  for (const name of names) if (name && !inUse.has(name)) await pictures.remove(name).catch(() => undefined);
 }
 
 /**

@@ -12,7 +12,7 @@ export type OnProgress = (done: number) => Promise<void>;
 /** The logo and scanned documents. A record keeps a picture's name, since iOS moves the app's folder. */
 export interface Pictures {
   /** Takes a base64 image data URI, and gives the name to keep in `logoUri` or `docImageUri`. */
-  save(dataUri: string): Promise<string>;
+  save(dataUri: string, name?: string): Promise<string>;
   read(name: string): Promise<string | undefined>;
   remove(name: string): Promise<void>;
 }
@@ -31,6 +31,8 @@ export interface Store {
   readonly revision: number;
   /** New for a fresh store, after a restore and after a repair. A `seq` is a cursor only within one epoch. */
   readonly epoch: string;
+  /** The number of the last commit. */
+  readonly seq: number;
   /** When a restore replaced the books that are kept as the safety copy, if there is one. */
   readonly safetyCopyAt: string | undefined;
   readonly pictures: Pictures;

@@ -118,6 +118,9 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
     get epoch() {
       return state.epoch;
     },
+    get seq() {
+      return state.seq;
+    },
     get safetyCopyAt() {
       return state.safetyCopyAt;
     },

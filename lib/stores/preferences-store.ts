@@ -4,7 +4,7 @@ import { i18n } from '@/lib/i18n';
 import type { Language } from '@/lib/i18n/languages';
 import { persistedStore } from './persisted';
 
-export interface Preferences {
+interface Preferences {
   language: Language;
   theme: 'system' | 'light' | 'dark';
   lastMethod: PaymentMethod;

@@ -47,7 +47,6 @@ test('Android keeps only the permissions in use', () => {
     'ACCESS_NETWORK_STATE',
     'ACCESS_WIFI_STATE',
     'CAMERA',
-    'CHANGE_NETWORK_STATE',
     'INTERNET',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',

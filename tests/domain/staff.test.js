@@ -1,13 +1,13 @@
 const { randomBytes } = require('node:crypto');
 const { saveStaff, signIn } = require('@/lib/actions/staff');
-const { recoveryCodeFrom } = require('@/lib/domain/pins');
+const { newCode } = require('@/lib/domain/codes');
 const { isManager } = require('@/lib/domain/roles');
 const { managersToRemember, signInProfiles } = require('@/lib/domain/staff');
 const { openHotel } = require('../support/hotel');
 
 let hotel, remembered, code;
 
-const secrets = () => ({ spareCode: recoveryCodeFrom(randomBytes(10)), remembered });
+const secrets = () => ({ spareCode: newCode(randomBytes), remembered });
 const row = (id) => hotel.books.get('staff', id);
 const save = (id, fields) =>
   hotel.do(saveStaff, { name: id, role: 'desk', active: true, ...row(id), id, ...fields, ...secrets() });

@@ -61,9 +61,9 @@ describe('a planted fault is caught', () => {
   });
 
   test('a room charge that is posted twice', async () => {
-    plant(posting, 'postCharge', (post, desk, folioId, draft, id) => {
-      if (draft.kind === 'room') post(desk, folioId, draft);
-      return post(desk, folioId, draft, id);
+    plant(posting, 'postChargeFrom', (post, desk, source, folioId, draft) => {
+      if (draft.kind === 'room') post(desk, source, folioId, draft);
+      post(desk, source, folioId, draft);
     });
     expect(await firstFailure()).toMatch("After walkIn, the figures are not the model's");
   });

@@ -6,7 +6,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('expo-notifications', () => require('../fakes/expo-notifications'));
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('../fakes/expo-secure-store'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+require('react-native').NativeModules.TcpSockets = require('../fakes/tcp-sockets').TcpSockets;
 
 // jest-expo's own mock leaves the array at zero, which would give every record the same id.
 jest.mock('expo-crypto', () => {

@@ -119,4 +119,6 @@ const tables = {
   ],
 };
 
-module.exports = { NOW, crowdedHotel: { version: 1, createdAt: NOW, tables } };
+const crowdedHotel = { version: 1, createdAt: NOW, tables };
+
+module.exports = { NOW, crowdedHotel };

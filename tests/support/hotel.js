@@ -164,20 +164,24 @@ class Hotel {
   void = (folioId, lineId, reason = 'Wrong amount') => this.do(voidLine, { folioId, lineId, reason });
 }
 
-/** An onboarded property with no rooms and no tax. */
-async function openHotel({
-  name = 'Harbour Inn',
-  currency = 'USD',
+/** A fresh install. */
+async function openDevice({
   timeZone = 'UTC',
   tier = 'business',
   now = '2027-06-10 14:00',
   deviceId = 'desk',
   disk = createMemoryDisk(),
-} = {}) {
+}) {
   const hotel = new Hotel({ disk, deviceId, tier, timeZone, now });
   await hotel.reopen();
-  await hotel.do(createProperty, { name, currency, timeZone });
   return hotel;
 }
 
-module.exports = { openHotel };
+/** An onboarded property with no rooms and no tax. */
+async function openHotel({ name = 'Harbour Inn', currency = 'USD', ...device } = {}) {
+  const hotel = await openDevice(device);
+  await hotel.do(createProperty, { name, currency, timeZone: hotel.timeZone });
+  return hotel;
+}
+
+module.exports = { openDevice, openHotel };

@@ -2,7 +2,7 @@ import type { Row, TableName } from '../records/tables';
 import type { Books, View } from './books';
 
 /** Finds a table's rows by a key. The array it returns changes with later commits: copy it to keep it. */
-export type GroupIndex<Table extends TableName> = (books: Books, key: string) => readonly Row<Table>[];
+type GroupIndex<Table extends TableName> = (books: Books, key: string) => readonly Row<Table>[];
 
 const NO_ROWS: readonly never[] = [];
 

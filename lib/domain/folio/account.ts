@@ -3,7 +3,7 @@ import { groupIndex } from '../books/group-index';
 import type { BikeRental } from '../records/bikes';
 import type { Guest, Room, Stay } from '../records/lodging';
 import { LEDGER_TABLES, TABLE_NAMES, type Tables } from '../records/tables';
-import { computeFolio, type Folio } from './folio';
+import { computeFolio, liveCharges, type Folio } from './folio';
 import { folioRows } from './ledger';
 
 export type Standing = 'due' | 'credit' | 'settled' | 'held';
@@ -25,6 +25,8 @@ export interface Account extends FolioOwner {
   incomplete: boolean;
   /** Refunds made on two devices together exceed what was received. */
   overRefunded: boolean;
+  /** Discounts made on two devices together exceed their charge. */
+  overDiscounted: boolean;
 }
 
 const UNKNOWN_FOLIO = '';
@@ -67,8 +69,12 @@ export function readAccount(books: Books, id: string, pending?: Tables): Account
     standing: standingOf(owner, folio.balance),
     incomplete: lostLines(books, id).length > 0,
     overRefunded: folio.refunded > folio.received,
+    overDiscounted: liveCharges(folio).some(({ left }) => left < 0),
   };
 }
+
+export const needsReview = (account: Account): boolean =>
+  account.incomplete || account.overRefunded || account.overDiscounted;
 
 export function accountExists({ stay, rental, folio }: Account): boolean {
   return stay !== undefined || rental !== undefined || folio.lines.length > 0;

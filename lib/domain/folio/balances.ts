@@ -1,6 +1,6 @@
 import type { Books, View } from '../books/books';
 import { sumOf } from '../money/arithmetic';
-import { LEDGER_TABLES } from '../records/tables';
+import { LEDGER_TABLES, type Row } from '../records/tables';
 import { ascending, type Instant } from '../time/calendar';
 import { ownerOf, standingOf, totalsIncomplete, type Standing } from './account';
 import { computeFolio } from './folio';
@@ -23,12 +23,20 @@ interface Summaries {
   unsettled: Map<string, Summary>;
 }
 
-const summariesView: View<Summaries, (typeof LEDGER_TABLES)[number]> = {
-  tables: LEDGER_TABLES,
+// A stay or a rental decides which of the lines that it posted count.
+const FOLIO_TABLES = [...LEDGER_TABLES, 'stays', 'bikeRentals'] as const;
+
+function markStale(stale: Set<string>, row: Row<(typeof FOLIO_TABLES)[number]>): void {
+  if ('guestId' in row) stale.add(row.id);
+  if ('stayId' in row && row.stayId) stale.add(row.stayId);
+}
+
+const summariesView: View<Summaries, (typeof FOLIO_TABLES)[number]> = {
+  tables: FOLIO_TABLES,
   create: () => ({ stale: new Set(), byFolio: new Map(), unsettled: new Map() }),
   update({ stale }, before, after) {
-    if (before) stale.add(before.stayId);
-    if (after) stale.add(after.stayId);
+    if (before) markStale(stale, before);
+    if (after) markStale(stale, after);
   },
 };
 

@@ -51,8 +51,9 @@ export interface Folio {
 /** Money coming in is positive, and a refund is negative. */
 export const moneyIn = (payment: Payment): number => (payment.kind === 'refund' ? -payment.amount : payment.amount);
 
-// Lines of one moment read best as: charge, discount, money in, money out.
+// Lines of one moment read best as: room, other charges, discount, money in, money out.
 function rank({ type, record }: FolioLine): number {
+  if (record.kind === 'room') return -1;
   return (type === 'payment' ? 2 : 0) + (record.kind === 'discount' || record.kind === 'refund' ? 1 : 0);
 }
 

@@ -1,4 +1,5 @@
 import type { Books, View } from '../books/books';
+import { deviceSuffix } from '../codes';
 import { propertyOf } from '../property';
 
 /** What a device knows beyond its books, which a restore replaces. */
@@ -7,8 +8,6 @@ export interface Numbering {
   lastPrinted: number;
   hasPaired: boolean;
 }
-
-const SUFFIX_LENGTH = 6;
 
 const usedNumbers: View<{ numbers: Set<string>; highest: number }, 'invoices'> = {
   tables: ['invoices'],
@@ -31,7 +30,7 @@ export function nextNumber(
 ): { number: string; sequence: number } {
   // Without the dash, prefix A1 with 1 and prefix A with 11 would be the same number.
   const prefix = /\d$/.test(invoicePrefix) ? `${invoicePrefix}-` : invoicePrefix;
-  const suffix = device.hasPaired ? `-${device.deviceId.slice(-SUFFIX_LENGTH).toUpperCase()}` : '';
+  const suffix = device.hasPaired ? `-${deviceSuffix(device.deviceId)}` : '';
   let sequence = Math.max(nextInvoiceNo, lastSequence(books, device) + 1);
   // An invoice from a backup may have a number and no sequence.
   while (books.view(usedNumbers).numbers.has(prefix + sequence + suffix)) sequence++;

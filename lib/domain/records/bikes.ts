@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount, id, instant, optional, stamped, text } from './fields';
+import { amount, id, instant, lineIds, optional, stamped, text } from './fields';
 
 export const bikeSchema = stamped.extend({
   plate: z.string().min(1),
@@ -19,6 +19,7 @@ export const bikeRentalSchema = stamped.extend({
   end: optional(instant),
   dailyRate: amount,
   deposit: amount,
+  lineIds,
 });
 
 export type Bike = z.output<typeof bikeSchema>;

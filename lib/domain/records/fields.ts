@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** The largest amount, in minor units: 13 digits, so that sums of many stay exact. */
 export const MAX_AMOUNT = 9_999_999_999_999;
 
-export const NEVER = '1970-01-01T00:00:00.000Z';
+const NEVER = '1970-01-01T00:00:00.000Z';
 
 export const id = z.string().min(1);
 export const amount = z.int().min(0).max(MAX_AMOUNT);
@@ -25,6 +25,9 @@ export const text = z
   .string()
   .nullish()
   .transform((value) => value ?? '');
+
+/** The folio lines that this version of a stay or a rental has posted. */
+export const lineIds = optional(z.array(id));
 
 /** What every record carries. Saving fills in all but the id. */
 export const stamped = z.object({

@@ -9,6 +9,9 @@ const folioLine = stamped.extend({
   staffId: optional(id),
 });
 
+/** The stay or rental whose change posted the line. The line counts while that record's `lineIds` list it. */
+const sourceId = optional(id);
+
 export const chargeSchema = folioLine
   .extend({
     kind: z.enum(['room', 'service', 'extra', 'bike', 'fee', 'discount']),
@@ -26,6 +29,7 @@ export const chargeSchema = folioLine
     refundId: optional(id),
     /** The number of the stay's state move that posted the line. */
     move: optional(z.int().min(1)),
+    sourceId,
     /** On a line that the app words itself, in place of a description. */
     label: optional(z.enum(['night', 'hour', 'month', 'cancelled', 'no_show', 'refund'])),
   })
@@ -44,6 +48,7 @@ export const voidSchema = folioLine.extend({
   /** Empty where the line was undone rather than voided with a typed reason. */
   reason: text,
   at: instant,
+  sourceId,
 });
 
 export type Charge = z.output<typeof chargeSchema>;

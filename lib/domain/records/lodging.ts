@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { amount, day, id, instant, optional, percent, stamped, text } from './fields';
+import { amount, day, id, instant, lineIds, optional, percent, stamped, text } from './fields';
 
 export const HOUSEKEEPING_STATES = ['clean', 'dirty', 'out_of_order'] as const;
 export const RATE_TYPES = ['night', 'hour', 'month'] as const;
-export const STAY_STATUSES = ['reserved', 'checked_in', 'checked_out', 'cancelled', 'no_show'] as const;
+const STAY_STATUSES = ['reserved', 'checked_in', 'checked_out', 'cancelled', 'no_show'] as const;
 
 export const roomSchema = stamped.extend({
   name: z.string().min(1),
@@ -25,6 +25,8 @@ export const guestSchema = stamped.extend({
   phone: optional(z.string()),
   birthDate: optional(day),
   docImageUri: optional(z.string()),
+  /** Keeps an edit on another device from bringing a removed picture back. */
+  documentsRemoved: optional(z.int().min(0)),
   note: optional(z.string()),
 });
 
@@ -43,6 +45,9 @@ export const staySchema = stamped.extend({
   status: z.enum(STAY_STATUSES),
   /** How many state moves the stay has made, undoing included. Sync uses it to tell a move from an edit. */
   moves: optional(z.int().min(0)),
+  /** How many of those were check-outs. */
+  checkOuts: optional(z.int().min(0)),
+  lineIds,
   adults: z.int().min(1).default(1),
   createdBy: optional(id),
 });

@@ -1,6 +1,6 @@
 import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
-import { readAccount, type Account } from '../folio/account';
+import { needsReview, readAccount, type Account } from '../folio/account';
 import { sumOf, priceLine } from '../money/arithmetic';
 import { currentTax, propertyOf } from '../property';
 import type { BikeRental } from '../records/bikes';
@@ -55,6 +55,6 @@ export function checkOutTerms(books: Books, stay: Stay, now: Instant): CheckOutT
     differs,
     suggested: differs && units.used > units.booked ? undefined : 'booked',
     bikesOut,
-    needsNoPrompt: account.standing === 'settled' && !differs && !account.incomplete && bikesOut.length === 0,
+    needsNoPrompt: account.standing === 'settled' && !differs && !needsReview(account) && bikesOut.length === 0,
   };
 }

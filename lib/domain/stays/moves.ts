@@ -13,16 +13,22 @@ const COMES_FROM: Record<StayStatus, StayStatus | undefined> = {
   no_show: 'reserved',
 };
 
-const nextMove = (stay: Stay): number => (stay.moves ?? 0) + 1;
+export const checkOutsOf = (stay: Stay): number => stay.checkOuts ?? Number(stay.status === 'checked_out');
+
+const inStatus = (stay: Stay, status: StayStatus): Stay => ({
+  ...stay,
+  status,
+  moves: (stay.moves ?? 0) + 1,
+  checkOuts: checkOutsOf(stay) + Number(status === 'checked_out'),
+  lineIds: stay.lineIds ?? [],
+});
 
 export const wrongStatus = (stay: Stay): Refusal => new Refusal(`stays.refused.status.${stay.status}`);
 
 export function moved(stay: Stay, status: StayStatus, now: Instant): Stay {
   if (COMES_FROM[status] !== stay.status) throw wrongStatus(stay);
   return {
-    ...stay,
-    status,
-    moves: nextMove(stay),
+    ...inStatus(stay, status),
     ...(status === 'checked_in' && { actualIn: now }),
     ...(status === 'checked_out' && { actualOut: now }),
   };
@@ -32,7 +38,7 @@ export function movedBack(stay: Stay): Stay {
   const status = COMES_FROM[stay.status];
   if (!status) throw wrongStatus(stay);
   const actualIn = status === 'checked_in' ? stay.actualIn : undefined;
-  return { ...stay, status, moves: nextMove(stay), actualIn, actualOut: undefined };
+  return { ...inStatus(stay, status), actualIn, actualOut: undefined };
 }
 
 /** What undoing the last move voids. A reservation has no room charge, so extensions go with the check-in. */

@@ -21,7 +21,7 @@ export const offeredRateTypes = (room: Room): RateType[] =>
 
 export const bookedPeriod = (stay: Stay): Period => ({ start: stay.plannedStart, end: stay.plannedEnd });
 
-export const calendarDays = ({ start, end }: Period, zone: string): number =>
+const calendarDays = ({ start, end }: Period, zone: string): number =>
   daysBetween(dayOf(start, zone), dayOf(end, zone));
 
 /** The hours, nights or months that a period is charged as. */

@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import RAW_ZONES from '@vvo/tzdb/raw-time-zones.json';
 
-export interface Zone {
+interface Zone {
   name: string;
   /** Other names for the same clock. */
   aliases: string[];

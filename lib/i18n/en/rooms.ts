@@ -21,7 +21,6 @@ export const rooms = {
   housekeeping: { title: 'Housekeeping', clean: 'Clean', dirty: 'Dirty', out_of_order: 'Out of order' },
   board: {
     title: 'Room Board',
-    all: 'All',
     dueInHouse: 'Due from guests in house',
     occupancy: '{{occupied}} of {{total}} occupied',
     until: 'Until {{when}}',
@@ -33,7 +32,6 @@ export const rooms = {
     doubleBookedHint: 'These bookings overlap. Move one, change its dates or cancel it.',
     takeMoney: 'Take a payment from {{guest}}: {{balance}}',
   },
-  current: 'In the room',
   coming: 'Coming stays',
   noneComing: 'No reservations.',
   refused: {

@@ -1,5 +1,4 @@
 export const stays = {
-  title: 'Stay',
   new: 'New reservation',
   status: {
     reserved: 'Reserved',
@@ -42,7 +41,6 @@ export const stays = {
     no_show: '{{guest}} marked as a no-show',
   },
   expectedTotal: 'Expected total',
-  leftToPay: 'Left to pay',
   checkIn: 'Check in',
   earlyArrival: {
     title: 'Check in early?',

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { confirm } from '@/components/ui/Dialog';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useAttempt } from '@/components/ui/use-failure';
+import { useWords } from '@/lib/hooks/use-property';
+import { useRemovePeer, useSyncWith } from '@/lib/hooks/use-sync';
+import type { Peer } from '@/lib/sync/station';
+
+export function PeerCard({ peer: { deviceId, name, address, lastSync, failure } }: { peer: Peer }): ReactElement {
+  const { t, format } = useWords();
+  const attempt = useAttempt();
+  const syncWith = useSyncWith();
+  const removePeer = useRemovePeer();
+  const [isSyncing, setIsSyncing] = useState(false);
+
+  const syncNow = (): void => {
+    setIsSyncing(true);
+    attempt(() => syncWith({ deviceId, address }).finally(() => setIsSyncing(false)));
+  };
+  const askToRemove = (): void =>
+    confirm({
+      title: t('sync.remove.title', { name }),
+      message: t('sync.remove.message'),
+      confirmLabel: t('sync.remove.action'),
+      destructive: true,
+      onConfirm: () => attempt(() => removePeer(deviceId)),
+    });
+
+  return (
+    <Card title={name} icon="cellphone-link" action={<Text tone="neutral">{address}</Text>} testID="peer">
+      <Column gap="none" aria-live="polite">
+        <Text>{lastSync ? t('sync.last', { time: format.moment(lastSync.at) }) : t('sync.never')}</Text>
+        {lastSync && <Text tone="neutral">{t('sync.tally', { ...lastSync })}</Text>}
+      </Column>
+      {!!lastSync?.setAside && <Notice message={t('data.review.notice', { count: lastSync.setAside })} />}
+      {failure && (
+        <Notice tone="red" message={t('sync.failedAt', { time: format.moment(failure.at), reason: t(failure.key) })} />
+      )}
+      <ButtonRow>
+        <Button
+          grow
+          kind="filled"
+          icon="sync"
+          label={t(isSyncing ? 'sync.working' : 'sync.now')}
+          disabled={isSyncing}
+          onPress={syncNow}
+          testID="sync-now"
+        />
+        <Button grow tone="red" label={t('sync.remove.action')} onPress={askToRemove} />
+      </ButtonRow>
+    </Card>
+  );
+}

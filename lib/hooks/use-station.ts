@@ -1,0 +1,42 @@
+import Constants from 'expo-constants';
+import { newId, randomBytes } from '@/lib/device/random';
+import { secrets } from '@/lib/device/secrets';
+import { sockets } from '@/lib/device/sockets';
+import { deviceSuffix } from '@/lib/domain/codes';
+import type { Store } from '@/lib/storage/store-types';
+import { useDevice } from '@/lib/stores/device-store';
+import { savePeers, useAnswering, usePeers } from '@/lib/stores/sync-store';
+import type { Station } from '@/lib/sync/station';
+import { useStore } from './use-store';
+
+const PATIENCE_MS = 30_000;
+const NAME_LENGTH = 40;
+
+function createStation(store: Store): Station {
+  const { deviceId } = useDevice.getState();
+  return {
+    deviceId,
+    name: `${Constants.deviceName?.slice(0, NAME_LENGTH) ?? ''} ${deviceSuffix(deviceId)}`.trim(),
+    store,
+    env: { now: () => new Date(), newId, randomBytes },
+    sockets,
+    secrets,
+    peers: { all: () => usePeers.getState().peers, save: savePeers },
+    pairCode: {
+      current: () => useAnswering.getState().pairCode,
+      spend: () => useAnswering.setState({ pairCode: undefined }),
+    },
+    patienceMs: PATIENCE_MS,
+  };
+}
+
+const stations = new WeakMap<Store, Station>();
+
+function stationOf(store: Store): Station {
+  const station = stations.get(store) ?? createStation(store);
+  stations.set(store, station);
+  return station;
+}
+
+/** The same one for every caller, since it knows whether a sync is under way. */
+export const useStation = (): Station => stationOf(useStore());

@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+import type { Peer } from '@/lib/sync/station';
+import { useDevice } from './device-store';
+import { persistedStore } from './persisted';
+
+/** The paired devices. Their secrets are in secure storage. */
+export const usePeers = persistedStore<{ peers: Peer[] }>('peers', () => ({ peers: [] }));
+
+/** Resolves once they are stored. */
+export async function savePeers(peers: Peer[]): Promise<void> {
+  if (peers.length > 0 && !useDevice.getState().hasPaired) await useDevice.setState({ hasPaired: true });
+  await usePeers.setState({ peers });
+}
+
+interface Answering {
+  /** Set only while a manager has it on the screen. */
+  pairCode?: string;
+  cannotListen?: boolean;
+}
+
+export const useAnswering = create<Answering>()(() => ({}));

@@ -1,0 +1,105 @@
+const NetInfo = require('@react-native-community/netinfo');
+const { act, cleanupAsync, waitFor } = require('@testing-library/react-native');
+const { fakeAppState } = require('../fakes/app-state');
+const { device } = require('../fakes/expo-file-system');
+const { keychain } = require('../fakes/expo-secure-store');
+const { PHONE_ADDRESS, wifi } = require('../fakes/tcp-sockets');
+const { button, find, launch, press, save, screen, shows, type } = require('./support/app');
+const { createDesks } = require('../sync/desks');
+const { useDevice } = require('@/lib/stores/device-store');
+const { useEntitlement } = require('@/lib/stores/entitlement-store');
+const { settingsLoaded } = require('@/lib/stores/persisted');
+const { useAnswering, usePeers } = require('@/lib/stores/sync-store');
+
+let desks, other, roomId, switchApp;
+
+beforeEach(async () => {
+  device.reset();
+  keychain.clear();
+  await settingsLoaded();
+  usePeers.setState({ peers: [] });
+  useEntitlement.setState({ entitlement: { tier: 'business', removeAds: false } });
+  NetInfo.fetch.mockResolvedValue({ type: 'wifi', details: { ipAddress: PHONE_ADDRESS, subnet: '255.255.255.248' } });
+  NetInfo.addEventListener.mockImplementation((listener) => (listener({ isConnected: true }), () => undefined));
+  switchApp = fakeAppState();
+  desks = createDesks(wifi);
+  other = await desks.hotel('tablet');
+  roomId = await other.addRoom({ name: '3' });
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  desks.close();
+});
+
+async function join() {
+  await launch('/');
+  await press(await button('Join a property'));
+  await press(await button('Search this Wi-Fi'));
+  await press(await button(/Phone tablet/));
+  await type('Its pair code', desks.showCode(other));
+  await save();
+  await find(`room-${roomId}`);
+}
+
+const expectListening = (isOn) => waitFor(() => expect(wifi.isListening(PHONE_ADDRESS)).toBe(isOn));
+
+test('acceptance 8: two devices each check a guest into room 3, and after a sync "2 stays" lists both', async () => {
+  await join();
+  await other.walkIn({ roomId, guest: { fullName: 'Bao Tran' } });
+  await press('new-reservation');
+  await type('Guest name', 'Ana Silva');
+  await press(screen.getByRole('checkbox', { name: /Check in now/ }));
+  await save();
+
+  await launch('/sync');
+  await press('sync-now');
+  await shows('peer', /Last synced.*3 received, 3 sent/);
+  expect(other.books.all('stays').map(({ status }) => status)).toEqual(['checked_in', 'checked_in']);
+
+  await launch('/');
+  await shows(`room-conflict-${roomId}`, /2 stays/);
+  await press(`room-conflict-${roomId}`);
+  expect(await button(/Ana Silva/)).toHaveTextContent(/Room 3.*\$50\.00 Due/);
+  await press(await button(/Bao Tran/));
+  await shows('folio-balance', '$100.00 Due');
+});
+
+test('a wrong address or code is told and stays as typed', async () => {
+  await launch('/');
+  await press(await button('Join a property'));
+  desks.showCode(other);
+  await type('Its address', '127.0.0');
+  await type('Its pair code', 'AAAA');
+  await press('save');
+  await shows('field-error', /Enter four numbers/);
+  await type('Its address', other.address);
+  await press('save');
+  await shows('field-error', /not the pair code/);
+  expect(screen.getByLabelText('Its pair code')).toHaveDisplayValue('AAAA');
+});
+
+test('the phone lets a device join by the code on its screen, answers only while in front, and removes it', async () => {
+  await join();
+  expect(useDevice.getState().hasPaired).toBe(true);
+  await launch('/sync');
+  await shows('own-address', /127\.0\.0\.1/);
+  await expectListening(true);
+  const code = useAnswering.getState().pairCode;
+  await shows('pair-code', new RegExp(code));
+  const third = await desks.fresh('third');
+  await act(() => desks.pair(third, { address: PHONE_ADDRESS }, code));
+  expect(third.books.get('rooms', roomId).name).toBe('3');
+  expect(screen.getByTestId('pair-code')).not.toHaveTextContent(new RegExp(code));
+
+  await act(() => switchApp('background'));
+  await expectListening(false);
+  await act(() => switchApp('active'));
+  await expectListening(true);
+
+  await press(screen.getAllByRole('button', { name: 'Remove' })[1]);
+  await press('confirm');
+  expect([...keychain.keys()]).toEqual(['peer.tablet']);
+  await launch('/');
+  expect(useAnswering.getState().pairCode).toBeUndefined();
+});
