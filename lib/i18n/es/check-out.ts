@@ -1,0 +1,26 @@
+export const checkOut = {
+  open: 'Dar salida',
+  title: 'Salida de {{guest}}',
+  early: 'Se va antes. Cobrar por:',
+  late: 'Se quedó más de lo reservado. Cobrar por:',
+  basis: { booked: 'Reservado: {{units}}, {{amount}}', used: 'Usado: {{units}}, {{amount}}' },
+  bikeOut_one: 'Este huésped aún tiene una moto alquilada.',
+  bikeOut_other: 'Este huésped aún tiene {{count}} motos alquiladas.',
+  payment: {
+    amount: 'Pago ahora',
+    settle: 'Cobrar {{amount}} y dar salida',
+    blank: 'Cobrar y dar salida',
+    leave: 'Dar salida con deuda de {{amount}}',
+  },
+  refund: {
+    amount: 'Reembolso ahora',
+    settle: 'Reembolsar {{amount}} y dar salida',
+    blank: 'Reembolsar y dar salida',
+    leave: 'Dejar {{amount}} a favor y dar salida',
+  },
+  goBack: 'Volver',
+  refused: {
+    chooseBasis: 'Elige el precio reservado o el del tiempo usado.',
+    billChanged: 'La cuenta acaba de cambiar. Revisa las cifras y vuelve a intentarlo.',
+  },
+};

@@ -1,0 +1,25 @@
+export const invoices = {
+  title: 'Factura',
+  numbered: 'Factura {{number}}',
+  draft: 'Nueva factura',
+  choose: 'Facturas de esta cuenta',
+  notIssued: 'Vista previa. Recibe su número al compartirla o guardarla.',
+  issued: 'Emitida el {{date}}',
+  replaces: 'Sustituye a {{number}}',
+  replacedBy: 'La factura {{number}} sustituye a esta.',
+  outdated: 'La cuenta ha cambiado desde que se emitió esta factura.',
+  billedTo: 'Cliente',
+  net: 'Base',
+  subtotal: 'Subtotal',
+  taxAt: '{{label}} {{rate}}%',
+  taxIncluded: '{{tax}} incluido',
+  share: 'Compartir',
+  saved: 'Factura {{number}} guardada',
+  noCopy: 'De esta factura solo se conservan el número y el total, así que no se puede reimprimir.',
+  printFailed:
+    'La factura {{number}} está emitida, pero falló su PDF. Vuelve a intentarlo: conserva su número. ({{cause}})',
+  empty: {
+    title: 'Aún no hay nada que facturar',
+    message: 'Una factura necesita un cargo. Da entrada al huésped o añade un cargo.',
+  },
+};

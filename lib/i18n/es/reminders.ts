@@ -1,0 +1,22 @@
+export const reminders = {
+  title: 'Avisos de salida',
+  time: 'Hora del aviso',
+  timeIs: 'Avisar a las {{time}}',
+  timeHint: 'Cada día en que deba salir un huésped, según la hora del alojamiento.',
+  today: 'Salidas de hoy',
+  nobody: 'Hoy no hay salidas previstas.',
+  rooms_one: 'Habitación {{rooms}}',
+  rooms_other: 'Habitaciones {{rooms}}',
+  banner_one: 'La habitación {{rooms}} sale hoy',
+  banner_other: 'Las habitaciones {{rooms}} salen hoy',
+  bannerCount_one: '{{count}} habitación sale hoy',
+  bannerCount_other: '{{count}} habitaciones salen hoy',
+  allow: 'Permitir notificaciones',
+  delivery: {
+    granted: 'Los avisos llegan como notificaciones a este dispositivo, aunque la app esté cerrada.',
+    askable: 'Aún no se permiten las notificaciones, así que los avisos aparecen en el panel.',
+    blocked: 'Las notificaciones de esta app están desactivadas, así que los avisos aparecen en el panel.',
+    failed: 'Este dispositivo no pudo programar notificaciones, así que los avisos aparecen en el panel.',
+    unsupported: 'En un navegador, los avisos aparecen en el panel.',
+  },
+};

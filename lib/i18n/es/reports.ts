@@ -1,0 +1,46 @@
+export const reports = {
+  title: 'Informes',
+  subtitle: 'Lo que entró, lo que se debe y lo que salió',
+  range: {
+    label: 'Periodo',
+    first: 'Desde',
+    last: 'Hasta',
+    thisMonth: 'Este mes',
+    lastMonth: 'Mes pasado',
+    thisYear: 'Este año',
+  },
+  sections: {
+    revenue: 'Ingresos',
+    methods: 'Por forma de pago',
+    outstanding: 'Saldos pendientes',
+    expenses: 'Gastos',
+    commissions: 'Comisiones',
+  },
+  received: 'Dinero recibido',
+  billed: 'Cargos registrados',
+  owedOn: 'Deuda al cierre del {{day}}',
+  more_one: '{{count}} más, en la exportación',
+  more_other: '{{count}} más, en la exportación',
+  chart: {
+    day: 'Por día. El máximo es {{amount}}, el {{when}}.',
+    month: 'Por mes. El máximo es {{amount}}, en {{when}}.',
+  },
+  empty: {
+    revenue: 'No entró ni se devolvió dinero en estas fechas.',
+    outstanding: 'Nadie debía nada.',
+    expenses: 'No hay gastos en estas fechas.',
+    commissions: 'No se cargó ninguna habitación de un canal en estas fechas.',
+  },
+  export: 'Exportar CSV',
+  incomplete:
+    'No se pudieron leer algunos registros, así que estos totales pueden estar incompletos. Consulta Datos por revisar.',
+  columns: {
+    kind: 'Tipo',
+    owedSince: 'Debe desde',
+    roomRevenue: 'Ingresos por habitación',
+    arrival: 'Llegada',
+    departure: 'Salida',
+    status: 'Estado',
+  },
+  refused: { backwards: 'El fin es anterior al inicio.', tooLong: 'Elige como máximo {{years}} años.' },
+};

@@ -1,0 +1,21 @@
+export const settings = {
+  title: 'Ajustes',
+  subtitle: 'El alojamiento, sus datos y este dispositivo',
+  groups: { manage: 'Gestionar', property: 'Alojamiento', device: 'Este dispositivo', about: 'Acerca de' },
+  rows: {
+    guests: { title: 'Huéspedes', details: 'Datos y saldos' },
+    rooms: { title: 'Habitaciones y tarifas', details: 'Nombres, capacidad y precios' },
+    expenses: { title: 'Gastos', details: 'Lo que gasta el alojamiento' },
+    bikes: { title: 'Motos', details: 'Motos y sus alquileres' },
+    staff: { title: 'Personal y turnos', details: 'PIN, arqueos y relevos' },
+    channels: { title: 'Canales', details: 'Sitios de reservas y su comisión' },
+    business: { title: 'Datos del negocio', details: 'Nombre, dirección, logotipo, moneda y zona horaria' },
+    tax: { title: 'Impuestos y facturas', details: 'Tipo de impuesto y números de factura' },
+    declaration: { title: 'Declaración de huéspedes', details: 'Campos obligatorios y exportación' },
+    reminders: { title: 'Avisos de salida', details: 'La hora del día para el aviso' },
+    sync: { title: 'Sincronización', details: 'Otros dispositivos de esta red Wi-Fi' },
+    guide: { title: 'Guía de uso', details: 'Cómo se hacen las tareas de recepción' },
+    plans: { title: 'Planes', details: 'Gratis, Pro, Business y Quitar anuncios' },
+  },
+  theme: { title: 'Tema', system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
+};

@@ -1,0 +1,21 @@
+export const channels = {
+  title: 'Kênh bán',
+  channel: 'Kênh',
+  direct: 'Trực tiếp',
+  unknown: 'Kênh không rõ',
+  add: 'Thêm kênh',
+  edit: 'Sửa kênh',
+  saved: 'Đã lưu {{name}}',
+  name: 'Tên kênh',
+  percent: 'Hoa hồng (%)',
+  percentHint: 'Tính trên tiền phòng sau giảm giá, chưa thuế. Các lượt đã đặt giữ nguyên tỷ lệ.',
+  commission: 'Hoa hồng {{percent}}%',
+  delete: {
+    label: 'Xóa kênh',
+    title: 'Xóa {{name}}?',
+    message: 'Kênh sẽ không còn hiện khi đặt phòng. Các lượt đã đặt qua kênh vẫn giữ hoa hồng.',
+    done: 'Đã xóa kênh',
+  },
+  empty: { title: 'Chưa có kênh nào', message: 'Thêm trang đặt phòng hoặc đại lý, rồi chọn khi đặt phòng.' },
+  refused: { nameTaken: 'Đã có kênh khác mang tên này.' },
+};

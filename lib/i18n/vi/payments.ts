@@ -1,0 +1,20 @@
+export const payments = {
+  title: 'Thanh toán',
+  subtitle: 'Ai còn nợ và đã thu bao nhiêu',
+  previousMonth: 'Tháng trước',
+  nextMonth: 'Tháng sau',
+  received: 'Đã thu trong {{month}}',
+  outstanding: 'Công nợ hiện tại',
+  held: 'Cọc đang giữ',
+  credits: 'Tiền dư của khách',
+  filter: { due: 'Còn nợ', credit: 'Tiền dư', history: 'Lịch sử' },
+  owedToday: 'Nợ từ hôm nay',
+  owedDays_other: 'Nợ đã {{count}} ngày',
+  openFolio: 'Mở bảng kê',
+  incomplete: 'Không đọc được một số khoản phí hoặc thanh toán nên tổng có thể sai. Xem Dữ liệu cần xem lại.',
+  empty: {
+    due: { title: 'Không ai còn nợ', message: 'Khoản chưa trả sẽ hiện ở đây, kể cả khi khách đã đi.' },
+    credit: { title: 'Không có tiền dư hay tiền cọc', message: 'Tiền bạn đang giữ của khách sẽ hiện ở đây.' },
+    history: { title: 'Tháng này chưa có thanh toán', message: 'Dùng mũi tên để xem tháng khác.' },
+  },
+};

@@ -1,0 +1,31 @@
+export const scan = {
+  title: 'Quét giấy tờ',
+  capture: 'Chụp ảnh',
+  captureHint: 'Đặt giấy tờ nằm phẳng, nơi đủ sáng.',
+  cropHint: 'Kéo các cạnh cho vừa giấy tờ.',
+  edge: { left: 'Cạnh trái', top: 'Cạnh trên', right: 'Cạnh phải', bottom: 'Cạnh dưới' },
+  retake: 'Chụp lại',
+  use: 'Dùng ảnh',
+  confirm: 'Điền và đối chiếu thông tin bên dưới với giấy tờ. Ảnh chỉ được giữ khi bạn lưu.',
+  discard: 'Bỏ ảnh',
+  document: 'Giấy tờ',
+  picture: 'Ảnh giấy tờ của khách',
+  missing: 'Ảnh của giấy tờ này không có trên thiết bị.',
+  remove: {
+    action: 'Xóa ảnh',
+    title: 'Xóa ảnh này?',
+    message: 'Ảnh sẽ bị xóa khỏi thiết bị. Thông tin khách và ảnh trong các bản sao lưu trước vẫn còn.',
+  },
+  asking: { title: 'Đang chờ máy ảnh', message: 'Hãy cho phép dùng máy ảnh để chụp giấy tờ của khách.' },
+  denied: {
+    title: 'Quyền dùng máy ảnh đang tắt',
+    message: 'Cần máy ảnh để chụp giấy tờ của khách. Hãy cho phép trong phần cài đặt hoặc tự nhập thông tin.',
+  },
+  broken: {
+    title: 'Máy ảnh không khởi động',
+    message: 'Có thể ứng dụng khác đang dùng máy ảnh. Hãy quay lại và thử lại, hoặc tự nhập thông tin.',
+  },
+  openSettings: 'Mở cài đặt',
+  browserSettings: 'Trong trình duyệt, hãy cho phép máy ảnh ở biểu tượng cạnh địa chỉ rồi quét lại.',
+  manual: 'Tự nhập thông tin',
+};

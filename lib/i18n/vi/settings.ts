@@ -1,0 +1,21 @@
+export const settings = {
+  title: 'Cài đặt',
+  subtitle: 'Cơ sở, dữ liệu và thiết bị này',
+  groups: { manage: 'Quản lý', property: 'Cơ sở', device: 'Thiết bị này', about: 'Giới thiệu' },
+  rows: {
+    guests: { title: 'Khách', details: 'Thông tin và số dư' },
+    rooms: { title: 'Phòng và giá', details: 'Tên, sức chứa và giá' },
+    expenses: { title: 'Chi phí', details: 'Các khoản chi của cơ sở' },
+    bikes: { title: 'Xe máy', details: 'Xe và các lượt thuê' },
+    staff: { title: 'Nhân viên và ca làm', details: 'Mã PIN, kiểm tiền và bàn giao' },
+    channels: { title: 'Kênh bán', details: 'Trang đặt phòng và hoa hồng' },
+    business: { title: 'Thông tin cơ sở', details: 'Tên, địa chỉ, logo, tiền tệ và múi giờ' },
+    tax: { title: 'Thuế và hóa đơn', details: 'Thuế suất và số hóa đơn' },
+    declaration: { title: 'Khai báo lưu trú', details: 'Mục bắt buộc và xuất tệp' },
+    reminders: { title: 'Nhắc trả phòng', details: 'Giờ nhắc trong ngày' },
+    sync: { title: 'Đồng bộ', details: 'Thiết bị khác trong mạng Wi-Fi này' },
+    guide: { title: 'Hướng dẫn sử dụng', details: 'Cách làm các việc ở quầy lễ tân' },
+    plans: { title: 'Gói dịch vụ', details: 'Miễn phí, Pro, Business và Tắt quảng cáo' },
+  },
+  theme: { title: 'Giao diện', system: 'Hệ thống', light: 'Sáng', dark: 'Tối' },
+};
