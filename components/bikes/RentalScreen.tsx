@@ -90,7 +90,7 @@ export function RentalScreen(params: { bikeId?: string }): ReactElement {
             options={inHouse.map((each) => ({
               value: each.stay.id,
               label: each.guest.fullName,
-              details: placeName(words, each),
+              details: () => placeName(words, each),
             }))}
             value=""
             onChange={(stayId) =>
@@ -106,7 +106,7 @@ export function RentalScreen(params: { bikeId?: string }): ReactElement {
           options={bikes.map((bike) => ({
             value: bike.id,
             label: bike.plate,
-            details: joinDetails(t(`bikes.status.${bike.status}`), bikeDetails(words, bike)),
+            details: () => joinDetails(t(`bikes.status.${bike.status}`), bikeDetails(words, bike)),
           }))}
           {...form.bind('bikeId')}
           onChange={(bikeId) =>

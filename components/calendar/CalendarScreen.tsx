@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,8 +45,12 @@ export function CalendarScreen(): ReactElement {
   const [chosen, setChosen] = useState<Day>();
   const focus = chosen ?? today;
   // From the day before, whose night is that of the guests who are leaving.
-  const days = Array.from({ length: count }, (_, index) => shiftDay(focus, index - 1));
+  const days = useMemo(() => Array.from({ length: count }, (_, index) => shiftDay(focus, index - 1)), [count, focus]);
   const rows = useTimeline(days, now);
+  const grid = useMemo((): Grid => {
+    const dayNames = new Map(days.map((day) => [day, words.format.day(day)]));
+    return { words, today, dayNames, nameWidth, dayWidth };
+  }, [words, days, today, nameWidth, dayWidth]);
 
   const header = { kind: 'tab', title: t('common.tabs.calendar'), subtitle: t('calendar.subtitle') } as const;
   if (rows.length === 0) {
@@ -57,8 +61,6 @@ export function CalendarScreen(): ReactElement {
     );
   }
 
-  const dayNames = new Map(days.map((day) => [day, format.day(day)]));
-  const grid: Grid = { words, today, dayNames, nameWidth, dayWidth };
   const goTo = (day: Day): void => setChosen(day === today ? undefined : day);
   const chooseDate = (): void => openSheet(<GoToDateSheet from={focus} today={today} onChoose={goTo} />);
   return (
@@ -87,7 +89,7 @@ export function CalendarScreen(): ReactElement {
           keyExtractor={({ room }) => room.id}
           renderItem={({ item }) => <RoomLane row={item} grid={grid} />}
           initialNumToRender={12}
-          windowSize={3}
+          windowSize={2}
           contentContainerStyle={{ paddingBottom: bottom + TAB_BAR_CLEARANCE }}
         />
       </View>

@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { createElement, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-// The package's index would also bundle its agenda, timeline and list views.
-import Calendar from 'react-native-calendars/src/calendar';
+import type CalendarView from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
 import { Button } from '@/components/ui/Button';
 import { closeSheet } from '@/components/ui/overlays';
@@ -23,6 +22,12 @@ const styles = StyleSheet.create({
   month: { minHeight: 6 * TOUCH_TARGET, paddingLeft: 0, paddingRight: 0, marginTop: -SPACE.sm },
   day: { alignItems: 'center', justifyContent: 'center' },
 });
+
+// On first use, which keeps it off the calendar's first frame. The package's index would bundle its other views too.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const loadMonthView = (): typeof CalendarView => require('react-native-calendars/src/calendar').default;
+
+const Calendar = (props: ComponentProps<typeof CalendarView>): ReactElement => createElement(loadMonthView(), props);
 
 const NoHeader = (): null => null;
 

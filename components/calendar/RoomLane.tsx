@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AccountRow, openFolio } from '@/components/folio/AccountRow';
 import { closeSheet, openSheet } from '@/components/ui/overlays';
@@ -60,7 +60,13 @@ export interface Grid {
   dayWidth: number;
 }
 
-export function RoomLane({ row: { room, spans }, grid }: { row: TimelineRow; grid: Grid }): ReactElement {
+export const RoomLane = memo(function RoomLane({
+  row: { room, spans },
+  grid,
+}: {
+  row: TimelineRow;
+  grid: Grid;
+}): ReactElement {
   const { words, today, dayNames, nameWidth, dayWidth } = grid;
   const { card, page, border, tones } = useColors();
   const place = placeName(words, { room });
@@ -112,4 +118,4 @@ export function RoomLane({ row: { room, spans }, grid }: { row: TimelineRow; gri
       {spans.map(renderSpan)}
     </View>
   );
-}
+});

@@ -7,7 +7,7 @@ import { useRules } from '@/components/forms/use-rules';
 import { closeSheet } from '@/components/ui/overlays';
 import type { DiscountInput } from '@/lib/actions/charges';
 import { lineTitle, outcomeSentence, postedAmount } from '@/lib/documents/wording';
-import type { ChargeLine } from '@/lib/domain/folio/folio';
+import { liveCharges, type ChargeLine } from '@/lib/domain/folio/folio';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useAccount, useAddDiscount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
@@ -17,11 +17,12 @@ import { useSavedToast } from './use-saved-toast';
 
 const MODES = ['amount', 'percent'] as const;
 
-export function DiscountSheet({ charge }: { charge: ChargeLine }): ReactElement {
+export function DiscountSheet({ charge: tapped }: { charge: ChargeLine }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
-  const account = useAccount(charge.record.stayId);
+  const account = useAccount(tapped.record.stayId);
+  const charge = liveCharges(account.folio).find((each) => each.id === tapped.id) ?? tapped;
   const id = useRecordId();
   const addDiscount = useAddDiscount();
   const announce = useSavedToast();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card, Divided } from '@/components/ui/Card';
@@ -10,11 +10,15 @@ import { ChargeSheet } from './ChargeSheet';
 import { FolioLineRow } from './FolioLineRow';
 import { FolioTotals } from './FolioTotals';
 
+const LINES_IN_FIRST_FRAME = 6;
+
 const styles = StyleSheet.create({ padded: { padding: 14 } });
 
 export function FolioCard({ account }: { account: Account }): ReactElement {
   const { t } = useWords();
   const { lines } = account.folio;
+  // A long folio opens as quickly as a short one, and the lines below the fold follow.
+  const shown = lines.slice(0, useDeferredValue(Infinity, LINES_IN_FIRST_FRAME));
   const add = {
     label: t('folio.charge.open'),
     icon: 'plus',
@@ -24,8 +28,8 @@ export function FolioCard({ account }: { account: Account }): ReactElement {
   return (
     <Card flush title={t('folio.title')} icon="receipt-text-outline" action={<Button kind="plain" {...add} />}>
       <Divided>
-        {lines.map((line) => (
-          <FolioLineRow key={line.id} account={account} line={line} />
+        {shown.map((line) => (
+          <FolioLineRow key={line.id} line={line} folio={account.folio} />
         ))}
         <View style={styles.padded}>
           {lines.length > 0 ? <FolioTotals account={account} /> : <Text tone="neutral">{t('folio.empty')}</Text>}

@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { openSheet } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { joinDetails, lineTitle } from '@/lib/documents/wording';
-import type { Account } from '@/lib/domain/folio/account';
-import type { FolioLine } from '@/lib/domain/folio/folio';
+import type { Folio, FolioLine } from '@/lib/domain/folio/folio';
 import { SUPERSEDED } from '@/lib/domain/folio/ledger';
 import type { Void } from '@/lib/domain/records/ledger';
 import { dayOf } from '@/lib/domain/time/calendar';
@@ -25,9 +24,10 @@ function VoidNote({ entry }: { entry: Void }): ReactElement {
   );
 }
 
-export function FolioLineRow({ account, line }: { account: Account; line: FolioLine }): ReactElement {
+function LineRow({ line, folio }: { line: FolioLine; folio: Folio }): ReactElement {
   const words = useWords();
   const { t, format } = words;
+  const title = lineTitle(words, line, folio);
   const { record, voidedBy } = line;
   const author = useStaffName(record.staffId) ?? t('folio.owner');
   const isBackdated = line.type === 'payment' && dayOf(line.at, format.zone) < dayOf(record.updatedAt, format.zone);
@@ -42,10 +42,10 @@ export function FolioLineRow({ account, line }: { account: Account; line: FolioL
     <Row
       {...LINE_EMBLEMS[record.kind]}
       testID="folio-line"
-      title={lineTitle(words, line, account.folio)}
+      title={title}
       details={particulars}
       struck={Boolean(voidedBy)}
-      onPress={voidedBy ? undefined : () => openSheet(<LineSheet account={account} line={line} />)}
+      onPress={voidedBy ? undefined : () => openSheet(<LineSheet line={line} title={title} />)}
       trailing={
         <>
           <Text variant="strong" figures struck={Boolean(voidedBy)}>
@@ -68,3 +68,10 @@ export function FolioLineRow({ account, line }: { account: Account; line: FolioL
     </Row>
   );
 }
+
+/** A folio's lines are made anew with each commit, but a record is the same object until it changes. */
+export const FolioLineRow = memo(
+  LineRow,
+  ({ line: was }, { line }) =>
+    was.record === line.record && was.voidedBy === line.voidedBy && was.balanceAfter === line.balanceAfter,
+);

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { openSheet } from '@/components/ui/overlays';
 import { ActionSheet } from '@/components/ui/Sheet';
 import { useAttempt } from '@/components/ui/use-failure';
-import { joinDetails, lineTitle } from '@/lib/documents/wording';
-import type { Account } from '@/lib/domain/folio/account';
+import { joinDetails } from '@/lib/documents/wording';
 import type { FolioLine } from '@/lib/domain/folio/folio';
 import { useWords } from '@/lib/hooks/use-property';
 import { useShareReceipt } from '@/lib/hooks/use-receipts';
@@ -12,15 +11,14 @@ import { LINE_EMBLEMS } from './looks';
 import { VoidSheet } from './VoidSheet';
 
 /** What can be done with one line of a folio. */
-export function LineSheet({ account, line }: { account: Account; line: FolioLine }): ReactElement {
-  const words = useWords();
-  const { t, format } = words;
+export function LineSheet({ line, title }: { line: FolioLine; title: string }): ReactElement {
+  const { t, format } = useWords();
   const attempt = useAttempt();
   const shareReceipt = useShareReceipt();
   return (
     <ActionSheet
       {...LINE_EMBLEMS[line.record.kind]}
-      title={lineTitle(words, line, account.folio)}
+      title={title}
       subtitle={joinDetails(format.money(Math.abs(line.amount)), format.moment(line.at))}
       actions={[
         line.type === 'payment' && {

@@ -16,7 +16,8 @@ import type { Binding } from './use-action-form';
 export interface PickerOption {
   value: string;
   label: string;
-  details?: string;
+  /** Asked for only once the list is open, and not with each keystroke in the form. */
+  details?(): string;
   /** Found by searching, but not shown. */
   keywords?: string;
 }
@@ -30,7 +31,7 @@ function PickerSheet({ label, options, value, onChange }: PickerProps): ReactEle
   const [query, setQuery] = useState('');
   const matches = matcherFor(query);
   const found = options.filter((option) =>
-    matches(foldText([option.label, option.details, option.keywords].join(' '))),
+    matches(foldText([option.label, option.details?.(), option.keywords].join(' '))),
   );
   const choose = (option: PickerOption): void => {
     closeSheet();
@@ -54,7 +55,7 @@ function PickerSheet({ label, options, value, onChange }: PickerProps): ReactEle
         renderItem={({ item }) => (
           <Row
             title={item.label}
-            details={item.details}
+            details={item.details?.()}
             trailing={item.value === value && <Icon name="check" tone="brand" />}
             onPress={() => choose(item)}
           />

@@ -97,12 +97,12 @@ export function useActionForm<Typed extends FieldValues, Read>(
       error: refused?.field === name ? refused.message : messageOf(errors[name]),
     }),
     submit: () =>
-      once(
-        form.handleSubmit((read) => {
-          isSaved.current = true;
-          return save(read);
-        }),
-      ),
+      once(async () => {
+        // Only a form with errors goes through handleSubmit, which would render it again before saving.
+        const { success, data } = schema.safeParse(form.getValues());
+        isSaved.current = success;
+        return success ? save(data) : form.handleSubmit(() => undefined)();
+      }),
     isSaved: () => isSaved.current,
     attempt: once,
   };

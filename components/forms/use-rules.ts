@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Words } from '@/lib/documents/wording';
 import { parseAmount, parseDecimal, type AmountProblem, type Parsed } from '@/lib/domain/money/parse-amount';
@@ -68,7 +68,13 @@ function createRules({ t, format }: Words) {
 
 export type Rules = ReturnType<typeof createRules>;
 
+// Shared by every form, since building the schemas would take a good part of a sheet's first frame.
+const rulesByLocale = new Map<string, Rules>();
+
 export function useRules(): Rules {
   const words = useWords();
-  return useMemo(() => createRules(words), [words]);
+  const locale = JSON.stringify([useTranslation().i18n.language, words.format.style, words.format.zone]);
+  const rules = rulesByLocale.get(locale) ?? createRules(words);
+  rulesByLocale.set(locale, rules);
+  return rules;
 }

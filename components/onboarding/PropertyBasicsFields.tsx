@@ -16,7 +16,7 @@ const CURRENCY_OPTIONS: PickerOption[] = CURRENCIES.map(({ code, name }) => ({
 const ZONE_OPTIONS: PickerOption[] = ZONES.map(({ name, aliases, country, cities }) => ({
   value: name,
   label: name.replaceAll('_', ' '),
-  details: [country, ...cities].filter(Boolean).join(', '),
+  details: () => [country, ...cities].filter(Boolean).join(', '),
   keywords: [name, ...aliases].join(' '),
 }));
 

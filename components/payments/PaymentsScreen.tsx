@@ -8,9 +8,9 @@ import { StatStrip } from '@/components/ui/StatStrip';
 import { Stepper } from '@/components/ui/Stepper';
 import type { FolioBalance } from '@/lib/domain/folio/balances';
 import type { Payment } from '@/lib/domain/records/ledger';
-import { dayOf, firstOfMonth, lastOfMonth, periodOfDays, shiftMonth } from '@/lib/domain/time/calendar';
+import { firstOfMonth, lastOfMonth, periodOfDays, shiftMonth } from '@/lib/domain/time/calendar';
 import { useOpenBalances, useTakings } from '@/lib/hooks/use-folios';
-import { useNow } from '@/lib/hooks/use-now';
+import { useToday } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 import { DebtRow, HistoryRow } from './PaymentRows';
 
@@ -19,7 +19,7 @@ type Filter = (typeof FILTERS)[number];
 
 export function PaymentsScreen(): ReactElement {
   const { t, format } = useWords();
-  const today = dayOf(useNow(), format.zone);
+  const today = useToday(format.zone);
   const [monthsBack, setMonthsBack] = useState(0);
   const [filter, setFilter] = useState<Filter>('due');
   const month = shiftMonth(firstOfMonth(today), -monthsBack);

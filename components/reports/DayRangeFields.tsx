@@ -6,8 +6,7 @@ import { Chips } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Layout';
 import { useFailureText } from '@/components/ui/use-failure';
 import { QUICK_RANGES, rangeRefusal, type DayRange, type QuickRange } from '@/lib/domain/reports/range';
-import { dayOf } from '@/lib/domain/time/calendar';
-import { useNow } from '@/lib/hooks/use-now';
+import { useToday } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 
 const QUICK_NAMES = Object.keys(QUICK_RANGES) as QuickRange[];
@@ -25,7 +24,7 @@ interface RangeInput {
 export function useDayRange(): RangeInput {
   const rules = useRules();
   const failureText = useFailureText();
-  const today = dayOf(useNow(), useWords().format.zone);
+  const today = useToday(useWords().format.zone);
   // A quick range is kept by name, so that "This month" moves on with the calendar.
   const [choice, choose] = useState<QuickRange | DayRange>('thisMonth');
   const [quick, typed] = typeof choice === 'string' ? [choice, QUICK_RANGES[choice](today)] : [undefined, choice];

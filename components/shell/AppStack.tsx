@@ -4,6 +4,7 @@ import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
 import { usePlanCheck } from '@/lib/hooks/use-plans';
 import { useProperty } from '@/lib/hooks/use-property';
 import { useReminderSchedule } from '@/lib/hooks/use-reminders';
+import { useBackgroundFold } from '@/lib/hooks/use-store';
 import { useSyncListener } from '@/lib/hooks/use-sync';
 import { useWarmUp } from '@/lib/hooks/use-warm-up';
 import { useColors } from '@/lib/theme/paper-theme';
@@ -13,6 +14,7 @@ export function AppStack(): ReactElement {
   const { page } = useColors();
   const hasProperty = useProperty() !== undefined;
   useWarmUp();
+  useBackgroundFold();
   usePlanCheck();
   useReminderSchedule();
   useSyncListener(hasProperty);

@@ -2,10 +2,14 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useColors } from '@/lib/theme/paper-theme';
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
+
+// On by default on a phone. Without it a browser paints every tab that has been opened, behind the chosen one.
+if (!screensEnabled()) enableScreens();
 
 const TABS = [
   { name: 'index', icon: 'view-grid-outline' },

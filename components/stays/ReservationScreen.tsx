@@ -50,7 +50,7 @@ export function ReservationScreen({ roomId, guestId, day }: ReservationParams): 
             options={tiles.map(({ room: each, state }) => ({
               value: each.id,
               label: each.name,
-              details: joinDetails(t(`rooms.state.${state}`), roomDetails(words, each)),
+              details: () => joinDetails(t(`rooms.state.${state}`), roomDetails(words, each)),
             }))}
             {...form.bind('roomId')}
             onChange={(id) => reservation.chooseRoom(roomWith(id))}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Balance, FolioWarnings } from '@/components/folio/Balance';
 import { PaymentSheet } from '@/components/folio/PaymentSheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -29,7 +29,7 @@ const STATUS_TONES: Record<StayStatus, Tone> = {
   no_show: 'neutral',
 };
 
-function StayStatusLine({ stay }: { stay: Stay }): ReactElement {
+const StayStatusLine = memo(function StayStatusLine({ stay }: { stay: Stay }): ReactElement {
   const { t, format } = useWords();
   const now = useNow();
   return (
@@ -43,7 +43,7 @@ function StayStatusLine({ stay }: { stay: Stay }): ReactElement {
       </Text>
     </>
   );
-}
+});
 
 function ExpectedTotal({ stay, billed }: { stay: Stay; billed: number }): ReactElement {
   const { t, format } = useWords();

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
@@ -37,14 +37,13 @@ const styles = StyleSheet.create({
 });
 
 // Not Paper's Button, which cuts its label to one line and would clip an amount.
-export function Button({
+const ButtonView = memo(function ButtonView({
   label,
   kind = 'outlined',
   tone,
   icon,
   iconOnly,
   grow,
-  onPress,
   ...rest
 }: ButtonProps): ReactElement {
   const colors = useColors();
@@ -58,7 +57,6 @@ export function Button({
     <Touchable
       {...rest}
       aria-label={label}
-      onPress={() => onPress()}
       style={[styles.button, surface, !iconOnly && styles.labelled, grow && styles.grow]}
     >
       {icon && <Icon name={icon} color={color} size={iconOnly ? 22 : 18} />}
@@ -69,6 +67,13 @@ export function Button({
       )}
     </Touchable>
   );
+});
+
+/** Screens pass a new `onPress` with each render, which is no reason to draw the button again. */
+export function Button({ onPress, ...look }: ButtonProps): ReactElement {
+  const latest = useRef(onPress);
+  useLayoutEffect(() => void (latest.current = onPress));
+  return <ButtonView {...look} onPress={useCallback(() => latest.current(), [])} />;
 }
 
 /** Buttons side by side, which wrap rather than clip. Give each one `grow`. */

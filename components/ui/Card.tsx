@@ -57,13 +57,15 @@ export function Caption({ children }: { children: string }): ReactElement {
   );
 }
 
+const DIVIDER = <Divider bold />;
+
 /** Its children with a line between each two. */
 export function Divided({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={(child as ReactElement).key}>
-          {index > 0 && <Divider bold />}
+          {index > 0 && DIVIDER}
           {child}
         </Fragment>
       ))}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
@@ -82,7 +82,15 @@ export function Chips<Value extends string>({ label, options, value, onChange }:
 }
 
 /** A status in a word. */
-export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: IconName }): ReactElement {
+export const Pill = memo(function Pill({
+  label,
+  tone,
+  icon,
+}: {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+}): ReactElement {
   const { tones } = useColors();
   return (
     <Inline gap="xs" style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
@@ -92,4 +100,4 @@ export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: 
       </Text>
     </Inline>
   );
-}
+});

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
@@ -15,10 +15,10 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, tone = 'neutral', color, size = 18 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, tone = 'neutral', color, size = 18 }: IconProps): ReactElement {
   const { tones } = useColors();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? tones[tone].ink} />;
-}
+});
 
 export interface Emblem {
   icon?: IconName;
@@ -28,7 +28,12 @@ export interface Emblem {
 }
 
 /** The small tinted square that marks a row, a sheet or an empty state. */
-export function IconTile({ icon, initials, tone = 'neutral', size = 36 }: Emblem & { size?: number }): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon,
+  initials,
+  tone = 'neutral',
+  size = 36,
+}: Emblem & { size?: number }): ReactElement {
   const { tones } = useColors();
   const shape = { width: size, height: size, borderRadius: icon ? RADIUS.tile : RADIUS.pill };
   return (
@@ -45,4 +50,4 @@ export function IconTile({ icon, initials, tone = 'neutral', size = 36 }: Emblem
       )}
     </View>
   );
-}
+});

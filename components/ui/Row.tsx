@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/lib/theme/colors';
 import { SPACE } from '@/lib/theme/tokens';
@@ -87,7 +87,7 @@ interface FigureRowProps {
 }
 
 /** A label with its value opposite. */
-export function FigureRow({ label, value, strong, tone, testID }: FigureRowProps): ReactElement {
+export const FigureRow = memo(function FigureRow({ label, value, strong, tone, testID }: FigureRowProps): ReactElement {
   return (
     <Inline spread wrap testID={testID}>
       <Text variant={strong ? 'strong' : 'body'} tone={strong ? undefined : 'neutral'} style={styles.shrink}>
@@ -98,4 +98,4 @@ export function FigureRow({ label, value, strong, tone, testID }: FigureRowProps
       </Text>
     </Inline>
   );
-}
+});

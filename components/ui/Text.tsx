@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/colors';
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
 });
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone,
   centered,
@@ -51,4 +51,4 @@ export function Text({
       {children}
     </PaperText>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   actions: { marginLeft: 'auto' },
 });
 
-export function ToastBar({ toast }: { toast: Toast }): ReactElement {
+export const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const { t } = useTranslation();
   const { tones } = useColors();
   const { bottom } = useSafeAreaInsets();
@@ -59,4 +59,4 @@ export function ToastBar({ toast }: { toast: Toast }): ReactElement {
       </Card>
     </View>
   );
-}
+});

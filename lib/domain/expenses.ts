@@ -5,7 +5,9 @@ import type { Expense } from './records/expenses';
 import type { DayRange } from './reports/range';
 import { ascending, dayOf, firstOfMonth, shiftDay, shiftMonth } from './time/calendar';
 
-const expensesInMonth = groupIndex('expenses', ({ date, deleted }) => (deleted ? undefined : firstOfMonth(date)));
+export const expensesInMonth = groupIndex('expenses', ({ date, deleted }) =>
+  deleted ? undefined : firstOfMonth(date),
+);
 
 /** Oldest first, each dated with a day on the property's calendar. */
 export function expensesWithin(books: Books, { first, last }: DayRange): Expense[] {

@@ -14,7 +14,7 @@ interface Directory {
 // People space and punctuate the same number in many ways.
 const PUNCTUATION = /[()+./-]/g;
 
-const directoryView: View<Directory, 'guests'> = {
+export const directoryView: View<Directory, 'guests'> = {
   tables: ['guests'],
   create: () => ({ entries: [], sorted: true }),
   update(directory, before, guest) {
@@ -36,7 +36,7 @@ export function searchGuests(books: Books, query: string): Guest[] {
   return directory.entries.filter(({ folded }) => matches(folded)).map(({ guest }) => guest);
 }
 
-const staysOf = groupIndex('stays', (stay) => stay.guestId);
+export const staysOf = groupIndex('stays', (stay) => stay.guestId);
 const rentalsOf = groupIndex('bikeRentals', (rental) => rental.guestId);
 
 export interface GuestBalance extends Record<Exclude<Standing, 'settled'>, number> {

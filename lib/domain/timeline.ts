@@ -34,7 +34,7 @@ function eachMonth({ start, end }: Period, visit: (month: number) => void): void
 }
 
 /** Each stay that has ended, under every UTC month that it touches. */
-const pastStays: View<Map<number, Stay[]>, 'stays'> = {
+export const pastStays: View<Map<number, Stay[]>, 'stays'> = {
   tables: ['stays'],
   create: () => new Map(),
   update(months, before, after) {

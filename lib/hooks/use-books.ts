@@ -1,22 +1,28 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
-import { NavigationContext } from 'expo-router/react-navigation';
+import { NavigationContext, NavigationRouteContext } from 'expo-router/react-navigation';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { Books } from '@/lib/domain/books/books';
 import { useStore } from './use-store';
 
-const HIDDEN_SCREEN_DELAY_MS = 400;
+const COVERED_SCREEN_DELAY_MS = 400;
 
-/** A screen out of sight catches up after the one in sight has painted, or the moment that it comes back. */
+/**
+ * The screen in sight follows a commit at once, and a sheet before the next frame, by when a saved one has closed.
+ * A covered screen follows a moment later, since a swipe can uncover it. Another tab waits until it is chosen.
+ */
 function useRevision(): number {
   const store = useStore();
   const navigation = useContext(NavigationContext);
+  const routeKey = useContext(NavigationRouteContext)?.key;
   const subscribe = useCallback(
     (notify: () => void) => {
       let timer: ReturnType<typeof setTimeout> | undefined;
       const stopCommits = store.subscribe(() => {
         clearTimeout(timer);
-        if (navigation?.isFocused() === false) timer = setTimeout(notify, HIDDEN_SCREEN_DELAY_MS);
-        else notify();
+        if (!navigation?.getParent()) return requestAnimationFrame(notify);
+        if (navigation.isFocused()) return notify();
+        const { type, routes, index } = navigation.getState();
+        if (type !== 'tab' || routes[index]?.key === routeKey) timer = setTimeout(notify, COVERED_SCREEN_DELAY_MS);
       });
       const stopFocus = navigation?.addListener('focus', notify);
       return () => {
@@ -25,7 +31,7 @@ function useRevision(): number {
         stopFocus?.();
       };
     },
-    [store, navigation],
+    [store, navigation, routeKey],
   );
   return useSyncExternalStore(subscribe, () => store.revision);
 }

@@ -1,22 +1,26 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import type { Instant } from '@/lib/domain/time/calendar';
+import { dayOf, type Day, type Instant } from '@/lib/domain/time/calendar';
 
 const TICK_MS = 20_000;
 
 export const currentInstant = (): Instant => new Date().toISOString();
 
-/** The time, kept fresh enough for "Overdue" and "today". */
+function watchClock(tick: () => void): () => void {
+  const timer = setInterval(tick, TICK_MS);
+  const waking = AppState.addEventListener('change', tick);
+  return () => {
+    clearInterval(timer);
+    waking.remove();
+  };
+}
+
+/** The time, kept fresh enough for "Overdue". */
 export function useNow(): Instant {
   const [now, setNow] = useState(currentInstant);
-  useEffect(() => {
-    const tick = (): void => setNow(currentInstant());
-    const timer = setInterval(tick, TICK_MS);
-    const waking = AppState.addEventListener('change', tick);
-    return () => {
-      clearInterval(timer);
-      waking.remove();
-    };
-  }, []);
+  useEffect(() => watchClock(() => setNow(currentInstant())), []);
   return now;
 }
+
+/** Renders again only at midnight. */
+export const useToday = (zone: string): Day => useSyncExternalStore(watchClock, () => dayOf(currentInstant(), zone));

@@ -1,5 +1,6 @@
 import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
+import { AppState } from 'react-native';
 import { openDisk } from '@/lib/device/disk';
 import { newId } from '@/lib/device/random';
 import { openStore } from '@/lib/storage/store';
@@ -35,4 +36,12 @@ export function useStore(): Store {
   const store = useContext(StoreContext);
   if (!store) throw new Error('The store is not open yet.');
   return store;
+}
+
+export function useBackgroundFold(): void {
+  const store = useStore();
+  useEffect(() => {
+    const leaving = AppState.addEventListener('change', (state) => state === 'background' && store.foldIfDue());
+    return () => leaving.remove();
+  }, [store]);
 }

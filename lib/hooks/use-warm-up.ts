@@ -1,31 +1,21 @@
 import { useEffect } from 'react';
-import type { Books } from '@/lib/domain/books/books';
-import { refreshBalances } from '@/lib/domain/folio/balances';
-import { takingsWithin } from '@/lib/domain/folio/ledger';
-import { recentCharges } from '@/lib/domain/folio/recent-charges';
-import { guestBalance, searchGuests } from '@/lib/domain/guests';
+import { warmUpSteps } from '@/lib/domain/warm-up';
 import { useSelected } from './use-books';
 
-const FOLIOS_PER_STEP = 500;
-const ANY_PERIOD = { start: '2000-01-01T00:00:00.000Z', end: '2000-01-01T00:00:01.000Z' };
+const TURN_MS = 4;
 
-function* warmUpSteps(books: Books): Generator<unknown> {
-  while (!refreshBalances(books, FOLIOS_PER_STEP)) yield;
-  yield takingsWithin(books, ANY_PERIOD);
-  yield searchGuests(books, '');
-  yield guestBalance(books, '');
-  yield recentCharges(books);
-}
-
-/** Builds the indexes that the board does not need, in short steps once it is shown, so that no later screen waits. */
+/** Uses idle moments after launch, so that no later screen waits for an index and no tap waits for this. */
 export function useWarmUp(): void {
   const books = useSelected((current) => current);
   useEffect(() => {
     const steps = warmUpSteps(books);
-    const next = (): void => {
-      if (!steps.next().done) timer = setTimeout(next);
+    const takeTurn = (): void => {
+      const end = performance.now() + TURN_MS;
+      while (!steps.next().done) {
+        if (performance.now() >= end) return void (timer = setTimeout(takeTurn));
+      }
     };
-    let timer = setTimeout(next, 50);
+    let timer = setTimeout(takeTurn);
     return () => clearTimeout(timer);
   }, [books]);
 }

@@ -6,8 +6,8 @@ import { listGenerations, writeGeneration, type Generation } from './generations
 import { loadGeneration } from './load';
 import type { StoreEnv } from './store-types';
 
-/** In characters: some hundreds of commits, which replay in far less time than the tables take to parse. */
-const FOLD_AT_JOURNAL_LENGTH = 200_000;
+/** In characters. The first is some hundreds of commits, which replay in less time than the tables take to parse. */
+export const FOLD_AT = { whenIdle: 150_000, onOpening: 600_000 };
 
 interface OpenBooks {
   generation: Generation;
@@ -15,7 +15,18 @@ interface OpenBooks {
   epoch: string;
   seq: number;
   safetyCopyAt: string | undefined;
+  journalLength: number;
   journalEndsOpen: boolean;
+}
+
+/** Writes the books as the next generation. With no room for that they go on as they are, until the next try. */
+export async function fold(disk: Disk, open: OpenBooks): Promise<OpenBooks> {
+  const { books, epoch, seq, safetyCopyAt } = open;
+  const generation = { ...open.generation, number: open.generation.number + 1 };
+  return writeGeneration(disk, generation, books, { epoch, seq, safetyCopyAt }).then(
+    () => ({ ...open, generation, journalLength: 0, journalEndsOpen: false }),
+    () => open,
+  );
 }
 
 async function listOrStart(disk: Disk, env: StoreEnv): Promise<Generation[]> {
@@ -41,20 +52,15 @@ export async function recover(disk: Disk, env: StoreEnv): Promise<OpenBooks> {
   // Onboarding would hide these books, and could give their amounts another currency.
   if (damaged && hasRecords && books.count('property') === 0) throw new Refusal('data.open.noProperty');
 
-  const head = {
-    epoch: manifest && !damaged ? manifest.epoch : env.newId(),
+  const epoch = manifest && !damaged ? manifest.epoch : env.newId();
+  const opened = {
+    books,
+    generation,
+    epoch,
     seq,
     safetyCopyAt: manifest?.safetyCopyAt,
+    journalLength,
+    journalEndsOpen,
   };
-  const opened = { ...head, books, generation, journalEndsOpen };
-  if (trusted && !damaged && journalLength < FOLD_AT_JOURNAL_LENGTH) return opened;
-
-  const next = { ...generation, number: generation.number + 1 };
-  try {
-    await writeGeneration(disk, next, books, head);
-    return { ...opened, generation: next, journalEndsOpen: false };
-  } catch {
-    // With no room to fold, the books still open, and the next opening tries again.
-    return opened;
-  }
+  return trusted && !damaged && journalLength < FOLD_AT.onOpening ? opened : fold(disk, opened);
 }

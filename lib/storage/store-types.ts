@@ -45,5 +45,7 @@ export interface Store {
   commit(decide: (books: Books) => Changes): Promise<void>;
   /** Replaces everything, or nothing, with what `decide` gives. What was there becomes the safety copy. */
   replace(decide: (books: Books) => Contents, onProgress?: OnProgress): Promise<void>;
+  /** Folds a long journal into the tables. Commits wait for it, so it is for when nobody is at the desk. */
+  foldIfDue(): Promise<void>;
   readSafetyCopy(): Promise<Contents>;
 }

@@ -14,7 +14,7 @@ import {
 import { ABANDONED, journalLine } from './journal';
 import { loadGeneration, tablesOf } from './load';
 import { openPictures, pictureNames, placePictures, removePicturesExcept } from './pictures';
-import { recover } from './recover';
+import { FOLD_AT, fold, recover } from './recover';
 import { checkRow } from './salvage';
 import type { Contents, OnProgress, Store, StoreEnv } from './store-types';
 import { refuseWrite } from './write-failure';
@@ -71,6 +71,7 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
       if (!journal?.endsWith(line)) refuseWrite(error);
     }
     state.journalEndsOpen = false;
+    state.journalLength += line.length;
   }
 
   async function commit({ put, remove }: Changes): Promise<void> {
@@ -95,9 +96,13 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
     const tables = await placePictures(disk, contents, env).catch(refuseWrite);
     const books = createBooks(mapRows(tables, (row) => ({ ...row, seq: head.seq })));
     await writeGeneration(disk, generation, books, head, onProgress).catch(refuseWrite);
-    state = { ...head, generation, books, journalEndsOpen: false };
+    state = { ...head, generation, books, journalLength: 0, journalEndsOpen: false };
     await removePicturesExcept(disk, [...pictureNames(books), ...pictureNames(before)]).catch(() => undefined);
     announce();
+  }
+
+  async function foldIfDue(): Promise<void> {
+    if (state.journalLength >= FOLD_AT.whenIdle) state = await fold(disk, state);
   }
 
   async function readSafetyCopy(): Promise<Contents> {
@@ -131,6 +136,7 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
     },
     commit: (decide) => inTurn(() => commit(decide(state.books))),
     replace: (decide, onProgress) => inTurn(() => replace(decide(state.books), onProgress)),
+    foldIfDue: () => inTurn(foldIfDue),
     readSafetyCopy: () => inTurn(readSafetyCopy),
   };
 }

@@ -230,3 +230,21 @@ test('a recent extra is offered again, and a currency without decimals shows non
   await expect(desk.balance).toHaveText('₫770,000 Due');
   await expect(desk.lines.last()).toContainText('Balance ₫770,000');
 });
+
+test('a tab that was out of sight has the new balance in its first frame', async ({ desk, page }) => {
+  await desk.open();
+  await desk.book({ guest: 'Ana Silva', walkIn: true });
+  await desk.board();
+  await desk.tab('payments');
+  await desk.button(/Ana Silva/).click();
+  await desk.id('amount').fill('20');
+  await desk.save();
+  await page.evaluate(() => {
+    const balance = () => document.querySelector('[data-testid^="room-balance-"]');
+    window.firstSeen = new Promise(function look(resolve) {
+      requestAnimationFrame(() => (balance().checkVisibility() ? resolve(balance().textContent) : look(resolve)));
+    });
+  });
+  await desk.tab('index');
+  expect(await page.evaluate(() => window.firstSeen)).toBe('$30.00 Due');
+});

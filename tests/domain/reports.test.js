@@ -4,8 +4,7 @@ const { activeChannels } = require('@/lib/domain/channels');
 const { PlanNeeded } = require('@/lib/domain/plans');
 const { QUICK_RANGES, monthRange, rangeRefusal } = require('@/lib/domain/reports/range');
 const { buildReport } = require('@/lib/domain/reports/report');
-const { wallClock } = require('@/lib/domain/reports/wall-clock');
-const { toWallTime } = require('@/lib/domain/time/calendar');
+const { wallClock } = require('@/lib/documents/csv/csv-file');
 const { openHotel } = require('../support/hotel');
 
 let hotel;
@@ -193,8 +192,7 @@ describe('dates', () => {
     const clock = wallClock('Europe/Lisbon');
     for (let hour = 0; hour < 72; hour++) {
       const instant = new Date(Date.UTC(2027, 9, 30, hour, 30)).toISOString();
-      const { day, time } = toWallTime(instant, 'Europe/Lisbon');
-      expect(clock(instant)).toBe(`${day} ${time}`);
+      expect(`${clock(instant)}:00`).toBe(new Date(instant).toLocaleString('sv', { timeZone: 'Europe/Lisbon' }));
     }
   });
 });

@@ -1,5 +1,6 @@
 const { createBooks } = require('@/lib/domain/books/books');
 const { readBackup } = require('@/lib/storage/backup-read');
+const { FOLD_AT } = require('@/lib/storage/recover');
 const { device } = require('../fakes/expo-file-system');
 const { open, commitAll, foldedStore, edit } = require('./on-device');
 const {
@@ -32,7 +33,7 @@ const restore = (read) => async (app) => {
   await app.store.replace(() => contents);
 };
 
-/** A fresh install, commits, a fold, a restore and the way back from it. */
+/** A fresh install, commits, a fold on opening, a restore, the way back from it, and a fold in the background. */
 const ACTIONS = [
   reopen,
   commit(onboarding),
@@ -43,6 +44,8 @@ const ACTIONS = [
   restore(() => readBackup(asFile(backupText), env)),
   commit(checkIn('c')),
   restore((store) => store.readSafetyCopy()),
+  commit(longNote('filler', FOLD_AT.whenIdle)),
+  (app) => app.store.foldIfDue(),
   commit(checkIn('d')),
 ];
 

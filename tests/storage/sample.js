@@ -1,5 +1,6 @@
 const { createHash } = require('node:crypto');
 const { TABLE_NAMES } = require('@/lib/domain/records/tables');
+const { FOLD_AT } = require('@/lib/storage/recover');
 
 const AT = '2027-03-01T09:00:00.000Z';
 const PICTURE = 'data:image/png;base64,iVBORw0KGgo=';
@@ -35,7 +36,7 @@ const checkIn = (name) => ({
 const onboarding = { put: { property: [property], rooms: [room] } };
 
 /** Makes the journal long enough that the next opening folds it. */
-const longNote = (id) => ({ put: { guests: [guest(id, { note: 'n'.repeat(200_000) })] } });
+const longNote = (id, length = FOLD_AT.onOpening) => ({ put: { guests: [guest(id, { note: 'n'.repeat(length) })] } });
 
 /** Every record as it would be in a backup, by table. */
 function recordsOf(books) {

@@ -1,6 +1,7 @@
 import { unparse } from 'papaparse';
 import type { OutgoingFile } from '@/lib/device/save-file-types';
 import type { DayRange } from '@/lib/domain/reports/range';
+import { toWallTime, type Instant } from '@/lib/domain/time/calendar';
 
 type Cell = string | number | undefined;
 
@@ -8,6 +9,14 @@ export type Column<Item> = [heading: string, cellOf: (item: Item) => Cell];
 
 export function tableOf<Item>(items: Item[], columns: Column<Item>[]): Cell[][] {
   return [columns.map(([heading]) => heading), ...items.map((item) => columns.map(([, cellOf]) => cellOf(item)))];
+}
+
+/** Writes instants as 2027-06-10 14:00. */
+export function wallClock(zone: string): (instant: Instant) => string {
+  return (instant) => {
+    const { day, time } = toWallTime(instant, zone);
+    return `${day} ${time}`;
+  };
 }
 
 // Without it, Excel reads accented letters in a legacy encoding.

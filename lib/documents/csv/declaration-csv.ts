@@ -3,10 +3,9 @@ import type { Books } from '@/lib/domain/books/books';
 import { DECLARATION_FIELDS, arrivalOf, buildDeclaration, departureOf } from '@/lib/domain/declarations';
 import { ownerOf } from '@/lib/domain/folio/account';
 import type { DayRange } from '@/lib/domain/reports/range';
-import { wallClock } from '@/lib/domain/reports/wall-clock';
 import type { Instant } from '@/lib/domain/time/calendar';
 import { idTypeName, type Words } from '../wording';
-import { csvFile, tableOf, type Column } from './csv-file';
+import { csvFile, tableOf, wallClock, type Column } from './csv-file';
 import { ownerColumns } from './owner-columns';
 
 export function declarationCsv(words: Words, books: Books, range: DayRange, now: Instant): OutgoingFile {

@@ -6,9 +6,8 @@ import { moneyIn } from '@/lib/domain/folio/folio';
 import { propertyOf } from '@/lib/domain/property';
 import type { DayRange } from '@/lib/domain/reports/range';
 import { buildReport, type ReportSection } from '@/lib/domain/reports/report';
-import { wallClock } from '@/lib/domain/reports/wall-clock';
 import type { Words } from '../wording';
-import { csvFile, tableOf, type Column } from './csv-file';
+import { csvFile, tableOf, wallClock, type Column } from './csv-file';
 import { ownerColumns } from './owner-columns';
 
 export function reportCsv(words: Words, books: Books, range: DayRange, section: ReportSection): OutgoingFile {

@@ -17,6 +17,8 @@ export interface Books {
   all<Table extends TableName>(table: Table): Row<Table>[];
   count(table: TableName): number;
   view<State, Table extends TableName>(view: View<State, Table>): State;
+  /** Builds a little more of a view, and says whether it is complete. */
+  prepare(view: View<unknown>): boolean;
 }
 
 export interface WritableBooks extends Books {
@@ -40,19 +42,42 @@ function keyById(rows: readonly Row[]): Map<string, Row> {
   return byId;
 }
 
+const ROWS_PER_STEP = 500;
+
+/** A view's state, and the updates that it has yet to hear, in order. */
+interface Derived {
+  state: unknown;
+  backlog: (() => void)[];
+}
+
 export function createBooks(tables: Tables = {}): WritableBooks {
   const rows = Object.fromEntries(TABLE_NAMES.map((table) => [table, keyById(tables[table] ?? [])])) as {
     [Table in TableName]: Map<string, Row<Table>>;
   };
-  const views = new Map<View<unknown>, unknown>();
+  const views = new Map<View<unknown>, Derived>();
 
   function write<Table extends TableName>(table: Table, id: string, after: Row<Table> | undefined): void {
     const before = rows[table].get(id);
     if (after) rows[table].set(id, after);
     else rows[table].delete(id);
-    for (const [view, state] of views) {
-      if (view.tables.includes(table)) view.update(state, before, after, table);
+    for (const [view, { state, backlog }] of views) {
+      if (!view.tables.includes(table)) continue;
+      if (backlog.length > 0) backlog.push(() => view.update(state, before, after, table));
+      else view.update(state, before, after, table);
     }
+  }
+
+  function begin(view: View<unknown>): Derived {
+    const derived: Derived = { state: view.create(), backlog: [] };
+    for (const table of view.tables) {
+      const present = Array.from<Row>(rows[table].values());
+      const add = (row: Row): void => view.update(derived.state, undefined, row, table);
+      for (let start = 0; start < present.length; start += ROWS_PER_STEP) {
+        derived.backlog.push(() => present.slice(start, start + ROWS_PER_STEP).forEach(add));
+      }
+    }
+    views.set(view, derived);
+    return derived;
   }
 
   return {
@@ -60,12 +85,14 @@ export function createBooks(tables: Tables = {}): WritableBooks {
     all: (table) => Array.from(rows[table].values()),
     count: (table) => rows[table].size,
     view<State, Table extends TableName>(view: View<State, Table>): State {
-      if (!views.has(view)) {
-        const state = view.create();
-        for (const table of view.tables) rows[table].forEach((row) => view.update(state, undefined, row, table));
-        views.set(view, state);
-      }
-      return views.get(view) as State;
+      const { state, backlog } = views.get(view) ?? begin(view);
+      while (backlog.length > 0) backlog.shift()?.();
+      return state as State;
+    },
+    prepare(view) {
+      const { backlog } = views.get(view) ?? begin(view);
+      backlog.shift()?.();
+      return backlog.length === 0;
     },
     apply({ put, remove }) {
       for (const table of TABLE_NAMES) {

@@ -2,7 +2,10 @@ import type { Row, TableName } from '../records/tables';
 import type { Books, View } from './books';
 
 /** Finds a table's rows by a key. The array it returns changes with later commits: copy it to keep it. */
-type GroupIndex<Table extends TableName> = (books: Books, key: string) => readonly Row<Table>[];
+interface GroupIndex<Table extends TableName> {
+  (books: Books, key: string): readonly Row<Table>[];
+  view: View<unknown>;
+}
 
 const NO_ROWS: readonly never[] = [];
 
@@ -27,5 +30,5 @@ export function groupIndex<Table extends TableName>(
       else groups.set(key, [after]);
     },
   };
-  return (books, key) => books.view(view).get(key) ?? NO_ROWS;
+  return Object.assign((books: Books, key: string) => books.view(view).get(key) ?? NO_ROWS, { view });
 }

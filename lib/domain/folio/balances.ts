@@ -31,7 +31,7 @@ function markStale(stale: Set<string>, row: Row<(typeof FOLIO_TABLES)[number]>):
   if ('stayId' in row && row.stayId) stale.add(row.stayId);
 }
 
-const summariesView: View<Summaries, (typeof FOLIO_TABLES)[number]> = {
+export const summariesView: View<Summaries, (typeof FOLIO_TABLES)[number]> = {
   tables: FOLIO_TABLES,
   create: () => ({ stale: new Set(), byFolio: new Map(), unsettled: new Map() }),
   update({ stale }, before, after) {

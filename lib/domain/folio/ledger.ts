@@ -10,7 +10,7 @@ import { moneyIn, type FolioRows } from './folio';
 const chargesOf = groupIndex('charges', (charge) => charge.stayId);
 const paymentsOf = groupIndex('payments', (payment) => payment.stayId);
 const voidsOf = groupIndex('voids', (entry) => entry.stayId);
-const paymentsWithin = periodIndex('payments', (payment) => payment.at);
+export const paymentsWithin = periodIndex('payments', (payment) => payment.at);
 
 /** Whether a line came from a version of a stay or a rental that gave way to another device's. */
 function isSuperseded(books: Books, pending: Tables, { id, sourceId }: Charge | Void): boolean {

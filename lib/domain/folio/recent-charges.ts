@@ -7,7 +7,7 @@ const KEPT = 40;
 const OFFERED = 6;
 
 // Oldest first. It may grow to twice the number kept, so that trimming is rare.
-const latestView: View<Charge[], 'charges'> = {
+export const latestView: View<Charge[], 'charges'> = {
   tables: ['charges'],
   create: () => [],
   update(latest, _before, charge) {

@@ -8,7 +8,7 @@ import type { Stay } from '../records/lodging';
 import { roomCharges } from '../stays/room-charges';
 import type { Period } from '../time/calendar';
 
-const chargesWithin = periodIndex('charges', (charge) => charge.date);
+export const chargesWithin = periodIndex('charges', (charge) => charge.date);
 
 /** A folio's bill at a period's start and at its end. What the period adds is the difference. */
 interface BillChange {

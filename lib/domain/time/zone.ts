@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import RAW_ZONES from '@vvo/tzdb/raw-time-zones.json';
+import { millisecondsInDay } from 'date-fns/constants';
 
 interface Zone {
   name: string;
@@ -42,9 +43,25 @@ export function isKnownZone(zone: string): boolean {
   return acceptedName(zone) !== undefined;
 }
 
-/** How far the zone's clocks are ahead of UTC at a moment, in milliseconds. */
-export function zoneOffset(zone: string, epochMs: number): number {
+function askOffset(zone: string, epochMs: number): number {
   const name = acceptedName(zone);
   if (name === undefined) throw new RangeError(`Unknown time zone: ${zone}`);
   return Math.round(tzOffset(name, new Date(epochMs)) * 60_000);
+}
+
+// Asking Intl is slow, and the answer seldom changes within a day.
+const offsetsAtMidnight = new Map<string, number>();
+
+function offsetOn(zone: string, utcDay: number): number {
+  const key = `${utcDay} ${zone}`;
+  const offset = offsetsAtMidnight.get(key) ?? askOffset(zone, utcDay * millisecondsInDay);
+  offsetsAtMidnight.set(key, offset);
+  return offset;
+}
+
+/** How far the zone's clocks are ahead of UTC at a moment, in milliseconds. */
+export function zoneOffset(zone: string, epochMs: number): number {
+  const utcDay = Math.floor(epochMs / millisecondsInDay);
+  const offset = offsetOn(zone, utcDay);
+  return offset === offsetOn(zone, utcDay + 1) ? offset : askOffset(zone, epochMs);
 }
