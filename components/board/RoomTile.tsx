@@ -18,6 +18,8 @@ import { SPACE } from '@/lib/theme/tokens';
 import { ChooseStaySheet } from './ChooseStaySheet';
 import type { TileFacts } from './tile-facts';
 
+const LONGEST_BESIDE_ICON = 12;
+
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   band: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, rowGap: 0 },
@@ -35,7 +37,7 @@ const styles = StyleSheet.create({
 
 function TileFoot({ roomId, headline, stays, folioId, balance, standing }: TileFacts): ReactElement | null {
   const words = useWords();
-  const { t } = words;
+  const { t, format } = words;
   const { border, card } = useColors();
   const style = [styles.foot, { borderColor: border, backgroundColor: card }];
   if (stays > 1) {
@@ -60,7 +62,9 @@ function TileFoot({ roomId, headline, stays, folioId, balance, standing }: TileF
       <Column grow>
         <Balance balance={balance} standing={standing} />
       </Column>
-      {standing === 'due' && <Icon name="cash-plus" tone="amber" />}
+      {standing === 'due' && format.money(balance).length <= LONGEST_BESIDE_ICON && (
+        <Icon name="cash-plus" tone="amber" />
+      )}
     </Touchable>
   );
 }

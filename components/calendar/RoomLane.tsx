@@ -18,7 +18,7 @@ import { CELL_TEXT_SCALE } from './DayNumber';
 
 const styles = StyleSheet.create({
   lane: { flexDirection: 'row', minHeight: 52, borderBottomWidth: 1 },
-  name: { alignSelf: 'center', paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+  name: { alignSelf: 'center', paddingLeft: SPACE.sm },
   cell: { borderLeftWidth: 1, padding: 2 },
   bar: { flex: 1, justifyContent: 'center', borderRadius: SPACE.sm, paddingHorizontal: SPACE.xs },
 });
@@ -26,8 +26,9 @@ const styles = StyleSheet.create({
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: CELL_TEXT_SCALE };
 
 function toneOf({ stays, overdue }: Span): Tone {
-  if (overdue) return 'red';
-  if (stays.some(({ status }) => status === 'checked_in')) return 'brand';
+  const guestsIn = stays.filter(({ status }) => status === 'checked_in').length;
+  if (overdue || guestsIn > 1) return 'red';
+  if (guestsIn === 1) return 'brand';
   return stays.some(isActive) ? 'blue' : 'neutral';
 }
 

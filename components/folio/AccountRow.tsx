@@ -8,21 +8,30 @@ import { initialsOf } from '@/lib/domain/text';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { Balance } from './Balance';
+import { LINE_EMBLEMS } from './looks';
 
 export const openFolio = (id: string): void => router.push({ pathname: '/stays/[id]', params: { id } });
 
+interface AccountRowProps extends Partial<RowProps> {
+  folioId: string;
+  /** On a guest's own page, where the room takes the place of the name. */
+  byPlace?: boolean;
+}
+
 /** A stay or a rental in a list, with its balance. A tap opens its folio. */
-export function AccountRow({ folioId, children, ...row }: Partial<RowProps> & { folioId: string }): ReactElement {
+export function AccountRow({ folioId, byPlace, children, ...row }: AccountRowProps): ReactElement {
   const words = useWords();
   const { t } = words;
   const account = useAccount(folioId);
   const name = guestName(words, account);
+  const place = placeName(words, account);
   return (
     <CardRow
       initials={initialsOf(name)}
-      title={name}
+      icon={byPlace ? LINE_EMBLEMS[account.rental ? 'bike' : 'room'].icon : undefined}
+      title={byPlace ? place : name}
       details={joinDetails(
-        placeName(words, account),
+        !byPlace && place,
         periodText(words, account),
         account.stay && t(`stays.status.${account.stay.status}`),
       )}

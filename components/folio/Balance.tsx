@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Account, Standing } from '@/lib/domain/folio/account';
@@ -13,18 +15,22 @@ interface BalanceProps {
   testID?: string;
 }
 
-/** The figure and its word. */
+const styles = StyleSheet.create({ baseline: { alignItems: 'baseline' } });
+
+/** The figure and its word, which wraps as a whole. */
 export function Balance({ balance, standing, size = 'small', testID }: BalanceProps): ReactElement {
   const { t, format } = useWords();
   const isLarge = size === 'large';
   const tone = STANDING_TONES[standing];
   return (
-    <Text variant={isLarge ? 'figure' : 'strong'} tone={tone} figures testID={testID}>
-      {format.money(Math.abs(balance))}{' '}
+    <Inline wrap gap="none" style={styles.baseline} testID={testID}>
+      <Text variant={isLarge ? 'figure' : 'strong'} tone={tone} figures>
+        {`${format.money(Math.abs(balance))} `}
+      </Text>
       <Text variant={isLarge ? 'title' : 'caption'} tone={tone}>
         {t(`folio.standing.${standing}`)}
       </Text>
-    </Text>
+    </Inline>
   );
 }
 

@@ -55,7 +55,7 @@ export function GuestScreen({ id }: { id: string }): ReactElement {
         },
       ]}
       items={totals.accounts}
-      renderItem={(account) => <AccountRow folioId={account.id} />}
+      renderItem={(account) => <AccountRow folioId={account.id} byPlace />}
       empty={<Text tone="neutral">{t('guests.noFolios')}</Text>}
     >
       <Card title={t('guests.balance')} icon="scale-balance">

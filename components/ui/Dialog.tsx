@@ -22,8 +22,8 @@ interface DialogProps {
 const styles = StyleSheet.create({
   center: { alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
   dialog: { width: '100%', maxWidth: WIDTH.dialog, maxHeight: '100%', borderRadius: RADIUS.card, borderWidth: 1 },
-  body: { padding: SPACE.lg, gap: SPACE.md },
-  actions: { padding: SPACE.lg, paddingTop: 0 },
+  body: { padding: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.md },
+  actions: { padding: SPACE.lg, paddingTop: SPACE.md, borderTopWidth: 1 },
 });
 
 /** Show it with openDialog. */
@@ -45,7 +45,7 @@ export function Dialog({ title, actions, cancelLabel, testID, children }: Dialog
           </Text>
           {children}
         </Scroller>
-        <Column gap="sm" style={styles.actions}>
+        <Column gap="sm" style={[styles.actions, { borderColor: border }]}>
           {actions}
           <Button label={cancelLabel ?? t('common.cancel')} onPress={closeDialog} testID="cancel" />
         </Column>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
 import { RADIUS } from '@/lib/theme/tokens';
@@ -27,7 +26,7 @@ const styles = StyleSheet.create({
   part: { padding: 14 },
   track: { height: 6, borderRadius: RADIUS.pill, overflow: 'hidden' },
   cells: { alignItems: 'stretch', marginLeft: -1 },
-  cell: { flexGrow: 1, borderLeftWidth: 1 },
+  cell: { flexGrow: 1, borderLeftWidth: 1, borderTopWidth: 1 },
 });
 
 function Figure({ label, value, tone, testID, large }: Stat & { large?: boolean }): ReactElement {
@@ -62,7 +61,6 @@ export function StatStrip({ aside, progress, cells, ...main }: StatStripProps): 
           </View>
         )}
       </Column>
-      {cells && <Divider bold />}
       <Inline gap="none" wrap style={styles.cells}>
         {cells?.map((cell) => (
           <View key={cell.label} style={[styles.part, styles.cell, { borderColor: border }]}>
