@@ -14,7 +14,7 @@ const logic = {
 const noIntl = {
   ...logic,
   displayName: 'no-intl',
-  testMatch: ['**/tests/domain/**/*.test.js'],
+  testMatch: ['**/tests/domain/**/*.test.js', '**/tests/sync/pairing.test.js'],
   testEnvironment: '<rootDir>/tests/setup/hermes-environment.js',
 };
 

@@ -8,6 +8,7 @@ module.exports = defineConfig({
   testDir: 'tests/browser',
   testMatch: '**/*.spec.js',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 10_000 },

@@ -15,7 +15,7 @@ import { balanceText } from '@/lib/documents/wording';
 import { useWords } from '@/lib/hooks/use-property';
 import { useColors } from '@/lib/theme/paper-theme';
 import { SPACE } from '@/lib/theme/tokens';
-import { ChooseStaySheet } from './ChooseStaySheet';
+import { OccupantsSheet } from './OccupantsSheet';
 import type { TileFacts } from './tile-facts';
 
 const LONGEST_BESIDE_ICON = 12;
@@ -45,7 +45,7 @@ function TileFoot({ roomId, headline, stays, folioId, balance, standing }: TileF
       <Touchable
         style={style}
         testID={`room-conflict-${roomId}`}
-        onPress={() => openSheet(<ChooseStaySheet roomId={roomId} />)}
+        onPress={() => openSheet(<OccupantsSheet roomId={roomId} />)}
       >
         <Pill tone="red" icon="alert" label={t('rooms.board.stays', { count: stays })} />
       </Touchable>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AccountRow, openFolio } from '@/components/folio/AccountRow';
-import { closeSheet, openSheet } from '@/components/ui/overlays';
-import { Sheet } from '@/components/ui/Sheet';
+import { openFolio } from '@/components/folio/AccountRow';
+import { ChooseStaySheet } from '@/components/folio/ChooseStaySheet';
+import { openSheet } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { joinDetails, placeName, type Words } from '@/lib/documents/wording';
@@ -39,17 +39,7 @@ function barText({ t }: Words, { stays: [stay, ...others], guestName, overdue }:
 
 function openStays(stays: Stay[], title: string, subtitle: string): void {
   if (stays.length === 1 && stays[0]) return openFolio(stays[0].id);
-  const open = (id: string): void => {
-    closeSheet();
-    openFolio(id);
-  };
-  openSheet(
-    <Sheet icon="account-multiple" title={title} subtitle={subtitle}>
-      {stays.map(({ id }) => (
-        <AccountRow key={id} folioId={id} onPress={() => open(id)} />
-      ))}
-    </Sheet>,
-  );
+  openSheet(<ChooseStaySheet {...{ stays, title, subtitle }} />);
 }
 
 /** What every lane shares, worked out once. */

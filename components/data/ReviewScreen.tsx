@@ -5,11 +5,10 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
-import { ListScreen, Screen } from '@/components/ui/Screen';
+import { ManagerGate } from '@/components/ui/Gate';
+import { ListScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
-import { useIsManager } from '@/lib/hooks/use-access';
 import { useWords } from '@/lib/hooks/use-property';
 import { useReview, useSetAside, type SetAside } from '@/lib/hooks/use-review';
 
@@ -70,27 +69,21 @@ function SetAsideCard({ id, table, reason, detail, rawJson, foundAt, stayId }: S
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
   const records = useSetAside();
-  const isManager = useIsManager();
   const count = records.length;
   const header = { title: t('data.review.title'), subtitle: count > 0 ? t('data.review.count', { count }) : undefined };
-  if (!isManager) {
-    return (
-      <Screen {...header}>
-        <Notice message={t('common.refused.managerOnly')} />
-      </Screen>
-    );
-  }
   return (
-    <ListScreen
-      {...header}
-      items={records}
-      renderItem={(record) => <SetAsideCard {...record} />}
-      empty={
-        <EmptyState icon="file-check-outline" title={t('data.review.none')} message={t('data.review.noneMessage')} />
-      }
-    >
-      {count > 0 && <Text tone="neutral">{t('data.review.advice')}</Text>}
-      {count > 1 && <ReviewButtons ids={records.map(({ id }) => id)} />}
-    </ListScreen>
+    <ManagerGate title={header.title}>
+      <ListScreen
+        {...header}
+        items={records}
+        renderItem={(record) => <SetAsideCard {...record} />}
+        empty={
+          <EmptyState icon="file-check-outline" title={t('data.review.none')} message={t('data.review.noneMessage')} />
+        }
+      >
+        {count > 0 && <Text tone="neutral">{t('data.review.advice')}</Text>}
+        {count > 1 && <ReviewButtons ids={records.map(({ id }) => id)} />}
+      </ListScreen>
+    </ManagerGate>
   );
 }

@@ -18,6 +18,7 @@ import { overpayment, suggestedRefundMethod } from '@/lib/domain/folio/payment-r
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
 import type { Stay } from '@/lib/domain/records/lodging';
 import type { PriceBasis } from '@/lib/domain/stays/moves';
+import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { useCheckOut, useCheckOutTerms } from '@/lib/hooks/use-stays';
 import { rememberMethod, usePreferences } from '@/lib/stores/preferences-store';
@@ -36,7 +37,8 @@ export function CheckOutPrompt({ stay, commit }: CheckOutPromptProps): ReactElem
   const { t, format } = words;
   const rules = useRules();
   const checkOut = useCheckOut();
-  const terms = useCheckOutTerms()(stay);
+  // From the live folio, since a sync can change it while the prompt is open.
+  const terms = useCheckOutTerms()(useAccount(stay.id).stay ?? stay);
   const [chosen, setChosen] = useState<PriceBasis>();
   const basis = chosen ?? terms.suggested;
   const { account } = terms[basis ?? 'booked'];

@@ -79,7 +79,7 @@ export function useRemovePeer(): (deviceId: string) => Promise<void> {
   return (deviceId) => removePeer(station, currentActor(), deviceId);
 }
 
-export interface DeviceSearch {
+interface DeviceSearch {
   state: 'idle' | 'offWifi' | 'searching' | 'ended';
   found: FoundDevice[];
   start(): Promise<void>;

@@ -28,7 +28,7 @@ export function checkVersion({ version }: Greeting): void {
   if (version < PROTOCOL_VERSION) throw new Refusal('sync.failed.older');
 }
 
-export interface Meeting {
+interface Meeting {
   channel: Channel;
   device: FoundDevice;
   pairing: boolean;

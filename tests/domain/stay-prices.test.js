@@ -194,3 +194,13 @@ describe('undoing a move', () => {
     expect(hotel.account(stay)).toMatchObject({ standing: 'held', folio: { billed: 0, balance: -2000 } });
   });
 });
+
+test('an extension stays on the bill when the stay’s own row in that commit is damaged', async () => {
+  const desk = await openHotel();
+  const extended = await desk.walkIn();
+  desk.wait({ hours: 1 });
+  await desk.changeDates(extended, { end: '2027-06-13 11:00' });
+  for (const [path, text] of desk.disk.files) desk.disk.files.set(path, text.replace('2027-06-13T', 'damaged'));
+  await desk.reopen();
+  expect([desk.books.count('quarantine'), desk.balance(extended)]).toEqual([1, 15000]);
+});

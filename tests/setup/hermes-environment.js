@@ -3,7 +3,7 @@ const { TestEnvironment } = require('jest-environment-node');
 /** Far from UTC, off the hour and with daylight saving: a rule that reads the device's clock goes wrong here. */
 const DEVICE_ZONE = 'Pacific/Chatham';
 
-/** Node without the parts of Intl that Hermes lacks or gets wrong on iOS. */
+/** Node without Web Crypto, and without the parts of Intl that Hermes lacks or gets wrong on iOS. */
 module.exports = class HermesEnvironment extends TestEnvironment {
   machineZone = process.env.TZ;
 
@@ -11,6 +11,7 @@ module.exports = class HermesEnvironment extends TestEnvironment {
     await super.setup();
     // Only the real process.env moves the clock; a test file sees a copy of it.
     process.env.TZ = DEVICE_ZONE;
+    delete this.global.crypto;
     const { Intl } = this.global;
     delete Intl.PluralRules;
     delete Intl.supportedValuesOf;

@@ -19,6 +19,16 @@ test('records, the epoch and the commit counter survive reopening and folding', 
   expect(recordsOf((await open()).books)).toEqual(recordsOf(reopened.books));
 });
 
+test('a fold in the background empties a long journal, leaves a short one, and keeps a commit made meanwhile', async () => {
+  const store = await commitAll(await open(), onboarding, checkIn('a'));
+  await store.foldIfDue();
+  expect(device.text(newest('journal.jsonl'))).toContain('payment-a');
+  await commitAll(store, longNote('filler'));
+  await Promise.all([store.foldIfDue(), commitAll(store, pay('meanwhile'))]);
+  expect(device.text(newest('journal.jsonl'))).not.toContain('payment-a');
+  expect(idsOf((await open()).books, 'payments')).toEqual(expect.arrayContaining(['payment-a', 'meanwhile']));
+});
+
 test('a commit is one write, however long the journal is, and an empty one is none', async () => {
   const store = await commitAll(await open(), onboarding, longNote('filler'));
   device.steps = 0;

@@ -13,10 +13,12 @@ const voidsOf = groupIndex('voids', (entry) => entry.stayId);
 export const paymentsWithin = periodIndex('payments', (payment) => payment.at);
 
 /** Whether a line came from a version of a stay or a rental that gave way to another device's. */
-function isSuperseded(books: Books, pending: Tables, { id, sourceId }: Charge | Void): boolean {
+function isSuperseded(books: Books, pending: Tables, { id, sourceId, deviceId, updatedAt }: Charge | Void): boolean {
   if (sourceId === undefined) return false;
   const source = latestRow(books, pending, 'stays', sourceId) ?? latestRow(books, pending, 'bikeRentals', sourceId);
-  return source?.lineIds?.includes(id) === false;
+  if (source?.lineIds?.includes(id) !== false) return false;
+  // An older version from the line's own device is no rival: it is what damage left of the newer one.
+  return source.deviceId !== deviceId || source.updatedAt >= updatedAt;
 }
 
 /** The id of the void on a superseded charge. It is worked out and never stored, so every device has the same. */
