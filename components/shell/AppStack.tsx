@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
+import { useOverlays } from '@/components/ui/overlays';
 import { usePlanCheck } from '@/lib/hooks/use-plans';
 import { useProperty } from '@/lib/hooks/use-property';
 import { useReminderSchedule } from '@/lib/hooks/use-reminders';
@@ -9,11 +10,13 @@ import { useSyncListener } from '@/lib/hooks/use-sync';
 import { useWarmUp } from '@/lib/hooks/use-warm-up';
 import { useColors } from '@/lib/theme/paper-theme';
 
+const hasOpenSheet = (): boolean => useOverlays.getState().sheet !== undefined;
+
 /** Until there is a property, every route shows onboarding. */
 export function AppStack(): ReactElement {
   const { page } = useColors();
   const hasProperty = useProperty() !== undefined;
-  useWarmUp();
+  useWarmUp(hasOpenSheet);
   useBackgroundFold();
   usePlanCheck();
   useReminderSchedule();
