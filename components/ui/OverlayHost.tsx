@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOverlays } from './overlays';
 import { ToastBar } from './ToastBar';
@@ -29,11 +29,13 @@ function Layer({ covered, children }: { covered: boolean; children: ReactNode })
 /** The screens, and above them the toast, the sheet and the dialog. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const { sheet, dialog, toast, closings } = useOverlays();
+  // The new balance is painted first, and its toast a frame later.
+  const isToastDue = useDeferredValue(toast) === toast;
   return (
     <>
       <Layer covered={Boolean(sheet ?? dialog)}>
         {children}
-        {toast && <ToastBar toast={toast} />}
+        {toast && isToastDue && <ToastBar toast={toast} />}
       </Layer>
       {sheet && <Layer covered={Boolean(dialog)}>{sheet}</Layer>}
       {dialog}

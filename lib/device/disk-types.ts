@@ -4,8 +4,11 @@ export interface Disk {
   list(folder: string): Promise<string[]>;
   /** Undefined only if there is no such file. Rejects if it is there and can't be read. */
   read(path: string): Promise<string | undefined>;
-  /** A cheap fingerprint of a file's content, or undefined if none can be taken. */
-  digest(path: string): Promise<string | undefined>;
+  /**
+   * A cheap fingerprint of a file's content, or undefined if none can be taken. `text` is that content, for a disk
+   * that would otherwise have to read it again.
+   */
+  digest(path: string, text: string): Promise<string | undefined>;
   /** Creates the folders on the way. */
   write(path: string, text: string): Promise<void>;
   append(path: string, text: string): Promise<void>;

@@ -36,8 +36,8 @@ const disk: Disk = {
     const keys = await withFiles('readonly', (files) => promisifyRequest(files.getAllKeys(folderRange(folder))));
     return [...new Set((keys as PieceKey[]).map(([path]) => path.slice(folder.length + 1).replace(/\/.*/, '')))];
   },
-  async digest(path) {
-    const bytes = new TextEncoder().encode(await read(path));
+  async digest(_path, text) {
+    const bytes = new TextEncoder().encode(text);
     return hex.encode(new Uint8Array(await crypto.subtle.digest('SHA-1', bytes)));
   },
   write: (path, text) =>

@@ -50,8 +50,9 @@ async function writeScratch(disk: Disk, books: Books, head: Omit<Manifest, 'tabl
   for (const [index, table] of TABLE_NAMES.entries()) {
     const path = tablePath(SCRATCH, table);
     const lines = books.all(table).map((row) => JSON.stringify(row));
-    await disk.write(path, `${arrayOfLines(lines)}\n`);
-    tables[table] = { rows: lines.length, digest: await disk.digest(path), shape: shapeOf(table) };
+    const text = `${arrayOfLines(lines)}\n`;
+    await disk.write(path, text);
+    tables[table] = { rows: lines.length, digest: await disk.digest(path, text), shape: shapeOf(table) };
     if (lines.length > 0) await onProgress?.((index + 1) / TABLE_NAMES.length);
   }
   await writeSpareProperty(disk, SCRATCH, books);

@@ -13,7 +13,7 @@ export async function rescueBooks(disk: Disk, env: StoreEnv): Promise<{ books: B
   const forgiving: Disk = {
     ...disk,
     read: (path) => disk.read(path).catch(() => undefined),
-    digest: (path) => disk.digest(path).catch(() => undefined),
+    digest: (path, text) => disk.digest(path, text).catch(() => undefined),
   };
   const { books } = await loadGeneration(forgiving, all[0], all, env);
   return { books, pictures: openPictures(disk, env) };

@@ -28,7 +28,7 @@ export async function readTableFile(
   const path = tablePath(folder, table);
   const text = (await disk.read(path)) ?? '';
   const parsed = parseJson(text);
-  const digest = written?.digest && (await disk.digest(path));
+  const digest = written?.digest && (await disk.digest(path, text));
   const changed = Boolean(digest) && digest !== written?.digest;
   if (digest && !changed && written?.shape === shapeOf(table) && Array.isArray(parsed)) {
     return { rows: parsed as Row[], damage: [], trusted: true, cutShort: false };
