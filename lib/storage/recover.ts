@@ -7,7 +7,7 @@ import { loadGeneration } from './load';
 import type { StoreEnv } from './store-types';
 
 /** In characters. The first is some hundreds of commits, which replay in less time than the tables take to parse. */
-export const FOLD_AT = { whenIdle: 150_000, onOpening: 600_000 };
+export const FOLD_AT = { whenIdle: 70_000, onOpening: 600_000 };
 
 interface OpenBooks {
   generation: Generation;
