@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { issuePairCode, removePeer, searchForDevices, syncWith } from '@/lib/actions/sync';
@@ -44,8 +45,12 @@ function setListening(station: Station, isOn: boolean): void {
   });
 }
 
+/** A first sync can outlast the screen's timeout, and a locked phone drops its connections. */
+const useScreenOn = (): void => useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
 /** A code that works once, and only while it is shown. A new one follows it. */
 export function usePairCode(): string | undefined {
+  useScreenOn();
   const station = useStation();
   const code = useAnswering(({ pairCode }) => pairCode);
   useEffect(() => {
@@ -70,6 +75,7 @@ export function useOwnAddress(): string | undefined {
 }
 
 export function useSyncWith(): (target: Target) => Promise<Tally> {
+  useScreenOn();
   const station = useStation();
   return (target) => syncWith(station, currentActor(), target);
 }
