@@ -42,7 +42,9 @@ function acceptanceResults(results) {
     .filter(({ title }) => ACCEPTANCE.test(title))
     .map(({ title, status }) => ({ title: ACCEPTANCE.exec(title)[0], status: status === 'passed' ? status : 'failed' }))
     .sort((a, b) => number(a) - number(b));
-  return [...checks, ...failures(results).filter(({ title }) => !ACCEPTANCE.test(title))];
+  // A check that runs under both phones' presets is listed once, unless the two differ.
+  const distinct = new Map(checks.map((check) => [`${check.status} ${check.title}`, check]));
+  return [...distinct.values(), ...failures(results).filter(({ title }) => !ACCEPTANCE.test(title))];
 }
 
 module.exports = { ACCEPTANCE, acceptanceResults, failures, jestResults, playwrightResults, totalLine, withStep };

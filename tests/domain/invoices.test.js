@@ -7,6 +7,7 @@ const { readInvoices } = require('@/lib/domain/invoices/snapshots');
 const { propertyOf } = require('@/lib/domain/property');
 const { i18n } = require('@/lib/i18n');
 const { asFile } = require('../storage/sample');
+const { writeBackup } = require('@/lib/storage/backup-write');
 const { openHotel } = require('../support/hotel');
 
 const SETTINGS = { defaultRate: 10, pricesIncludeTax: false, label: 'VAT', invoicePrefix: 'INV-', nextInvoiceNo: 1 };
@@ -152,4 +153,14 @@ test('settings need Pro and a manager, while anybody on any plan invoices with t
   expect((await issue(stay)).total).toBe(11000);
   hotel.tier = 'pro';
   expect((await hotel.refusal(configure)).key).toBe('common.refused.managerOnly');
+});
+
+test('a backup keeps the logo of an issued invoice after the property has dropped it', async () => {
+  const { hotel, issue } = await openDesk({ settings: {} });
+  const logo = 'data:image/png;base64,AAAA';
+  const setLogo = (logoUri) => hotel.put('property', { ...hotel.books.all('property')[0], logoUri });
+  await setLogo(await hotel.store.pictures.save(logo));
+  await issue();
+  await setLogo(undefined);
+  expect((await writeBackup(hotel.store, new Date())).text).toContain(logo);
 });
