@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { closeSheet } from '@/components/ui/overlays';
 import { CardRow, type RowProps } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { guestName, joinDetails, periodText, placeName } from '@/lib/documents/wording';
@@ -11,6 +12,11 @@ import { Balance } from './Balance';
 import { LINE_EMBLEMS } from './looks';
 
 export const openFolio = (id: string): void => router.push({ pathname: '/stays/[id]', params: { id } });
+
+export function leaveSheetForFolio(id: string): void {
+  closeSheet();
+  openFolio(id);
+}
 
 interface AccountRowProps extends Partial<RowProps> {
   folioId: string;

@@ -18,7 +18,7 @@ import { useAccount, useRecordPayment } from '@/lib/hooks/use-folios';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 import { rememberMethod, usePreferences } from '@/lib/stores/preferences-store';
-import { openFolio } from './AccountRow';
+import { leaveSheetForFolio } from './AccountRow';
 import { FolioSheet } from './FolioSheet';
 import { LINE_EMBLEMS } from './looks';
 import { MethodField, OVERPAYMENT_CHOICES, OverpaymentField } from './MoneyFields';
@@ -88,15 +88,7 @@ export function PaymentSheet({ folioId, linksToFolio }: PaymentSheetProps): Reac
           value={day.value ?? dayOf(currentInstant(), format.zone)}
         />
       </Collapsed>
-      {linksToFolio && (
-        <Button
-          label={t('payments.openFolio')}
-          onPress={() => {
-            closeSheet();
-            openFolio(folioId);
-          }}
-        />
-      )}
+      {linksToFolio && <Button label={t('payments.openFolio')} onPress={() => leaveSheetForFolio(folioId)} />}
     </FolioSheet>
   );
 }

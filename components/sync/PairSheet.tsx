@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet } from '@/components/forms/FormFrame';
@@ -21,15 +21,13 @@ export function PairSheet({ title, note }: { title: string; note?: string }): Re
   const rules = useRules();
   const attempt = useAttempt();
   const search = useDeviceSearch();
-  const syncWith = useSyncWith();
+  const { isSyncing, syncWith } = useSyncWith();
   const { peers } = usePeers();
-  const [isSyncing, setIsSyncing] = useState(false);
 
   async function connect(target: Target): Promise<void> {
     const { sheet } = useOverlays.getState();
     search.stop();
-    setIsSyncing(true);
-    const tally = await syncWith(target).finally(() => setIsSyncing(false));
+    const tally = await syncWith(target);
     // A first sync is slow, and by now the desk may have another sheet open.
     if (useOverlays.getState().sheet === sheet) closeSheet();
     showToast({ message: t('sync.tally', { ...tally }) });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Dialog';
@@ -13,14 +13,10 @@ import type { Peer } from '@/lib/sync/station';
 export function PeerCard({ peer: { deviceId, name, address, lastSync, failure } }: { peer: Peer }): ReactElement {
   const { t, format } = useWords();
   const attempt = useAttempt();
-  const syncWith = useSyncWith();
+  const { isSyncing, syncWith } = useSyncWith();
   const removePeer = useRemovePeer();
-  const [isSyncing, setIsSyncing] = useState(false);
 
-  const syncNow = (): void => {
-    setIsSyncing(true);
-    attempt(() => syncWith({ deviceId, address }).finally(() => setIsSyncing(false)));
-  };
+  const syncNow = (): void => attempt(() => syncWith({ deviceId, address }));
   const askToRemove = (): void =>
     confirm({
       title: t('sync.remove.title', { name }),

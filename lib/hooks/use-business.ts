@@ -16,7 +16,7 @@ const LOGO_SIDE = 500;
 
 /** A data URI. A logo that is not on this device is left out rather than stop a document. */
 export const readLogo = async (store: Store, name: string | undefined): Promise<string | undefined> =>
-  name ? store.pictures.read(name).catch(() => undefined) : undefined;
+  name ? store.pictures.read(name) : undefined;
 
 export function useLogo(name: string | undefined): string | undefined {
   const store = useStore();

@@ -56,7 +56,7 @@ export function useCameraAllowed(): boolean | undefined {
 /** Null where the picture is not on this device, and undefined while it is being read. */
 export function useDocumentPicture(name: string): string | null | undefined {
   const { pictures } = useStore();
-  const queryFn = async (): Promise<string | null> => (await pictures.read(name).catch(() => null)) ?? null;
+  const queryFn = async (): Promise<string | null> => (await pictures.read(name)) ?? null;
   return useQuery({ queryKey: ['document', name], queryFn, gcTime: 0 }).data;
 }
 

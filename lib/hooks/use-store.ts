@@ -15,8 +15,6 @@ export const queryClient = new QueryClient({
   },
 });
 
-const STORE_KEY = ['store'];
-
 async function openAppStore(): Promise<Store> {
   const [store] = await Promise.all([
     openDisk().then((disk) => openStore(disk, { now: () => new Date(), newId })),
@@ -27,7 +25,7 @@ async function openAppStore(): Promise<Store> {
 
 /** Opens the store once for the life of the app. */
 export function useOpenedStore(): UseQueryResult<Store> {
-  return useQuery({ queryKey: STORE_KEY, queryFn: openAppStore, gcTime: Infinity });
+  return useQuery({ queryKey: ['store'], queryFn: openAppStore, gcTime: Infinity });
 }
 
 export const StoreContext = createContext<Store | undefined>(undefined);

@@ -74,10 +74,17 @@ export function useOwnAddress(): string | undefined {
   return address;
 }
 
-export function useSyncWith(): (target: Target) => Promise<Tally> {
+export function useSyncWith(): { isSyncing: boolean; syncWith(target: Target): Promise<Tally> } {
   useScreenOn();
   const station = useStation();
-  return (target) => syncWith(station, currentActor(), target);
+  const [isSyncing, setIsSyncing] = useState(false);
+  return {
+    isSyncing,
+    syncWith(target) {
+      setIsSyncing(true);
+      return syncWith(station, currentActor(), target).finally(() => setIsSyncing(false));
+    },
+  };
 }
 
 export function useRemovePeer(): (deviceId: string) => Promise<void> {

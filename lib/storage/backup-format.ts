@@ -1,3 +1,4 @@
+import { sumOf } from '@/lib/domain/money/arithmetic';
 import type { OnProgress } from './store-types';
 
 export const BACKUP_VERSION = 1;
@@ -12,7 +13,7 @@ export async function inSteps<Name, Item>(
   work: (table: Name, slice: Item[]) => void,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const total = tables.reduce((sum, [, rows]) => sum + rows.length, 0);
+  const total = sumOf(tables, ([, rows]) => rows.length);
   let done = 0;
   for (const [table, rows] of tables) {
     for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {

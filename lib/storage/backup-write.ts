@@ -1,5 +1,5 @@
 import type { Books } from '@/lib/domain/books/books';
-import { TABLE_NAMES, type Row, type TableName } from '@/lib/domain/records/tables';
+import { TABLE_NAMES, contentOf, type Row, type TableName } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusal';
 import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_MB, BACKUP_VERSION, inSteps } from './backup-format';
 import { arrayOfLines } from './json';
@@ -35,7 +35,7 @@ export async function writeBackup(
   const slices = new Map(TABLE_NAMES.map((table): [TableName, string[]] => [table, []]));
   let room = limitBytes - FRAME_BYTES;
   const addSlice = (table: TableName, rows: Row[]): void => {
-    const lines = rows.map((row) => JSON.stringify({ ...row, seq: undefined })).join(',\n');
+    const lines = rows.map(contentOf).join(',\n');
     slices.get(table)?.push(lines);
     room -= sizeOf(lines);
     if (room < 0) throw new Refusal('data.backup.tooLarge', { values: { limit: BACKUP_LIMIT_MB } });
@@ -45,7 +45,7 @@ export async function writeBackup(
   const pictureLines: string[] = [];
   let picturesUnreadable = 0;
   for (const [index, name] of names.entries()) {
-    const data = await pictures.read(name).catch(() => undefined);
+    const data = await pictures.read(name);
     if (data) {
       const line = JSON.stringify({ name, data });
       room -= sizeOf(line);

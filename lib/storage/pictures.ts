@@ -25,7 +25,7 @@ export function openPictures(disk: Disk, env: StoreEnv): Pictures {
       return name;
     },
     async read(name) {
-      const dataUri = isPictureName(name) ? await disk.read(pathOf(name)) : undefined;
+      const dataUri = isPictureName(name) ? await disk.read(pathOf(name)).catch(() => undefined) : undefined;
       return dataUri && isPicture(dataUri) ? dataUri : undefined;
     },
     async remove(name) {

@@ -13,6 +13,7 @@ export type OnProgress = (done: number) => Promise<void>;
 export interface Pictures {
   /** Takes a base64 image data URI, and gives the name to keep in `logoUri` or `docImageUri`. */
   save(dataUri: string, name?: string): Promise<string>;
+  /** Undefined for one that is missing, damaged or unreadable. */
   read(name: string): Promise<string | undefined>;
   remove(name: string): Promise<void>;
 }

@@ -25,11 +25,11 @@ async function swapRows(channel: Channel, { store }: Station, outgoing: Entry[])
 /** Before the rows that name them are written, so that a sync which is cut asks for them again. */
 async function swapPictures(channel: Channel, pictures: Pictures, named: string[]): Promise<void> {
   const lacking: string[] = [];
-  for (const name of named) if (!(await pictures.read(name).catch(() => undefined))) lacking.push(name);
+  for (const name of named) if (!(await pictures.read(name))) lacking.push(name);
   const { pictures: asked } = await channel.swap(wantedSchema, { pictures: lacking });
   for (let index = 0; index < Math.max(lacking.length, asked.length); index++) {
     const [toSend, toReceive] = [asked[index], lacking[index]];
-    const own = toSend && (await pictures.read(toSend).catch(() => undefined));
+    const own = toSend && (await pictures.read(toSend));
     const { data } = await channel.swap(pictureSchema, { data: own && own.length <= LARGEST_PICTURE ? own : null });
     if (toReceive && data) await pictures.save(data, toReceive);
   }

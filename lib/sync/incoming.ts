@@ -1,8 +1,9 @@
 import { createBooks, type Books, type WritableBooks } from '@/lib/domain/books/books';
+import { sumOf } from '@/lib/domain/money/arithmetic';
 import { findProperty } from '@/lib/domain/property';
-import type { Row, Tables } from '@/lib/domain/records/tables';
+import { contentOf, type Row, type Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusal';
-import { contentOf, supersedes } from '@/lib/domain/sync/precedence';
+import { supersedes } from '@/lib/domain/sync/precedence';
 import { isKnownZone } from '@/lib/domain/time/zone';
 import { UNKNOWN_TABLE, toQuarantine, type Damage } from '@/lib/storage/damage';
 import { isObject } from '@/lib/storage/json';
@@ -82,7 +83,7 @@ export async function merge(station: Station, inbox: Inbox, startEpoch: string):
   const decide = (books: Books): Tables => {
     if (store.epoch !== startEpoch) throw new Refusal('sync.failed.restored');
     const tables = winners(inbox, books, station);
-    const received = SYNCED_TABLES.reduce((count, table) => count + (tables[table]?.length ?? 0), 0);
+    const received = sumOf(SYNCED_TABLES, (table) => tables[table]?.length ?? 0);
     counts = { received, setAside: tables.quarantine?.length ?? 0, merged: received > 0 ? store.seq + 1 : undefined };
     oldPictures = tables.guests?.map(({ id }) => books.get('guests', id)?.docImageUri) ?? [];
     return tables;

@@ -36,6 +36,9 @@ export type Tables = { [Table in TableName]?: Row<Table>[] };
 /** A row as an action writes it, before saving stamps it. */
 export type Unstamped<Table extends TableName> = Omit<Row<Table>, 'updatedAt' | 'deviceId' | 'seq'>;
 
+/** All that a row says, which is the same on every device that holds it. */
+export const contentOf = (row: object): string => JSON.stringify({ ...row, seq: undefined });
+
 export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
 
 /** The tables whose rows make up folios. Their rows are only ever added. */

@@ -1,4 +1,4 @@
-import { LEDGER_TABLES, type Row, type TableName } from '../records/tables';
+import { LEDGER_TABLES, contentOf, type Row, type TableName } from '../records/tables';
 import { checkOutsOf } from '../stays/moves';
 import { ascending } from '../time/calendar';
 
@@ -13,9 +13,6 @@ const PROGRESS: { [Table in TableName]?: (row: Row<Table>) => number[] } = {
   channels: isDeleted,
   expenses: isDeleted,
 };
-
-/** All that a row says, which is the same on every device that holds it. */
-export const contentOf = (row: object): string => JSON.stringify({ ...row, seq: undefined });
 
 /** Whether one version of a record replaces another. The order is total, so every device keeps the same one. */
 export function supersedes<Table extends TableName>(table: Table, row: Row<Table>, other: Row<Table>): boolean {
