@@ -1,0 +1,10 @@
+import { data } from './data';
+import { money } from './money';
+import { reports } from './reports';
+import { stays } from './stays';
+import { team } from './team';
+
+export const guide = {
+  title: 'User guide',
+  topics: { ...stays, ...money, ...reports, ...data, ...team },
+} as const;
