@@ -15,12 +15,29 @@ const LAYERS = [
   ['lib/theme', 'lib/i18n'],
 ];
 
-const zones = [
-  ...LAYERS.slice(1).map((target, index) => ({
+/** The subjects of `lib/domain`, likewise. */
+const SUBJECTS = [
+  ['launch'],
+  ['reports', 'declarations'],
+  ['bikes', 'channels', 'expenses', 'guests', 'invoices', 'rooms', 'staff', 'sync'],
+  ['folio'],
+  ['stays', 'plans'],
+  ['books'],
+  ['records'],
+  ['money', 'time'],
+  ['refusals', 'text'],
+].map((row) => row.map((subject) => `lib/domain/${subject}`));
+
+const downwards = (layers) =>
+  layers.slice(1).map((target, index) => ({
     target,
-    from: LAYERS.slice(0, index + 1).flat(),
+    from: layers.slice(0, index + 1).flat(),
     message: 'Imports point down the layers in eslint.config.js, never up.',
-  })),
+  }));
+
+const zones = [
+  ...downwards(LAYERS),
+  ...downwards(SUBJECTS),
   { target: 'components/ui', from: 'components', except: ['./ui'], message: 'Shared components know no feature.' },
 ];
 

@@ -1,6 +1,6 @@
 import { guestName, roomRates, type Words } from '@/lib/documents/wording';
 import { needsReview, type Standing } from '@/lib/domain/folio/account';
-import type { RoomState, RoomStatus } from '@/lib/domain/rooms';
+import type { RoomState, RoomStatus } from '@/lib/domain/rooms/board';
 
 /** What a tile shows, as plain values, so that a payment renders its own tile and no other. */
 export interface TileFacts {

@@ -10,7 +10,7 @@ import { joinDetails, placeName, type Words } from '@/lib/documents/wording';
 import type { Stay } from '@/lib/domain/records/lodging';
 import { isActive } from '@/lib/domain/stays/occupancy';
 import type { Day } from '@/lib/domain/time/calendar';
-import type { Span, TimelineRow } from '@/lib/domain/timeline';
+import type { Span, TimelineRow } from '@/lib/domain/rooms/timeline';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
 import { SPACE } from '@/lib/theme/tokens';

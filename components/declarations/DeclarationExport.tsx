@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
-import type { DayRange } from '@/lib/domain/reports/range';
+import type { DayRange } from '@/lib/domain/time/range';
 import { useDeclaration, useExportDeclaration } from '@/lib/hooks/use-declarations';
 
 const GAPS_SHOWN = 5;

@@ -8,7 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
-import { DECLARATION_FIELDS } from '@/lib/domain/declarations';
+import { DECLARATION_FIELDS } from '@/lib/domain/declarations/declarations';
 import { useSetFieldRequired } from '@/lib/hooks/use-declarations';
 import { useRequiredGuestFields } from '@/lib/hooks/use-guests';
 import { DeclarationExport } from './DeclarationExport';

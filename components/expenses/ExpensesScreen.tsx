@@ -7,7 +7,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/lib/documents/wording';
 import type { Expense } from '@/lib/domain/records/expenses';
-import { monthRange } from '@/lib/domain/reports/range';
+import { monthRange } from '@/lib/domain/time/range';
 import { dayOf, shiftMonth } from '@/lib/domain/time/calendar';
 import { useIsManager } from '@/lib/hooks/use-access';
 import { useExpenses } from '@/lib/hooks/use-expenses';

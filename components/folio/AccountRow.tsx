@@ -5,7 +5,7 @@ import { CardRow, type RowProps } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { guestName, joinDetails, periodText, placeName } from '@/lib/documents/wording';
 import { needsReview } from '@/lib/domain/folio/account';
-import { initialsOf } from '@/lib/domain/text';
+import { initialsOf } from '@/lib/domain/text/text';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { Balance } from './Balance';

@@ -6,7 +6,7 @@ import { closeSheet, openSheet } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { foldText, matcherFor } from '@/lib/domain/text';
+import { foldText, matcherFor } from '@/lib/domain/text/text';
 import { SPACE } from '@/lib/theme/tokens';
 import { Field, type FieldProps } from './Field';
 import { InputButton } from './InputButton';

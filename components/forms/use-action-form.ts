@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useForm, useWatch, type DefaultValues, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import type { z } from 'zod';
 import { offerPlans, useFailureText } from '@/components/ui/use-failure';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 
 /** What a field needs from its form. */
 export interface Binding<Value> {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Words } from '@/lib/documents/wording';
 import { parseAmount, parseDecimal, type AmountProblem, type Parsed } from '@/lib/domain/money/parse-amount';
-import { MAX_AMOUNT } from '@/lib/domain/records/fields';
-import { tidyLine } from '@/lib/domain/text';
+import { MAX_AMOUNT } from '@/lib/domain/money/arithmetic';
+import { tidyLine } from '@/lib/domain/text/text';
 import { fromWallTime } from '@/lib/domain/time/calendar';
 import { useWords } from '@/lib/hooks/use-property';
 

@@ -3,7 +3,7 @@ import { Balance } from '@/components/folio/Balance';
 import { CardRow, type RowProps } from '@/components/ui/Row';
 import { joinDetails } from '@/lib/documents/wording';
 import type { Guest } from '@/lib/domain/records/lodging';
-import { initialsOf } from '@/lib/domain/text';
+import { initialsOf } from '@/lib/domain/text/text';
 import { useGuestBalance } from '@/lib/hooks/use-guests';
 
 export function GuestRow({ guest, ...row }: Partial<RowProps> & { guest: Guest }): ReactElement {

@@ -7,8 +7,8 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { graceEnd, type Holding, type ProductId } from '@/lib/domain/entitlement';
-import { FREE_ROOMS, featuresAddedBy } from '@/lib/domain/plans';
+import { graceEnd, type Holding, type ProductId } from '@/lib/domain/plans/entitlement';
+import { FREE_ROOMS, featuresAddedBy } from '@/lib/domain/plans/plans';
 import { useHolding, useTier } from '@/lib/hooks/use-plans';
 import { useWords } from '@/lib/hooks/use-property';
 

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { hideToast, showToast } from '@/components/ui/overlays';
 import { Screen } from '@/components/ui/Screen';
 import { useFailureText } from '@/components/ui/use-failure';
-import { PRODUCT_IDS, type ProductId } from '@/lib/domain/entitlement';
+import { PRODUCT_IDS, type ProductId } from '@/lib/domain/plans/entitlement';
 import { useIsOnline, useProducts, usePurchasing } from '@/lib/hooks/use-plans';
 import { FreeCard, ProductCard } from './PlanCards';
 

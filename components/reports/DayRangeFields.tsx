@@ -5,7 +5,7 @@ import { useRules } from '@/components/forms/use-rules';
 import { Chips } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Layout';
 import { useFailureText } from '@/components/ui/use-failure';
-import { QUICK_RANGES, rangeRefusal, type DayRange, type QuickRange } from '@/lib/domain/reports/range';
+import { QUICK_RANGES, rangeRefusal, type DayRange, type QuickRange } from '@/lib/domain/time/range';
 import { useToday } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 

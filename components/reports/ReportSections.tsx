@@ -10,7 +10,7 @@ import { StatStrip } from '@/components/ui/StatStrip';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
 import { guestName, joinDetails, placeName } from '@/lib/documents/wording';
-import type { DayRange } from '@/lib/domain/reports/range';
+import type { DayRange } from '@/lib/domain/time/range';
 import type { ReportSection } from '@/lib/domain/reports/report';
 import { useHasFeature } from '@/lib/hooks/use-access';
 import { useWords } from '@/lib/hooks/use-property';

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { RoomState } from '@/lib/domain/rooms';
+import type { RoomState } from '@/lib/domain/rooms/board';
 import type { Tone } from '@/lib/theme/colors';
 
 export const ROOM_LOOKS: Record<RoomState, { icon: IconName; tone: Tone }> = {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { FieldPair } from '@/components/forms/Field';
 import { TextField } from '@/components/forms/TextField';
 import type { Binding } from '@/components/forms/use-action-form';
-import { PIN_DIGITS, isPin } from '@/lib/domain/pins';
+import { PIN_DIGITS, isPin } from '@/lib/domain/staff/pins';
 
 export const NO_NEW_PIN = { newPin: '', pinAgain: '' };
 

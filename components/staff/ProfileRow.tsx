@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import type { Staff } from '@/lib/domain/records/staff';
-import { initialsOf } from '@/lib/domain/text';
+import { initialsOf } from '@/lib/domain/text/text';
 
 export function ProfileRow({ profile, onPress }: { profile: Staff; onPress(): void }): ReactElement {
   const { t } = useTranslation();

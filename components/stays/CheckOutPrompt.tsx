@@ -17,7 +17,7 @@ import { guestName, outcomeSentence, postedAmount } from '@/lib/documents/wordin
 import { overpayment, suggestedRefundMethod } from '@/lib/domain/folio/payment-rules';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
 import type { Stay } from '@/lib/domain/records/lodging';
-import type { PriceBasis } from '@/lib/domain/stays/moves';
+import type { PriceBasis } from '@/lib/domain/folio/moves';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { useCheckOut, useCheckOutTerms } from '@/lib/hooks/use-stays';

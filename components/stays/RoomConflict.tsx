@@ -3,7 +3,7 @@ import { AccountRow } from '@/components/folio/AccountRow';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { useFailureText } from '@/components/ui/use-failure';
-import type { Refusal } from '@/lib/domain/refusal';
+import type { Refusal } from '@/lib/domain/refusals/refusal';
 import { RoomTaken } from '@/lib/domain/stays/occupancy';
 
 /** Shows the stay that is in the way, if that is why saving would be refused. */

@@ -14,7 +14,7 @@ import { holdsDeposit, type Account } from '@/lib/domain/folio/account';
 import type { Stay, StayStatus } from '@/lib/domain/records/lodging';
 import { isOverdue } from '@/lib/domain/stays/occupancy';
 import { bookedPeriod } from '@/lib/domain/stays/pricing';
-import { initialsOf } from '@/lib/domain/text';
+import { initialsOf } from '@/lib/domain/text/text';
 import { useNow } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 import { useQuote } from '@/lib/hooks/use-stays';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { planNeeded, type Feature } from '@/lib/domain/plans';
+import { planNeeded, type Feature } from '@/lib/domain/plans/plans';
 import { useHasFeature, useIsManager } from '@/lib/hooks/use-access';
 import { EmptyState } from './EmptyState';
 import { Screen, type ScreenProps } from './Screen';

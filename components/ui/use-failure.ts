@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { PlanNeeded } from '@/lib/domain/plans';
-import { Refusal } from '@/lib/domain/refusal';
+import { PlanNeeded } from '@/lib/domain/plans/plans';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { useWords } from '@/lib/hooks/use-property';
 import { closeSheet, showToast } from './overlays';
 

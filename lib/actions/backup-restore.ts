@@ -1,8 +1,8 @@
 import type { PickedFile } from '@/lib/device/pick-file-types';
 import type { Books } from '@/lib/domain/books/books';
-import { findProperty } from '@/lib/domain/property';
+import { findProperty } from '@/lib/domain/books/property';
 import type { Property } from '@/lib/domain/records/property';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { readBackup, type Backup } from '@/lib/storage/backup-read';
 import type { Contents, OnProgress, Store } from '@/lib/storage/store-types';
 import { envOf } from './backup';

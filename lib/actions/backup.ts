@@ -1,7 +1,7 @@
 import type { Disk } from '@/lib/device/disk-types';
 import type { OutgoingFile } from '@/lib/device/save-file-types';
 import type { Books } from '@/lib/domain/books/books';
-import { findProperty } from '@/lib/domain/property';
+import { findProperty } from '@/lib/domain/books/property';
 import { toWallTime } from '@/lib/domain/time/calendar';
 import { isKnownZone } from '@/lib/domain/time/zone';
 import { writeBackup, type WrittenBackup } from '@/lib/storage/backup-write';

@@ -1,13 +1,13 @@
-import { bikeStatus, inHouseStays, rentalDays } from '@/lib/domain/bikes';
+import { bikeStatus, inHouseStays, rentalDays } from '@/lib/domain/bikes/fleet';
 import type { Account } from '@/lib/domain/folio/account';
 import { checkAboveZero } from '@/lib/domain/folio/payment-rules';
 import { priceLine } from '@/lib/domain/money/arithmetic';
-import { currentTax } from '@/lib/domain/property';
+import { currentTax } from '@/lib/domain/books/property';
 import type { Bike } from '@/lib/domain/records/bikes';
 import type { PaymentMethod } from '@/lib/domain/records/ledger';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { checkLineSize } from '@/lib/domain/stays/pricing';
-import { foldText, tidyLine } from '@/lib/domain/text';
+import { foldText, tidyLine } from '@/lib/domain/text/text';
 import type { Instant, Period } from '@/lib/domain/time/calendar';
 import type { Desk } from './desk';
 import { saveGuest, type GuestFields } from './guests';

@@ -1,10 +1,10 @@
 import { checkAboveZero } from '@/lib/domain/folio/payment-rules';
-import { checkBookable, checkFeature } from '@/lib/domain/plans';
-import { propertyOf } from '@/lib/domain/property';
+import { checkBookable, checkFeature } from '@/lib/domain/plans/plans';
+import { propertyOf } from '@/lib/domain/books/property';
 import type { PaymentMethod } from '@/lib/domain/records/ledger';
 import type { RateType, Room, Stay } from '@/lib/domain/records/lodging';
-import { Refusal } from '@/lib/domain/refusal';
-import { wrongStatus } from '@/lib/domain/stays/moves';
+import { Refusal } from '@/lib/domain/refusals/refusal';
+import { wrongStatus } from '@/lib/domain/folio/moves';
 import { checkRoomFree, isActive } from '@/lib/domain/stays/occupancy';
 import { bookedPeriod, checkLineSize, checkPeriod, rateOf, unitsOf } from '@/lib/domain/stays/pricing';
 import type { Period } from '@/lib/domain/time/calendar';

@@ -1,9 +1,9 @@
 import type { Books } from '@/lib/domain/books/books';
 import { totalsIncomplete } from '@/lib/domain/folio/account';
-import { propertyOf } from '@/lib/domain/property';
+import { propertyOf } from '@/lib/domain/books/property';
 import type { Property } from '@/lib/domain/records/property';
 import type { Row, TableName } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { checkManager, type Desk } from './desk';
 import { checkedBasics, type PropertyBasics } from './onboarding';
 

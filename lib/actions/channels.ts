@@ -1,9 +1,9 @@
-import { activeChannels } from '@/lib/domain/channels';
-import { checkFeature } from '@/lib/domain/plans';
+import { activeChannels } from '@/lib/domain/channels/channels';
+import { checkFeature } from '@/lib/domain/plans/plans';
 import type { Channel } from '@/lib/domain/records/channels';
 import { percent } from '@/lib/domain/records/fields';
-import { Refusal } from '@/lib/domain/refusal';
-import { tidyLine } from '@/lib/domain/text';
+import { Refusal } from '@/lib/domain/refusals/refusal';
+import { tidyLine } from '@/lib/domain/text/text';
 import { checkManager, type Desk } from './desk';
 
 function checkAccess(desk: Desk): void {

@@ -1,7 +1,7 @@
 import { draftDiscount, type Saving } from '@/lib/domain/folio/discounts';
 import { checkAboveZero } from '@/lib/domain/folio/payment-rules';
-import { currentTax } from '@/lib/domain/property';
-import { Refusal } from '@/lib/domain/refusal';
+import { currentTax } from '@/lib/domain/books/property';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import type { Desk } from './desk';
 import { postCharge, postOnce, type LineInput, type Posted } from './posting';
 

@@ -1,10 +1,10 @@
 import type { OutgoingFile } from '@/lib/device/save-file-types';
 import { declarationCsv } from '@/lib/documents/csv/declaration-csv';
 import type { Words } from '@/lib/documents/wording';
-import type { DeclarationField } from '@/lib/domain/declarations';
-import { checkFeature } from '@/lib/domain/plans';
+import type { DeclarationField } from '@/lib/domain/declarations/declarations';
+import { checkFeature } from '@/lib/domain/plans/plans';
 import { DECLARATION_SETTINGS_ID } from '@/lib/domain/records/property';
-import type { DayRange } from '@/lib/domain/reports/range';
+import type { DayRange } from '@/lib/domain/time/range';
 import { checkManager, type Desk } from './desk';
 
 function checkAccess(desk: Desk): void {

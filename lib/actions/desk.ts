@@ -1,9 +1,9 @@
 import { latestRow, type Books } from '@/lib/domain/books/books';
 import { accountExists, readAccount, type Account } from '@/lib/domain/folio/account';
-import type { Tier } from '@/lib/domain/plans';
+import type { Tier } from '@/lib/domain/plans/plans';
 import type { Changes, Row, TableName, Tables, Unstamped } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
-import { isManager } from '@/lib/domain/roles';
+import { Refusal } from '@/lib/domain/refusals/refusal';
+import { isManager } from '@/lib/domain/staff/roles';
 import { toInstant, type Instant } from '@/lib/domain/time/calendar';
 import type { Store } from '@/lib/storage/store-types';
 

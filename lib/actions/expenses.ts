@@ -1,7 +1,7 @@
 import { checkAboveZero } from '@/lib/domain/folio/payment-rules';
 import type { Expense } from '@/lib/domain/records/expenses';
-import { Refusal } from '@/lib/domain/refusal';
-import { tidyLine } from '@/lib/domain/text';
+import { Refusal } from '@/lib/domain/refusals/refusal';
+import { tidyLine } from '@/lib/domain/text/text';
 import { checkManager, type Desk } from './desk';
 
 /** Anybody may record an expense. Changing one could hide it as well as deleting would, so both are a manager's. */

@@ -1,7 +1,7 @@
-import { checkFeature } from '@/lib/domain/plans';
+import { checkFeature } from '@/lib/domain/plans/plans';
 import type { Guest } from '@/lib/domain/records/lodging';
 import type { Unstamped } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { discardUnused } from '@/lib/storage/pictures';
 import type { Store } from '@/lib/storage/store-types';
 import type { Desk } from './desk';

@@ -1,11 +1,11 @@
 import { lastSequence, nextNumber, type Numbering } from '@/lib/domain/invoices/numbers';
 import { folioOf, readInvoices } from '@/lib/domain/invoices/snapshots';
-import { checkFeature } from '@/lib/domain/plans';
-import { propertyOf } from '@/lib/domain/property';
+import { checkFeature } from '@/lib/domain/plans/plans';
+import { propertyOf } from '@/lib/domain/books/property';
 import type { Invoice } from '@/lib/domain/records/invoices';
 import { TAX_SETTINGS_ID, type Property } from '@/lib/domain/records/property';
 import type { Row } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { checkManager, type Desk } from './desk';
 
 /** Asked again with nothing changed, it gives the same invoice. */

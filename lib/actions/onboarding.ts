@@ -1,7 +1,7 @@
 import { CURRENCIES, type Currency } from '@/lib/domain/money/currencies';
-import { findProperty } from '@/lib/domain/property';
+import { findProperty } from '@/lib/domain/books/property';
 import type { Property } from '@/lib/domain/records/property';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { isKnownZone } from '@/lib/domain/time/zone';
 import type { Desk } from './desk';
 

@@ -1,9 +1,9 @@
 import { draftBillReduction } from '@/lib/domain/folio/discounts';
 import { amountToRecord, checkRefund, debtAddedByRefund, receiptKind } from '@/lib/domain/folio/payment-rules';
 import type { OverpaymentChoice } from '@/lib/domain/folio/payment-rules';
-import { propertyOf } from '@/lib/domain/property';
+import { propertyOf } from '@/lib/domain/books/property';
 import type { PaymentMethod } from '@/lib/domain/records/ledger';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { fromWallTime, toWallTime, type Day, type Instant } from '@/lib/domain/time/calendar';
 import type { Desk } from './desk';
 import { postCharge, postOnce, postPayment, type LineInput, type Posted } from './posting';

@@ -1,8 +1,8 @@
 import type { OutgoingFile } from '@/lib/device/save-file-types';
 import { reportCsv } from '@/lib/documents/csv/report-csv';
 import type { Words } from '@/lib/documents/wording';
-import { checkFeature } from '@/lib/domain/plans';
-import type { DayRange } from '@/lib/domain/reports/range';
+import { checkFeature } from '@/lib/domain/plans/plans';
+import type { DayRange } from '@/lib/domain/time/range';
 import type { ReportSection } from '@/lib/domain/reports/report';
 import { checkManager, type Desk } from './desk';
 

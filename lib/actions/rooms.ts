@@ -1,8 +1,8 @@
-import { checkRoomAllowance } from '@/lib/domain/plans';
+import { checkRoomAllowance } from '@/lib/domain/plans/plans';
 import type { Housekeeping, Room } from '@/lib/domain/records/lodging';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { activeStays } from '@/lib/domain/stays/occupancy';
-import { tidyLine } from '@/lib/domain/text';
+import { tidyLine } from '@/lib/domain/text/text';
 import { checkManager, type Desk } from './desk';
 
 type RoomInput = Pick<Room, 'id' | 'name' | 'type' | 'capacity' | 'rateHour' | 'rateNight' | 'rateMonth'> &

@@ -1,7 +1,7 @@
-import { checkFeature } from '@/lib/domain/plans';
+import { checkFeature } from '@/lib/domain/plans/plans';
 import type { Shift } from '@/lib/domain/records/staff';
-import { Refusal } from '@/lib/domain/refusal';
-import { drawerOf, openShifts, shiftCash } from '@/lib/domain/shifts';
+import { Refusal } from '@/lib/domain/refusals/refusal';
+import { drawerOf, openShifts, shiftCash } from '@/lib/domain/staff/shifts';
 import { checkManager, type Desk } from './desk';
 
 export function openShift(desk: Desk, { id, cash }: { id: string; cash: number }): Shift {

@@ -1,10 +1,10 @@
-import { PIN_DIGITS, checkProof, hashSecret, isPin, type Proof } from '@/lib/domain/pins';
-import { checkFeature } from '@/lib/domain/plans';
+import { PIN_DIGITS, checkProof, hashSecret, isPin, type Proof } from '@/lib/domain/staff/pins';
+import { checkFeature } from '@/lib/domain/plans/plans';
 import type { Staff } from '@/lib/domain/records/staff';
-import { Refusal } from '@/lib/domain/refusal';
-import { usesPins } from '@/lib/domain/roles';
-import { isActiveManager, isUnclaimed, lacksManager, signInProfiles } from '@/lib/domain/staff';
-import { tidyLine } from '@/lib/domain/text';
+import { Refusal } from '@/lib/domain/refusals/refusal';
+import { usesPins } from '@/lib/domain/staff/roles';
+import { isActiveManager, isUnclaimed, lacksManager, signInProfiles } from '@/lib/domain/staff/profiles';
+import { tidyLine } from '@/lib/domain/text/text';
 import { checkManager, type Desk } from './desk';
 
 export interface StaffInput extends Pick<Staff, 'id' | 'name' | 'role' | 'active'> {

@@ -1,13 +1,13 @@
 import { amountInCredit } from '@/lib/domain/folio/folio';
-import { currentTax, propertyOf } from '@/lib/domain/property';
+import { currentTax, propertyOf } from '@/lib/domain/books/property';
 import type { PaymentMethod } from '@/lib/domain/records/ledger';
 import type { Housekeeping, Stay } from '@/lib/domain/records/lodging';
-import { Refusal } from '@/lib/domain/refusal';
-import { checkOutTerms } from '@/lib/domain/stays/check-out';
-import { linesOfLastMove, moved, movedBack, wrongStatus, type PriceBasis } from '@/lib/domain/stays/moves';
+import { Refusal } from '@/lib/domain/refusals/refusal';
+import { checkOutTerms } from '@/lib/domain/folio/check-out';
+import { linesOfLastMove, moved, movedBack, wrongStatus, type PriceBasis } from '@/lib/domain/folio/moves';
 import { checkRoomFree, isActive } from '@/lib/domain/stays/occupancy';
 import { bookedPeriod, unitsOf } from '@/lib/domain/stays/pricing';
-import { draftRepricing } from '@/lib/domain/stays/room-charges';
+import { draftRepricing } from '@/lib/domain/folio/room-charges';
 import { checkManager, type Desk } from './desk';
 import { recordPayment, recordRefund, type PaymentInput } from './payments';
 import { postChargeFrom, postVoid, type Posted } from './posting';

@@ -1,6 +1,6 @@
-import { newCode } from '@/lib/domain/codes';
-import { checkFeature } from '@/lib/domain/plans';
-import { findProperty } from '@/lib/domain/property';
+import { newCode } from '@/lib/domain/text/codes';
+import { checkFeature } from '@/lib/domain/plans/plans';
+import { findProperty } from '@/lib/domain/books/property';
 import { call, type Target } from '@/lib/sync/call';
 import { forgetPeer } from '@/lib/sync/peers';
 import { search, type Search } from '@/lib/sync/search';

@@ -1,5 +1,5 @@
 import { checkVoid, lineOf } from '@/lib/domain/folio/payment-rules';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { checkManager, type Desk } from './desk';
 import { postVoid, type Posted } from './posting';
 

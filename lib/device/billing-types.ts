@@ -1,4 +1,4 @@
-import type { Entitlement, ProductId } from '@/lib/domain/entitlement';
+import type { Entitlement, ProductId } from '@/lib/domain/plans/entitlement';
 
 export interface Product {
   id: ProductId;

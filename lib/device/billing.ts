@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addYears } from 'date-fns/addYears';
-import { holdsAt, type Entitlement, type ProductId } from '@/lib/domain/entitlement';
+import { holdsAt, type Entitlement, type ProductId } from '@/lib/domain/plans/entitlement';
 import type { Instant } from '@/lib/domain/time/calendar';
 import { BillingError, type Billing, type Product } from './billing-types';
 import { isOnline } from './network';

@@ -1,6 +1,6 @@
 import { hex } from '@scure/base';
 import { createStore, promisifyRequest } from 'idb-keyval';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { DiskFullError, type Disk } from './disk-types';
 
 const DATABASE = 'small-hotel';

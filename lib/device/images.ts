@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { discardFile } from './temporary-file';
 
 /** Where each edge of a part lies, from 0 to 1 across the upright picture. */

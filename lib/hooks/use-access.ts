@@ -1,6 +1,6 @@
-import { tierAt } from '@/lib/domain/entitlement';
-import { hasFeature, type Feature } from '@/lib/domain/plans';
-import { isManager } from '@/lib/domain/roles';
+import { tierAt } from '@/lib/domain/plans/entitlement';
+import { hasFeature, type Feature } from '@/lib/domain/plans/plans';
+import { isManager } from '@/lib/domain/staff/roles';
 import { useEntitlement } from '@/lib/stores/entitlement-store';
 import { useSignedInStaff } from '@/lib/stores/staff-store';
 import { useSelected } from './use-books';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { adSlot, type Ad } from '@/lib/device/ad-slot';
-import { showsAds } from '@/lib/domain/entitlement';
+import { showsAds } from '@/lib/domain/plans/entitlement';
 import { useEntitlement } from '@/lib/stores/entitlement-store';
 import { useNow } from './use-now';
 

@@ -1,4 +1,4 @@
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { NavigationContext, NavigationRouteContext } from 'expo-router/react-navigation';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { Books } from '@/lib/domain/books/books';
@@ -36,15 +36,37 @@ function useRevision(): number {
   return useSyncExternalStore(subscribe, () => store.revision);
 }
 
+type Reader<Args extends unknown[], Value> = (books: Books, ...args: Args) => Value;
+
+const readerNumbers = new WeakMap<object, number>();
+let readersSeen = 0;
+
+function numberOf(reader: object): number | undefined {
+  if (!readerNumbers.has(reader)) readerNumbers.set(reader, ++readersSeen);
+  return readerNumbers.get(reader);
+}
+
 /**
- * Something worked out from the books. The key names it and everything that `read` depends on.
- * It is worked out in the render itself, once per commit, so there is no loading state and no stale figure.
+ * Something worked out from the books, in the render itself and once per commit, so there is no loading state.
+ * Its key is the reader and its arguments, which are plain data, so no figure can go stale. Define the reader outside
+ * the component, or it is worked out again on every render.
  */
-export function useBooks<Value>(key: QueryKey, read: (books: Books) => Value): Value {
+export function useBooks<Args extends unknown[], Value>(read: Reader<Args, Value>, ...args: Args): Value {
   const store = useStore();
-  const revision = useRevision();
-  const compute = (): { value: Value } => ({ value: read(store.books) });
-  return useQuery({ queryKey: [...key, revision], queryFn: compute, initialData: compute, gcTime: 0 }).data.value;
+  const queryKey = [numberOf(read), args, useRevision()];
+  const compute = (): { value: Value } => ({ value: read(store.books, ...args) });
+  return useQuery({ queryKey, queryFn: compute, initialData: compute, gcTime: 0 }).data.value;
+}
+
+const readNothing = (): undefined => undefined;
+
+/** As `useBooks`, for figures that not everybody may see. */
+export function useBooksIf<Args extends unknown[], Value>(
+  isAllowed: boolean,
+  read: Reader<Args, Value>,
+  ...args: Args
+): Value | undefined {
+  return useBooks<Args, Value | undefined>(isAllowed ? read : readNothing, ...args);
 }
 
 /** One row or plain value from the books. The component renders again only when that changes. */

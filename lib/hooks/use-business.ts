@@ -3,8 +3,9 @@ import { isCurrencyLocked, saveBusiness, type BusinessDetails } from '@/lib/acti
 import { saveInvoiceSettings, type InvoiceSettings } from '@/lib/actions/invoices';
 import { shrinkImage } from '@/lib/device/images';
 import { pickFile } from '@/lib/device/pick-file';
+import type { Books } from '@/lib/domain/books/books';
 import { nextNumber } from '@/lib/domain/invoices/numbers';
-import { propertyOf } from '@/lib/domain/property';
+import { propertyOf } from '@/lib/domain/books/property';
 import type { Store } from '@/lib/storage/store-types';
 import { currentNumbering } from '@/lib/stores/invoice-store';
 import { currentActor, useAction, type BoundAction } from './use-action';
@@ -46,14 +47,14 @@ export function useSaveBusiness(): (details: BusinessDetails, newLogo?: string) 
   };
 }
 
-export function useInvoiceSettings(): InvoiceSettings {
-  return useBooks(['invoice-settings'], (books) => {
-    const { defaultRate = 0, pricesIncludeTax = false, label = '' } = books.all('taxSettings')[0] ?? {};
-    const { sequence } = nextNumber(books, { ...currentNumbering(), deviceId: currentActor().deviceId });
-    const { invoicePrefix } = propertyOf(books);
-    return { defaultRate, pricesIncludeTax, label, invoicePrefix, nextInvoiceNo: sequence };
-  });
+function readInvoiceSettings(books: Books): InvoiceSettings {
+  const { defaultRate = 0, pricesIncludeTax = false, label = '' } = books.all('taxSettings')[0] ?? {};
+  const { sequence } = nextNumber(books, { ...currentNumbering(), deviceId: currentActor().deviceId });
+  const { invoicePrefix } = propertyOf(books);
+  return { defaultRate, pricesIncludeTax, label, invoicePrefix, nextInvoiceNo: sequence };
 }
+
+export const useInvoiceSettings = (): InvoiceSettings => useBooks(readInvoiceSettings);
 
 export const useSaveInvoiceSettings = (): BoundAction<InvoiceSettings, string> =>
   useAction((desk, settings: InvoiceSettings) => saveInvoiceSettings(desk, { ...settings, ...currentNumbering() }));

@@ -12,14 +12,13 @@ import { useBooks, useSelected } from './use-books';
 
 export { UNDO_WINDOW_MS } from '@/lib/actions/voids';
 
-export const useAccount = (id: string): Account => useBooks(['account', id], (books) => readAccount(books, id));
+export const useAccount = (id: string): Account => useBooks(readAccount, id);
 
-export const useOpenBalances = (): OpenBalances => useBooks(['open-balances'], openBalances);
+export const useOpenBalances = (): OpenBalances => useBooks(openBalances);
 
-export const useTakings = (period: Period): Takings =>
-  useBooks(['takings', period], (books) => takingsWithin(books, period));
+export const useTakings = (period: Period): Takings => useBooks(takingsWithin, period);
 
-export const useRecentCharges = (): Charge[] => useBooks(['recent-charges'], recentCharges);
+export const useRecentCharges = (): Charge[] => useBooks(recentCharges);
 
 export const useStaffName = (id: string | undefined): string | undefined =>
   useSelected((books) => books.get('staff', id)?.name);

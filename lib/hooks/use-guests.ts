@@ -1,5 +1,6 @@
 import { saveGuest } from '@/lib/actions/guests';
-import { guestBalance, searchGuests, type GuestBalance } from '@/lib/domain/guests';
+import { guestBalance, type GuestBalance } from '@/lib/domain/guests/balance';
+import { searchGuests } from '@/lib/domain/guests/search';
 import type { Guest } from '@/lib/domain/records/lodging';
 import { useHasFeature } from './use-access';
 import { useAction } from './use-action';
@@ -7,11 +8,9 @@ import { useBooks, useSelected } from './use-books';
 
 export const useGuest = (id: string | undefined): Guest | undefined => useSelected((books) => books.get('guests', id));
 
-export const useGuestSearch = (query: string): Guest[] =>
-  useBooks(['guest-search', query], (books) => searchGuests(books, query));
+export const useGuestSearch = (query: string): Guest[] => useBooks(searchGuests, query);
 
-export const useGuestBalance = (id: string): GuestBalance =>
-  useBooks(['guest-balance', id], (books) => guestBalance(books, id));
+export const useGuestBalance = (id: string): GuestBalance => useBooks(guestBalance, id);
 
 /** The fields that the guest-stay declaration needs, on a plan that has declarations. */
 export function useRequiredGuestFields(): string[] {

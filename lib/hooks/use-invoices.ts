@@ -5,7 +5,7 @@ import { invoiceDocument } from '@/lib/documents/invoice';
 import { invoiceText, type InvoiceText } from '@/lib/documents/invoice-text';
 import { readInvoices, type FolioInvoices, type InvoiceContent } from '@/lib/domain/invoices/snapshots';
 import type { Invoice } from '@/lib/domain/records/invoices';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { currentNumbering, rememberPrinted } from '@/lib/stores/invoice-store';
 import { usePreferences } from '@/lib/stores/preferences-store';
 import { useAction } from './use-action';
@@ -13,8 +13,7 @@ import { useBooks } from './use-books';
 import { readLogo } from './use-business';
 import { useStore } from './use-store';
 
-export const useInvoices = (folioId: string): FolioInvoices =>
-  useBooks(['invoices', folioId], (books) => readInvoices(books, folioId));
+export const useInvoices = (folioId: string): FolioInvoices => useBooks(readInvoices, folioId);
 
 export function useInvoiceText(): (invoice: InvoiceContent) => InvoiceText {
   const { t } = useTranslation();

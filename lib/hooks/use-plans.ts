@@ -5,9 +5,16 @@ import { checkManager } from '@/lib/actions/desk';
 import { billing } from '@/lib/device/billing';
 import { BillingError, type Product } from '@/lib/device/billing-types';
 import { watchOnline } from '@/lib/device/network';
-import { holdingOf, showsAds, tierAt, type Entitlement, type Holding, type ProductId } from '@/lib/domain/entitlement';
-import type { Tier } from '@/lib/domain/plans';
-import { Refusal } from '@/lib/domain/refusal';
+import {
+  holdingOf,
+  showsAds,
+  tierAt,
+  type Entitlement,
+  type Holding,
+  type ProductId,
+} from '@/lib/domain/plans/entitlement';
+import type { Tier } from '@/lib/domain/plans/plans';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { cacheEntitlement, useEntitlement } from '@/lib/stores/entitlement-store';
 import { currentActor } from './use-action';
 import { currentInstant, useNow } from './use-now';

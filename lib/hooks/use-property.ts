@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createProperty } from '@/lib/actions/onboarding';
 import { createFormat } from '@/lib/documents/format';
 import type { Words } from '@/lib/documents/wording';
-import { findProperty } from '@/lib/domain/property';
+import { findProperty } from '@/lib/domain/books/property';
 import type { Property } from '@/lib/domain/records/property';
 import { usePreferences } from '@/lib/stores/preferences-store';
 import { useAction } from './use-action';

@@ -1,7 +1,7 @@
 import { sharePdf } from '@/lib/device/print';
 import { receiptDocument } from '@/lib/documents/receipt';
 import { readAccount } from '@/lib/domain/folio/account';
-import { propertyOf } from '@/lib/domain/property';
+import { propertyOf } from '@/lib/domain/books/property';
 import type { Payment } from '@/lib/domain/records/ledger';
 import { readLogo } from './use-business';
 import { currentInstant } from './use-now';

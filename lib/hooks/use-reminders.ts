@@ -4,7 +4,7 @@ import { checkManager } from '@/lib/actions/desk';
 import { askForNotifications, notificationAccess, scheduleNotifications } from '@/lib/device/reminders';
 import type { LocalNotification } from '@/lib/device/reminders-types';
 import type { Books } from '@/lib/domain/books/books';
-import { comingReminders, roomNamesOf, todaysReminder, type Reminder } from '@/lib/domain/reminders';
+import { comingReminders, roomNamesOf, todaysReminder, type Reminder } from '@/lib/domain/rooms/reminders';
 import { i18n } from '@/lib/i18n';
 import type { Store } from '@/lib/storage/store-types';
 import { useReminderDelivery, useReminderSettings, type Delivery } from '@/lib/stores/reminder-store';
@@ -103,14 +103,15 @@ export function useSetReminderTime(): (time: string) => void {
   };
 }
 
-export function useTodaysReminder(): (Reminder & { rooms: string[]; isDue: boolean }) | undefined {
-  const time = useReminderTime();
-  const now = useNow();
-  return useBooks(['todays-reminder', time, now], (books) => {
-    const reminder = todaysReminder(books, time, now);
-    return reminder && { ...reminder, rooms: roomNamesOf(books, reminder), isDue: reminder.at <= now };
-  });
+type TodaysReminder = Reminder & { rooms: string[]; isDue: boolean };
+
+function readTodaysReminder(books: Books, time: string, now: string): TodaysReminder | undefined {
+  const reminder = todaysReminder(books, time, now);
+  return reminder && { ...reminder, rooms: roomNamesOf(books, reminder), isDue: reminder.at <= now };
 }
+
+export const useTodaysReminder = (): TodaysReminder | undefined =>
+  useBooks(readTodaysReminder, useReminderTime(), useNow());
 
 /** The rooms for the board's banner: those of today's reminder, once it is due and where no notification brings it. */
 export function useBannerRooms(): string[] {

@@ -1,16 +1,15 @@
 import { exportReport } from '@/lib/actions/reports';
 import { ownerOf, type FolioOwner } from '@/lib/domain/folio/account';
-import type { DayRange } from '@/lib/domain/reports/range';
+import type { DayRange } from '@/lib/domain/time/range';
 import { buildReport, type Report, type ReportSection } from '@/lib/domain/reports/report';
 import { useIsManager } from './use-access';
-import { useBooks } from './use-books';
+import { useBooksIf } from './use-books';
 import { useCsvExport } from './use-csv';
 import { useStore } from './use-store';
 
 /** Undefined for anybody but a manager. */
 export function useReport(range: DayRange): Report | undefined {
-  const isAllowed = useIsManager();
-  return useBooks(['report', range, isAllowed], (books) => (isAllowed ? buildReport(books, range) : undefined));
+  return useBooksIf(useIsManager(), buildReport, range);
 }
 
 /** Names the few folios of a report that are shown. */

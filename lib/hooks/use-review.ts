@@ -1,5 +1,6 @@
 import { deleteSetAside, exportSetAside } from '@/lib/actions/review';
 import { shareFile } from '@/lib/device/save-file';
+import type { Books } from '@/lib/domain/books/books';
 import type { QuarantineRecord } from '@/lib/domain/records/quarantine';
 import type { TableName } from '@/lib/domain/records/tables';
 import { UNKNOWN_TABLE, isTableName, reasonOf, type DamageReason } from '@/lib/storage/damage';
@@ -18,19 +19,19 @@ export interface SetAside extends QuarantineRecord {
 export const useSetAsideCount = (): number => useSelected((books) => books.count('quarantine'));
 
 /** Newest first. */
-export function useSetAside(): SetAside[] {
-  return useBooks(['set-aside'], (books) =>
-    books
-      .all('quarantine')
-      .reverse()
-      .map((record) => ({
-        ...record,
-        ...reasonOf(record),
-        table: isTableName(record.table) ? record.table : UNKNOWN_TABLE,
-        stayId: books.get('stays', record.stayId)?.id,
-      })),
-  );
+function readSetAside(books: Books): SetAside[] {
+  return books
+    .all('quarantine')
+    .reverse()
+    .map((record) => ({
+      ...record,
+      ...reasonOf(record),
+      table: isTableName(record.table) ? record.table : UNKNOWN_TABLE,
+      stayId: books.get('stays', record.stayId)?.id,
+    }));
 }
+
+export const useSetAside = (): SetAside[] => useBooks(readSetAside);
 
 export function useReview(): Record<'share' | 'remove', (ids: string[]) => Promise<void>> {
   const store = useStore();

@@ -1,6 +1,7 @@
 import { closeShift, openShift } from '@/lib/actions/shifts';
+import type { Books } from '@/lib/domain/books/books';
 import type { Shift } from '@/lib/domain/records/staff';
-import { drawerOf, lastHandovers, openShifts, shiftCash, type ShiftCash } from '@/lib/domain/shifts';
+import { drawerOf, lastHandovers, openShifts, shiftCash, type ShiftCash } from '@/lib/domain/staff/shifts';
 import { useDevice } from '@/lib/stores/device-store';
 import { useAction } from './use-action';
 import { useBooks } from './use-books';
@@ -8,15 +9,16 @@ import { currentInstant } from './use-now';
 
 export function useShifts(): { open: Shift[]; handovers: Shift[]; isHere(shift: Shift): boolean } {
   const { deviceId } = useDevice();
-  return useBooks(['shifts', deviceId], (books) => ({
-    open: openShifts(books),
-    handovers: lastHandovers(books, deviceId),
-    isHere: (shift: Shift) => drawerOf(shift) === deviceId,
-  }));
+  return {
+    open: useBooks(openShifts),
+    handovers: useBooks(lastHandovers, deviceId),
+    isHere: (shift) => drawerOf(shift) === deviceId,
+  };
 }
 
-export const useShiftCash = (shift: Shift): ShiftCash =>
-  useBooks(['shift-cash', shift.id], (books) => shiftCash(books, shift, currentInstant()));
+const readShiftCash = (books: Books, shift: Shift): ShiftCash => shiftCash(books, shift, currentInstant());
+
+export const useShiftCash = (shift: Shift): ShiftCash => useBooks(readShiftCash, shift);
 
 export const useOpenShift = () => useAction(openShift);
 export const useCloseShift = () => useAction(closeShift);

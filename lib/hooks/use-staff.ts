@@ -1,18 +1,25 @@
 import { useEffect } from 'react';
 import { saveStaff, signIn, type DeviceSecrets, type SavedProfile, type StaffInput } from '@/lib/actions/staff';
 import { randomBytes } from '@/lib/device/random';
-import { newCode } from '@/lib/domain/codes';
-import { fieldOf, hashFor, type Proof } from '@/lib/domain/pins';
+import type { Books } from '@/lib/domain/books/books';
+import { newCode } from '@/lib/domain/text/codes';
+import { fieldOf, hashFor, type Proof } from '@/lib/domain/staff/pins';
 import type { Staff } from '@/lib/domain/records/staff';
-import { usesPins } from '@/lib/domain/roles';
-import { isUnclaimed, lacksManager, managersToRemember, signInProfiles, sortedStaff } from '@/lib/domain/staff';
+import { usesPins } from '@/lib/domain/staff/roles';
+import {
+  isUnclaimed,
+  lacksManager,
+  managersToRemember,
+  signInProfiles,
+  sortedStaff,
+} from '@/lib/domain/staff/profiles';
 import { limitTries, useNewRecoveryCode, useRememberedManagers } from '@/lib/stores/pin-store';
 import { signOut, useSignedInStaff } from '@/lib/stores/staff-store';
 import { useAction } from './use-action';
 import { useBooks, useSelected } from './use-books';
 import { useStore } from './use-store';
 
-export const useStaffList = (): Staff[] => useBooks(['staff'], sortedStaff);
+export const useStaffList = (): Staff[] => useBooks(sortedStaff);
 
 export const useUsesPins = (): boolean => useSelected(usesPins);
 
@@ -23,14 +30,19 @@ export function useCurrentProfile(): Staff | undefined {
   return profile?.active ? profile : undefined;
 }
 
-export function useSignInChoices(): { profiles: Staff[]; lacksManager: boolean; isUnclaimed: boolean } {
-  const { managers } = useRememberedManagers();
-  return useBooks(['sign-in', managers], (books) => ({
-    profiles: signInProfiles(books, managers),
-    lacksManager: lacksManager(books),
-    isUnclaimed: isUnclaimed(books, managers),
-  }));
+interface SignInChoices {
+  profiles: Staff[];
+  lacksManager: boolean;
+  isUnclaimed: boolean;
 }
+
+const readSignInChoices = (books: Books, managers: Staff[]): SignInChoices => ({
+  profiles: signInProfiles(books, managers),
+  lacksManager: lacksManager(books),
+  isUnclaimed: isUnclaimed(books, managers),
+});
+
+export const useSignInChoices = (): SignInChoices => useBooks(readSignInChoices, useRememberedManagers().managers);
 
 /** Follows the profiles through edits, syncs and restores: signs out one that is gone, and remembers the managers. */
 export function useStaffWatch(): void {

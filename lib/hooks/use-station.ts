@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { newId, randomBytes } from '@/lib/device/random';
 import { secrets } from '@/lib/device/secrets';
 import { sockets } from '@/lib/device/sockets';
-import { deviceSuffix } from '@/lib/domain/codes';
+import { deviceSuffix } from '@/lib/domain/text/codes';
 import type { Store } from '@/lib/storage/store-types';
 import { useDevice } from '@/lib/stores/device-store';
 import { savePeers, useAnswering, usePeers } from '@/lib/stores/sync-store';

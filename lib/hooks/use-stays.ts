@@ -1,8 +1,8 @@
 import { changeDates, moveRoom, reserve } from '@/lib/actions/bookings';
 import { cancelStay, checkIn, checkOut, undoMove } from '@/lib/actions/stay-moves';
-import { currentTax, propertyOf } from '@/lib/domain/property';
+import { currentTax, propertyOf } from '@/lib/domain/books/property';
 import type { Stay } from '@/lib/domain/records/lodging';
-import { checkOutTerms, type CheckOutTerms } from '@/lib/domain/stays/check-out';
+import { checkOutTerms, type CheckOutTerms } from '@/lib/domain/folio/check-out';
 import { quoteStay, type Quote } from '@/lib/domain/stays/pricing';
 import type { Period } from '@/lib/domain/time/calendar';
 import { useAction } from './use-action';
@@ -12,9 +12,7 @@ import { useStore } from './use-store';
 
 /** The room's price at today's tax. */
 export function useQuote(terms: Pick<Stay, 'rateType' | 'rate'>, period: Period): Quote {
-  return useBooks(['quote', terms.rateType, terms.rate, period], (books) =>
-    quoteStay(terms, period, propertyOf(books).timeZone, currentTax(books)),
-  );
+  return quoteStay(terms, period, useBooks(propertyOf).timeZone, useBooks(currentTax));
 }
 
 /** Reads what checking out would come to at this very moment. */

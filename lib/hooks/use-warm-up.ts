@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { warmUpSteps } from '@/lib/domain/warm-up';
+import { warmUpSteps } from '@/lib/domain/launch/warm-up';
 import { useSelected } from './use-books';
 
 const TURN_MS = 4;

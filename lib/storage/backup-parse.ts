@@ -1,4 +1,4 @@
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { BACKUP_VERSION } from './backup-format';
 import { UNKNOWN_TABLE } from './damage';
 import { isObject, parseJson } from './json';

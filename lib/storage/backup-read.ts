@@ -2,7 +2,7 @@ import type { PickedFile } from '@/lib/device/pick-file-types';
 import { createBooks } from '@/lib/domain/books/books';
 import { instant } from '@/lib/domain/records/fields';
 import type { Row, TableName, Tables } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { isKnownZone } from '@/lib/domain/time/zone';
 import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_MB, inSteps } from './backup-format';
 import { parseBackup, type BackupParts } from './backup-parse';

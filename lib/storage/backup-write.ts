@@ -1,6 +1,6 @@
 import type { Books } from '@/lib/domain/books/books';
 import { TABLE_NAMES, contentOf, type Row, type TableName } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_MB, BACKUP_VERSION, inSteps } from './backup-format';
 import { arrayOfLines } from './json';
 import { pictureNames } from './pictures';

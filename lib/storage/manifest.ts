@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TABLE_SCHEMAS, type TableName } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { checksum, isObject, parseChecked, withChecksum } from './json';
 
 const STORE_FORMAT = 1;

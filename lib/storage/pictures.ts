@@ -1,7 +1,7 @@
 import type { Disk } from '@/lib/device/disk-types';
 import type { Books } from '@/lib/domain/books/books';
 import type { Tables } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import type { Contents, Pictures, Store, StoreEnv } from './store-types';
 import { refuseWrite } from './write-failure';
 

@@ -1,7 +1,7 @@
 import type { Disk } from '@/lib/device/disk-types';
 import { createBooks, type WritableBooks } from '@/lib/domain/books/books';
 import { TABLE_NAMES } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { listGenerations, writeGeneration, type Generation } from './generations';
 import { loadGeneration } from './load';
 import type { StoreEnv } from './store-types';

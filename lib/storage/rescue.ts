@@ -1,6 +1,6 @@
 import type { Disk } from '@/lib/device/disk-types';
 import type { Books } from '@/lib/domain/books/books';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { listGenerations } from './generations';
 import { loadGeneration } from './load';
 import { openPictures } from './pictures';

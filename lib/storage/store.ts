@@ -1,7 +1,7 @@
 import { DiskFullError, type Disk } from '@/lib/device/disk-types';
 import { createBooks } from '@/lib/domain/books/books';
 import { TABLE_NAMES, type Changes, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import type { Damage } from './damage';
 import {
   folderOf,

@@ -1,5 +1,5 @@
 import { DiskFullError } from '@/lib/device/disk-types';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 
 /** Turns a failed write into the message that nothing was recorded. */
 export function refuseWrite(error: unknown): never {

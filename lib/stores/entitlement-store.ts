@@ -1,4 +1,4 @@
-import { withReport, type Entitlement } from '@/lib/domain/entitlement';
+import { withReport, type Entitlement } from '@/lib/domain/plans/entitlement';
 import { persistedStore } from './persisted';
 
 /** The plan as Billing last reported it. */

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { WrongSecret, waitAfter } from '@/lib/domain/pins';
+import { WrongSecret, waitAfter } from '@/lib/domain/staff/pins';
 import type { Staff } from '@/lib/domain/records/staff';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { persistedStore } from './persisted';
 
 /** Kept outside the books, so that whatever takes the last manager out of them leaves a way back in. */

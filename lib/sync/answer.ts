@@ -1,5 +1,5 @@
 import type { Connection } from '@/lib/device/sockets-types';
-import { plainCode } from '@/lib/domain/codes';
+import { plainCode } from '@/lib/domain/text/codes';
 import { newKeyPair, openChannel } from './channel';
 import { framesOver } from './frames';
 import { greet, hearGreeting, introduce, noteFailure, whileBusy } from './meeting';

@@ -1,5 +1,5 @@
-import { plainCode } from '@/lib/domain/codes';
-import { Refusal } from '@/lib/domain/refusal';
+import { plainCode } from '@/lib/domain/text/codes';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { newKeyPair, openChannel, strangerKey } from './channel';
 import { framesOver } from './frames';
 import { checkVersion, greet, hearGreeting, introduce, noteFailure, whileBusy } from './meeting';

@@ -5,7 +5,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { hex } from '@scure/base';
 import type { z } from 'zod';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import type { MessageKey } from '@/lib/i18n/keys';
 import type { Frames } from './frames';
 import { LIMITS, decode, encode, type Greeting } from './messages';

@@ -1,8 +1,8 @@
 import { createBooks, type Books, type WritableBooks } from '@/lib/domain/books/books';
 import { sumOf } from '@/lib/domain/money/arithmetic';
-import { findProperty } from '@/lib/domain/property';
+import { findProperty } from '@/lib/domain/books/property';
 import { contentOf, type Row, type Tables } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { supersedes } from '@/lib/domain/sync/precedence';
 import { isKnownZone } from '@/lib/domain/time/zone';
 import { UNKNOWN_TABLE, toQuarantine, type Damage } from '@/lib/storage/damage';

@@ -1,5 +1,5 @@
-import { findProperty } from '@/lib/domain/property';
-import { Refusal } from '@/lib/domain/refusal';
+import { findProperty } from '@/lib/domain/books/property';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import type { Channel } from './channel';
 import { exchange } from './exchange';
 import type { Frames } from './frames';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { parseJson } from '@/lib/storage/json';
 
 /** Rises when a message or a record changes shape, since an older app would drop the fields that it doesn't know. */

@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, renderHookAsync } from '@testing-library/react-native';
 import { billing, setLocalPurchase } from '@/lib/device/billing';
 import { BillingError } from '@/lib/device/billing-types';
-import { showsAds, tierAt } from '@/lib/domain/entitlement';
+import { showsAds, tierAt } from '@/lib/domain/plans/entitlement';
 import { usePlanCheck, usePurchasing } from '@/lib/hooks/use-plans';
 import { StoreContext } from '@/lib/hooks/use-store';
 import { useEntitlement } from '@/lib/stores/entitlement-store';

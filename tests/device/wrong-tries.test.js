@@ -9,7 +9,7 @@ let stopwatch;
 /** Starts the app afresh on the same settings. Gives a function that tries a hash, and says how that went. */
 async function launch() {
   jest.resetModules();
-  const { WrongSecret } = require('@/lib/domain/pins');
+  const { WrongSecret } = require('@/lib/domain/staff/pins');
   const { limitTries } = require('@/lib/stores/pin-store');
   await require('@/lib/stores/persisted').settingsLoaded();
   return (hash, isRight) =>

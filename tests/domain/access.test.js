@@ -1,6 +1,6 @@
 const { saveRoom } = require('@/lib/actions/rooms');
-const { PlanNeeded } = require('@/lib/domain/plans');
-const { sortedRooms } = require('@/lib/domain/rooms');
+const { PlanNeeded } = require('@/lib/domain/plans/plans');
+const { sortedRooms } = require('@/lib/domain/rooms/board');
 const { openHotel } = require('../support/hotel');
 
 let hotel;

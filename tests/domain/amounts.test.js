@@ -2,7 +2,7 @@ const fc = require('fast-check');
 const { CURRENCIES, moneyStyle } = require('@/lib/domain/money/currencies');
 const { formatFigure, formatMoney } = require('@/lib/domain/money/format');
 const { parseAmount, parseDecimal } = require('@/lib/domain/money/parse-amount');
-const { MAX_AMOUNT } = require('@/lib/domain/records/fields');
+const { MAX_AMOUNT } = require('@/lib/domain/money/arithmetic');
 const { LANGUAGES, NUMBER_STYLES } = require('@/lib/i18n/languages');
 
 function styleOf(currency, language) {

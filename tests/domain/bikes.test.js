@@ -1,5 +1,5 @@
 const { rentBike, returnBike, saveBike } = require('@/lib/actions/bikes');
-const { readFleet } = require('@/lib/domain/bikes');
+const { readFleet } = require('@/lib/domain/bikes/fleet');
 const { createBooks } = require('@/lib/domain/books/books');
 const { rehearse } = require('@/lib/actions/desk');
 const { openHotel } = require('../support/hotel');

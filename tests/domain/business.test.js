@@ -1,5 +1,5 @@
 const { saveBusiness } = require('@/lib/actions/business');
-const { propertyOf } = require('@/lib/domain/property');
+const { propertyOf } = require('@/lib/domain/books/property');
 const { openHotel } = require('../support/hotel');
 
 const save = (hotel, details) => hotel.do(saveBusiness, { ...propertyOf(hotel.books), ...details });

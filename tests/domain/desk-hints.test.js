@@ -1,7 +1,7 @@
 const { openBalances } = require('@/lib/domain/folio/balances');
 const { suggestedRefund, suggestedRefundMethod } = require('@/lib/domain/folio/payment-rules');
 const { recentCharges } = require('@/lib/domain/folio/recent-charges');
-const { currentTax } = require('@/lib/domain/property');
+const { currentTax } = require('@/lib/domain/books/property');
 const { bookedPeriod, quoteStay } = require('@/lib/domain/stays/pricing');
 const { openHotel } = require('../support/hotel');
 

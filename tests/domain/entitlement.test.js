@@ -1,5 +1,5 @@
-const { holdingOf, showsAds, tierAt, withReport } = require('@/lib/domain/entitlement');
-const { PlanNeeded } = require('@/lib/domain/plans');
+const { holdingOf, showsAds, tierAt, withReport } = require('@/lib/domain/plans/entitlement');
+const { PlanNeeded } = require('@/lib/domain/plans/plans');
 const { openHotel } = require('../support/hotel');
 
 const END = '2027-06-01T00:00:00.000Z';

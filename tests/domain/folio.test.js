@@ -1,9 +1,9 @@
 const { debtsAsOf, openBalances } = require('@/lib/domain/folio/balances');
 const { takingsWithin } = require('@/lib/domain/folio/ledger');
-const { guestBalance } = require('@/lib/domain/guests');
+const { guestBalance } = require('@/lib/domain/guests/balance');
 const { moneyStyle } = require('@/lib/domain/money/currencies');
 const { formatMoney } = require('@/lib/domain/money/format');
-const { propertyOf } = require('@/lib/domain/property');
+const { propertyOf } = require('@/lib/domain/books/property');
 const { periodOfDays } = require('@/lib/domain/time/calendar');
 const { openHotel } = require('../support/hotel');
 

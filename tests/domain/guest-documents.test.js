@@ -1,5 +1,5 @@
 const { replaceDocument, saveGuest } = require('@/lib/actions/guests');
-const { PlanNeeded } = require('@/lib/domain/plans');
+const { PlanNeeded } = require('@/lib/domain/plans/plans');
 const { openHotel } = require('../support/hotel');
 
 const [FIRST, SECOND] = ['data:image/jpeg;base64,AAAA', 'data:image/jpeg;base64,BBBB'];

@@ -1,5 +1,5 @@
 const { saveGuest } = require('@/lib/actions/guests');
-const { searchGuests } = require('@/lib/domain/guests');
+const { searchGuests } = require('@/lib/domain/guests/search');
 const { openHotel } = require('../support/hotel');
 
 const [LAN, JOSE, SEAN] = ['Đỗ Thị Lan', 'José Pérez-Núñez', 'Seán O’Brien'];

@@ -1,6 +1,6 @@
 const { setHousekeeping } = require('@/lib/actions/rooms');
 const { undoMove } = require('@/lib/actions/stay-moves');
-const { readBoard } = require('@/lib/domain/rooms');
+const { readBoard } = require('@/lib/domain/rooms/board');
 const { openHotel } = require('../support/hotel');
 
 let hotel, roomId;

@@ -1,4 +1,4 @@
-const { comingReminders, roomNamesOf } = require('@/lib/domain/reminders');
+const { comingReminders, roomNamesOf } = require('@/lib/domain/rooms/reminders');
 const { shiftDay } = require('@/lib/domain/time/calendar');
 const { openHotel } = require('../support/hotel');
 

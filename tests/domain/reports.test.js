@@ -1,8 +1,8 @@
 const { deleteChannel, saveChannel } = require('@/lib/actions/channels');
 const { deleteExpense, saveExpense } = require('@/lib/actions/expenses');
-const { activeChannels } = require('@/lib/domain/channels');
-const { PlanNeeded } = require('@/lib/domain/plans');
-const { QUICK_RANGES, monthRange, rangeRefusal } = require('@/lib/domain/reports/range');
+const { activeChannels } = require('@/lib/domain/channels/channels');
+const { PlanNeeded } = require('@/lib/domain/plans/plans');
+const { QUICK_RANGES, monthRange, rangeRefusal } = require('@/lib/domain/time/range');
 const { buildReport } = require('@/lib/domain/reports/report');
 const { wallClock } = require('@/lib/documents/csv/csv-file');
 const { openHotel } = require('../support/hotel');

@@ -1,5 +1,5 @@
 const { closeShift, openShift } = require('@/lib/actions/shifts');
-const { lastHandovers, shiftCash } = require('@/lib/domain/shifts');
+const { lastHandovers, shiftCash } = require('@/lib/domain/staff/shifts');
 const { openHotel } = require('../support/hotel');
 
 let hotel, stay, manager, clerk;

@@ -1,8 +1,8 @@
 const { randomBytes } = require('node:crypto');
 const { saveStaff, signIn } = require('@/lib/actions/staff');
-const { newCode } = require('@/lib/domain/codes');
-const { isManager } = require('@/lib/domain/roles');
-const { managersToRemember, signInProfiles } = require('@/lib/domain/staff');
+const { newCode } = require('@/lib/domain/text/codes');
+const { isManager } = require('@/lib/domain/staff/roles');
+const { managersToRemember, signInProfiles } = require('@/lib/domain/staff/profiles');
 const { openHotel } = require('../support/hotel');
 
 let hotel, remembered, code;

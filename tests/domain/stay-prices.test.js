@@ -1,5 +1,5 @@
 const { openBalances } = require('@/lib/domain/folio/balances');
-const { roomCharges } = require('@/lib/domain/stays/room-charges');
+const { roomCharges } = require('@/lib/domain/folio/room-charges');
 const { openHotel } = require('../support/hotel');
 
 let hotel;

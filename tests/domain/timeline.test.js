@@ -1,5 +1,5 @@
 const { shiftDay } = require('@/lib/domain/time/calendar');
-const { readTimeline } = require('@/lib/domain/timeline');
+const { readTimeline } = require('@/lib/domain/rooms/timeline');
 const { openHotel } = require('../support/hotel');
 
 /** Each room's five days from `first`, with the number of stays on a day and a dash where a bar goes on. */

@@ -1,5 +1,5 @@
 const { createBooks } = require('@/lib/domain/books/books');
-const { staysOf } = require('@/lib/domain/guests');
+const { staysOf } = require('@/lib/domain/guests/balance');
 
 test('an index that is half built when a row changes ends up right', () => {
   const stays = Array.from({ length: 1200 }, (_, index) => ({ id: `stay-${index}`, guestId: 'ana' }));

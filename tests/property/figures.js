@@ -1,8 +1,8 @@
 const { readAccount } = require('@/lib/domain/folio/account');
 const { openBalances } = require('@/lib/domain/folio/balances');
 const { takingsWithin } = require('@/lib/domain/folio/ledger');
-const { guestBalance } = require('@/lib/domain/guests');
-const { readBoard } = require('@/lib/domain/rooms');
+const { guestBalance } = require('@/lib/domain/guests/balance');
+const { readBoard } = require('@/lib/domain/rooms/board');
 const { GUESTS, ROOMS, iso } = require('./dice');
 const { atLeastZero, sum } = require('./model-folio');
 const { dayNumber, isIn, startOfDay } = require('./model-hotel');

@@ -1,4 +1,4 @@
-const { Refusal } = require('@/lib/domain/refusal');
+const { Refusal } = require('@/lib/domain/refusals/refusal');
 const { openStore } = require('@/lib/storage/store');
 const { createMemoryDisk } = require('../fakes/memory-disk');
 const { openHotel } = require('../support/hotel');

@@ -1,6 +1,6 @@
 const fc = require('fast-check');
 const { createBooks } = require('@/lib/domain/books/books');
-const { Refusal } = require('@/lib/domain/refusal');
+const { Refusal } = require('@/lib/domain/refusals/refusal');
 const { readBackup } = require('@/lib/storage/backup-read');
 const { writeBackup } = require('@/lib/storage/backup-write');
 const { device } = require('../fakes/expo-file-system');

@@ -2,8 +2,8 @@ const { rentBike, returnBike } = require('@/lib/actions/bikes');
 const { deleteExpense, saveExpense } = require('@/lib/actions/expenses');
 const { replaceDocument, saveGuest } = require('@/lib/actions/guests');
 const { openBalances } = require('@/lib/domain/folio/balances');
-const { readBoard } = require('@/lib/domain/rooms');
-const { roomCharges } = require('@/lib/domain/stays/room-charges');
+const { readBoard } = require('@/lib/domain/rooms/board');
+const { roomCharges } = require('@/lib/domain/folio/room-charges');
 const { createDesks, sharedBooks } = require('./desks');
 
 let desks, a, b, stay;

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 import type { OutgoingFile } from '@/lib/device/save-file-types';
-import type { DayRange } from '@/lib/domain/reports/range';
+import type { DayRange } from '@/lib/domain/time/range';
 import { toWallTime, type Instant } from '@/lib/domain/time/calendar';
 
 type Cell = string | number | undefined;

@@ -1,8 +1,8 @@
 import type { OutgoingFile } from '@/lib/device/save-file-types';
 import type { Books } from '@/lib/domain/books/books';
-import { DECLARATION_FIELDS, arrivalOf, buildDeclaration, departureOf } from '@/lib/domain/declarations';
+import { DECLARATION_FIELDS, arrivalOf, buildDeclaration, departureOf } from '@/lib/domain/declarations/declarations';
 import { ownerOf } from '@/lib/domain/folio/account';
-import type { DayRange } from '@/lib/domain/reports/range';
+import type { DayRange } from '@/lib/domain/time/range';
 import type { Instant } from '@/lib/domain/time/calendar';
 import { idTypeName, type Words } from '../wording';
 import { csvFile, tableOf, wallClock, type Column } from './csv-file';

@@ -1,10 +1,10 @@
 import type { OutgoingFile } from '@/lib/device/save-file-types';
 import type { Books } from '@/lib/domain/books/books';
-import { arrivalOf } from '@/lib/domain/declarations';
+import { arrivalOf } from '@/lib/domain/declarations/declarations';
 import { ownerOf, type FolioOwner } from '@/lib/domain/folio/account';
 import { moneyIn } from '@/lib/domain/folio/folio';
-import { propertyOf } from '@/lib/domain/property';
-import type { DayRange } from '@/lib/domain/reports/range';
+import { propertyOf } from '@/lib/domain/books/property';
+import type { DayRange } from '@/lib/domain/time/range';
 import { buildReport, type ReportSection } from '@/lib/domain/reports/report';
 import type { Words } from '../wording';
 import { csvFile, tableOf, wallClock, type Column } from './csv-file';

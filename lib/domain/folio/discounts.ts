@@ -1,6 +1,6 @@
 import { percentOf, sumOf } from '../money/arithmetic';
 import type { Unstamped } from '../records/tables';
-import { Refusal } from '../refusal';
+import { Refusal } from '../refusals/refusal';
 import { liveCharges, liveDiscounts, type ChargeLine, type Folio } from './folio';
 import { checkAboveZero } from './payment-rules';
 

@@ -1,5 +1,5 @@
 import type { PaymentMethod } from '../records/ledger';
-import { Refusal } from '../refusal';
+import { Refusal } from '../refusals/refusal';
 import { holdsDeposit, type Account } from './account';
 import { amountDue, amountInCredit, refundable, type Folio, type FolioLine } from './folio';
 

@@ -1,6 +1,6 @@
 import type { Books, View } from '../books/books';
-import { deviceSuffix } from '../codes';
-import { propertyOf } from '../property';
+import { deviceSuffix } from '../text/codes';
+import { propertyOf } from '../books/property';
 
 /** What a device knows beyond its books, which a restore replaces. */
 export interface Numbering {

@@ -2,7 +2,7 @@ import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
 import { readAccount } from '../folio/account';
 import { computeFolio, type Folio } from '../folio/folio';
-import { propertyOf } from '../property';
+import { propertyOf } from '../books/property';
 import type { Invoice, Snapshot } from '../records/invoices';
 import { bookedPeriod } from '../stays/pricing';
 import { ascending } from '../time/calendar';

@@ -1,3 +1,6 @@
+/** The largest amount, in minor units: 13 digits, so that sums of many stay exact. */
+export const MAX_AMOUNT = 9_999_999_999_999;
+
 // Quantities and percentages count to six decimals, as whole millionths.
 const SCALE = 1_000_000;
 const HUNDRED_PERCENT = 100 * SCALE;

@@ -1,12 +1,11 @@
 import { data as ISO_CURRENCIES } from 'currency-codes';
 import signOf from 'currency-symbol-map';
 import { NUMBER_STYLES, type Language, type NumberStyle } from '@/lib/i18n/languages';
-import type { Property } from '../records/property';
 
 export interface Currency {
   code: string;
   name: string;
-  digits: Property['currencyDigits'];
+  digits: 0 | 2 | 3;
 }
 
 // ISO 4217 also lists metals, test codes and units of account, all but these few under X.
@@ -30,7 +29,7 @@ export interface MoneyStyle extends NumberStyle {
 const TYPED_SIGNS: Record<string, string[]> = { VND: ['vnđ', 'đ'] };
 
 export function moneyStyle(
-  { currency, currencyDigits }: Pick<Property, 'currency' | 'currencyDigits'>,
+  { currency, currencyDigits }: { currency: string; currencyDigits: number },
   language: Language,
 ): MoneyStyle {
   const sign = signOf(currency) ?? currency;

@@ -1,5 +1,5 @@
 import type { NumberStyle } from '@/lib/i18n/languages';
-import { MAX_AMOUNT } from '../records/fields';
+import { MAX_AMOUNT } from './arithmetic';
 import type { MoneyStyle } from './currencies';
 
 export type AmountProblem = 'empty' | 'sign' | 'letters' | 'ambiguous' | 'grouping' | 'decimals' | 'tooLarge';

@@ -1,7 +1,5 @@
 import { z } from 'zod';
-
-/** The largest amount, in minor units: 13 digits, so that sums of many stay exact. */
-export const MAX_AMOUNT = 9_999_999_999_999;
+import { MAX_AMOUNT } from '../money/arithmetic';
 
 const NEVER = '1970-01-01T00:00:00.000Z';
 

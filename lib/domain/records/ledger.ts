@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { MAX_AMOUNT, amount, id, instant, optional, percent, stamped, text } from './fields';
+import { MAX_AMOUNT } from '../money/arithmetic';
+import { amount, id, instant, optional, percent, stamped, text } from './fields';
 
 export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'other'] as const;
 

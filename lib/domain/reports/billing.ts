@@ -5,7 +5,7 @@ import { folioRows } from '../folio/ledger';
 import { percentOf, sumOf } from '../money/arithmetic';
 import type { Channel } from '../records/channels';
 import type { Stay } from '../records/lodging';
-import { roomCharges } from '../stays/room-charges';
+import { roomCharges } from '../folio/room-charges';
 import type { Period } from '../time/calendar';
 
 export const chargesWithin = periodIndex('charges', (charge) => charge.date);

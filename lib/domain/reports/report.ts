@@ -1,14 +1,14 @@
 import type { Books } from '../books/books';
-import { expensesWithin } from '../expenses';
+import { expensesWithin } from '../expenses/expenses';
 import { totalsIncomplete } from '../folio/account';
 import { debtsAsOf, type BalanceGroup } from '../folio/balances';
 import { takingsWithin, type Takings } from '../folio/ledger';
 import { sumOf } from '../money/arithmetic';
-import { propertyOf } from '../property';
+import { propertyOf } from '../books/property';
 import type { Expense } from '../records/expenses';
 import { periodOfDays } from '../time/calendar';
 import { billChangesWithin, commissionsOn, totalBilled, type Commission } from './billing';
-import { checkRange, type DayRange } from './range';
+import { checkRange, type DayRange } from '../time/range';
 import { revenueTrend, totalsByMethod, type MethodTotal, type Trend } from './revenue';
 
 interface Subtotal {

@@ -2,7 +2,7 @@ import { moneyIn } from '../folio/folio';
 import { sumOf } from '../money/arithmetic';
 import { PAYMENT_METHODS, type Payment, type PaymentMethod } from '../records/ledger';
 import { daysBetween, firstOfMonth, shiftDay, shiftMonth, startOfDay, type Day } from '../time/calendar';
-import type { DayRange } from './range';
+import type { DayRange } from '../time/range';
 
 export interface MethodTotal {
   method: PaymentMethod;

@@ -1,7 +1,7 @@
 import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
 import type { Stay } from '../records/lodging';
-import { Refusal } from '../refusal';
+import { Refusal } from '../refusals/refusal';
 import { ascending, type Instant, type Period } from '../time/calendar';
 import { bookedPeriod } from './pricing';
 

@@ -1,9 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import { millisecondsInHour } from 'date-fns/constants';
-import { priceLine, type Priced, type TaxTerms } from '../money/arithmetic';
-import { MAX_AMOUNT } from '../records/fields';
+import { MAX_AMOUNT, priceLine, type Priced, type TaxTerms } from '../money/arithmetic';
 import { RATE_TYPES, type RateType, type Room, type Stay } from '../records/lodging';
-import { Refusal } from '../refusal';
+import { Refusal } from '../refusals/refusal';
 import { dayOf, daysBetween, fromWallTime, shiftDay, toWallTime } from '../time/calendar';
 import type { Day, Instant, Period, WallTime } from '../time/calendar';
 

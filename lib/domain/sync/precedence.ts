@@ -1,5 +1,5 @@
 import { LEDGER_TABLES, contentOf, type Row, type TableName } from '../records/tables';
-import { checkOutsOf } from '../stays/moves';
+import { checkOutsOf } from '../folio/moves';
 import { ascending } from '../time/calendar';
 
 const isDeleted = ({ deleted }: { deleted?: boolean }): number[] => [Number(deleted === true)];

@@ -1,8 +1,8 @@
-import type { Books } from './books/books';
-import { findProperty } from './property';
-import type { Stay } from './records/lodging';
-import { allActiveStays } from './stays/occupancy';
-import { ascending, dayOf, fromWallTime, type Day, type Instant } from './time/calendar';
+import type { Books } from '../books/books';
+import { findProperty } from '../books/property';
+import type { Stay } from '../records/lodging';
+import { allActiveStays } from '../stays/occupancy';
+import { ascending, dayOf, fromWallTime, type Day, type Instant } from '../time/calendar';
 
 /** iOS keeps no more pending notifications than this. */
 const MOST_PENDING = 64;

@@ -1,9 +1,9 @@
-import type { Books, View } from './books/books';
-import { propertyOf } from './property';
-import type { Room, Stay } from './records/lodging';
-import { sortedRooms } from './rooms';
-import { allActiveStays, isOverdue, occupiedPeriod } from './stays/occupancy';
-import { ascending, shiftDay, startOfDay, type Day, type Instant, type Period } from './time/calendar';
+import type { Books, View } from '../books/books';
+import { propertyOf } from '../books/property';
+import type { Room, Stay } from '../records/lodging';
+import { sortedRooms } from './board';
+import { allActiveStays, isOverdue, occupiedPeriod } from '../stays/occupancy';
+import { ascending, shiftDay, startOfDay, type Day, type Instant, type Period } from '../time/calendar';
 
 /** Neighbouring days of one room that hold the same stays. A free day is a span of its own. */
 export interface Span {

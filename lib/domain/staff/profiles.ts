@@ -1,9 +1,9 @@
-import type { Books } from './books/books';
+import type { Books } from '../books/books';
 import { isReadableHash } from './pins';
-import type { Staff } from './records/staff';
+import type { Staff } from '../records/staff';
 import { usesPins } from './roles';
-import { foldText } from './text';
-import { ascending } from './time/calendar';
+import { foldText } from '../text/text';
+import { ascending } from '../time/calendar';
 
 export const isActiveManager = (profile: Pick<Staff, 'active' | 'role'> | undefined): boolean =>
   profile?.active === true && profile.role === 'manager';

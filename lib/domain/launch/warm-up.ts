@@ -1,11 +1,12 @@
-import type { Books, View } from './books/books';
-import { expensesInMonth } from './expenses';
-import { refreshBalances, summariesView } from './folio/balances';
-import { paymentsWithin } from './folio/ledger';
-import { latestView } from './folio/recent-charges';
-import { directoryView, searchGuests, staysOf } from './guests';
-import { chargesWithin } from './reports/billing';
-import { pastStays } from './timeline';
+import type { Books, View } from '../books/books';
+import { expensesInMonth } from '../expenses/expenses';
+import { refreshBalances, summariesView } from '../folio/balances';
+import { paymentsWithin } from '../folio/ledger';
+import { latestView } from '../folio/recent-charges';
+import { staysOf } from '../guests/balance';
+import { directoryView, searchGuests } from '../guests/search';
+import { chargesWithin } from '../reports/billing';
+import { pastStays } from '../rooms/timeline';
 
 const FOLIOS_PER_STEP = 50;
 

@@ -1,9 +1,9 @@
 import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { hex } from '@scure/base';
-import { plainCode } from './codes';
-import type { Staff } from './records/staff';
-import { Refusal } from './refusal';
+import { plainCode } from '../text/codes';
+import type { Staff } from '../records/staff';
+import { Refusal } from '../refusals/refusal';
 
 // Few, because a phone runs this without a JIT while a guest waits. Another count needs another scheme name.
 const ROUNDS = 1000;

@@ -1,8 +1,8 @@
-import type { Folio, FolioLine } from '../folio/folio';
+import type { Folio, FolioLine } from './folio';
 import type { Stay, StayStatus } from '../records/lodging';
-import { Refusal } from '../refusal';
+import { Refusal } from '../refusals/refusal';
 import type { Instant } from '../time/calendar';
-import { bookedPeriod, unitsOf, usedPeriod } from './pricing';
+import { bookedPeriod, unitsOf, usedPeriod } from '../stays/pricing';
 import { roomCharges } from './room-charges';
 
 const COMES_FROM: Record<StayStatus, StayStatus | undefined> = {

@@ -1,12 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { Books } from './books/books';
-import { groupIndex } from './books/group-index';
-import { openBalances } from './folio/balances';
-import type { Bike, BikeRental } from './records/bikes';
-import type { Guest, Room, Stay } from './records/lodging';
-import { allActiveStays } from './stays/occupancy';
-import { naturalKey } from './text';
-import { ascending, type Period } from './time/calendar';
+import type { Books } from '../books/books';
+import { groupIndex } from '../books/group-index';
+import { openBalances } from '../folio/balances';
+import type { Bike, BikeRental } from '../records/bikes';
+import type { Guest, Room, Stay } from '../records/lodging';
+import { allActiveStays } from '../stays/occupancy';
+import { naturalKey } from '../text/text';
+import { ascending, type Period } from '../time/calendar';
 
 const openRentalsOf = groupIndex('bikeRentals', (rental) => (rental.end ? undefined : rental.bikeId));
 const rentalsByState = groupIndex('bikeRentals', (rental) => (rental.end ? undefined : 'open'));

@@ -1,7 +1,7 @@
-import type { Books } from './books/books';
-import type { Room } from './records/lodging';
-import { Refusal } from './refusal';
-import { ascending } from './time/calendar';
+import type { Books } from '../books/books';
+import type { Room } from '../records/lodging';
+import { Refusal } from '../refusals/refusal';
+import { ascending } from '../time/calendar';
 
 const TIERS = ['free', 'pro', 'business'] as const;
 export type Tier = (typeof TIERS)[number];

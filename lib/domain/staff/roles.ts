@@ -1,4 +1,4 @@
-import type { Books } from './books/books';
+import type { Books } from '../books/books';
 
 export const usesPins = (books: Books): boolean => books.all('staff').some(({ active }) => active);
 

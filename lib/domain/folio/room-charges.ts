@@ -1,5 +1,5 @@
-import { discountOn, type ChargeDraft } from '../folio/discounts';
-import { liveCharges, liveDiscounts, type ChargeLine, type Folio } from '../folio/folio';
+import { discountOn, type ChargeDraft } from './discounts';
+import { liveCharges, liveDiscounts, type ChargeLine, type Folio } from './folio';
 import { priceLine, sumOf, type TaxTerms } from '../money/arithmetic';
 import type { Stay } from '../records/lodging';
 

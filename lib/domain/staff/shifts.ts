@@ -1,13 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { Books, View } from './books/books';
-import { groupIndex } from './books/group-index';
-import { periodIndex } from './books/period-index';
-import { moneyIn } from './folio/folio';
-import { isVoided } from './folio/ledger';
-import { sumOf } from './money/arithmetic';
-import { propertyOf } from './property';
-import type { Shift } from './records/staff';
-import { ascending, dayOf, startOfDay, toInstant, type Instant } from './time/calendar';
+import type { Books, View } from '../books/books';
+import { groupIndex } from '../books/group-index';
+import { periodIndex } from '../books/period-index';
+import { moneyIn } from '../folio/folio';
+import { isVoided } from '../folio/ledger';
+import { sumOf } from '../money/arithmetic';
+import { propertyOf } from '../books/property';
+import type { Shift } from '../records/staff';
+import { ascending, dayOf, startOfDay, toInstant, type Instant } from '../time/calendar';
 
 export const drawerOf = (shift: Shift): string => shift.drawerId ?? shift.deviceId;
 

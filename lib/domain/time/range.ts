@@ -1,5 +1,5 @@
-import { Refusal } from '../refusal';
-import { firstOfMonth, lastOfMonth, shiftMonth, type Day } from '../time/calendar';
+import { Refusal } from '../refusals/refusal';
+import { firstOfMonth, lastOfMonth, shiftMonth, type Day } from './calendar';
 
 /** Days on the property's calendar, both included. */
 export interface DayRange {

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { hasFeature, type Tier } from './plans';
-import { toInstant, type Instant } from './time/calendar';
+import { toInstant, type Instant } from '../time/calendar';
 
 const GRACE_DAYS = 7;
 

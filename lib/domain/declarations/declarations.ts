@@ -1,8 +1,8 @@
-import type { Books } from './books/books';
-import { propertyOf } from './property';
-import type { Guest, Stay } from './records/lodging';
-import { checkRange, type DayRange } from './reports/range';
-import { ascending, periodOfDays, type Instant } from './time/calendar';
+import type { Books } from '../books/books';
+import { propertyOf } from '../books/property';
+import type { Guest, Stay } from '../records/lodging';
+import { checkRange, type DayRange } from '../time/range';
+import { ascending, periodOfDays, type Instant } from '../time/calendar';
 
 /** What a business may require of each guest, besides the name. */
 export const DECLARATION_FIELDS = ['idType', 'idNumber', 'nationality', 'birthDate', 'phone'] as const;

@@ -1,9 +1,9 @@
-import type { Books } from './books/books';
-import { groupIndex } from './books/group-index';
-import { propertyOf } from './property';
-import type { Expense } from './records/expenses';
-import type { DayRange } from './reports/range';
-import { ascending, dayOf, firstOfMonth, shiftDay, shiftMonth } from './time/calendar';
+import type { Books } from '../books/books';
+import { groupIndex } from '../books/group-index';
+import { propertyOf } from '../books/property';
+import type { Expense } from '../records/expenses';
+import type { DayRange } from '../time/range';
+import { ascending, dayOf, firstOfMonth, shiftDay, shiftMonth } from '../time/calendar';
 
 export const expensesInMonth = groupIndex('expenses', ({ date, deleted }) =>
   deleted ? undefined : firstOfMonth(date),

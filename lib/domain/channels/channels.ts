@@ -1,7 +1,7 @@
-import type { Books } from './books/books';
-import type { Channel } from './records/channels';
-import { naturalKey } from './text';
-import { ascending } from './time/calendar';
+import type { Books } from '../books/books';
+import type { Channel } from '../records/channels';
+import { naturalKey } from '../text/text';
+import { ascending } from '../time/calendar';
 
 /** The channels that take bookings, by name. */
 export function activeChannels(books: Books): Channel[] {

@@ -1,8 +1,8 @@
 import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
-import { needsReview, readAccount, type Account } from '../folio/account';
+import { needsReview, readAccount, type Account } from './account';
 import { sumOf, priceLine } from '../money/arithmetic';
-import { currentTax, propertyOf } from '../property';
+import { currentTax, propertyOf } from '../books/property';
 import type { BikeRental } from '../records/bikes';
 import type { Charge } from '../records/ledger';
 import type { Stay } from '../records/lodging';

@@ -1,7 +1,7 @@
-import type { Books } from './books/books';
-import type { TaxTerms } from './money/arithmetic';
-import type { Property } from './records/property';
-import { Refusal } from './refusal';
+import type { Books } from './books';
+import type { TaxTerms } from '../money/arithmetic';
+import type { Property } from '../records/property';
+import { Refusal } from '../refusals/refusal';
 
 export function findProperty(books: Books): Property | undefined {
   return books.all('property')[0];

@@ -1,12 +1,12 @@
-import type { Books } from './books/books';
-import { readAccount, type Account } from './folio/account';
-import { amountDue } from './folio/folio';
-import { sumOf } from './money/arithmetic';
-import { propertyOf } from './property';
-import type { Room, Stay } from './records/lodging';
-import { activeStays, allActiveStays, hasClashingBookings, isOverdue } from './stays/occupancy';
-import { naturalKey } from './text';
-import { ascending, dayOf, shiftDay, startOfDay, type Instant } from './time/calendar';
+import type { Books } from '../books/books';
+import { readAccount, type Account } from '../folio/account';
+import { amountDue } from '../folio/folio';
+import { sumOf } from '../money/arithmetic';
+import { propertyOf } from '../books/property';
+import type { Room, Stay } from '../records/lodging';
+import { activeStays, allActiveStays, hasClashingBookings, isOverdue } from '../stays/occupancy';
+import { naturalKey } from '../text/text';
+import { ascending, dayOf, shiftDay, startOfDay, type Instant } from '../time/calendar';
 
 export const ROOM_STATES = ['occupied', 'reserved', 'vacant', 'dirty', 'out_of_order'] as const;
 export type RoomState = (typeof ROOM_STATES)[number];
