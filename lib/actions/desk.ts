@@ -3,7 +3,7 @@ import { accountExists, readAccount, type Account } from '@/lib/domain/folio/acc
 import type { Tier } from '@/lib/domain/plans/plans';
 import type { Changes, Row, TableName, Tables, Unstamped } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { isManager } from '@/lib/domain/staff/roles';
+import { ManagerNeeded, isManager } from '@/lib/domain/staff/roles';
 import { toInstant, type Instant } from '@/lib/domain/time/calendar';
 import type { Store } from '@/lib/storage/store-types';
 
@@ -13,6 +13,8 @@ export interface Actor {
   newId(): string;
   deviceId: string;
   staffId: string | undefined;
+  /** The manager who has given their PIN for this one action. */
+  approvedBy?: string;
   tier: Tier;
 }
 
@@ -32,6 +34,11 @@ export type Action<Input, Result = void> = (desk: Desk, input: Input) => Result;
 
 export function checkManager({ books, staffId }: Pick<Desk, 'books' | 'staffId'>): void {
   if (!isManager(books, staffId)) throw new Refusal('common.refused.managerOnly');
+}
+
+/** For what desk staff may do once a manager has given their PIN. */
+export function checkApproved({ books, staffId, approvedBy }: Desk): void {
+  if (!isManager(books, approvedBy ?? staffId)) throw new ManagerNeeded('common.refused.managerOnly');
 }
 
 // Later than the version it replaces even on a slow clock, or sync would bring that version back.

@@ -1,6 +1,6 @@
 import { checkVoid, lineOf } from '@/lib/domain/folio/payment-rules';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { checkManager, type Desk } from './desk';
+import { checkApproved, type Desk } from './desk';
 import { postVoid, type Posted } from './posting';
 
 /** How long a line's author can undo it. After that, voiding it takes a manager. */
@@ -22,7 +22,7 @@ function strikeOut(desk: Desk, { folioId, lineId }: LineRef, reason: string): Po
 }
 
 export function voidLine(desk: Desk, input: LineRef & { reason: string }): Posted {
-  checkManager(desk);
+  checkApproved(desk);
   if (!input.reason.trim()) throw new Refusal('folio.refused.reasonNeeded', { field: 'reason' });
   return strikeOut(desk, input, input.reason);
 }
@@ -31,6 +31,6 @@ export function undoLine(desk: Desk, input: LineRef): Posted {
   const { record } = lineOf(desk.account(input.folioId).folio, input.lineId);
   const age = Date.parse(desk.now) - Date.parse(record.updatedAt);
   const isJustMade = record.staffId === desk.staffId && age >= 0 && age <= UNDO_WINDOW_MS + UNDO_GRACE_MS;
-  if (!isJustMade) checkManager(desk);
+  if (!isJustMade) checkApproved(desk);
   return strikeOut(desk, input, '');
 }

@@ -1,4 +1,8 @@
 import type { Books } from '../books/books';
+import { Refusal } from '../refusals/refusal';
+
+/** A refusal that a manager's PIN would lift, on the spot. */
+export class ManagerNeeded extends Refusal {}
 
 export const usesPins = (books: Books): boolean => books.all('staff').some(({ active }) => active);
 
