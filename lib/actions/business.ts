@@ -35,12 +35,12 @@ export function saveBusiness(desk: Desk, details: BusinessDetails): void {
   checkManager(desk);
   const before = propertyOf(desk.books);
   const basics = checkedBasics(details);
-  const isNewCurrency = basics.currency !== before.currency;
-  if (isNewCurrency && isCurrencyLocked(desk.books)) {
-    throw new Refusal('business.currencyLocked', { field: 'currency' });
+  // A property keeps the digits that it began with, even where new ones in its currency get others.
+  const { currencyDigits } = basics.currency === before.currency ? before : basics;
+  if (currencyDigits !== before.currencyDigits) {
+    if (isCurrencyLocked(desk.books)) throw new Refusal('business.currencyLocked', { field: 'currency' });
+    keepFigures(desk, currencyDigits - before.currencyDigits);
   }
-  const { currencyDigits } = isNewCurrency ? basics : before;
-  if (currencyDigits !== before.currencyDigits) keepFigures(desk, currencyDigits - before.currencyDigits);
   const { address, taxId, logoUri } = details;
   desk.put('property', { ...before, ...basics, currencyDigits, address, taxId, logoUri });
 }

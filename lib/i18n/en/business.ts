@@ -3,7 +3,9 @@ export const business = {
   address: 'Address',
   taxId: 'Tax ID',
   logo: { label: 'Logo', choose: 'Choose a picture', remove: 'Remove logo' },
-  currencyLocked: 'Charges or payments are recorded in this currency, so it cannot change.',
+  currencyLocked:
+    'Charges or payments are recorded, so a wrong currency can only be renamed to another with the same decimals.',
+  currencyRename: 'Every amount keeps its figure and will be shown in {{currency}}. Nothing is converted.',
   currencyChange:
     'Rates and expenses keep their figures, rounded to the decimals of {{currency}}. They are not converted.',
   tax: {

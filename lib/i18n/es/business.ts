@@ -3,7 +3,9 @@ export const business = {
   address: 'Dirección',
   taxId: 'Identificación fiscal',
   logo: { label: 'Logotipo', choose: 'Elegir una imagen', remove: 'Quitar logotipo' },
-  currencyLocked: 'Hay cargos o pagos en esta moneda, así que no se puede cambiar.',
+  currencyLocked:
+    'Ya hay cargos o pagos, así que una moneda equivocada solo puede cambiarse por otra con los mismos decimales.',
+  currencyRename: 'Cada importe conserva su cifra y se mostrará en {{currency}}. No se convierte nada.',
   currencyChange:
     'Las tarifas y los gastos conservan sus cifras, redondeadas a los decimales de {{currency}}. No se convierten.',
   tax: {

@@ -3,7 +3,8 @@ export const business = {
   address: 'Địa chỉ',
   taxId: 'Mã số thuế',
   logo: { label: 'Logo', choose: 'Chọn ảnh', remove: 'Bỏ logo' },
-  currencyLocked: 'Đã có khoản phí hoặc thanh toán bằng tiền tệ này nên không thể đổi.',
+  currencyLocked: 'Đã có khoản phí hoặc thanh toán, nên chỉ có thể sửa sang loại tiền có cùng số chữ số thập phân.',
+  currencyRename: 'Mọi số tiền giữ nguyên con số và sẽ hiện bằng {{currency}}. Không quy đổi tỷ giá.',
   currencyChange:
     'Giá và chi phí giữ nguyên con số, làm tròn theo số thập phân của {{currency}}. Không quy đổi tỷ giá.',
   tax: {
