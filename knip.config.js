@@ -19,6 +19,8 @@ module.exports = {
     'globals',
     // Run by scripts/test.js.
     'prettier',
+    // scripts/lib/regions builds their paths from a locale's name.
+    /^cldr-.*-full$/,
     // Knip expects it in every Expo app. This one has no over-the-air updates.
     'expo-updates',
     // Knip reads a @jest-environment comment as the name of a Vitest package.

@@ -49,12 +49,12 @@ function BusinessForm({ title, property }: { title: string; property: Property }
     const newLogo = await chooseLogo();
     if (newLogo) form.fill({ newLogo });
   };
-  const sentence =
-    values.currency === currency ? undefined : t('business.currencyChange', { currency: values.currency });
+  const change = currencyLocked ? 'business.currencyRename' : 'business.currencyChange';
+  const sentence = values.currency === currency ? undefined : t(change, { currency: values.currency });
   return (
     <FormScreen title={title} form={form} sentence={sentence}>
       <Card>
-        <PropertyBasicsFields bind={form.bind} currencyLocked={currencyLocked && values.currency === currency} />
+        <PropertyBasicsFields bind={form.bind} locked={currencyLocked ? property : undefined} />
       </Card>
       <Card title={t('business.onDocuments')} icon="file-document-outline">
         <TextField label={t('business.address')} multiline {...form.bind('address')} />

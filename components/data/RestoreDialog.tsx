@@ -7,15 +7,14 @@ import { FigureRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { RestorePlan } from '@/lib/actions/backup-restore';
 import { createFormat } from '@/lib/documents/format';
-import { useWords } from '@/lib/hooks/use-property';
-import { usePreferences } from '@/lib/stores/preferences-store';
+import { useLocale, useWords } from '@/lib/hooks/use-property';
 
 export function RestoreDialog({ plan, onConfirm }: { plan: RestorePlan; onConfirm(): void }): ReactElement {
   const { backup, property, replacesBooks, counts, paymentsLost } = plan;
   const { t } = useWords();
-  const { language } = usePreferences();
+  const locale = useLocale();
   // On the backup's own clock, since a fresh install has no time zone yet.
-  const madeAt = backup.createdAt && createFormat(property, language).dateTime(backup.createdAt);
+  const madeAt = backup.createdAt && createFormat(property, locale).dateTime(backup.createdAt);
   const tone = replacesBooks ? 'red' : 'brand';
   return (
     <Dialog

@@ -6,7 +6,7 @@ import { closeSheet, openSheet } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { foldText, matcherFor } from '@/lib/domain/text/text';
+import { distanceFrom, foldText, matcherFor } from '@/lib/domain/text/text';
 import { SPACE } from '@/lib/theme/tokens';
 import { Field, type FieldProps } from './Field';
 import { InputButton } from './InputButton';
@@ -26,13 +26,22 @@ type PickerProps = FieldProps & Binding<string> & { options: PickerOption[] };
 
 const styles = StyleSheet.create({ padded: { padding: SPACE.lg } });
 
+/** The closest first, by any part of a label such as "EUR · Euro". */
+function search(options: PickerOption[], query: string): PickerOption[] {
+  if (!query.trim()) return options;
+  const matches = matcherFor(query);
+  const distanceOf = distanceFrom(query);
+  return options
+    .filter((option) => matches(foldText([option.label, option.details?.(), option.keywords].join(' '))))
+    .map((option, place) => ({ option, place, distance: Math.min(...option.label.split(' · ').map(distanceOf)) }))
+    .sort((a, b) => a.distance - b.distance || a.place - b.place)
+    .map(({ option }) => option);
+}
+
 function PickerSheet({ label, options, value, onChange }: PickerProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const matches = matcherFor(query);
-  const found = options.filter((option) =>
-    matches(foldText([option.label, option.details?.(), option.keywords].join(' '))),
-  );
+  const found = search(options, query);
   const choose = (option: PickerOption): void => {
     closeSheet();
     onChange(option.value);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Words } from '@/lib/documents/wording';
 import { parseAmount, parseDecimal, type AmountProblem, type Parsed } from '@/lib/domain/money/parse-amount';
 import { MAX_AMOUNT } from '@/lib/domain/money/arithmetic';
+import { plainDigits } from '@/lib/domain/text/digits';
 import { tidyLine } from '@/lib/domain/text/text';
 import { fromWallTime } from '@/lib/domain/time/calendar';
 import { useWords } from '@/lib/hooks/use-property';
@@ -50,7 +51,10 @@ function createRules({ t, format }: Words) {
     percent: decimal.required.refine((value) => value <= 100, t('input.percent')),
     wholeNumber: (min: number, max: number) => {
       const message = t('input.wholeNumber', { min, max });
-      return optionalText.transform(Number).pipe(z.int(message).min(min, message).max(max, message));
+      return optionalText
+        .transform(plainDigits)
+        .transform(Number)
+        .pipe(z.int(message).min(min, message).max(max, message));
     },
     choice: <const Values extends readonly string[]>(values: Values) => z.enum(values, t('input.choose')),
     /** The id of a chosen record. */

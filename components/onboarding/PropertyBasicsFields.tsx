@@ -1,49 +1,36 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field } from '@/components/forms/Field';
 import { PickerField, type PickerOption } from '@/components/forms/PickerField';
 import { TextField } from '@/components/forms/TextField';
 import type { Binding } from '@/components/forms/use-action-form';
-import { Text } from '@/components/ui/Text';
 import { CURRENCIES } from '@/lib/domain/money/currencies';
-import { ZONES } from '@/lib/domain/time/zone';
-
-const CURRENCY_OPTIONS: PickerOption[] = CURRENCIES.map(({ code, name }) => ({
-  value: code,
-  label: `${code} · ${name}`,
-}));
-
-const ZONE_OPTIONS: PickerOption[] = ZONES.map(({ name, aliases, country, cities }) => ({
-  value: name,
-  label: name.replaceAll('_', ' '),
-  details: () => [country, ...cities].filter(Boolean).join(', '),
-  keywords: [name, ...aliases].join(' '),
-}));
+import type { Property } from '@/lib/domain/records/property';
+import { usePreferences } from '@/lib/stores/preferences-store';
+import { currencyOptions, zoneOptions } from './region-options';
 
 interface PropertyBasicsFieldsProps {
   bind(name: 'name' | 'currency' | 'timeZone'): Binding<string>;
-  currencyLocked?: boolean;
+  /** The currency that money is already recorded in. It can only be renamed. */
+  locked?: Pick<Property, 'currency' | 'currencyDigits'>;
 }
 
-export function PropertyBasicsFields({ bind, currencyLocked }: PropertyBasicsFieldsProps): ReactElement {
+export function PropertyBasicsFields({ bind, locked }: PropertyBasicsFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const currency = bind('currency');
+  const language = usePreferences((preferences) => preferences.language);
+  const currencies = useMemo(() => currencyOptions(language), [language]);
+  const zones = useMemo(() => zoneOptions(language), [language]);
+  const isOffered = ({ value }: PickerOption): boolean =>
+    !locked || value === locked.currency || CURRENCIES[value]?.digits === locked.currencyDigits;
   return (
     <>
       <TextField label={t('onboarding.name')} autoCapitalize="words" {...bind('name')} />
-      {currencyLocked ? (
-        <Field label={t('onboarding.currency')} hint={t('business.currencyLocked')} error={currency.error}>
-          <Text>{currency.value}</Text>
-        </Field>
-      ) : (
-        <PickerField
-          label={t('onboarding.currency')}
-          hint={t('onboarding.currencyHint')}
-          options={CURRENCY_OPTIONS}
-          {...currency}
-        />
-      )}
-      <PickerField label={t('onboarding.timeZone')} options={ZONE_OPTIONS} {...bind('timeZone')} />
+      <PickerField
+        label={t('onboarding.currency')}
+        hint={t(locked ? 'business.currencyLocked' : 'onboarding.currencyHint')}
+        options={currencies.filter(isOffered)}
+        {...bind('currency')}
+      />
+      <PickerField label={t('onboarding.timeZone')} options={zones} {...bind('timeZone')} />
     </>
   );
 }

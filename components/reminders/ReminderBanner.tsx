@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/ui/Notice';
+import { roomList } from '@/lib/documents/room-list';
 import { RADIUS, SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
 
 /** With more rooms than this, the banner counts them and stays one line. */
@@ -39,7 +40,7 @@ export function ReminderBanner({ rooms }: { rooms: string[] }): ReactElement {
           message={
             count > MOST_NAMED
               ? t('reminders.bannerCount', { count })
-              : t('reminders.banner', { count, rooms: rooms.join(', ') })
+              : t('reminders.banner', { count, rooms: roomList(t, rooms) })
           }
           onPress={() => router.push('/reminders')}
           testID="reminder-banner"

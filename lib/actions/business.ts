@@ -34,9 +34,8 @@ function keepFigures(desk: Desk, moreDigits: number): void {
 export function saveBusiness(desk: Desk, details: BusinessDetails): void {
   checkManager(desk);
   const before = propertyOf(desk.books);
-  const basics = checkedBasics(details);
-  // A property keeps the digits that it began with, even where new ones in its currency get others.
-  const { currencyDigits } = basics.currency === before.currency ? before : basics;
+  const basics = checkedBasics(details, before);
+  const { currencyDigits } = basics;
   if (currencyDigits !== before.currencyDigits) {
     if (isCurrencyLocked(desk.books)) throw new Refusal('business.currencyLocked', { field: 'currency' });
     keepFigures(desk, currencyDigits - before.currencyDigits);

@@ -1,4 +1,4 @@
-import { CURRENCIES, type Currency } from '@/lib/domain/money/currencies';
+import { CURRENCIES } from '@/lib/domain/money/currencies';
 import { findProperty } from '@/lib/domain/books/property';
 import type { Property } from '@/lib/domain/records/property';
 import { Refusal } from '@/lib/domain/refusals/refusal';
@@ -7,13 +7,16 @@ import type { Desk } from './desk';
 
 export type PropertyBasics = Pick<Property, 'name' | 'currency' | 'timeZone'>;
 
-/** Checks the basics, and adds the currency's digits. */
-export function checkedBasics(basics: PropertyBasics): PropertyBasics & { currencyDigits: Currency['digits'] } {
-  if (!basics.name.trim()) throw new Refusal('input.required', { field: 'name' });
-  const currency = CURRENCIES.find(({ code }) => code === basics.currency);
-  if (!currency) throw new Refusal('input.choose', { field: 'currency' });
-  if (!isKnownZone(basics.timeZone)) throw new Refusal('onboarding.refused.zone', { field: 'timeZone' });
-  return { name: basics.name, currency: currency.code, currencyDigits: currency.digits, timeZone: basics.timeZone };
+type Denomination = Pick<Property, 'currency' | 'currencyDigits'>;
+
+/** Checks the basics, and adds the currency's digits. Those of a currency in use stay, whatever new properties get. */
+export function checkedBasics(basics: PropertyBasics, inUse?: Denomination): PropertyBasics & Denomination {
+  const { name, currency, timeZone } = basics;
+  if (!name.trim()) throw new Refusal('input.required', { field: 'name' });
+  const currencyDigits = currency === inUse?.currency ? inUse.currencyDigits : CURRENCIES[currency]?.digits;
+  if (currencyDigits === undefined) throw new Refusal('input.choose', { field: 'currency' });
+  if (!isKnownZone(timeZone)) throw new Refusal('onboarding.refused.zone', { field: 'timeZone' });
+  return { name, currency, currencyDigits, timeZone };
 }
 
 export function createProperty(desk: Desk, basics: PropertyBasics): Property {

@@ -6,9 +6,10 @@ import { moneyStyle, type MoneyStyle } from '@/lib/domain/money/currencies';
 import { formatDecimal, formatFigure, formatMoney } from '@/lib/domain/money/format';
 import type { Property } from '@/lib/domain/records/property';
 import { dayAsDate, dayOf, toWallTime, type Day, type Instant, type Period } from '@/lib/domain/time/calendar';
-import type { Language } from '@/lib/i18n/languages';
+import { languageOf, type Locale } from '@/lib/i18n/languages';
 
-const DATE_LOCALES = { en: enGB, vi, es };
+// Functions, so that only the language in use is evaluated.
+const DATE_LOCALES = { en: () => enGB, vi: () => vi, es: () => es };
 
 /** Writes amounts and dates in the property's currency and time zone, for screens and documents alike. */
 export interface Format {
@@ -37,13 +38,13 @@ export interface Format {
 
 export function createFormat(
   property: Pick<Property, 'currency' | 'currencyDigits' | 'timeZone'>,
-  language: Language,
+  locale: Locale,
 ): Format {
-  const style = moneyStyle(property, language);
+  const style = moneyStyle(property, locale);
   const zone = property.timeZone;
   const today = (): Day => dayOf(new Date().toISOString(), zone);
   const day: Format['day'] = (value, pattern = 'd MMM yyyy') =>
-    formatDate(dayAsDate(value), pattern, { locale: DATE_LOCALES[language] });
+    formatDate(dayAsDate(value), pattern, { locale: DATE_LOCALES[languageOf(locale)]() });
   const shortDay = (value: Day): string => day(value, value.slice(0, 4) === today().slice(0, 4) ? 'd MMM' : undefined);
   const withTime = (instant: Instant, writeDay: (value: Day) => string): string => {
     const wall = toWallTime(instant, zone);

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ChargeLine } from '@/lib/domain/folio/folio';
 import { folioOf, taxByRate, type InvoiceContent } from '@/lib/domain/invoices/snapshots';
-import type { Language } from '@/lib/i18n/languages';
+import type { Locale } from '@/lib/i18n/languages';
 import { createFormat } from './format';
 import type { Business } from './letterhead';
 import { balanceText, joinDetails, lineTitle, placeName } from './wording';
@@ -25,10 +25,10 @@ export interface InvoiceText {
   warning: string | undefined;
 }
 
-export function invoiceText(t: TFunction, language: Language, invoice: InvoiceContent): InvoiceText {
+export function invoiceText(t: TFunction, locale: Locale, invoice: InvoiceContent): InvoiceText {
   const { snapshot, number, issuedAt, replaces = [] } = invoice;
   const { business, room, period } = snapshot;
-  const format = createFormat(business, language);
+  const format = createFormat(business, locale);
   const words = { t, format };
   const folio = folioOf(snapshot);
   const taxLabel = snapshot.taxLabel || t('folio.tax');

@@ -17,12 +17,15 @@ export const joinDetails = (...parts: (string | false | undefined)[]): string =>
 export const guestName = ({ t }: Words, { guest }: Pick<FolioOwner, 'guest'>): string =>
   guest?.fullName ?? t('common.unknownGuest');
 
+/** A name in words, such as "Garden suite", says what it is by itself. */
+export const roomName = (t: Words['t'], name: string): string =>
+  /^\p{L}{3}/u.test(name) ? name : t('rooms.named', { name });
+
 /** The room, or that the folio is a bike rental's. */
 export function placeName({ t }: Words, { room, rental }: Pick<FolioOwner, 'room' | 'rental'>): string {
   if (rental) return t('common.bikeRental');
   if (!room) return t('common.unknownRoom');
-  // A name in words, such as "Garden suite", says what it is by itself.
-  return /^\p{L}{3}/u.test(room.name) ? room.name : t('rooms.named', { name: room.name });
+  return roomName(t, room.name);
 }
 
 export const rateText = ({ t, format }: Words, rateType: RateType, rate: number): string =>

@@ -7,18 +7,18 @@ import { readInvoices, type FolioInvoices, type InvoiceContent } from '@/lib/dom
 import type { Invoice } from '@/lib/domain/records/invoices';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { currentNumbering, rememberPrinted } from '@/lib/stores/invoice-store';
-import { usePreferences } from '@/lib/stores/preferences-store';
 import { useAction } from './use-action';
 import { useBooks } from './use-books';
 import { readLogo } from './use-business';
+import { useLocale } from './use-property';
 import { useStore } from './use-store';
 
 export const useInvoices = (folioId: string): FolioInvoices => useBooks(readInvoices, folioId);
 
 export function useInvoiceText(): (invoice: InvoiceContent) => InvoiceText {
   const { t } = useTranslation();
-  const language = usePreferences((preferences) => preferences.language);
-  return (invoice) => invoiceText(t, language, invoice);
+  const locale = useLocale();
+  return (invoice) => invoiceText(t, locale, invoice);
 }
 
 export function useIssueInvoice(): (folioId: string) => Promise<Invoice> {

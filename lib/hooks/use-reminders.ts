@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { checkManager } from '@/lib/actions/desk';
 import { askForNotifications, notificationAccess, scheduleNotifications } from '@/lib/device/reminders';
 import type { LocalNotification } from '@/lib/device/reminders-types';
+import { roomList } from '@/lib/documents/room-list';
 import type { Books } from '@/lib/domain/books/books';
 import { comingReminders, roomNamesOf, todaysReminder, type Reminder } from '@/lib/domain/rooms/reminders';
 import { i18n } from '@/lib/i18n';
@@ -19,8 +20,7 @@ const QUIET_MS = 1500;
 /** They name rooms and no guests, since a lock screen shows them to anybody. */
 function notificationsFor(books: Books): LocalNotification[] {
   return comingReminders(books, useReminderSettings.getState().time, currentInstant()).map((reminder) => {
-    const rooms = roomNamesOf(books, reminder);
-    const body = i18n.t('reminders.rooms', { count: rooms.length, rooms: rooms.join(', ') });
+    const body = roomList(i18n.t, roomNamesOf(books, reminder));
     return { at: reminder.at, title: i18n.t('reminders.today'), body };
   });
 }

@@ -31,9 +31,23 @@ test.each([
 ])('%s locks the currency and nothing else', async (_name, record) => {
   const hotel = await openHotel({ tier: 'free' });
   await record(hotel);
-  expect((await hotel.refusal(() => save(hotel, { currency: 'EUR' }))).details.field).toBe('currency');
+  expect((await hotel.refusal(() => save(hotel, { currency: 'VND' }))).details.field).toBe('currency');
   await save(hotel, { address: '1 Quay', timeZone: 'Europe/Lisbon' });
   expect(propertyOf(hotel.books)).toMatchObject({ address: '1 Quay', timeZone: 'Europe/Lisbon', currency: 'USD' });
+});
+
+test.each([
+  ['a wrong currency is renamed to another with the same digits', 'CHE', 'EUR'],
+  ['rupiah that began with two digits keep them', 'IDR', 'IDR'],
+  ['a withdrawn currency can stay', 'BGN', 'BGN'],
+])('%s, and every amount is as it was', async (_name, before, currency) => {
+  const hotel = await openHotel();
+  await hotel.put('property', { ...propertyOf(hotel.books), currency: before, currencyDigits: 2 });
+  await hotel.pay(await hotel.walkIn(), 2050);
+  const records = hotel.snapshot();
+  await save(hotel, { currency, address: '1 Quay' });
+  expect(propertyOf(hotel.books)).toMatchObject({ currency, currencyDigits: 2, address: '1 Quay' });
+  expect({ ...hotel.snapshot(), property: [] }).toEqual({ ...records, property: [] });
 });
 
 test('business details need a manager', async () => {

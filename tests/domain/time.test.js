@@ -1,7 +1,8 @@
 const { takingsWithin } = require('@/lib/domain/folio/ledger');
 const { defaultStart, endAfter, endAfterMoving, unitsOf } = require('@/lib/domain/stays/pricing');
 const { fromWallTime, lastOfMonth, periodOfDays, shiftDay, toWallTime } = require('@/lib/domain/time/calendar');
-const { ZONES, findZone, isKnownZone } = require('@/lib/domain/time/zone');
+const { isKnownZone } = require('@/lib/domain/time/zone');
+const { ZONES, findZone } = require('@/lib/domain/time/zone-list');
 const { openHotel } = require('../support/hotel');
 
 const LISBON = 'Europe/Lisbon';

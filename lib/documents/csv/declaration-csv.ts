@@ -24,5 +24,5 @@ export function declarationCsv(words: Words, books: Books, range: DayRange, now:
     [t('reports.columns.departure'), ({ stay }) => clock(departureOf(stay))],
     [t('reports.columns.status'), ({ stay }) => t(`stays.status.${stay.status}`)],
   ]);
-  return csvFile(t('declarations.title'), range, table);
+  return csvFile(words, t('declarations.title'), range, table);
 }

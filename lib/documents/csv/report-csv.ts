@@ -75,5 +75,5 @@ export function reportCsv(words: Words, books: Books, range: DayRange, section: 
         ],
       ),
   };
-  return csvFile(t(`reports.sections.${section}`), range, tables[section]());
+  return csvFile(words, t(`reports.sections.${section}`), range, tables[section]());
 }

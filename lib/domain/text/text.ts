@@ -17,6 +17,15 @@ export function matcherFor(query: string): (folded: string) => boolean {
   return (folded) => words.every((word) => folded.includes(word));
 }
 
+/** How well a name answers a query, from 0 for the very name, through its start and any part of it, to 3. */
+export function distanceFrom(query: string): (name: string) => number {
+  const wanted = foldText(tidyLine(query));
+  return (name) => {
+    const folded = foldText(name);
+    return [folded === wanted, folded.startsWith(wanted), folded.includes(wanted), true].indexOf(true);
+  };
+}
+
 /** One line of typed text, without stray spaces and in one Unicode form. */
 export const tidyLine = (text: string): string => text.normalize('NFC').replace(/\s+/g, ' ').trim();
 

@@ -1,40 +1,15 @@
 import { tzOffset } from '@date-fns/tz';
-import RAW_ZONES from '@vvo/tzdb/raw-time-zones.json';
 import { millisecondsInDay } from 'date-fns/constants';
+import { findZone } from './zone-list';
 
-interface Zone {
-  name: string;
-  /** Other names for the same clock. */
-  aliases: string[];
-  country: string;
-  cities: string[];
-}
-
-// Bundled, because Hermes cannot list zones.
-export const ZONES: Zone[] = [
-  ...RAW_ZONES.map((zone) => ({
-    name: zone.name,
-    aliases: zone.group,
-    country: zone.countryName,
-    cities: zone.mainCities,
-  })),
-  { name: 'UTC', aliases: ['Etc/UTC', 'GMT', 'Etc/GMT'], country: '', cities: [] },
-];
-
-export function findZone(name: string): Zone | undefined {
-  return ZONES.find((zone) => zone.name === name) ?? ZONES.find((zone) => zone.aliases.includes(name));
-}
+const isAccepted = (name: string): boolean => Number.isFinite(tzOffset(name, new Date(0)));
 
 const acceptedNames = new Map<string, string | undefined>();
 
 // iOS rejects some names that it knows by another, and tzOffset then gives NaN without a word.
 function acceptedName(zone: string): string | undefined {
   if (!acceptedNames.has(zone)) {
-    const names = [zone, ...(findZone(zone)?.aliases ?? [])];
-    acceptedNames.set(
-      zone,
-      names.find((name) => Number.isFinite(tzOffset(name, new Date(0)))),
-    );
+    acceptedNames.set(zone, isAccepted(zone) ? zone : findZone(zone)?.aliases.find(isAccepted));
   }
   return acceptedNames.get(zone);
 }

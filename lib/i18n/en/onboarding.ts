@@ -3,7 +3,7 @@ export const onboarding = {
   intro: 'Rooms, deposits and payments, kept on this device. No account, and no internet needed.',
   name: 'Property name',
   currency: 'Currency',
-  currencyHint: 'It cannot change after the first charge or payment.',
+  currencyHint: 'Every charge and payment is kept in this one currency.',
   language: 'Language',
   timeZone: 'Time zone',
   start: 'Start',

@@ -3,7 +3,7 @@ export const onboarding = {
   intro: 'Habitaciones, depósitos y pagos, guardados en este dispositivo. Sin cuenta y sin internet.',
   name: 'Nombre del alojamiento',
   currency: 'Moneda',
-  currencyHint: 'No se puede cambiar tras el primer cargo o pago.',
+  currencyHint: 'Todos los cargos y pagos se llevan en esta moneda.',
   language: 'Idioma',
   timeZone: 'Zona horaria',
   start: 'Empezar',

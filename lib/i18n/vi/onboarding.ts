@@ -3,7 +3,7 @@ export const onboarding = {
   intro: 'Phòng, tiền cọc và thanh toán, lưu ngay trên thiết bị này. Không cần tài khoản, không cần internet.',
   name: 'Tên cơ sở',
   currency: 'Tiền tệ',
-  currencyHint: 'Không thể đổi sau khoản phí hoặc thanh toán đầu tiên.',
+  currencyHint: 'Mọi khoản phí và thanh toán đều ghi bằng loại tiền này.',
   language: 'Ngôn ngữ',
   timeZone: 'Múi giờ',
   start: 'Bắt đầu',

@@ -5,8 +5,8 @@ export const reminders = {
   timeHint: 'Vào mỗi ngày có khách đến hạn trả phòng, theo giờ của cơ sở.',
   today: 'Trả phòng hôm nay',
   nobody: 'Hôm nay không có khách đến hạn trả phòng.',
-  rooms_other: 'Phòng {{rooms}}',
-  banner_other: 'Phòng {{rooms}} trả hôm nay',
+  list: '{{others}} và {{last}}',
+  banner_other: '{{rooms}} trả hôm nay',
   bannerCount_other: '{{count}} phòng trả hôm nay',
   allow: 'Cho phép thông báo',
   delivery: {
