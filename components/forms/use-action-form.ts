@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm, useWatch, type DefaultValues, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import type { z } from 'zod';
-import { offerPlans, useFailureText } from '@/components/ui/use-failure';
+import { useFailureText, useOfferPlans } from '@/components/ui/use-failure';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 
 /** What a field needs from its form. */
@@ -53,6 +53,7 @@ export function useActionForm<Typed extends FieldValues, Read>(
 ): ActionForm<Typed, Read> {
   const { schema, defaults, save } = options;
   const failureText = useFailureText();
+  const offerPlans = useOfferPlans();
   const form = useForm<Typed, unknown, Read>({
     resolver: zodResolver(schema),
     defaultValues: defaults as DefaultValues<Typed>,
@@ -71,7 +72,7 @@ export function useActionForm<Typed extends FieldValues, Read>(
         isSaved.current = false;
         const field = error instanceof Refusal ? error.details.field : undefined;
         setRefused({ field: field && field in defaults ? field : undefined, message: failureText(error) });
-        offerPlans(error, failureText(error));
+        offerPlans(error);
       })
       .finally(() => (isSaving.current = false));
   };

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ManagerGate } from '@/components/ui/Gate';
 import { Notice } from '@/components/ui/Notice';
 import { hideToast, showToast } from '@/components/ui/overlays';
 import { Screen } from '@/components/ui/Screen';
-import { useFailureText } from '@/components/ui/use-failure';
+import { useFailureText, usePlansReason } from '@/components/ui/use-failure';
 import { PRODUCT_IDS, type ProductId } from '@/lib/domain/plans/entitlement';
 import { useIsOnline, useProducts, usePurchasing } from '@/lib/hooks/use-plans';
 import { FreeCard, ProductCard } from './PlanCards';
@@ -17,6 +17,8 @@ function Plans(): ReactElement {
   const online = useIsOnline();
   const products = useProducts(online);
   const { buy, restore } = usePurchasing();
+  const { reason } = usePlansReason();
+  useEffect(() => () => usePlansReason.setState({ reason: undefined }), []);
   const request = useMutation({
     async mutationFn(product: ProductId | undefined) {
       hideToast();
@@ -41,6 +43,7 @@ function Plans(): ReactElement {
   );
   return (
     <Screen title={t('plans.title')} footer={footer}>
+      {!!reason && <Notice message={reason} testID="plans-reason" />}
       <Notice tone="blue" icon="information-outline" message={t('plans.takesNoMoney')} />
       {online && products.isError && <Notice message={t('plans.noPrices')} onPress={products.refetch} />}
       <FreeCard />

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/lib/theme/paper-theme';
 import { useDismissKey } from './use-dismiss-key';
+import { useGuardedPress } from './use-guarded-press';
 import { useKeyboardHeight } from './use-keyboard-height';
 
 interface BackdropProps {
@@ -24,7 +25,7 @@ export function Backdrop({ onDismiss, style, children }: BackdropProps): ReactEl
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={onDismiss}
+        onPress={useGuardedPress(onDismiss)}
         style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
       />
       <View style={[styles.area, { top, bottom }, style]}>{children}</View>

@@ -1,14 +1,17 @@
-import { memo, useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { Button as PaperButton, IconButton, TouchableRipple } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
-import { RADIUS, SPACE } from '@/lib/theme/tokens';
+import { DISABLED_OPACITY, PRESSED_SCALE, RADIUS, SPACE, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
+import { LOCK_ICON, useLocked, type Lockable } from './manager-lock';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { useGuardedPress } from './use-guarded-press';
+import { useMayWrap } from './use-may-wrap';
 
-export interface ButtonProps {
+export interface ButtonProps extends Lockable {
   label: string;
   onPress(): void;
   kind?: 'filled' | 'outlined' | 'plain';
@@ -22,58 +25,82 @@ export interface ButtonProps {
   testID?: string;
 }
 
+const MODES = { filled: 'contained', outlined: 'outlined', plain: 'text' } as const;
+const BORDER = 1;
+
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-  },
-  labelled: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.md, minHeight: 46 },
-  grow: { flexGrow: 1, flexBasis: 'auto', maxWidth: '100%', paddingHorizontal: SPACE.sm },
-  label: { flexShrink: 1 },
+  frame: { borderRadius: RADIUS.control, borderWidth: BORDER },
+  square: { width: TOUCH_TARGET + 2 * BORDER, height: TOUCH_TARGET + 2 * BORDER, margin: -BORDER },
+  grow: { flexGrow: 1, maxWidth: '100%' },
+  disabled: { opacity: DISABLED_OPACITY },
+  ripple: { borderRadius: RADIUS.control - BORDER },
+  content: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  padded: { paddingHorizontal: 6 },
+  label: { flexShrink: 1, marginHorizontal: 6, marginVertical: SPACE.md },
 });
 
-// Not Paper's Button, which cuts its label to one line and would clip an amount.
-const ButtonView = memo(function ButtonView({
-  label,
-  kind = 'outlined',
-  tone,
-  icon,
-  iconOnly,
-  grow,
-  ...rest
-}: ButtonProps): ReactElement {
+const ButtonView = memo(function ButtonView(props: ButtonProps): ReactElement {
+  const { label, kind = 'outlined', tone, icon, iconOnly, grow, ...rest } = props;
   const colors = useColors();
+  const mayWrap = useMayWrap(label);
+  const [scale] = useState(() => new Animated.Value(1));
   const { ink } = colors.tones[tone ?? 'brand'];
   const { color, ...surface } = {
     filled: { backgroundColor: ink, borderColor: ink, color: colors.onFill },
     outlined: { backgroundColor: colors.card, borderColor: colors.border, color: tone ? ink : colors.text },
-    plain: { borderColor: 'transparent', color: ink },
+    plain: { backgroundColor: 'transparent', borderColor: 'transparent', color: ink },
   }[kind];
+  const frame = [
+    styles.frame,
+    surface,
+    grow && styles.grow,
+    rest.disabled && styles.disabled,
+    { transform: [{ scale }] },
+  ];
+  const drawIcon = icon && (() => <Icon name={icon} color={color} size={iconOnly ? 22 : 18} />);
+  const control = {
+    ...rest,
+    accessibilityLabel: label,
+    onPressIn: () => scale.setValue(PRESSED_SCALE),
+    onPressOut: () => scale.setValue(1),
+  };
+
+  if (iconOnly && drawIcon)
+    return <IconButton {...control} icon={drawIcon} hitSlop={0} style={[frame, styles.square]} />;
+  if (mayWrap) {
+    return (
+      <Animated.View style={frame}>
+        <TouchableRipple {...control} role="button" borderless style={styles.ripple}>
+          <Inline gap="none" style={[styles.content, styles.padded]}>
+            {drawIcon?.()}
+            <Text variant="strong" centered style={[styles.label, { color }]}>
+              {label}
+            </Text>
+          </Inline>
+        </TouchableRipple>
+      </Animated.View>
+    );
+  }
   return (
-    <Touchable
-      {...rest}
-      aria-label={label}
-      style={[styles.button, surface, !iconOnly && styles.labelled, grow && styles.grow]}
+    <PaperButton
+      {...control}
+      compact
+      mode={MODES[kind]}
+      icon={drawIcon}
+      textColor={color}
+      style={frame}
+      contentStyle={[styles.content, !grow && styles.padded]}
+      labelStyle={[styles.label, { color }]}
     >
-      {icon && <Icon name={icon} color={color} size={iconOnly ? 22 : 18} />}
-      {!iconOnly && (
-        <Text variant="strong" centered style={[styles.label, { color }]}>
-          {label}
-        </Text>
-      )}
-    </Touchable>
+      {label}
+    </PaperButton>
   );
 });
 
 /** Screens pass a new `onPress` with each render, which is no reason to draw the button again. */
-export function Button({ onPress, ...look }: ButtonProps): ReactElement {
-  const latest = useRef(onPress);
-  useLayoutEffect(() => void (latest.current = onPress));
-  return <ButtonView {...look} onPress={useCallback(() => latest.current(), [])} />;
+export function Button({ onPress, managerOnly, ...look }: ButtonProps): ReactElement {
+  const lock = useLocked(managerOnly) && ({ icon: LOCK_ICON, disabled: true } as const);
+  return <ButtonView {...look} {...lock} onPress={useGuardedPress(onPress, look.label, look.testID)} />;
 }
 
 /** Buttons side by side, which wrap rather than clip. Give each one `grow`. */

@@ -1,33 +1,33 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
-import { RADIUS, SPACE } from '@/lib/theme/tokens';
+import { RADIUS, SPACE, TYPE } from '@/lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useMayWrap } from './use-may-wrap';
 
 export interface Option<Value> {
   value: Value;
   label: string;
   icon?: IconName;
   count?: number;
+  testID?: string;
 }
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%' },
-  chip: {
-    borderWidth: 1,
-    borderRadius: RADIUS.pill,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: 9,
-    justifyContent: 'center',
-  },
+  chip: { borderWidth: 1, borderRadius: RADIUS.pill },
+  wrapping: { paddingHorizontal: SPACE.md, paddingVertical: 9, justifyContent: 'center' },
   pill: { borderRadius: RADIUS.pill, paddingHorizontal: SPACE.sm, paddingVertical: 3 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   label: { flexShrink: 1 },
 });
+
+const PAPER_LABEL = { ...TYPE.label, marginVertical: 9 };
 
 interface ChipProps extends Omit<Option<unknown>, 'value'> {
   /** Left out for a chip that does something, rather than one that is chosen. */
@@ -35,30 +35,54 @@ interface ChipProps extends Omit<Option<unknown>, 'value'> {
   onPress(): void;
 }
 
-export function Chip({ label, icon, count, selected, onPress }: ChipProps): ReactElement {
+const ChipFace = memo(function ChipFace({ label, icon, count, selected }: Omit<ChipProps, 'onPress'>): ReactElement {
   const { tones, card, border } = useColors();
+  const mayWrap = useMayWrap(label);
   const tone = selected ? 'brand' : undefined;
   const surface = selected
     ? { backgroundColor: tones.brand.tint, borderColor: tones.brand.ink }
     : { backgroundColor: card, borderColor: border };
+  const drawIcon = icon && (() => <Icon name={icon} tone={tone} size={16} />);
+  const text = (
+    <Text variant="label" tone={tone} style={styles.label}>
+      {label}
+      {count !== undefined && <Text variant="caption" tone={tone ?? 'neutral'} figures>{` ${count}`}</Text>}
+    </Text>
+  );
+  return mayWrap ? (
+    <Inline gap="xs" style={[styles.chip, styles.wrapping, surface]}>
+      {drawIcon?.()}
+      {text}
+    </Inline>
+  ) : (
+    <PaperChip
+      compact
+      mode="outlined"
+      accessibilityRole="none"
+      importantForAccessibility="no-hide-descendants"
+      icon={drawIcon}
+      style={[styles.chip, surface]}
+      textStyle={PAPER_LABEL}
+    >
+      {text}
+    </PaperChip>
+  );
+});
+
+/** The tap is taken around Paper's chip, which is lower than a thumb and tells no browser that it is checked. */
+export function Chip({ onPress, testID, ...face }: ChipProps): ReactElement {
+  const { label, count = '', selected } = face;
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
+      aria-label={Platform.select({ native: `${label} ${count}`.trim() })}
+      name={label}
       onPress={onPress}
+      testID={testID}
       style={styles.target}
     >
-      <Inline gap="xs" style={[styles.chip, surface]}>
-        {icon && <Icon name={icon} tone={tone} size={16} />}
-        <Text variant="label" tone={tone} style={styles.label}>
-          {label}
-        </Text>
-        {count !== undefined && (
-          <Text variant="caption" tone={tone ?? 'neutral'} figures>
-            {count}
-          </Text>
-        )}
-      </Inline>
+      <ChipFace {...face} />
     </Touchable>
   );
 }

@@ -1,56 +1,81 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Dialog as PaperDialog, Modal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/lib/theme/paper-theme';
 import { RADIUS, SPACE, WIDTH } from '@/lib/theme/tokens';
-import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Column } from './Layout';
 import { closeDialog, openDialog } from './overlays';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
+import { useDismissKey } from './use-dismiss-key';
+import { useGuardedPress } from './use-guarded-press';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 interface DialogProps {
   title: string;
   /** Full-width buttons, stacked above Cancel. */
   actions: ReactNode;
   cancelLabel?: string;
+  /** Takes over closing, for a dialog that openDialog did not show. */
+  onCancel?(): void;
   testID?: string;
   children?: ReactNode;
 }
 
 const styles = StyleSheet.create({
-  center: { alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
-  dialog: { width: '100%', maxWidth: WIDTH.dialog, maxHeight: '100%', borderRadius: RADIUS.card, borderWidth: 1 },
+  surface: { alignSelf: 'center', borderRadius: RADIUS.card, borderWidth: 1 },
+  scrollArea: { paddingHorizontal: 0, marginBottom: 0 },
+  title: { marginTop: 0, marginBottom: 0, marginHorizontal: 0 },
   body: { padding: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.md },
-  actions: { padding: SPACE.lg, paddingTop: SPACE.md, borderTopWidth: 1 },
+  actions: { padding: SPACE.lg, paddingTop: SPACE.md },
 });
 
-/** Show it with openDialog. */
-export function Dialog({ title, actions, cancelLabel, testID, children }: DialogProps): ReactElement {
+/**
+ * Show it with openDialog. Paper's dialog parts stand directly in its Modal here, since its Dialog wrapper names the
+ * backdrop in English and can't make room for the keyboard.
+ */
+export function Dialog({
+  title,
+  actions,
+  cancelLabel,
+  onCancel = closeDialog,
+  testID,
+  children,
+}: DialogProps): ReactElement {
   const { t } = useTranslation();
   const { card, border } = useColors();
+  const screen = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const marginBottom = Math.max(useKeyboardHeight(), insets.bottom);
+  const width = Math.min(WIDTH.dialog, screen.width - 2 * SPACE.lg);
+  const maxHeight = screen.height - insets.top - marginBottom - 2 * SPACE.lg;
+  useDismissKey(onCancel);
   return (
-    <Backdrop onDismiss={closeDialog} style={styles.center}>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        testID={testID}
-        style={[styles.dialog, { backgroundColor: card, borderColor: border }]}
-      >
-        <Scroller style={styles.body}>
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
-          {children}
-        </Scroller>
-        <Column gap="sm" style={[styles.actions, { borderColor: border }]}>
+    <Modal
+      visible
+      onDismiss={useGuardedPress(onCancel)}
+      overlayAccessibilityLabel={t('common.dismiss')}
+      style={{ marginBottom }}
+      contentContainerStyle={[styles.surface, { width, backgroundColor: card, borderColor: border }]}
+    >
+      <View role="dialog" aria-modal aria-label={title} testID={testID} style={{ maxHeight }}>
+        <PaperDialog.ScrollArea style={[styles.scrollArea, { borderTopWidth: 0, borderColor: border }]}>
+          <Scroller style={styles.body}>
+            <PaperDialog.Title role="heading" style={styles.title}>
+              {title}
+            </PaperDialog.Title>
+            {children}
+          </Scroller>
+        </PaperDialog.ScrollArea>
+        <Column gap="sm" style={styles.actions}>
           {actions}
-          <Button label={cancelLabel ?? t('common.cancel')} onPress={closeDialog} testID="cancel" />
+          <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} testID="cancel" />
         </Column>
       </View>
-    </Backdrop>
+    </Modal>
   );
 }
 

@@ -36,5 +36,11 @@ export function Notice({
       {onPress && <Icon name="chevron-right" tone={tone} />}
     </Inline>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{notice}</Touchable> : notice;
+  return onPress ? (
+    <Touchable name={message} onPress={onPress}>
+      {notice}
+    </Touchable>
+  ) : (
+    notice
+  );
 }

@@ -1,14 +1,16 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/lib/theme/colors';
 import { SPACE } from '@/lib/theme/tokens';
 import { Card } from './Card';
 import { Icon, IconTile, type Emblem } from './Icon';
 import { Column, Inline } from './Layout';
+import { LOCK_ICON, useLocked, type Lockable } from './manager-lock';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface RowProps extends Emblem {
+export interface RowProps extends Emblem, Lockable {
   title: string;
   details?: string;
   /** A voided line. */
@@ -29,16 +31,7 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
 });
 
-export function Row({
-  title,
-  details,
-  struck,
-  trailing,
-  children,
-  onPress,
-  testID,
-  ...emblem
-}: RowProps): ReactElement {
+function RowView({ title, details, struck, trailing, children, onPress, testID, ...emblem }: RowProps): ReactElement {
   const content = (
     <>
       {(emblem.icon ?? emblem.initials) !== undefined && <IconTile {...emblem} />}
@@ -59,7 +52,7 @@ export function Row({
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} testID={testID} style={styles.row}>
+    <Touchable name={title} onPress={onPress} testID={testID} style={styles.row}>
       {content}
     </Touchable>
   ) : (
@@ -67,6 +60,20 @@ export function Row({
       {content}
     </View>
   );
+}
+
+function Lock(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t('common.gate.manager')}>
+      <Icon name={LOCK_ICON} />
+    </View>
+  );
+}
+
+export function Row({ managerOnly, ...row }: RowProps): ReactElement {
+  const lock = useLocked(managerOnly) && { trailing: <Lock />, onPress: undefined };
+  return <RowView {...row} {...lock} />;
 }
 
 /** A row of a list: a card of its own. */

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { EmptyState } from './EmptyState';
 import { Column, Inline } from './Layout';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
+import { useKeepToastsAbove } from './toast-floor';
 import { useKeyboardHeight } from './use-keyboard-height';
 
 export interface ScreenProps {
@@ -21,7 +22,7 @@ export interface ScreenProps {
   /** Uses a tablet's whole width. */
   wide?: boolean;
   /** The square green button at the top right. */
-  add?: Pick<ButtonProps, 'label' | 'onPress' | 'testID'>;
+  add?: Pick<ButtonProps, 'label' | 'onPress' | 'testID' | 'managerOnly'>;
   /** Icon buttons at the top right. */
   actions?: ButtonProps[];
   /** Stays in view below the content, above the keyboard. */
@@ -82,25 +83,33 @@ function Header(props: ScreenProps): ReactElement {
   );
 }
 
+function Footer({ keyboard, ...screen }: ScreenProps & { keyboard: number }): ReactElement {
+  const { card, border } = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useKeepToastsAbove(keyboard + height);
+  const edges = { backgroundColor: card, borderColor: border, paddingBottom: SPACE.md + (keyboard ? 0 : bottom) };
+  return (
+    <View style={[styles.footer, edges]} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <Column gap="sm" style={columnStyle(screen)}>
+        {screen.footer}
+      </Column>
+    </View>
+  );
+}
+
 /** A screen without scrolling of its own, for content that scrolls itself. */
 export function Frame(props: ScreenProps): ReactElement {
-  const { page, card, border } = useColors();
-  const { top, left, right, bottom } = useSafeAreaInsets();
+  const { page } = useColors();
+  const { top, left, right } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
   const reducesMotion = useReducedMotion();
   const edges = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: keyboard };
-  const footerEdges = { backgroundColor: card, borderColor: border, paddingBottom: SPACE.md + (keyboard ? 0 : bottom) };
   return (
     <View role="main" style={[styles.fill, edges, { backgroundColor: page }]}>
       {props.kind !== 'bare' && <Header {...props} />}
       <Animated.View style={[styles.fill, !reducesMotion && ENTRANCE]}>{props.children}</Animated.View>
-      {props.footer !== undefined && (
-        <View style={[styles.footer, footerEdges]}>
-          <Column gap="sm" style={columnStyle(props)}>
-            {props.footer}
-          </Column>
-        </View>
-      )}
+      {props.footer !== undefined && <Footer {...props} keyboard={keyboard} />}
     </View>
   );
 }

@@ -1,62 +1,73 @@
 import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/lib/theme/paper-theme';
-import { SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
+import { RADIUS, SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
 import { Button } from './Button';
-import { Card } from './Card';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
 import { hideToast, type Toast } from './overlays';
 import { Text } from './Text';
+import { useToastFloor } from './toast-floor';
 
 const BRIEF_MS = 3_000;
 const FAILURE_MS = 10_000;
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, alignItems: 'center', pointerEvents: 'box-none' },
-  card: { width: '100%', maxWidth: WIDTH.dialog, paddingLeft: 14, boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)' },
+  place: { alignSelf: 'center', maxWidth: WIDTH.dialog + 2 * SPACE.lg },
+  bar: { marginHorizontal: SPACE.lg, marginVertical: 0, borderWidth: 1 },
+  content: { marginHorizontal: 0, marginVertical: 0, paddingLeft: 14 },
   message: { flexGrow: 1, flexBasis: 110, flexShrink: 1, paddingVertical: SPACE.md, paddingLeft: SPACE.sm },
   actions: { marginLeft: 'auto' },
 });
 
 export const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const { t } = useTranslation();
-  const { tones } = useColors();
+  const { tones, card } = useColors();
   const { bottom } = useSafeAreaInsets();
-  const { message, failed, actions } = toast;
+  const floor = Math.max(bottom + TAB_BAR_CLEARANCE, useToastFloor() + SPACE.sm);
+  const { message, failed, actions, durationMs } = toast;
 
+  // iOS has no live regions.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.durationMs ?? (toast.failed ? FAILURE_MS : BRIEF_MS));
-    return () => clearTimeout(timer);
-  }, [toast]);
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   return (
-    <View style={[styles.place, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
-      <Card flush style={[styles.card, { borderColor: tones[failed ? 'red' : 'brand'].ink }]} testID="toast">
-        <Inline gap="none" wrap>
-          <Icon name={failed ? 'alert-circle' : 'check-circle'} tone={failed ? 'red' : 'green'} />
-          <Text role="status" style={styles.message}>
-            {message}
-          </Text>
-          <Inline gap="none" style={styles.actions}>
-            {actions?.map(({ label, onPress }) => (
-              <Button
-                key={label}
-                kind="plain"
-                label={label}
-                onPress={() => {
-                  hideToast();
-                  onPress();
-                }}
-              />
-            ))}
-            <Button kind="plain" tone="neutral" icon="close" iconOnly label={t('common.close')} onPress={hideToast} />
-          </Inline>
+    <Snackbar
+      visible
+      duration={durationMs ?? (failed ? FAILURE_MS : BRIEF_MS)}
+      onDismiss={hideToast}
+      wrapperStyle={[styles.place, { paddingBottom: floor }]}
+      style={[
+        styles.bar,
+        { backgroundColor: card, borderRadius: RADIUS.card, borderColor: tones[failed ? 'red' : 'brand'].ink },
+      ]}
+      contentStyle={styles.content}
+      testID="toast"
+    >
+      <Inline gap="none" wrap>
+        <Icon name={failed ? 'alert-circle' : 'check-circle'} tone={failed ? 'red' : 'green'} />
+        <Text role="status" style={styles.message}>
+          {message}
+        </Text>
+        <Inline gap="none" style={styles.actions}>
+          {actions?.map(({ label, onPress }) => (
+            <Button
+              key={label}
+              kind="plain"
+              label={label}
+              onPress={() => {
+                hideToast();
+                onPress();
+              }}
+            />
+          ))}
+          <Button kind="plain" tone="neutral" icon="close" iconOnly label={t('common.close')} onPress={hideToast} />
         </Inline>
-      </Card>
-    </View>
+      </Inline>
+    </Snackbar>
   );
 });

@@ -12,12 +12,11 @@ export interface Toast {
 interface Overlays {
   sheet?: ReactElement;
   dialog?: ReactElement;
-  toast?: Toast;
-  /** Counts closings, each of which the host follows with a moment's shield against a second tap. */
-  closings: number;
+  /** The key gives each toast its own full time. */
+  toast?: Toast & { key: number };
 }
 
-export const useOverlays = create<Overlays>()(() => ({ closings: 0 }));
+export const useOverlays = create<Overlays>()(() => ({}));
 
 let opened = 0;
 
@@ -28,7 +27,7 @@ function open(slot: 'sheet' | 'dialog', element: ReactElement): void {
 }
 
 function close(slot: 'sheet' | 'dialog'): void {
-  useOverlays.setState(({ closings }) => ({ [slot]: undefined, closings: closings + 1 }));
+  useOverlays.setState({ [slot]: undefined });
 }
 
 /** Shows an element that renders a Sheet, in place of any other. */
@@ -39,5 +38,5 @@ export const closeSheet = (): void => close('sheet');
 export const openDialog = (element: ReactElement): void => open('dialog', element);
 export const closeDialog = (): void => close('dialog');
 
-export const showToast = (toast: Toast): void => useOverlays.setState({ toast });
+export const showToast = (toast: Toast): void => useOverlays.setState({ toast: { ...toast, key: ++opened } });
 export const hideToast = (): void => useOverlays.setState({ toast: undefined });

@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** How much of the screen's bottom the keyboard covers. The app draws edge to edge, so no window shrinks for it. */
 export function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(0);
+  // Android sends no event when a new field takes over a keyboard that is already up.
+  const [height, setHeight] = useState(() => (Platform.OS === 'android' ? (Keyboard.metrics()?.height ?? 0) : 0));
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     const phase = Platform.OS === 'ios' ? 'Will' : 'Did';

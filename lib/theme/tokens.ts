@@ -11,6 +11,10 @@ export const TAB_BAR_CLEARANCE = 92;
 
 export const MOTION_MS = 180;
 
+export const PRESSED_SCALE = 0.98;
+
+export const DISABLED_OPACITY = 0.5;
+
 export const FONT = {
   regular: 'Inter_400Regular',
   strong: 'Inter_600SemiBold',

@@ -4,6 +4,7 @@ export const common = {
   saved: 'Saved',
   cancel: 'Cancel',
   close: 'Close',
+  dismiss: 'Dismiss',
   back: 'Back',
   delete: 'Delete',
   change: 'Change',

@@ -4,6 +4,7 @@ export const common = {
   saved: 'Guardado',
   cancel: 'Cancelar',
   close: 'Cerrar',
+  dismiss: 'Salir del diálogo',
   back: 'Atrás',
   delete: 'Eliminar',
   change: 'Cambiar',

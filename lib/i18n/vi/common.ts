@@ -4,6 +4,7 @@ export const common = {
   saved: 'Đã lưu',
   cancel: 'Hủy',
   close: 'Đóng',
+  dismiss: 'Thoát hộp thoại',
   back: 'Quay lại',
   delete: 'Xóa',
   change: 'Đổi',

@@ -53,6 +53,27 @@ function deskAt(page) {
       await expect(id('save')).toHaveCount(0);
     },
 
+    /** Taps one spot twice, 400 ms apart by the page's clock however slow the machine is, once `next` has appeared. */
+    async doubleTap(target, next) {
+      await target.click({ trial: true });
+      const { x, y, width, height } = await target.boundingBox();
+      const tap = async (timeStamp) => {
+        await page.evaluate((value) => {
+          const stamp = (event) => Object.defineProperty(event, 'timeStamp', { value });
+          addEventListener('click', stamp, true);
+          addEventListener('click', () => setTimeout(() => removeEventListener('click', stamp, true)), {
+            capture: true,
+            once: true,
+          });
+        }, timeStamp);
+        await page.mouse.click(x + width / 2, y + height / 2);
+      };
+      const now = await page.evaluate(() => performance.now());
+      await tap(now - 400);
+      await next.click({ trial: true });
+      await tap(now);
+    },
+
     async pick(label, search, option = search) {
       await button(new RegExp(`^${label}:`)).click();
       await field('Search').fill(search);

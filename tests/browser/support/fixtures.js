@@ -1,5 +1,6 @@
 const { test: base, expect } = require('@playwright/test');
 const { deskAt } = require('./desk');
+const { waitOutTapGuard } = require('./tap-guard');
 
 /** Every test fails on a console error, an uncaught exception or a request that leaves the app's origin. */
 const test = base.extend({
@@ -19,6 +20,7 @@ const test = base.extend({
     context.on('request', checkRequest);
     context.on('page', (page) => page.on('websocket', checkRequest));
     await context.route(leavesApp, (route) => route.abort());
+    await waitOutTapGuard(context);
 
     await use(context);
     expect(faults, 'console errors, page errors and outside requests').toEqual([]);
