@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Dialog';
+import { LOCK_ICON } from '@/components/ui/manager-lock';
 import { Notice } from '@/components/ui/Notice';
 import { closeSheet, hideToast } from '@/components/ui/overlays';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
@@ -19,6 +20,8 @@ interface SaveProps {
   saveTone?: Tone;
   /** Says what saving will do. */
   sentence?: string;
+  /** From the action's preview. The save button then has a lock, since it will ask for a manager's PIN. */
+  needsManager?: boolean;
 }
 
 export function FormOutcome({ form, sentence }: Pick<SaveProps, 'form' | 'sentence'>): ReactElement | null {
@@ -30,12 +33,20 @@ export function FormOutcome({ form, sentence }: Pick<SaveProps, 'form' | 'senten
   ) : null;
 }
 
-export function SaveBar({ form, saveLabel, saveTone, sentence }: SaveProps): ReactElement {
+export function SaveBar(props: SaveProps & { testID?: string }): ReactElement {
+  const { form, saveLabel, saveTone, sentence, needsManager, testID = 'save' } = props;
   const { t } = useTranslation();
   return (
     <>
       <FormOutcome form={form} sentence={sentence} />
-      <Button kind="filled" tone={saveTone} label={saveLabel ?? t('common.save')} onPress={form.submit} testID="save" />
+      <Button
+        kind="filled"
+        tone={saveTone}
+        icon={needsManager ? LOCK_ICON : undefined}
+        label={saveLabel ?? t('common.save')}
+        onPress={form.submit}
+        testID={testID}
+      />
     </>
   );
 }
@@ -52,19 +63,33 @@ function askToDiscard(t: TFunction, onConfirm: () => void): void {
 }
 
 /** A form in a sheet. Its `save` calls closeSheet. */
-export function FormSheet({ form, saveLabel, saveTone, sentence, ...sheet }: SaveProps & SheetProps): ReactElement {
+export function FormSheet({
+  form,
+  saveLabel,
+  saveTone,
+  sentence,
+  needsManager,
+  ...sheet
+}: SaveProps & SheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet
       {...sheet}
       onDismiss={form.isDirty ? () => askToDiscard(t, closeSheet) : undefined}
-      footer={<SaveBar {...{ form, saveLabel, saveTone, sentence }} />}
+      footer={<SaveBar {...{ form, saveLabel, saveTone, sentence, needsManager }} />}
     />
   );
 }
 
 /** A form that is a screen. Its `save` goes back, or on to another screen. */
-export function FormScreen({ form, saveLabel, saveTone, sentence, ...screen }: SaveProps & ScreenProps): ReactElement {
+export function FormScreen({
+  form,
+  saveLabel,
+  saveTone,
+  sentence,
+  needsManager,
+  ...screen
+}: SaveProps & ScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // The last screen's toast would cover a field.
@@ -74,5 +99,5 @@ export function FormScreen({ form, saveLabel, saveTone, sentence, ...screen }: S
     if (form.isSaved()) leave();
     else askToDiscard(t, leave);
   });
-  return <Screen {...screen} footer={<SaveBar {...{ form, saveLabel, saveTone, sentence }} />} />;
+  return <Screen {...screen} footer={<SaveBar {...{ form, saveLabel, saveTone, sentence, needsManager }} />} />;
 }

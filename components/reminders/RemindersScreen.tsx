@@ -15,7 +15,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
 import { openAppSettings } from '@/lib/device/app-settings';
-import { useIsManager } from '@/lib/hooks/use-access';
 import {
   allowNotifications,
   useDelivery,
@@ -65,7 +64,6 @@ function DeliveryNotice(): ReactElement | null {
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
-  const isManager = useIsManager();
   const time = useReminderTime();
   const today = useTodaysReminder();
   return (
@@ -75,7 +73,8 @@ export function RemindersScreen(): ReactElement {
         tone="brand"
         title={t('reminders.timeIs', { time })}
         details={t('reminders.timeHint')}
-        onPress={isManager ? () => openSheet(<TimeSheet />) : undefined}
+        managerOnly
+        onPress={() => openSheet(<TimeSheet />)}
         testID="reminder-time"
       />
       <DeliveryNotice />

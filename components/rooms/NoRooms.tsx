@@ -12,7 +12,7 @@ export function NoRooms(): ReactElement {
       icon="bed-outline"
       title={t('rooms.empty.title')}
       message={t('rooms.empty.message')}
-      action={{ label: t('rooms.add'), onPress: openNewRoom }}
+      action={{ label: t('rooms.add'), managerOnly: true, onPress: openNewRoom }}
     />
   );
 }

@@ -32,6 +32,7 @@ export function RoomScreen({ id }: { id: string }): ReactElement {
         {
           icon: 'pencil-outline',
           label: t('rooms.edit'),
+          managerOnly: true,
           onPress: () => router.push({ pathname: '/rooms/[id]/edit', params: { id } }),
         },
       ]}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import type { Binding } from '@/components/forms/use-action-form';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,27 +10,12 @@ import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
 import type { Guest } from '@/lib/domain/records/lodging';
 import { useDocumentPicture, useGuestDocument } from '@/lib/hooks/use-scan';
-
-const styles = StyleSheet.create({ picture: { width: '100%', aspectRatio: 1.5 } });
-
-function Picture({ uri }: { uri: string | undefined }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Image
-      source={uri ? { uri } : undefined}
-      resizeMode="contain"
-      accessible
-      accessibilityLabel={t('scan.picture')}
-      style={styles.picture}
-      testID="document-picture"
-    />
-  );
-}
+import { DocumentPicture } from './DocumentPicture';
 
 function SavedPicture({ name }: { name: string }): ReactElement {
   const { t } = useTranslation();
   const uri = useDocumentPicture(name);
-  return uri === null ? <Text tone="neutral">{t('scan.missing')}</Text> : <Picture uri={uri} />;
+  return uri === null ? <Text tone="neutral">{t('scan.missing')}</Text> : <DocumentPicture uri={uri} />;
 }
 
 function openScan(): void {
@@ -45,10 +30,10 @@ export function ScanField({ savedName, value, onChange }: Binding<string> & { sa
   if (!value && !savedName) return <Button {...scan} />;
   return (
     <Card>
-      {value ? <Picture uri={value} /> : savedName && <SavedPicture name={savedName} />}
+      {value ? <DocumentPicture uri={value} /> : savedName && <SavedPicture name={savedName} />}
       {!!value && <Text tone="neutral">{t('scan.confirm')}</Text>}
       <ButtonRow>
-        <Button grow {...scan} />
+        <Button grow managerOnly={Boolean(savedName)} {...scan} />
         {!!value && <Button grow label={t('scan.discard')} onPress={() => onChange('')} />}
       </ButtonRow>
     </Card>
@@ -72,7 +57,7 @@ export function SavedDocument({ guest }: { guest: Guest }): ReactElement | null 
   return (
     <Card title={t('scan.document')} icon="camera-outline">
       <SavedPicture name={guest.docImageUri} />
-      <Button tone="red" label={t('scan.remove.action')} onPress={askToRemove} />
+      <Button managerOnly tone="red" label={t('scan.remove.action')} onPress={askToRemove} />
     </Card>
   );
 }

@@ -11,19 +11,19 @@ import { LanguageField } from './LanguageField';
 
 const LINKS = {
   guests: { href: '/guests', icon: 'account-multiple-outline', tone: 'brand' },
-  rooms: { href: '/rooms', icon: 'bed-outline', tone: 'brand' },
+  rooms: { href: '/rooms', icon: 'bed-outline', tone: 'brand', managerOnly: true },
   expenses: { href: '/expenses', icon: 'cart-outline', tone: 'brand' },
   bikes: { href: '/bikes', icon: 'motorbike', tone: 'brand' },
   staff: { href: '/staff', icon: 'badge-account-outline', tone: 'brand' },
-  business: { href: '/business', icon: 'storefront-outline', tone: 'blue' },
-  tax: { href: '/tax', icon: 'percent-outline', tone: 'blue' },
-  channels: { href: '/channels', icon: 'source-branch', tone: 'blue' },
-  declaration: { href: '/declaration', icon: 'clipboard-text-outline', tone: 'blue' },
+  business: { href: '/business', icon: 'storefront-outline', tone: 'blue', managerOnly: true },
+  tax: { href: '/tax', icon: 'percent-outline', tone: 'blue', managerOnly: true },
+  channels: { href: '/channels', icon: 'source-branch', tone: 'blue', managerOnly: true },
+  declaration: { href: '/declaration', icon: 'clipboard-text-outline', tone: 'blue', managerOnly: true },
   reminders: { href: '/reminders', icon: 'bell-outline' },
-  sync: { href: '/sync', icon: 'sync' },
+  sync: { href: '/sync', icon: 'sync', managerOnly: true },
   guide: { href: '/guide', icon: 'book-open-outline', tone: 'amber' },
-  plans: { href: '/plans', icon: 'star-outline', tone: 'amber' },
-} satisfies Record<string, Pick<RowProps, 'icon' | 'tone'> & { href: string }>;
+  plans: { href: '/plans', icon: 'star-outline', tone: 'amber', managerOnly: true },
+} satisfies Record<string, Pick<RowProps, 'icon' | 'tone' | 'managerOnly'> & { href: string }>;
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -32,11 +32,11 @@ function LinkGroup({ caption, names }: { caption?: string; names: (keyof typeof 
   return (
     <RowGroup caption={caption}>
       {names.map((name) => {
-        const { href, ...emblem } = LINKS[name];
+        const { href, ...look } = LINKS[name];
         return (
           <Row
             key={name}
-            {...emblem}
+            {...look}
             title={t(`settings.rows.${name}.title`)}
             details={t(`settings.rows.${name}.details`)}
             onPress={() => router.push(href)}

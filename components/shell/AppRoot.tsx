@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorScreen } from '@/components/data/ErrorScreen';
+import { ApprovalHost } from '@/components/staff/ApprovalHost';
 import { PinGate } from '@/components/staff/PinGate';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { StoreContext, queryClient, useOpenedStore } from '@/lib/hooks/use-store';
@@ -30,9 +31,11 @@ function OpenedApp(): ReactElement | null {
   return (
     <StoreContext value={store}>
       <PinGate>
-        <OverlayHost>
-          <AppStack />
-        </OverlayHost>
+        <ApprovalHost>
+          <OverlayHost>
+            <AppStack />
+          </OverlayHost>
+        </ApprovalHost>
       </PinGate>
     </StoreContext>
   );

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FieldPair } from '@/components/forms/Field';
 import { TextField } from '@/components/forms/TextField';
-import type { Binding } from '@/components/forms/use-action-form';
+import { useActionForm, type Binding, type FormStatus } from '@/components/forms/use-action-form';
 import { PIN_DIGITS, isPin } from '@/lib/domain/staff/pins';
 
 export const NO_NEW_PIN = { newPin: '', pinAgain: '' };
 
-export const pinRule = (t: TFunction, mayBeBlank = false) =>
+const pinRule = (t: TFunction, mayBeBlank = false) =>
   z.string().refine((typed) => isPin(typed) || (mayBeBlank && !typed), t('staff.refused.pinDigits', PIN_DIGITS));
 
 /** A PIN is typed twice, since it is not shown. */
@@ -23,6 +23,23 @@ export const newPinSchema = (t: TFunction, mayBeBlank = false) =>
 
 export function PinField(props: ComponentProps<typeof TextField>): ReactElement {
   return <TextField secureTextEntry inputMode="numeric" {...props} />;
+}
+
+interface PinForm {
+  form: FormStatus;
+  /** For its one PinField. */
+  field: Omit<ComponentProps<typeof TextField>, 'label'>;
+}
+
+export function usePinForm(check: (pin: string) => Promise<void>): PinForm {
+  const { t } = useTranslation();
+  const form = useActionForm({
+    schema: z.object({ pin: pinRule(t) }),
+    defaults: { pin: '' },
+    // The digits are hidden, so a wrong PIN is typed afresh.
+    save: ({ pin }): Promise<void> => check(pin).finally(() => form.fill({ pin: '' })),
+  });
+  return { form, field: { autoFocus: true, onSubmitEditing: form.submit, ...form.bind('pin') } };
 }
 
 interface NewPinFieldsProps {

@@ -1,37 +1,70 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Layer } from '@/components/ui/Layer';
+import { IsManagerContext } from '@/components/ui/manager-lock';
 import { useOverlays } from '@/components/ui/overlays';
+import { useIsManager } from '@/lib/hooks/use-access';
+import { useIdleLock } from '@/lib/hooks/use-idle-lock';
 import { useCurrentProfile, useStaffWatch, useUsesPins } from '@/lib/hooks/use-staff';
-import { useNewRecoveryCode } from '@/lib/stores/pin-store';
+import { useApproval } from '@/lib/stores/approval-store';
+import { forgetRecoveryCode, useNewRecoveryCode } from '@/lib/stores/pin-store';
+import { noteActivity, screenOwner, useSignedInStaff } from '@/lib/stores/staff-store';
 import { PinScreen } from './PinScreen';
 import { RecoveryCodeScreen } from './RecoveryCodeScreen';
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // It keeps its size, so that a sheet stays open and a list keeps its place.
+  hidden: { opacity: 0, pointerEvents: 'none', ...Platform.select({ web: { visibility: 'hidden' } }) },
+});
 
-function closeOverlays(): void {
+/** What one person had open is not left to the next. */
+function clearDesk(): void {
   const { sheet, dialog, toast } = useOverlays.getState();
-  if (sheet ?? dialog ?? toast) useOverlays.setState({ sheet: undefined, dialog: undefined, toast: undefined });
+  if (sheet ?? dialog ?? toast) useOverlays.setState({}, true);
+  useApproval.getState().request?.answer();
+}
+
+function clearOnHandover(): () => void {
+  return useSignedInStaff.subscribe((now, before) => {
+    if (!screenOwner(before) || screenOwner(now) === screenOwner(before)) return;
+    clearDesk();
+    forgetRecoveryCode();
+  });
+}
+
+function noteTouch(): boolean {
+  noteActivity();
+  return false;
 }
 
 /** Asks for a PIN in place of the app, which stays mounted so that sync and reminders go on. */
 export function PinGate({ children }: { children: ReactNode }): ReactElement {
   useStaffWatch();
+  useIdleLock();
   const profile = useCurrentProfile();
-  const isLocked = useUsesPins() && !profile;
+  const isSignedOut = useUsesPins() && !profile;
+  const isLocked = useSignedInStaff(({ idleId }) => idleId !== undefined) || isSignedOut;
   const { issued } = useNewRecoveryCode();
+  const isCovered = isLocked || issued !== undefined;
 
-  useEffect(() => {
-    if (!isLocked) return;
-    Keyboard.dismiss();
-    closeOverlays();
+  useLayoutEffect(clearOnHandover, []);
+  useLayoutEffect(() => {
+    if (!isSignedOut) return;
+    clearDesk();
     // Work that ends after the lock must not leave its sheet or its Undo to the next person.
-    return useOverlays.subscribe(closeOverlays);
+    return useOverlays.subscribe(clearDesk);
+  }, [isSignedOut]);
+  useLayoutEffect(() => {
+    if (isLocked) Keyboard.dismiss();
   }, [isLocked]);
 
   return (
-    <>
-      <View style={isLocked || issued ? styles.hidden : styles.shown}>{children}</View>
-      {issued ? <RecoveryCodeScreen {...issued} /> : isLocked && <PinScreen />}
-    </>
+    <View style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
+      <Layer covered={isCovered} style={isCovered && styles.hidden}>
+        <IsManagerContext value={useIsManager()}>{children}</IsManagerContext>
+      </Layer>
+      {isLocked ? <PinScreen /> : issued && <RecoveryCodeScreen {...issued} />}
+    </View>
   );
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { SaveBar } from '@/components/forms/FormFrame';
 import { TextField } from '@/components/forms/TextField';
 import { useActionForm } from '@/components/forms/use-action-form';
@@ -10,9 +9,9 @@ import { Card, RowGroup } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import type { Staff } from '@/lib/domain/records/staff';
 import { useProperty } from '@/lib/hooks/use-property';
-import { useSignIn, useSignInChoices } from '@/lib/hooks/use-staff';
+import { useCurrentProfile, useSignIn, useSignInChoices } from '@/lib/hooks/use-staff';
 import { CoverScreen } from './CoverScreen';
-import { NO_NEW_PIN, NewPinFields, PinField, newPinSchema, pinRule } from './PinFields';
+import { NO_NEW_PIN, NewPinFields, PinField, newPinSchema, usePinForm } from './PinFields';
 import { ProfileRow } from './ProfileRow';
 import { useStaffForm } from './StaffSheet';
 
@@ -50,12 +49,7 @@ function EnterPin({ profile, onBack }: StepProps): ReactElement {
   const { t } = useTranslation();
   const signIn = useSignIn();
   const [hasForgotten, setHasForgotten] = useState(false);
-  const form = useActionForm({
-    schema: z.object({ pin: pinRule(t) }),
-    defaults: { pin: '' },
-    // The digits are hidden, so a wrong PIN is typed afresh.
-    save: (proof): Promise<void> => signIn(profile, proof).finally(() => form.fill({ pin: '' })),
-  });
+  const { form, field } = usePinForm((pin) => signIn(profile, { pin }));
   if (hasForgotten) return <Recover profile={profile} onBack={() => setHasForgotten(false)} />;
   const footer = <SaveBar form={form} saveLabel={t('staff.pin.signIn')} />;
   return (
@@ -64,9 +58,7 @@ function EnterPin({ profile, onBack }: StepProps): ReactElement {
         <PinField
           label={t('staff.pin.label')}
           hint={profile.recoveryHash ? undefined : t('staff.pin.askManager')}
-          autoFocus
-          onSubmitEditing={form.submit}
-          {...form.bind('pin')}
+          {...field}
         />
       </Card>
       {!!profile.recoveryHash && (
@@ -97,6 +89,7 @@ export function PinScreen(): ReactElement {
   const { t } = useTranslation();
   const property = useProperty();
   const { profiles, lacksManager, isUnclaimed } = useSignInChoices();
+  const idle = useCurrentProfile();
   const [step, setStep] = useState<{ staffId?: string; setsUpManager?: boolean }>({});
   const goBack = (): void => setStep({});
 
@@ -105,6 +98,7 @@ export function PinScreen(): ReactElement {
   if (step.setsUpManager && isUnclaimed) return <SetUpManager onBack={goBack} />;
   return (
     <CoverScreen icon="lock-outline" title={t('staff.pin.title')} subtitle={property?.name}>
+      {idle && <Notice tone="blue" icon="timer-lock-outline" message={t('staff.pin.idle', { name: idle.name })} />}
       {lacksManager && <Notice message={t(isUnclaimed ? 'staff.pin.unclaimed' : 'staff.pin.managerLost')} />}
       <RowGroup>
         {profiles.map((profile) => (

@@ -1,15 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormOutcome } from '@/components/forms/FormFrame';
+import { useActionForm } from '@/components/forms/use-action-form';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useNewRecoveryCode } from '@/lib/stores/pin-store';
+import { useAdoptRecoveryCode } from '@/lib/hooks/use-staff';
+import { forgetRecoveryCode, type IssuedCode } from '@/lib/stores/pin-store';
 import { CoverScreen } from './CoverScreen';
 
-const forgetCode = (): void => useNewRecoveryCode.setState({ issued: undefined });
-
-export function RecoveryCodeScreen({ name, code }: { name: string; code: string }): ReactElement {
+export function RecoveryCodeScreen(issued: IssuedCode): ReactElement {
   const { t } = useTranslation();
+  const { name, code } = issued;
+  const adopt = useAdoptRecoveryCode();
+  const form = useActionForm({
+    schema: z.object({}),
+    defaults: {},
+    save: () => adopt.run(issued).then(forgetRecoveryCode),
+  });
   return (
     <CoverScreen icon="key-outline" title={t('staff.recovery.title', { name })} subtitle={t('staff.recovery.message')}>
       <Card>
@@ -17,8 +26,9 @@ export function RecoveryCodeScreen({ name, code }: { name: string; code: string 
           {code}
         </Text>
       </Card>
-      {/* Not in the footer, where the second half of a double tap on save would land on it. */}
-      <Button kind="filled" label={t('staff.recovery.done')} onPress={forgetCode} />
+      <FormOutcome form={form} />
+      <Button kind="filled" label={t('staff.recovery.done')} onPress={form.submit} />
+      {!!form.failure && <Button label={t('common.close')} onPress={forgetRecoveryCode} />}
     </CoverScreen>
   );
 }

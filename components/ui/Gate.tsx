@@ -24,7 +24,7 @@ export function ManagerGate({ children, ...screen }: GateProps): ReactNode {
 
 export function PlanOffer({ feature }: { feature: Feature }): ReactElement {
   const { t } = useTranslation();
-  const action = { label: t('common.gate.seePlans'), onPress: () => router.push('/plans') };
+  const action = { label: t('common.gate.seePlans'), managerOnly: true, onPress: () => router.push('/plans') };
   return (
     <EmptyState
       icon="star-outline"

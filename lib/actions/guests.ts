@@ -4,16 +4,17 @@ import type { Unstamped } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { discardUnused } from '@/lib/storage/pictures';
 import type { Store } from '@/lib/storage/store-types';
-import type { Desk } from './desk';
+import { checkManager, type Desk } from './desk';
 
 export type GuestFields = Pick<Guest, 'fullName'> & Partial<Omit<Unstamped<'guests'>, 'id'>>;
 
-/** Fields that are left out keep their values. */
+/** Fields that are left out keep their values. Only a manager removes or replaces a picture. */
 export function saveGuest(desk: Desk, input: GuestFields & { id: string }): Guest {
   if (!input.fullName.trim()) throw new Refusal('input.required', { field: 'fullName' });
   const before = desk.books.get('guests', input.id);
   if (input.docImageUri && input.docImageUri !== before?.docImageUri) checkFeature(desk.tier, 'scanning');
   const guest = { idType: '', idNumber: '', nationality: '', ...before, ...input };
+  if (before?.docImageUri && guest.docImageUri !== before.docImageUri) checkManager(desk);
   if (before?.docImageUri && !guest.docImageUri) guest.documentsRemoved = (before.documentsRemoved ?? 0) + 1;
   return desk.put('guests', guest);
 }

@@ -1,9 +1,23 @@
-import { PIN_DIGITS, checkProof, hashSecret, isPin, type Proof } from '@/lib/domain/staff/pins';
+import {
+  PIN_DIGITS,
+  WrongSecret,
+  checkProof,
+  hashSecret,
+  isPin,
+  matchesHash,
+  type Proof,
+} from '@/lib/domain/staff/pins';
 import { checkFeature } from '@/lib/domain/plans/plans';
 import type { Staff } from '@/lib/domain/records/staff';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { usesPins } from '@/lib/domain/staff/roles';
-import { isActiveManager, isUnclaimed, lacksManager, signInProfiles } from '@/lib/domain/staff/profiles';
+import {
+  isActiveManager,
+  isUnclaimed,
+  lacksManager,
+  signInProfiles,
+  workingManagers,
+} from '@/lib/domain/staff/profiles';
 import { tidyLine } from '@/lib/domain/text/text';
 import { checkManager, type Desk } from './desk';
 
@@ -22,7 +36,7 @@ export interface DeviceSecrets {
 
 export interface SavedProfile {
   profile: Staff;
-  /** To show now or never: only its hash is kept. */
+  /** To show now or never: only its hash is kept. An earlier code holds until `adoptRecoveryCode`. */
   recoveryCode?: string;
 }
 
@@ -33,9 +47,9 @@ function putProfile(desk: Desk, input: StaffInput, spareCode: string, before: St
   if (!name) throw new Refusal('input.required', { field: 'name' });
   const pinHash = newPin === undefined ? before?.pinHash : isPin(newPin) && hashSecret(newPin, desk.newId());
   if (!pinHash) throw new Refusal('staff.refused.pinDigits', { field: 'newPin', values: PIN_DIGITS });
-  const keptHash = isActiveManager(input) && newPin === undefined ? before?.recoveryHash : undefined;
-  const recoveryCode = isActiveManager(input) && !keptHash ? spareCode : undefined;
-  const recoveryHash = recoveryCode ? hashSecret(recoveryCode, desk.newId()) : keptHash;
+  const keptHash = isActiveManager(input) ? before?.recoveryHash : undefined;
+  const recoveryCode = isActiveManager(input) && (!keptHash || newPin !== undefined) ? spareCode : undefined;
+  const recoveryHash = keptHash || (recoveryCode && hashSecret(recoveryCode, desk.newId()));
   return { profile: desk.put('staff', { id, name, role, active, pinHash, recoveryHash }), recoveryCode };
 }
 
@@ -73,4 +87,18 @@ export function signIn(
   checkProof(profile, proof);
   if ('code' in proof) return putProfile(desk, { ...profile, newPin: proof.newPin }, spareCode, profile);
   return profile === desk.books.get('staff', staffId) ? { profile } : putProfile(desk, profile, spareCode, profile);
+}
+
+/** Puts a new recovery code in place of the old one, once it has been written down. */
+export function adoptRecoveryCode(desk: Desk, { staffId, code }: { staffId: string; code: string }): void {
+  checkManager(desk);
+  const profile = desk.need('staff', staffId);
+  if (isActiveManager(profile)) desk.put('staff', { ...profile, recoveryHash: hashSecret(code, desk.newId()) });
+}
+
+/** The id of the active manager who has this PIN. */
+export function findApprover({ books }: Pick<Desk, 'books'>, pin: string): string {
+  const manager = workingManagers(books).find(({ pinHash }) => matchesHash(pin, pinHash));
+  if (!manager) throw new WrongSecret('staff.approval.wrong', { field: 'pin' });
+  return manager.id;
 }

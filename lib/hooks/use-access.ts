@@ -2,7 +2,7 @@ import { tierAt } from '@/lib/domain/plans/entitlement';
 import { hasFeature, type Feature } from '@/lib/domain/plans/plans';
 import { isManager } from '@/lib/domain/staff/roles';
 import { useEntitlement } from '@/lib/stores/entitlement-store';
-import { useSignedInStaff } from '@/lib/stores/staff-store';
+import { screenOwner, useSignedInStaff } from '@/lib/stores/staff-store';
 import { useSelected } from './use-books';
 import { currentInstant } from './use-now';
 
@@ -11,6 +11,6 @@ export function useHasFeature(feature: Feature): boolean {
 }
 
 export function useIsManager(): boolean {
-  const { staffId } = useSignedInStaff();
+  const staffId = useSignedInStaff(screenOwner);
   return useSelected((books) => isManager(books, staffId));
 }

@@ -4,6 +4,9 @@ import { signalOutcome } from '@/lib/device/haptics';
 import { newId } from '@/lib/device/random';
 import { tierAt } from '@/lib/domain/plans/entitlement';
 import { Refusal } from '@/lib/domain/refusals/refusal';
+import { workingManagers } from '@/lib/domain/staff/profiles';
+import { ManagerNeeded } from '@/lib/domain/staff/roles';
+import { askManager } from '@/lib/stores/approval-store';
 import { useDevice } from '@/lib/stores/device-store';
 import { useEntitlement } from '@/lib/stores/entitlement-store';
 import { useSignedInStaff } from '@/lib/stores/staff-store';
@@ -24,10 +27,12 @@ export function currentActor(): Actor {
 export interface Preview<Result> {
   result?: Result;
   refusal?: Refusal;
+  /** `run` would ask for a manager's PIN. The result is what follows if it is given. */
+  needsManager?: boolean;
 }
 
 export interface BoundAction<Input, Result> {
-  /** Resolves once the commit is written. Rejects, with nothing changed, otherwise. */
+  /** Asks for a manager's PIN if need be, and resolves once the commit is written. Rejects with nothing changed. */
   run(input: Input): Promise<Result>;
   /** What `run` would do now, without writing. No input gives an empty preview. */
   preview(input: Input | undefined): Preview<Result>;
@@ -35,24 +40,45 @@ export interface BoundAction<Input, Result> {
 
 export function useAction<Input, Result>(action: Action<Input, Result>): BoundAction<Input, Result> {
   const store = useStore();
+
+  function rehearseWith(approvedBy: string | undefined, input: Input): Preview<Result> {
+    try {
+      return { result: rehearse(store.books, { ...currentActor(), approvedBy }, action, input).result };
+    } catch (error) {
+      if (error instanceof Refusal) return { refusal: error };
+      throw error;
+    }
+  }
+
+  function preview(input: Input): Preview<Result> {
+    const alone = rehearseWith(undefined, input);
+    if (!(alone.refusal instanceof ManagerNeeded)) return alone;
+    return { ...rehearseWith(workingManagers(store.books)[0]?.id, input), needsManager: true };
+  }
+
+  async function performOrAsk(input: Input): Promise<Result> {
+    try {
+      return await perform(store, currentActor(), action, input);
+    } catch (error) {
+      if (!(error instanceof ManagerNeeded)) throw error;
+      // No manager is fetched for what would be refused anyway.
+      const { refusal } = preview(input);
+      if (refusal) throw refusal;
+      const approvedBy = await askManager(error);
+      return perform(store, { ...currentActor(), approvedBy }, action, input);
+    }
+  }
+
   return {
     run(input) {
-      const performed = perform(store, currentActor(), action, input);
+      const performed = performOrAsk(input);
       performed.then(
         () => signalOutcome(true),
         () => signalOutcome(false),
       );
       return performed;
     },
-    preview(input) {
-      if (input === undefined) return {};
-      try {
-        return { result: rehearse(store.books, currentActor(), action, input).result };
-      } catch (error) {
-        if (error instanceof Refusal) return { refusal: error };
-        throw error;
-      }
-    },
+    preview: (input) => (input === undefined ? {} : preview(input)),
   };
 }
 

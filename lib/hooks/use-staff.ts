@@ -1,5 +1,13 @@
 import { useEffect } from 'react';
-import { saveStaff, signIn, type DeviceSecrets, type SavedProfile, type StaffInput } from '@/lib/actions/staff';
+import {
+  adoptRecoveryCode,
+  findApprover,
+  saveStaff,
+  signIn,
+  type DeviceSecrets,
+  type SavedProfile,
+  type StaffInput,
+} from '@/lib/actions/staff';
 import { randomBytes } from '@/lib/device/random';
 import type { Books } from '@/lib/domain/books/books';
 import { newCode } from '@/lib/domain/text/codes';
@@ -12,10 +20,11 @@ import {
   managersToRemember,
   signInProfiles,
   sortedStaff,
+  workingManagers,
 } from '@/lib/domain/staff/profiles';
-import { limitTries, useNewRecoveryCode, useRememberedManagers } from '@/lib/stores/pin-store';
-import { signOut, useSignedInStaff } from '@/lib/stores/staff-store';
-import { useAction } from './use-action';
+import { limitTries, useNewRecoveryCode, useRememberedManagers, type IssuedCode } from '@/lib/stores/pin-store';
+import { screenOwner, signInAs, signOut, useSignedInStaff } from '@/lib/stores/staff-store';
+import { useAction, type BoundAction } from './use-action';
 import { useBooks, useSelected } from './use-books';
 import { useStore } from './use-store';
 
@@ -23,9 +32,9 @@ export const useStaffList = (): Staff[] => useBooks(sortedStaff);
 
 export const useUsesPins = (): boolean => useSelected(usesPins);
 
-/** Undefined while nobody is signed in. */
+/** Whom the screens are drawn for. Undefined once they have signed out. */
 export function useCurrentProfile(): Staff | undefined {
-  const { staffId } = useSignedInStaff();
+  const staffId = useSignedInStaff(screenOwner);
   const profile = useSelected((books) => books.get('staff', staffId));
   return profile?.active ? profile : undefined;
 }
@@ -49,7 +58,7 @@ export function useStaffWatch(): void {
   const store = useStore();
   useEffect(() => {
     const follow = (): void => {
-      const { staffId } = useSignedInStaff.getState();
+      const staffId = screenOwner(useSignedInStaff.getState());
       if (staffId && !store.books.get('staff', staffId)?.active) signOut();
       const known = useRememberedManagers.getState().managers;
       const managers = managersToRemember(store.books, known);
@@ -66,8 +75,9 @@ const deviceSecrets = (): DeviceSecrets => ({
 });
 
 function admit({ profile, recoveryCode }: SavedProfile, signsIn: boolean): void {
-  if (recoveryCode) useNewRecoveryCode.setState({ issued: { name: profile.name, code: recoveryCode } });
-  if (signsIn) useSignedInStaff.setState({ staffId: profile.id });
+  const { id: staffId, name } = profile;
+  if (signsIn) signInAs(staffId);
+  if (recoveryCode) useNewRecoveryCode.setState({ issued: { staffId, name, code: recoveryCode } });
 }
 
 /** The first manager is signed in at once. */
@@ -82,5 +92,16 @@ export function useSignIn(): (profile: Staff, proof: Proof) => Promise<void> {
   return async (profile, proof) => {
     const attempt = (): Promise<SavedProfile> => run({ staffId: profile.id, proof, ...deviceSecrets() });
     admit(await limitTries(hashFor(profile, proof), fieldOf(proof), attempt), true);
+  };
+}
+
+export const useAdoptRecoveryCode = (): BoundAction<IssuedCode, void> => useAction(adoptRecoveryCode);
+
+/** Gives the manager who has a PIN, without signing them in. A wrong try is one at all the managers' PINs together. */
+export function useFindApprover(): (pin: string) => Promise<string> {
+  const store = useStore();
+  return (pin) => {
+    const hashes = workingManagers(store.books).map(({ pinHash }) => pinHash);
+    return limitTries(hashes.sort().join(), 'pin', async () => findApprover(store, pin));
   };
 }

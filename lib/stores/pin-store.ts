@@ -7,8 +7,16 @@ import { persistedStore } from './persisted';
 /** Kept outside the books, so that whatever takes the last manager out of them leaves a way back in. */
 export const useRememberedManagers = persistedStore<{ managers: Staff[] }>('managers', () => ({ managers: [] }));
 
+export interface IssuedCode {
+  staffId: string;
+  name: string;
+  code: string;
+}
+
 /** A recovery code that its manager has yet to write down. */
-export const useNewRecoveryCode = create<{ issued?: { name: string; code: string } }>()(() => ({}));
+export const useNewRecoveryCode = create<{ issued?: IssuedCode }>()(() => ({}));
+
+export const forgetRecoveryCode = (): void => useNewRecoveryCode.setState({ issued: undefined });
 
 /** By the hash that was tried, so that a new PIN starts afresh and signing in as somebody else resets nothing. */
 const wrongTries = persistedStore<{ counts: Record<string, number> }>('wrong-tries', () => ({ counts: {} }));

@@ -27,7 +27,7 @@ test('a document is captured, cropped, kept with the guest and removed again', a
   await scanFromGuestForm(desk);
   await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
   const whole = await page.locator('video').evaluate((video) => [video.videoWidth, video.videoHeight]);
-  await desk.button('Take picture').click();
+  await desk.doubleTap(desk.button('Take picture'), desk.button('Use picture'));
 
   const edge = (name) => page.getByRole('slider', { name });
   await edge('Left edge').hover();
@@ -39,6 +39,11 @@ test('a document is captured, cropped, kept with the guest and removed again', a
   expect(left).toBeCloseTo(0.5, 1);
   await desk.button('Use picture').click();
   await expect(desk.text(/The picture is kept only when you save/)).toBeVisible();
+  const shownWidth = async () => (await desk.id('document-picture').boundingBox()).width;
+  const fitted = await shownWidth();
+  await desk.button('Enlarge picture').click();
+  await desk.field('ID number').fill('P1234567');
+  expect(await shownWidth()).toBeGreaterThan(2 * fitted);
   await desk.save();
 
   await page.goto('/guests');

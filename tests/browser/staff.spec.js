@@ -34,13 +34,17 @@ async function setUpManager(desk) {
   return code;
 }
 
-test('a clerk signs in, runs a shift and hands over, and is kept out of rooms and staff', async ({ desk, page }) => {
-  await desk.open({ plan: 'business' });
-  await setUpManager(desk);
+async function addClerk(desk) {
   await desk.button('Add staff').click();
   await desk.field('Name').fill('Mai');
   await setPin(desk, '1234');
   await desk.save();
+}
+
+test('a clerk signs in, runs a shift and hands over, and is kept out of rooms and staff', async ({ desk, page }) => {
+  await desk.open({ plan: 'business' });
+  await setUpManager(desk);
+  await addClerk(desk);
   await expect(desk.toast).toBeVisible();
   await desk.id('switch-user').click();
   await expect(page.getByTestId('toast')).toHaveCount(0);
@@ -59,6 +63,10 @@ test('a clerk signs in, runs a shift and hands over, and is kept out of rooms an
   await expect(desk.text('Only a manager can do this.')).toBeVisible();
   await desk.button('Back').click();
   await desk.tab('settings');
+  await expect(desk.id('tab-reports')).toBeDisabled();
+  await expect(desk.text('Rooms & Rates')).toBeVisible();
+  await expect(desk.button(/^(Rooms & Rates|Business details|Tax and invoices|Plans)/)).toHaveCount(0);
+  await expect(page.getByRole('img', { name: 'For managers' }).first()).toBeVisible();
   await desk.button(/^Staff & Shifts/).click();
   await desk.button('Close shift').click();
   await expect(desk.id('cash-expected')).toContainText('$120.00');
@@ -67,6 +75,37 @@ test('a clerk signs in, runs a shift and hands over, and is kept out of rooms an
   await expect(desk.sentence).toHaveText('The drawer is $5.00 short.');
   await desk.save();
   await expect(desk.id('handover')).toContainText(/Key 4 is missing.*Mai.*\$5\.00 short/);
+});
+
+test('an idle manager is locked out once there are clerks, and gets back what she typed', async ({ desk, page }) => {
+  const pinScreen = desk.text('Who is at the desk?');
+  await desk.open({ plan: 'business' });
+  await setUpManager(desk);
+  await page.clock.fastForward('06:00');
+  await addClerk(desk);
+
+  await desk.button('Add staff').click();
+  for (const name of ['Be', 'Ben']) {
+    await page.clock.fastForward('04:00');
+    await desk.field('Name').fill(name);
+  }
+  await page.clock.fastForward('05:00');
+  await expect(pinScreen).toBeVisible();
+  await expect(desk.field('Name')).toHaveCount(0);
+  await signIn(desk, 'Lan', '2580');
+  await expect(desk.field('Name')).toHaveValue('Ben');
+
+  await page.clock.fastForward('05:00');
+  await signIn(desk, 'Mai', '1234');
+  await expect(desk.text('Signed in as Mai')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await page.goto('/rooms/new');
+  await signIn(desk, 'Lan', '2580');
+  await desk.field('Room name or number').fill('Garden');
+  await page.clock.fastForward('05:00');
+  await signIn(desk, 'Lan', '2580');
+  await expect(desk.field('Room name or number')).toHaveValue('Garden');
 });
 
 test('wrong PINs wait through a restart and a changed clock, and the recovery code gets in', async ({ desk, page }) => {

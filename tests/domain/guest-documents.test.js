@@ -30,3 +30,15 @@ test('below Business a new picture is refused and leaves no file, while the old 
   await replace(undefined);
   expect([hotel.books.get('guests', ana.id).docImageUri, await fileCount()]).toEqual([undefined, 0]);
 });
+
+test('desk staff add a first picture and edit the guest, but neither remove nor replace a picture', async () => {
+  await replace(undefined);
+  await hotel.put('staff', { id: 'mai', name: 'Mai', role: 'desk', pinHash: 'unused', active: true });
+  hotel.staffId = 'mai';
+  await replace(FIRST);
+  await hotel.do(saveGuest, { ...ana, phone: '123' });
+  for (const picture of [SECOND, undefined]) {
+    expect((await hotel.refusal(() => replace(picture))).key).toBe('common.refused.managerOnly');
+  }
+  expect([await kept(), await fileCount()]).toEqual([FIRST, 1]);
+});

@@ -1,5 +1,5 @@
 const { randomBytes } = require('node:crypto');
-const { saveStaff, signIn } = require('@/lib/actions/staff');
+const { adoptRecoveryCode, findApprover, saveStaff, signIn } = require('@/lib/actions/staff');
 const { newCode } = require('@/lib/domain/text/codes');
 const { isManager } = require('@/lib/domain/staff/roles');
 const { managersToRemember, signInProfiles } = require('@/lib/domain/staff/profiles');
@@ -46,11 +46,30 @@ test.each(['123', '123456789', '12a4', 'OOOO', '', undefined])('%j is no PIN', a
 test('a recovery code sets a new PIN once, however it is typed, and is replaced', async () => {
   const typed = code.toLowerCase().replace(/-/g, ' ').replace(/0/g, 'o').replace(/1/g, 'l');
   const { recoveryCode } = await enter('owner', { code: typed, newPin: '4444' });
+  await hotel.do(adoptRecoveryCode, { staffId: 'owner', code: recoveryCode });
   expect(await refused(() => enter('owner', { pin: '2580' }))).toBe('staff.refused.wrong.pin');
   expect(await refused(() => enter('owner', { code, newPin: '5555' }))).toBe('staff.refused.wrong.code');
   expect(await refused(() => enter('mai', { code: recoveryCode, newPin: '5555' }))).toBe('staff.refused.wrong.code');
   await enter('owner', { pin: '4444' });
   await enter('owner', { code: recoveryCode, newPin: '5555' });
+});
+
+test('the old code holds until the new one has been written down, which the desk cannot say for a manager', async () => {
+  const { recoveryCode } = await save('owner', { newPin: '4444' });
+  expect(await refused(() => enter('owner', { code: recoveryCode, newPin: '5555' }))).toBe('staff.refused.wrong.code');
+  await enter('owner', { code, newPin: '5555' });
+  hotel.staffId = 'mai';
+  const adopt = () => hotel.do(adoptRecoveryCode, { staffId: 'owner', code: recoveryCode });
+  expect(await refused(adopt)).toBe('common.refused.managerOnly');
+});
+
+test('the PIN of any active manager approves, and nobody else’s', async () => {
+  await save('ben', { role: 'manager', newPin: '1111' });
+  expect([await hotel.do(findApprover, '2580'), await hotel.do(findApprover, '1111')]).toEqual(['owner', 'ben']);
+  for (const change of [{ active: false }, { active: true, role: 'desk' }]) {
+    await save('ben', change);
+    expect(await refused(() => hotel.do(findApprover, '1111'))).toBe('staff.approval.wrong');
+  }
 });
 
 test('a code survives a rename, comes with a promotion and ends with a demotion', async () => {

@@ -24,6 +24,9 @@ export function hashSecret(secret: string, salt: string): string {
   return [SCHEME, salt, hex.encode(pbkdf2(sha256, plainCode(secret), salt, { c: ROUNDS }))].join('$');
 }
 
+export const matchesHash = (typed: string, hash: string): boolean =>
+  hashSecret(typed, hash.split('$')[1] ?? '') === hash;
+
 export const isReadableHash = (hash: string): boolean => new RegExp(`^${SCHEME}\\$[^$]+\\$[0-9a-f]{64}$`).test(hash);
 
 /** What someone types to show who they are. A recovery code comes with the PIN that it sets. */
@@ -40,9 +43,7 @@ export class WrongSecret extends Refusal {}
 export function checkProof(profile: Staff, proof: Proof): void {
   const field = fieldOf(proof);
   const typed = 'code' in proof ? proof.code : proof.pin;
-  const hash = hashFor(profile, proof);
-  if (hashSecret(typed, hash.split('$')[1] ?? '') !== hash)
-    throw new WrongSecret(`staff.refused.wrong.${field}`, { field });
+  if (!matchesHash(typed, hashFor(profile, proof))) throw new WrongSecret(`staff.refused.wrong.${field}`, { field });
 }
 
 /** How long the next try must wait, in milliseconds. */

@@ -15,8 +15,13 @@ export function sortedStaff(books: Books): Staff[] {
     .sort((a, b) => Number(b.active) - Number(a.active) || ascending(foldText(a.name), foldText(b.name)));
 }
 
-const workingManagers = (books: Books): Staff[] =>
+export const workingManagers = (books: Books): Staff[] =>
   books.all('staff').filter((profile) => isActiveManager(profile) && isReadableHash(profile.pinHash));
+
+/** A manager's open profile is a risk only where somebody with fewer rights works. */
+export const locksWhenIdle = (books: Books, staffId: string | undefined): boolean =>
+  isActiveManager(books.get('staff', staffId)) &&
+  books.all('staff').some(({ active, role }) => active && role === 'desk');
 
 /** PINs are asked for, but none of them is a manager's. Only a sync, a restore or damage brings this about. */
 export const lacksManager = (books: Books): boolean => usesPins(books) && workingManagers(books).length === 0;

@@ -10,6 +10,8 @@ export const scan = {
   discard: 'Discard picture',
   document: 'Document',
   picture: 'Picture of the guest’s document',
+  enlarge: 'Enlarge picture',
+  showWhole: 'Show whole picture',
   missing: 'The picture of this document is not on this device.',
   remove: {
     action: 'Remove picture',

@@ -29,8 +29,15 @@ export const staff = {
     signIn: 'Sign in',
     forgot: 'Forgot your PIN?',
     askManager: 'If you forget your PIN, a manager can set a new one.',
+    idle: '{{name}}’s profile locked after five idle minutes. Sign in as {{name}} to carry on where you were.',
     managerLost: 'The records have no active manager. A manager listed here gets their profile back by signing in.',
     unclaimed: 'The records have no active manager, and this device knows of none. The owner should set one up now.',
+  },
+  approval: {
+    title: 'A manager’s approval',
+    pin: 'Manager’s PIN',
+    approve: 'Approve',
+    wrong: 'That is not a manager’s PIN.',
   },
   recovery: {
     code: 'Recovery code',
@@ -38,7 +45,7 @@ export const staff = {
     reset: 'Set the new PIN',
     title: 'Recovery code for {{name}}',
     message:
-      'Write it down and keep it away from the desk. It sets a new PIN if this one is forgotten. It works once, replaces any earlier code and will not be shown again.',
+      'Write it down and keep it away from the desk. It sets a new PIN if this one is forgotten. It works once and will not be shown again. Any earlier code holds until you confirm below.',
     done: 'I have written it down',
   },
   shift: {

@@ -10,6 +10,8 @@ export const scan = {
   discard: 'Descartar foto',
   document: 'Documento',
   picture: 'Foto del documento del huésped',
+  enlarge: 'Ampliar foto',
+  showWhole: 'Ver la foto entera',
   missing: 'La foto de este documento no está en este dispositivo.',
   remove: {
     action: 'Quitar foto',

@@ -30,10 +30,17 @@ export const staff = {
     signIn: 'Entrar',
     forgot: '¿Olvidaste tu PIN?',
     askManager: 'Si olvidas tu PIN, un gerente puede darte otro.',
+    idle: 'El perfil de {{name}} se bloqueó tras cinco minutos sin uso. Entra como {{name}} para seguir donde estabas.',
     managerLost:
       'Los registros no tienen ningún gerente activo. Un gerente de esta lista recupera su perfil al entrar.',
     unclaimed:
       'Los registros no tienen ningún gerente activo y este dispositivo no conoce a ninguno. El propietario debería crear uno ahora.',
+  },
+  approval: {
+    title: 'Aprobación de un gerente',
+    pin: 'PIN del gerente',
+    approve: 'Aprobar',
+    wrong: 'Ese no es el PIN de un gerente.',
   },
   recovery: {
     code: 'Código de recuperación',
@@ -41,7 +48,7 @@ export const staff = {
     reset: 'Guardar el nuevo PIN',
     title: 'Código de recuperación de {{name}}',
     message:
-      'Anótalo y guárdalo lejos de recepción. Sirve para crear otro PIN si se olvida este. Funciona una vez, sustituye a los anteriores y no se volverá a mostrar.',
+      'Anótalo y guárdalo lejos de recepción. Sirve para crear otro PIN si se olvida este. Funciona una vez y no se volverá a mostrar. El código anterior sigue valiendo hasta que confirmes abajo.',
     done: 'Ya lo anoté',
   },
   shift: {

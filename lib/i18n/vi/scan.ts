@@ -10,6 +10,8 @@ export const scan = {
   discard: 'Bỏ ảnh',
   document: 'Giấy tờ',
   picture: 'Ảnh giấy tờ của khách',
+  enlarge: 'Phóng to ảnh',
+  showWhole: 'Xem toàn bộ ảnh',
   missing: 'Ảnh của giấy tờ này không có trên thiết bị.',
   remove: {
     action: 'Xóa ảnh',

@@ -29,9 +29,16 @@ export const staff = {
     signIn: 'Đăng nhập',
     forgot: 'Quên mã PIN?',
     askManager: 'Nếu bạn quên mã PIN, quản lý có thể đặt mã mới.',
+    idle: 'Hồ sơ của {{name}} đã khóa sau năm phút không dùng. Đăng nhập lại với tên {{name}} để làm tiếp.',
     managerLost: 'Dữ liệu không còn quản lý nào đang làm. Quản lý trong danh sách này đăng nhập để lấy lại hồ sơ.',
     unclaimed:
       'Dữ liệu không còn quản lý nào đang làm và thiết bị này cũng không biết ai. Chủ cơ sở nên tạo ngay một hồ sơ.',
+  },
+  approval: {
+    title: 'Cần quản lý duyệt',
+    pin: 'Mã PIN của quản lý',
+    approve: 'Duyệt',
+    wrong: 'Đây không phải mã PIN của quản lý.',
   },
   recovery: {
     code: 'Mã khôi phục',
@@ -39,7 +46,7 @@ export const staff = {
     reset: 'Đặt mã PIN mới',
     title: 'Mã khôi phục của {{name}}',
     message:
-      'Hãy ghi lại và cất xa quầy. Mã dùng để đặt PIN mới khi quên. Mã chỉ dùng một lần, thay cho mã cũ và sẽ không hiện lại.',
+      'Hãy ghi lại và cất xa quầy. Mã dùng để đặt PIN mới khi quên. Mã chỉ dùng một lần và sẽ không hiện lại. Mã cũ vẫn dùng được cho đến khi bạn xác nhận bên dưới.',
     done: 'Tôi đã ghi lại',
   },
   shift: {
