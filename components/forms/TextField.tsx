@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useWords } from '@/lib/hooks/use-property';
+import { noteActivity } from '@/lib/stores/staff-store';
 import { useColors } from '@/lib/theme/paper-theme';
 import { RADIUS } from '@/lib/theme/tokens';
 import { Field, type FieldProps } from './Field';
@@ -41,7 +42,10 @@ function Input({ label, value, onChange, error, ...options }: Omit<TextFieldProp
       autoComplete="off"
       {...options}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        noteActivity();
+        onChange(text);
+      }}
       error={Boolean(error)}
       outlineStyle={styles.outline}
       style={[styles.input, options.multiline && styles.multiline, { backgroundColor: page }]}

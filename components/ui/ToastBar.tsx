@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   place: { alignSelf: 'center', maxWidth: WIDTH.dialog + 2 * SPACE.lg },
   bar: { marginHorizontal: SPACE.lg, marginVertical: 0, borderWidth: 1 },
   content: { marginHorizontal: 0, marginVertical: 0, paddingLeft: 14 },
-  message: { flexGrow: 1, flexBasis: 110, flexShrink: 1, paddingVertical: SPACE.md, paddingLeft: SPACE.sm },
+  message: { flexGrow: 1, flexBasis: 170, flexShrink: 1, paddingVertical: SPACE.md, paddingHorizontal: SPACE.sm },
   actions: { marginLeft: 'auto' },
 });
 

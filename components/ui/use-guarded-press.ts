@@ -1,5 +1,6 @@
 import { useCallback, useId, useLayoutEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, type GestureResponderEvent } from 'react-native';
+import { noteActivity } from '@/lib/stores/staff-store';
 
 const GUARD_MS = 600;
 const SAME_SPOT_POINTS = 8;
@@ -49,6 +50,7 @@ export function useGuardedPress(onPress: () => void, ...names: (string | undefin
     const tap = tapOf(latest.current.control, event);
     if (tap && lastTap && isStray(lastTap, tap)) return;
     lastTap = tap;
+    noteActivity();
     latest.current.onPress();
   }, []);
 }
