@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { BackupNotice } from '@/components/data/BackupNotice';
 import { ReviewNotice } from '@/components/data/ReviewNotice';
 import { AccountRow } from '@/components/folio/AccountRow';
 import { AdBanner } from '@/components/plans/AdBanner';
@@ -54,6 +55,7 @@ export function BoardScreen(): ReactElement {
             : undefined
         }
       >
+        <BackupNotice />
         <ReviewNotice />
         {hasRooms ? (
           <StatStrip

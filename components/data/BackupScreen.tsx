@@ -1,46 +1,60 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/Card';
-import { closeDialog, openDialog, showToast } from '@/components/ui/overlays';
+import { confirm } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
-import { useBackUp, useSafetyCopyAt } from '@/lib/hooks/use-backup';
-import { useWords } from '@/lib/hooks/use-property';
-import type { LastBackup } from '@/lib/stores/backup-store';
-import { JobDialog } from './JobProgress';
-import { MessageDialog } from './MessageDialog';
-import { describePictureGaps } from './picture-gaps';
+import { useBackUp } from '@/lib/hooks/use-backup';
+import { useDailyBackup } from '@/lib/hooks/use-daily-backup';
 import { RestoreRow } from './RestoreRow';
+import { SafetyCopies } from './SafetyCopies';
+import { useBackupJob } from './use-backup-job';
 import { useLastBackupText } from './use-last-backup-text';
-import { useRestoreFlow } from './use-restore-flow';
 
 export function BackupScreen(): ReactElement {
-  const { t, format } = useWords();
+  const { t } = useTranslation();
   const attempt = useAttempt();
   const backUp = useBackUp();
-  const safetyCopyAt = useSafetyCopyAt();
-  const { fromSafetyCopy } = useRestoreFlow();
+  const daily = useDailyBackup();
+  const runJob = useBackupJob();
 
-  const start = (how: LastBackup['how']): void =>
-    attempt(async () => {
-      openDialog(<JobDialog title={t('data.backup.working')} />);
-      const gaps = await backUp(how).finally(closeDialog);
-      const warning = gaps && describePictureGaps(t, gaps);
-      if (warning) openDialog(<MessageDialog title={t('data.backup.lacksPictures')} message={warning} />);
-      else if (gaps && how === 'saved') showToast({ message: t('data.backup.saved') });
+  const askToShare = (): void =>
+    confirm({
+      title: t('data.backup.share'),
+      message: `${t('data.backup.contains')} ${t('data.backup.shareWarning')}`,
+      confirmLabel: t('data.backup.shareConfirm'),
+      onConfirm: () => runJob(() => backUp('shared'), 'shared'),
+    });
+
+  const askToTurnOff = (): void =>
+    confirm({
+      title: t('data.daily.offTitle'),
+      message: t('data.daily.offMessage'),
+      confirmLabel: t('data.daily.turnOff'),
+      destructive: true,
+      onConfirm: () => attempt(async () => daily?.turnOff()),
     });
 
   return (
     <Screen title={t('data.backup.title')} subtitle={useLastBackupText()}>
-      <Text tone="neutral">{t('data.backup.about')}</Text>
+      <Text tone="neutral">{`${t('data.backup.about')} ${t('data.backup.contains')}`}</Text>
+      {!!daily?.failure && (
+        <Notice
+          tone="red"
+          message={`${t('data.daily.failed', { cause: daily.failure })} ${t('data.notice.chooseFolder')}`}
+          onPress={() => runJob(daily.turnOn)}
+        />
+      )}
       <RowGroup>
         <Row
           icon="content-save-outline"
           tone="brand"
           title={t('data.backup.save')}
           details={t('data.backup.saveDetails')}
-          onPress={() => start('saved')}
+          onPress={() => runJob(() => backUp('saved'))}
           testID="save-backup"
         />
         <Row
@@ -48,23 +62,24 @@ export function BackupScreen(): ReactElement {
           tone="brand"
           title={t('data.backup.share')}
           details={t('data.backup.shareDetails')}
-          onPress={() => start('shared')}
+          onPress={askToShare}
           testID="share-backup"
         />
-      </RowGroup>
-      <RowGroup caption={t('data.restore.caption')}>
-        <RestoreRow />
-        {safetyCopyAt !== undefined && (
+        {daily && (
           <Row
-            icon="undo-variant"
-            tone="amber"
-            title={t('data.restore.goBack')}
-            details={t('data.restore.goBackDetails', { time: format.dateTime(safetyCopyAt) })}
-            onPress={fromSafetyCopy}
-            testID="restore-safety-copy"
+            icon="calendar-sync-outline"
+            tone={daily.isOn ? 'brand' : 'neutral'}
+            title={t('data.daily.title')}
+            details={t(daily.isOn ? 'data.daily.on' : 'data.daily.off')}
+            onPress={daily.isOn ? askToTurnOff : () => runJob(daily.turnOn)}
+            testID="daily-backup"
           />
         )}
       </RowGroup>
+      <RowGroup caption={t('data.restore.caption')}>
+        <RestoreRow />
+      </RowGroup>
+      <SafetyCopies />
     </Screen>
   );
 }

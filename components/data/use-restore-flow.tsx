@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { closeDialog, openDialog, showToast } from '@/components/ui/overlays';
 import { useFailureText } from '@/components/ui/use-failure';
 import type { RestorePlan } from '@/lib/actions/backup-restore';
-import { useRestorer } from '@/lib/hooks/use-backup';
+import { useRestorer } from '@/lib/hooks/use-restore';
 import { JobDialog } from './JobProgress';
 import { MessageDialog } from './MessageDialog';
 import { RestoreDialog } from './RestoreDialog';
 
 /** Check, ask, restore, and end on the Room Board. */
-export function useRestoreFlow(): Record<'fromFile' | 'fromSafetyCopy', () => void> {
+export function useRestoreFlow(): { fromFile(): void; fromSafetyCopy(copyId: number): void } {
   const { t } = useTranslation();
   const failureText = useFailureText();
   const restorer = useRestorer();
@@ -24,27 +24,30 @@ export function useRestoreFlow(): Record<'fromFile' | 'fromSafetyCopy', () => vo
     showToast({ message: t('data.restore.done') });
   }
 
-  async function ask(makePlan: () => Promise<RestorePlan>): Promise<void> {
+  /** `release` is called once the plan is no longer needed, however that comes about. */
+  async function ask(makePlan: () => Promise<RestorePlan>, release?: () => void): Promise<void> {
     openDialog(<JobDialog title={t('data.restore.checking')} />);
-    const plan = await makePlan();
+    const plan = await makePlan().catch((error: unknown) => {
+      release?.();
+      throw error;
+    });
     let confirmed = false;
     const run = (): void => {
-      // A second run would put the restored books in the safety copy's place.
       if (confirmed) return;
       confirmed = true;
       openDialog(<JobDialog title={t('data.restore.working')} />);
-      restorer.run(plan).then(finish, refuse);
+      restorer.run(plan).then(finish, refuse).finally(release);
     };
-    openDialog(<RestoreDialog plan={plan} onConfirm={run} />);
+    openDialog(<RestoreDialog plan={plan} onConfirm={run} onGone={() => void (confirmed || release?.())} />);
   }
 
   return {
     fromFile() {
       restorer
         .chooseFile()
-        .then((file) => file && ask(() => restorer.plan(file)))
+        .then((file) => file && ask(() => restorer.plan(file), file.release))
         .catch(refuse);
     },
-    fromSafetyCopy: () => void ask(restorer.planGoingBack).catch(refuse),
+    fromSafetyCopy: (copyId) => void ask(() => restorer.planGoingBack(copyId)).catch(refuse),
   };
 }

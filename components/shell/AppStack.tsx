@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
 import { useOverlays } from '@/components/ui/overlays';
+import { useBackupChores } from '@/lib/hooks/use-daily-backup';
 import { usePlanCheck } from '@/lib/hooks/use-plans';
 import { useProperty } from '@/lib/hooks/use-property';
 import { useReminderSchedule } from '@/lib/hooks/use-reminders';
@@ -18,6 +19,7 @@ export function AppStack(): ReactElement {
   const hasProperty = useProperty() !== undefined;
   useWarmUp(hasOpenSheet);
   useBackgroundFold();
+  useBackupChores();
   usePlanCheck();
   useReminderSchedule();
   useSyncListener(hasProperty);

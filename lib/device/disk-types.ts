@@ -9,6 +9,10 @@ export interface Disk {
    * that would otherwise have to read it again.
    */
   digest(path: string, text: string): Promise<string | undefined>;
+  /** In bytes, for a file of ASCII text, and 0 if there is no such file. */
+  size(path: string): Promise<number>;
+  /** Infinity where the system does not tell. */
+  freeBytes(): Promise<number>;
   /** Creates the folders on the way. */
   write(path: string, text: string): Promise<void>;
   append(path: string, text: string): Promise<void>;

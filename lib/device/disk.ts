@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { readText } from './disk-text';
 import { DiskFullError, type Disk } from './disk-types';
 
 const SPARE_BYTES = 1_000_000;
@@ -7,9 +6,14 @@ const SPARE_BYTES = 1_000_000;
 const fileAt = (path: string): File => new File(Paths.document, path);
 const folderAt = (path: string): Directory => new Directory(Paths.document, path);
 
-function lacksRoomFor(text: string): boolean {
-  // iOS gives null when it can't tell.
-  return (Paths.availableDiskSpace ?? Infinity) < text.length + SPARE_BYTES;
+// iOS gives null when it can't tell.
+export const freeBytes = (): number => (Paths.availableDiskSpace ?? Infinity) - SPARE_BYTES;
+
+const lacksRoomFor = (text: string): boolean => freeBytes() < text.length;
+
+/** iOS refuses a whole file as text for one byte that is not UTF-8, and the rest is worth salvaging. */
+function readText(file: File): Promise<string> {
+  return file.text().catch(async () => new TextDecoder().decode(await file.bytes()));
 }
 
 async function put(path: string, text: string, append: boolean): Promise<void> {
@@ -34,6 +38,8 @@ const disk: Disk = {
     return file.exists ? readText(file) : undefined;
   },
   digest: async (path) => fileAt(path).md5 ?? undefined,
+  size: async (path) => fileAt(path).size ?? 0,
+  freeBytes: async () => freeBytes(),
   write: (path, text) => put(path, text, false),
   append: (path, text) => put(path, text, true),
   async moveFolder(from, to) {

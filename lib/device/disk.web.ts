@@ -40,6 +40,11 @@ const disk: Disk = {
     const bytes = new TextEncoder().encode(text);
     return hex.encode(new Uint8Array(await crypto.subtle.digest('SHA-1', bytes)));
   },
+  size: async (path) => (await read(path))?.length ?? 0,
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
   write: (path, text) =>
     change((files) => {
       files.delete(fileRange(path));

@@ -8,7 +8,8 @@ import type { OutgoingFile } from './save-file-types';
 /** expo-print takes margins as an option on iOS and from the CSS on Android. */
 function pageOptions(html: string): FilePrintOptions {
   const { width, height, margin } = PAGE;
-  if (Platform.OS !== 'ios') return { html: onA4(html, margin), width, height };
+  // Without textZoom, Android prints in the phone's font size.
+  if (Platform.OS !== 'ios') return { html: onA4(html, margin), width, height, textZoom: 100 };
   return { html: onA4(html, 0), width, height, margins: { top: margin, right: margin, bottom: margin, left: margin } };
 }
 

@@ -1,71 +1,64 @@
-import { makeBackup, rescueBackup, type MadeBackup, type PictureGaps } from '@/lib/actions/backup';
-import { planGoingBack, planRestore, restore, type RestorePlan } from '@/lib/actions/backup-restore';
-import { checkManager } from '@/lib/actions/desk';
+import { PinNeeded, makeBackup, rescueBackup } from '@/lib/actions/backup';
 import { openDisk } from '@/lib/device/disk';
-import { pickFile } from '@/lib/device/pick-file';
-import type { PickedFile } from '@/lib/device/pick-file-types';
 import { saveFile, shareFile } from '@/lib/device/save-file';
-import type { OnProgress } from '@/lib/storage/store-types';
-import { useJobProgress, useLastBackup, type LastBackup } from '@/lib/stores/backup-store';
+import { backupDue, isCopyOf } from '@/lib/domain/books/backup-due';
+import { findProperty } from '@/lib/domain/books/property';
+import type { Staff } from '@/lib/domain/records/staff';
+import { checkProof } from '@/lib/domain/staff/pins';
+import { useLastBackup, type LastBackup } from '@/lib/stores/backup-store';
+import { settingsLoaded } from '@/lib/stores/persisted';
+import { limitTries, useRememberedManagers } from '@/lib/stores/pin-store';
+import { trackProgress } from './job-progress';
 import { currentActor } from './use-action';
 import { useSelected } from './use-books';
+import { currentInstant } from './use-now';
 import { useStore } from './use-store';
 
-const PAINT_EVERY_MS = 100;
-
-/** Lets the screen paint, at the start and then now and again, while the job keeps the thread busy. */
-async function trackProgress(): Promise<OnProgress> {
-  let paintedAt = 0;
-  const onProgress: OnProgress = async (done) => {
-    if (Date.now() - paintedAt < PAINT_EVERY_MS) return;
-    useJobProgress.setState({ done });
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    paintedAt = Date.now();
-  };
-  await onProgress(0);
-  return onProgress;
+export interface Delivered {
+  picturesUnreadable: number;
 }
 
-/** Undefined if the user cancels. */
-async function deliver({ file, ...gaps }: MadeBackup, how: LastBackup['how']): Promise<PictureGaps | undefined> {
-  if (how === 'shared') await shareFile(file);
-  else if (!(await saveFile(file))) return undefined;
-  useLastBackup.setState({ last: { at: currentActor().now, how } });
-  return gaps;
-}
-
-export function useBackUp(): (how: LastBackup['how']) => Promise<PictureGaps | undefined> {
+/** Gives undefined if the user cancels. */
+export function useBackUp(): (how: LastBackup['how']) => Promise<Delivered | undefined> {
   const store = useStore();
-  return async (how) => deliver(await makeBackup(store, currentActor(), await trackProgress()), how);
-}
-
-/** Needs no provider and no open store. */
-export async function backUpFromFiles(how: LastBackup['how']): Promise<PictureGaps | undefined> {
-  return deliver(await rescueBackup(await openDisk(), currentActor(), await trackProgress()), how);
-}
-
-interface Restorer {
-  chooseFile(): Promise<PickedFile | undefined>;
-  plan(file: PickedFile): Promise<RestorePlan>;
-  planGoingBack(): Promise<RestorePlan>;
-  run(plan: RestorePlan): Promise<void>;
-}
-
-export function useRestorer(): Restorer {
-  const store = useStore();
-  return {
-    async chooseFile() {
-      checkManager({ books: store.books, staffId: currentActor().staffId });
-      // Any type, since a backup that came by mail or chat is often no longer labelled as JSON.
-      return pickFile('*/*');
-    },
-    plan: async (file) => planRestore(store, currentActor(), file, await trackProgress()),
-    planGoingBack: () => trackProgress().then(() => planGoingBack(store, currentActor())),
-    run: async (plan) => restore(store, currentActor(), plan, await trackProgress()),
+  return async (how) => {
+    const actor = currentActor();
+    const propertyId = findProperty(store.books)?.id;
+    const file = await makeBackup(store, actor, await trackProgress());
+    if (how === 'shared') await shareFile(file);
+    else if (!(await saveFile(file))) return undefined;
+    useLastBackup.setState({ last: { at: actor.now, propertyId, how } });
+    return file.content;
   };
 }
 
-export function useSafetyCopyAt(): string | undefined {
-  const store = useStore();
-  return useSelected(() => store.safetyCopyAt);
+export interface ManagerPin {
+  manager: Staff;
+  pin: string;
+}
+
+/** Needs no provider and no open store. Where a PIN is needed first, it saves nothing and says whose would do. */
+export async function backUpFromFiles(proof?: ManagerPin): Promise<Delivered | { managers: Staff[] } | undefined> {
+  await settingsLoaded().catch(() => undefined);
+  if (proof) await limitTries(proof.manager.pinHash, 'pin', async () => checkProof(proof.manager, proof));
+  const actor = { ...currentActor(), approvedBy: proof?.manager.id };
+  const remembered = useRememberedManagers.getState().managers;
+  try {
+    const file = await rescueBackup(await openDisk(), actor, remembered, await trackProgress());
+    return (await saveFile(file)) ? file.content : undefined;
+  } catch (error) {
+    if (error instanceof PinNeeded) return { managers: error.managers };
+    throw error;
+  }
+}
+
+/** Undefined until this device has backed up the property that is open. */
+export function useOwnLastBackup(): LastBackup | undefined {
+  const { last } = useLastBackup();
+  return useSelected((books) => (last && isCopyOf(books, last) ? last : undefined));
+}
+
+export function useBackupDue(): ReturnType<typeof backupDue> {
+  const { last } = useLastBackup();
+  return useSelected((books) => backupDue(books, last, currentInstant()));
 }

@@ -28,7 +28,7 @@ export function useLogo(name: string | undefined): string | undefined {
 /** A data URI, or undefined if the user cancels. */
 export async function chooseLogo(): Promise<string | undefined> {
   const file = await pickFile('image/*');
-  return file && shrinkImage(file.uri, { maxSide: LOGO_SIDE, format: 'png' });
+  return file && shrinkImage(file.uri, { maxSide: LOGO_SIDE, format: 'png' }).finally(file.release);
 }
 
 export const useCurrencyLocked = (): boolean => useSelected(isCurrencyLocked);
@@ -49,7 +49,7 @@ export function useSaveBusiness(): (details: BusinessDetails, newLogo?: string) 
 
 function readInvoiceSettings(books: Books): InvoiceSettings {
   const { defaultRate = 0, pricesIncludeTax = false, label = '' } = books.all('taxSettings')[0] ?? {};
-  const { sequence } = nextNumber(books, { ...currentNumbering(), deviceId: currentActor().deviceId });
+  const { sequence } = nextNumber(books, { ...currentNumbering(books), deviceId: currentActor().deviceId });
   const { invoicePrefix } = propertyOf(books);
   return { defaultRate, pricesIncludeTax, label, invoicePrefix, nextInvoiceNo: sequence };
 }
@@ -57,4 +57,6 @@ function readInvoiceSettings(books: Books): InvoiceSettings {
 export const useInvoiceSettings = (): InvoiceSettings => useBooks(readInvoiceSettings);
 
 export const useSaveInvoiceSettings = (): BoundAction<InvoiceSettings, string> =>
-  useAction((desk, settings: InvoiceSettings) => saveInvoiceSettings(desk, { ...settings, ...currentNumbering() }));
+  useAction((desk, settings: InvoiceSettings) =>
+    saveInvoiceSettings(desk, { ...settings, ...currentNumbering(desk.books) }),
+  );

@@ -22,8 +22,9 @@ export function useInvoiceText(): (invoice: InvoiceContent) => InvoiceText {
 }
 
 export function useIssueInvoice(): (folioId: string) => Promise<Invoice> {
+  const store = useStore();
   const issue = useAction(issueInvoice);
-  return (folioId) => issue.run({ folioId, ...currentNumbering() });
+  return (folioId) => issue.run({ folioId, ...currentNumbering(store.books) });
 }
 
 /** True only where a file is known to have been saved. */
@@ -34,7 +35,7 @@ export function usePrintInvoice(): (invoice: Invoice, how: 'share' | 'save') => 
   return async ({ snapshot, ...invoice }, how) => {
     if (!snapshot) throw new Refusal('invoices.noCopy');
     try {
-      await rememberPrinted(invoice.sequence ?? 0);
+      await rememberPrinted(store.books, invoice.sequence);
       const logo = await readLogo(store, snapshot.business.logoUri);
       const document = invoiceDocument(t, textOf({ ...invoice, snapshot }), logo);
       return await (how === 'save' ? savePdf(document) : sharePdf(document).then(() => false));

@@ -1,14 +1,16 @@
-import type { PickedFile } from '@/lib/device/pick-file-types';
+import { checkRoom } from '@/lib/device/disk-space';
 import { createBooks } from '@/lib/domain/books/books';
+import { sumOf } from '@/lib/domain/money/arithmetic';
 import { instant } from '@/lib/domain/records/fields';
 import type { Row, TableName, Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { isKnownZone } from '@/lib/domain/time/zone';
-import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_MB, inSteps } from './backup-format';
-import { parseBackup, type BackupParts } from './backup-parse';
+import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_GB } from './backup-format';
+import { parseBackup, type BackupFile, type BackupParts } from './backup-parse';
 import { UNKNOWN_TABLE, isTableName, toQuarantine, type Damage } from './damage';
 import { isObject } from './json';
-import { isPicture } from './pictures';
+import { pictureNames } from './pictures';
+import { partOf } from './progress';
 import { checkRows, rawText } from './salvage';
 import type { Contents, OnProgress, StoreEnv } from './store-types';
 
@@ -16,7 +18,13 @@ export interface Backup extends Contents {
   createdAt: string | undefined;
   /** How many rows this reading set aside. They are in `tables.quarantine`, with those set aside before. */
   damagedRows: number;
+  /** How many pictures its records name that the file does not hold. */
+  picturesMissing: number;
+  /** The file no longer holds what the app wrote. */
+  isChanged: boolean;
 }
+
+const ROWS_PER_STEP = 2000;
 
 async function checkTables(parts: BackupParts, damage: Damage[], onProgress?: OnProgress): Promise<Tables> {
   const sound = new Map<TableName, Map<string, Row>>();
@@ -36,7 +44,16 @@ async function checkTables(parts: BackupParts, damage: Damage[], onProgress?: On
       );
     }
   };
-  await inSteps(parts.tables, checkSlice, onProgress);
+  const total = sumOf(parts.tables, ([, candidates]) => candidates.length);
+  let done = 0;
+  for (const [table, candidates] of parts.tables) {
+    for (let start = 0; start < candidates.length; start += ROWS_PER_STEP) {
+      const slice = candidates.slice(start, start + ROWS_PER_STEP);
+      checkSlice(table, slice);
+      done += slice.length;
+      await onProgress?.(done / total);
+    }
+  }
   return Object.fromEntries(Array.from(sound, ([table, rows]) => [table, [...rows.values()]]));
 }
 
@@ -49,16 +66,9 @@ function checkCounts({ counts, tables }: BackupParts, damage: Damage[]): void {
   }
 }
 
-function checkPictures(parts: BackupParts, damage: Damage[]): Contents['pictures'] {
-  const pictures = new Map<string, string>();
-  for (const entry of parts.pictures) {
-    if (isObject(entry) && typeof entry.name === 'string' && typeof entry.data === 'string' && isPicture(entry.data)) {
-      pictures.set(entry.name, entry.data);
-    } else {
-      damage.push({ table: 'guests', raw: rawText(entry), reason: 'picture' });
-    }
-  }
-  return pictures;
+function countMissingPictures(tables: Tables, parts: BackupParts): number {
+  const held = new Set(parts.pictureNames);
+  return pictureNames({ all: (table) => tables[table] ?? [] }).filter((name) => !held.has(name)).length;
 }
 
 function checkProperty({ property: [property, ...others] = [] }: Tables, parts: BackupParts, damage: Damage[]): void {
@@ -72,30 +82,28 @@ function checkProperty({ property: [property, ...others] = [] }: Tables, parts: 
   }
 }
 
+/** Refuses a file unread, if it is over the limit or there is no room to restore it. */
+export function checkBackupSize({ size }: BackupFile, freeBytes: number): void {
+  if (size > BACKUP_LIMIT_BYTES) throw new Refusal('data.restore.tooLarge', { values: { limit: BACKUP_LIMIT_GB } });
+  checkRoom(size, freeBytes);
+}
+
 /** Checks a backup file and changes nothing. Refuses, by its cause, a file that can't be restored. */
-export async function readBackup(
-  file: Pick<PickedFile, 'size' | 'text'>,
-  env: StoreEnv,
-  onProgress?: OnProgress,
-): Promise<Backup> {
-  if (file.size > BACKUP_LIMIT_BYTES) {
-    throw new Refusal('data.restore.tooLarge', { values: { limit: BACKUP_LIMIT_MB } });
-  }
+export async function readBackup(file: BackupFile, env: StoreEnv, onProgress?: OnProgress): Promise<Backup> {
   await onProgress?.(0);
-  const text = await file.text().catch(() => {
-    throw new Refusal('data.restore.unreadable');
-  });
-  const parts = parseBackup(text);
+  const parts = await parseBackup(file, partOf(onProgress, 0, 0.7));
   const damage: Damage[] = [];
-  const tables = await checkTables(parts, damage, onProgress);
+  const tables = await checkTables(parts, damage, partOf(onProgress, 0.7, 1));
   checkCounts(parts, damage);
   checkProperty(tables, parts, damage);
-  const pictures = checkPictures(parts, damage);
-  const setAside = toQuarantine(damage, createBooks({ stays: tables.stays, bikeRentals: tables.bikeRentals }), env);
+  const folios = createBooks({ stays: tables.stays, bikeRentals: tables.bikeRentals });
+  const setAside = toQuarantine([...damage, ...parts.damagedPictures], folios, env);
   return {
     tables: { ...tables, quarantine: [...(tables.quarantine ?? []), ...setAside] },
-    pictures,
+    pictures: parts.pictures,
     createdAt: instant.safeParse(parts.createdAt).data,
     damagedRows: setAside.length,
+    picturesMissing: countMissingPictures(tables, parts),
+    isChanged: !(parts.matchesChecksum ?? (!parts.salvaged && setAside.length === 0)),
   };
 }

@@ -1,68 +1,104 @@
+import type { SlicedContent } from '@/lib/device/save-file-types';
 import type { Books } from '@/lib/domain/books/books';
+import { sumOf } from '@/lib/domain/money/arithmetic';
 import { TABLE_NAMES, contentOf, type Row, type TableName } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_MB, BACKUP_VERSION, inSteps } from './backup-format';
-import { arrayOfLines } from './json';
+import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_GB, BACKUP_VERSION, BackupChecksum, SLICE_BYTES } from './backup-format';
 import { pictureNames } from './pictures';
-import type { OnProgress, Pictures } from './store-types';
+import type { OnProgress, Store } from './store-types';
 
-export interface WrittenBackup {
-  text: string;
-  /** The oldest pictures, which would have taken the file past the limit. */
-  picturesLeftOut: number;
+export interface BackupContent extends SlicedContent {
+  /** Known once the slices have been taken. */
   picturesUnreadable: number;
 }
 
-interface Options {
-  onProgress?: OnProgress;
-  limitBytes?: number;
+type Snapshot = [TableName, Row[]][];
+
+const rowsToBackUp = (books: Books): Snapshot => TABLE_NAMES.map((table) => [table, books.all(table)]);
+
+const SAMPLED_ROWS = 100;
+const ROWS_PER_RUN = 200;
+
+function estimateBytes(rows: Row[]): number {
+  const stride = Math.ceil(rows.length / SAMPLED_ROWS);
+  const sample = rows.filter((_, index) => index % stride === 0);
+  return stride * sumOf(sample, (row) => contentOf(row).length + ',\n'.length);
 }
 
-/** More than the version, the date, the counts, the table names and the brackets take. */
-const FRAME_BYTES = 2000;
+function checkSize(bytes: number): void {
+  if (bytes > BACKUP_LIMIT_BYTES) throw new Refusal('data.backup.tooLarge', { values: { limit: BACKUP_LIMIT_GB } });
+}
 
-const sizeOf = (lines: string): number => new TextEncoder().encode(lines).length + ',\n'.length;
+/** The document in runs of text. Each row and picture has a line, so that damage to one leaves the others readable. */
+async function* textOf(snapshot: Snapshot, pictures: AsyncIterable<object>, createdAt: Date): AsyncGenerator<string> {
+  const checksum = new BackupChecksum();
+  const json = (name: string, value: unknown): string => {
+    checksum.add(name, value);
+    return JSON.stringify(value);
+  };
+  const field = (name: string, value: unknown): string => `"${name}": ${json(name, value)}`;
+  const lineBreak = (index: number): string => (index === 0 ? '\n' : ',\n');
 
-export async function writeBackup(
-  { books, pictures }: { books: Books; pictures: Pictures },
+  const counts = Object.fromEntries(snapshot.map(([table, rows]) => [table, rows.length]));
+  yield `{${field('version', BACKUP_VERSION)}, ${field('createdAt', createdAt.toISOString())},\n`;
+  yield `${field('counts', counts)},\n"tables": {`;
+  for (const [place, [table, rows]] of snapshot.entries()) {
+    yield `${lineBreak(place)}"${table}": [`;
+    for (let start = 0; start < rows.length; start += ROWS_PER_RUN) {
+      const lines = rows.slice(start, start + ROWS_PER_RUN).map((row) => json(table, { ...row, seq: undefined }));
+      yield lineBreak(start) + lines.join(',\n');
+    }
+    yield '\n]';
+  }
+  yield '\n},\n"pictures": [';
+  let written = 0;
+  for await (const picture of pictures) yield lineBreak(written++) + json('pictures', picture);
+  yield `\n],\n"checksum": "${checksum.toString()}"\n}\n`;
+}
+
+/** The books as they are now, ready to be written. Refuses at once if they are too large for a backup. */
+export async function prepareBackup(
+  { books, pictures }: Pick<Store, 'books' | 'pictures'>,
   createdAt: Date,
-  { onProgress, limitBytes = BACKUP_LIMIT_BYTES }: Options = {},
-): Promise<WrittenBackup> {
+  onProgress?: OnProgress,
+): Promise<BackupContent> {
   // Taken before the first pause, so that a commit made meanwhile is wholly left out.
-  const snapshot = TABLE_NAMES.map((table): [TableName, Row[]] => [table, books.all(table)]);
+  const snapshot = rowsToBackUp(books);
   const names = pictureNames(books);
 
-  const slices = new Map(TABLE_NAMES.map((table): [TableName, string[]] => [table, []]));
-  let room = limitBytes - FRAME_BYTES;
-  const addSlice = (table: TableName, rows: Row[]): void => {
-    const lines = rows.map(contentOf).join(',\n');
-    slices.get(table)?.push(lines);
-    room -= sizeOf(lines);
-    if (room < 0) throw new Refusal('data.backup.tooLarge', { values: { limit: BACKUP_LIMIT_MB } });
-  };
-  await inSteps(snapshot, addSlice, onProgress && ((done) => onProgress(names.length > 0 ? done / 2 : done)));
-
-  const pictureLines: string[] = [];
-  let picturesUnreadable = 0;
-  for (const [index, name] of names.entries()) {
-    const data = await pictures.read(name);
-    if (data) {
-      const line = JSON.stringify({ name, data });
-      room -= sizeOf(line);
-      if (room < 0) break;
-      pictureLines.push(line);
-    } else picturesUnreadable++;
-    await onProgress?.(0.5 + (index + 1) / names.length / 2);
+  let size = sumOf(snapshot, ([, rows]) => estimateBytes(rows));
+  for (const name of names) {
+    size += await pictures.size(name);
+    checkSize(size);
+    await onProgress?.(0);
   }
 
-  const text = [
-    `{"version": ${BACKUP_VERSION}, "createdAt": "${createdAt.toISOString()}",`,
-    `"counts": ${JSON.stringify(Object.fromEntries(snapshot.map(([table, rows]) => [table, rows.length])))},`,
-    '"tables": {',
-    Array.from(slices, ([table, lines]) => `"${table}": ${arrayOfLines(lines)}`).join(',\n'),
-    '},',
-    `"pictures": ${arrayOfLines(pictureLines)}`,
-    '}\n',
-  ].join('\n');
-  return { text, picturesUnreadable, picturesLeftOut: names.length - pictureLines.length - picturesUnreadable };
+  async function* readPictures(): AsyncGenerator<object> {
+    content.picturesUnreadable = 0;
+    for (const name of names) {
+      const data = await pictures.read(name);
+      if (data) yield { name, data };
+      else content.picturesUnreadable++;
+    }
+  }
+
+  async function* slices(): AsyncGenerator<Uint8Array> {
+    let written = 0;
+    let waiting = '';
+    const takeSlice = (): Uint8Array => {
+      const bytes = new TextEncoder().encode(waiting);
+      waiting = '';
+      checkSize((written += bytes.length));
+      return bytes;
+    };
+    for await (const text of textOf(snapshot, readPictures(), createdAt)) {
+      waiting += text;
+      if (waiting.length >= SLICE_BYTES) yield takeSlice();
+      await onProgress?.(Math.min(1, written / Math.max(1, size)));
+    }
+    yield takeSlice();
+  }
+
+  const content = { size, slices, picturesUnreadable: 0 };
+  return content;
 }

@@ -34,9 +34,16 @@ export function parentOf(current: Generation, all: Generation[]): Generation | u
   return all.find(({ number, origin }) => number === current.number - 1 && origin === current.origin);
 }
 
-/** The books as they were before the last restore. */
-export function safetyCopyOf(current: Generation, all: Generation[]): Generation | undefined {
-  return all.find(({ number }) => number === current.origin - 1);
+/** The last generation of each set of books that a restore replaced, newest first. */
+export function replacedGenerations(current: Generation, all: Generation[]): Generation[] {
+  return all.filter(({ origin }, index) => origin < current.origin && origin !== all[index - 1]?.origin);
+}
+
+/** Moves it out of the way first, so that half of one is never found. */
+export async function removeGeneration(disk: Disk, generation: Generation): Promise<void> {
+  await disk.remove(SCRATCH);
+  await disk.moveFolder(folderOf(generation), SCRATCH);
+  await disk.remove(SCRATCH);
 }
 
 /** No amount can be read without the property's currency, so its row is kept twice. */
@@ -62,7 +69,7 @@ async function writeScratch(disk: Disk, books: Books, head: Omit<Manifest, 'tabl
 
 async function removeOlder(disk: Disk, current: Generation): Promise<void> {
   const all = await listGenerations(disk);
-  const kept = [parentOf(current, all), safetyCopyOf(current, all)];
+  const kept = [parentOf(current, all), ...replacedGenerations(current, all)];
   for (const generation of all) {
     if (generation.number < current.number && !kept.includes(generation)) await disk.remove(folderOf(generation));
   }

@@ -2,7 +2,7 @@ import type { Disk } from '@/lib/device/disk-types';
 import type { Books } from '@/lib/domain/books/books';
 import type { Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import type { Contents, Pictures, Store, StoreEnv } from './store-types';
+import type { Contents, OnProgress, Pictures, Store, StoreEnv } from './store-types';
 import { refuseWrite } from './write-failure';
 
 const FOLDER = 'pictures';
@@ -28,6 +28,7 @@ export function openPictures(disk: Disk, env: StoreEnv): Pictures {
       const dataUri = isPictureName(name) ? await disk.read(pathOf(name)).catch(() => undefined) : undefined;
       return dataUri && isPicture(dataUri) ? dataUri : undefined;
     },
+    size: async (name) => (isPictureName(name) ? disk.size(pathOf(name)).catch(() => 0) : 0),
     async remove(name) {
       if (isPictureName(name)) await disk.remove(pathOf(name));
     },
@@ -35,7 +36,7 @@ export function openPictures(disk: Disk, env: StoreEnv): Pictures {
 }
 
 /** The pictures that records name: logos, then documents from the newest, then those of set-aside rows. */
-export function pictureNames(books: Books): string[] {
+export function pictureNames(books: Pick<Books, 'all'>): string[] {
   const guests = books.all('guests').filter((guest) => guest.docImageUri);
   const names = [
     ...books.all('property').map((property) => property.logoUri),
@@ -59,9 +60,16 @@ export async function discardUnused(
  * Writes a restore's pictures without touching any that the present books use. One whose name is unsafe,
  * or taken by another picture, gets a new name, and the tables that come back use it.
  */
-export async function placePictures(disk: Disk, { tables, pictures }: Contents, env: StoreEnv): Promise<Tables> {
+export async function placePictures(
+  disk: Disk,
+  { tables, pictures }: Contents,
+  env: StoreEnv,
+  onProgress?: OnProgress,
+): Promise<Tables> {
   const renamed = new Map<string | undefined, string>();
-  for (const [name, dataUri] of pictures) {
+  let placed = 0;
+  for await (const [name, dataUri] of pictures) {
+    await onProgress?.(placed++ / pictures.size);
     const present = isPictureName(name) ? await disk.read(pathOf(name)) : '';
     if (present === dataUri) continue;
     if (present !== undefined) renamed.set(name, env.newId());

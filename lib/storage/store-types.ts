@@ -15,14 +15,25 @@ export interface Pictures {
   save(dataUri: string, name?: string): Promise<string>;
   /** Undefined for one that is missing, damaged or unreadable. */
   read(name: string): Promise<string | undefined>;
+  /** In bytes, and 0 for one that is missing. */
+  size(name: string): Promise<number>;
   remove(name: string): Promise<void>;
 }
+
+type NamedPicture = [name: string, dataUri: string];
 
 /** Everything that a restore puts in place. The rows have been validated. */
 export interface Contents {
   tables: Tables;
-  /** Data URIs by name. */
-  pictures: Map<string, string>;
+  /** One at a time, since all of them may not fit in memory. `size` is how many there are. */
+  pictures: (Iterable<NamedPicture> | AsyncIterable<NamedPicture>) & { size: number };
+}
+
+/** Books that a restore replaced. */
+export interface SafetyCopy {
+  id: number;
+  propertyName: string;
+  replacedAt: string;
 }
 
 export interface Store {
@@ -34,8 +45,6 @@ export interface Store {
   readonly epoch: string;
   /** The number of the last commit. */
   readonly seq: number;
-  /** When a restore replaced the books that are kept as the safety copy, if there is one. */
-  readonly safetyCopyAt: string | undefined;
   readonly pictures: Pictures;
   subscribe(listener: () => void): () => void;
   /**
@@ -44,9 +53,13 @@ export interface Store {
    * Rejects, with nothing changed, if `decide` throws or the write fails.
    */
   commit(decide: (books: Books) => Changes): Promise<void>;
-  /** Replaces everything, or nothing, with what `decide` gives. What was there becomes the safety copy. */
+  /** Replaces everything, or nothing, with what `decide` gives. What was there becomes a safety copy. */
   replace(decide: (books: Books) => Contents, onProgress?: OnProgress): Promise<void>;
   /** Folds a long journal into the tables. Commits wait for it, so it is for when nobody is at the desk. */
   foldIfDue(): Promise<void>;
-  readSafetyCopy(): Promise<Contents>;
+  freeBytes(): Promise<number>;
+  /** Newest first. */
+  safetyCopies(): Promise<SafetyCopy[]>;
+  readSafetyCopy(id: number): Promise<Contents>;
+  deleteSafetyCopy(id: number): Promise<void>;
 }

@@ -3,18 +3,12 @@ import { createBooks } from '@/lib/domain/books/books';
 import { TABLE_NAMES, type Changes, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import type { Damage } from './damage';
-import {
-  folderOf,
-  journalPath,
-  listGenerations,
-  safetyCopyOf,
-  writeGeneration,
-  writeSpareProperty,
-} from './generations';
+import { folderOf, journalPath, writeGeneration, writeSpareProperty } from './generations';
 import { ABANDONED, journalLine } from './journal';
-import { loadGeneration, tablesOf } from './load';
-import { openPictures, pictureNames, placePictures, removePicturesExcept } from './pictures';
+import { openPictures, placePictures } from './pictures';
+import { partOf } from './progress';
 import { FOLD_AT, fold, recover } from './recover';
+import { openSafetyCopies } from './safety-copies';
 import { checkRow } from './salvage';
 import type { Contents, OnProgress, Store, StoreEnv } from './store-types';
 import { refuseWrite } from './write-failure';
@@ -87,30 +81,33 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
     }
   }
 
-  async function replace(contents: Contents, onProgress?: OnProgress): Promise<void> {
-    const before = state.books;
+  const copies = openSafetyCopies(disk, env, () => state);
+
+  async function switchTo(contents: Contents, onProgress?: OnProgress): Promise<void> {
     const number = state.generation.number + 1;
     const generation = { number, origin: number };
-    const safetyCopyAt = before.count('property') > 0 ? env.now().toISOString() : undefined;
-    const head = { epoch: env.newId(), seq: state.seq + 1, safetyCopyAt };
-    const tables = await placePictures(disk, contents, env).catch(refuseWrite);
+    const head = { epoch: env.newId(), seq: state.seq + 1, safetyCopyAt: env.now().toISOString() };
+    const picturesShare = contents.pictures.size > 1 ? 0.7 : 0;
+    const tables = await placePictures(disk, contents, env, partOf(onProgress, 0, picturesShare));
     const books = createBooks(mapRows(tables, (row) => ({ ...row, seq: head.seq })));
-    await writeGeneration(disk, generation, books, head, onProgress).catch(refuseWrite);
+    await writeGeneration(disk, generation, books, head, partOf(onProgress, picturesShare, 1));
     state = { ...head, generation, books, journalLength: 0, journalEndsOpen: false };
-    await removePicturesExcept(disk, [...pictureNames(books), ...pictureNames(before)]).catch(() => undefined);
+  }
+
+  async function replace(contents: Contents, onProgress?: OnProgress): Promise<void> {
+    const before = state;
+    try {
+      await copies.beforeRestore();
+      await switchTo(contents, onProgress).catch(refuseWrite);
+      await copies.dropRepeats(before).catch(() => undefined);
+    } finally {
+      await copies.sweepPictures().catch(() => undefined);
+    }
     announce();
   }
 
   async function foldIfDue(): Promise<void> {
     if (state.journalLength >= FOLD_AT.whenIdle) state = await fold(disk, state);
-  }
-
-  async function readSafetyCopy(): Promise<Contents> {
-    const all = await listGenerations(disk);
-    const generation = safetyCopyOf(state.generation, all);
-    const books = generation && (await loadGeneration(disk, generation, all, env).catch(refuseOpening)).books;
-    if (!books?.count('property')) throw new Refusal('data.restore.noSafetyCopy');
-    return { tables: tablesOf(books), pictures: new Map() };
   }
 
   return {
@@ -126,9 +123,6 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
     get seq() {
       return state.seq;
     },
-    get safetyCopyAt() {
-      return state.safetyCopyAt;
-    },
     pictures: openPictures(disk, env),
     subscribe(listener) {
       listeners.add(listener);
@@ -137,6 +131,9 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
     commit: (decide) => inTurn(() => commit(decide(state.books))),
     replace: (decide, onProgress) => inTurn(() => replace(decide(state.books), onProgress)),
     foldIfDue: () => inTurn(foldIfDue),
-    readSafetyCopy: () => inTurn(readSafetyCopy),
+    freeBytes: () => disk.freeBytes(),
+    safetyCopies: () => inTurn(copies.list),
+    readSafetyCopy: (id) => inTurn(() => copies.read(id).catch(refuseOpening)),
+    deleteSafetyCopy: (id) => inTurn(() => copies.remove(id)),
   };
 }

@@ -17,11 +17,11 @@ beforeEach(() => {
 
 afterEach(() => expect(device.files('/cache/Print')).toEqual([]));
 
-test('the page is A4, with its margin applied once', async () => {
+test('the page is A4, with its margin applied once, whatever the phone’s font size', async () => {
   await sharePdf(invoice);
-  const [{ html, width, height, margins }] = printer.jobs;
+  const [{ html, width, height, zoom, margins }] = printer.jobs;
   const cssMargin = Number(/margin: (\d+)pt/.exec(html)[1]);
-  expect([width, height]).toEqual([595, 842]);
+  expect([width, height, zoom]).toEqual([595, 842, 100]);
   for (const side of ['top', 'right', 'bottom', 'left']) expect(cssMargin + (margins?.[side] ?? 0)).toBe(40);
 });
 

@@ -1,4 +1,3 @@
-const { makeBackup } = require('@/lib/actions/backup');
 const { planGoingBack, planRestore, restore } = require('@/lib/actions/backup-restore');
 const { saveBusiness } = require('@/lib/actions/business');
 const { issueInvoice, saveInvoiceSettings } = require('@/lib/actions/invoices');
@@ -6,8 +5,7 @@ const { invoiceText } = require('@/lib/documents/invoice-text');
 const { readInvoices } = require('@/lib/domain/invoices/snapshots');
 const { propertyOf } = require('@/lib/domain/books/property');
 const { i18n } = require('@/lib/i18n');
-const { asFile } = require('../storage/sample');
-const { writeBackup } = require('@/lib/storage/backup-write');
+const { asFile, backupText } = require('../storage/sample');
 const { openHotel } = require('../support/hotel');
 
 const SETTINGS = { defaultRate: 10, pricesIncludeTax: false, label: 'VAT', invoicePrefix: 'INV-', nextInvoiceNo: 1 };
@@ -25,7 +23,7 @@ async function openDesk({ settings, ...options } = {}) {
     return invoice;
   }
   const issueAnother = async () => (await issue(await hotel.walkIn())).number;
-  const backUp = async () => (await makeBackup(hotel.store, hotel.actor)).file.content;
+  const backUp = () => backupText(hotel.store);
   const restoreFrom = async (text) =>
     restore(hotel.store, hotel.actor, await planRestore(hotel.store, hotel.actor, asFile(text)));
   return { hotel, device, stay, configure, issue, issueAnother, backUp, restoreFrom };
@@ -162,5 +160,5 @@ test('a backup keeps the logo of an issued invoice after the property has droppe
   await setLogo(await hotel.store.pictures.save(logo));
   await issue();
   await setLogo(undefined);
-  expect((await writeBackup(hotel.store, new Date())).text).toContain(logo);
+  expect(await backupText(hotel.store)).toContain(logo);
 });

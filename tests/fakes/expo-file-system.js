@@ -1,7 +1,8 @@
 /**
  * expo-file-system 57 in memory, after its Swift and Kotlin source. Where the two differ it takes the stricter:
  * writes are not atomic, a write needs its folder, `text()` rejects bytes that are not UTF-8, a move with
- * `overwrite` deletes first, and a folder is deleted one entry at a time. Tests steer it through `device`.
+ * `overwrite` deletes first, a folder is deleted one entry at a time, a path with a square bracket is refused, and one
+ * call can't read or write more than Android's heap holds. Tests steer it through `device`.
  */
 const { Buffer, isUtf8 } = require('node:buffer');
 const { createHash } = require('node:crypto');
@@ -22,6 +23,12 @@ const device = {
       /** The paths that the pickers give. Undefined is a cancel. */
       pickedFile: undefined,
       pickedFolder: '/picked',
+      pickerFailure: undefined,
+      /** Android names the user's files, under /picked, by content URIs. iOS hands over a copy of a picked file. */
+      isAndroid: false,
+      /** Some of Android's providers put an id in a file's URI, so that its name can't be told. */
+      listsIds: false,
+      heapBytes: 60e6,
       steps: 0,
       fault: undefined,
       dead: false,
@@ -56,6 +63,20 @@ function step(apply, length = 1) {
   throw new Error('Input/output error');
 }
 
+const isUsers = (path) => path.startsWith('/picked');
+const uriOf = (path) => `${device.isAndroid && isUsers(path) ? 'content' : 'file'}://${encodeURI(path)}`;
+
+function inHeap(bytes) {
+  if (bytes.length > device.heapBytes) throw new Error('java.lang.OutOfMemoryError');
+  return bytes;
+}
+
+function pick(path) {
+  if (device.pickerFailure) throw device.pickerFailure;
+  if (!path) throw new Error(`${device.isAndroid ? 'The file picker' : 'File picking'} was cancelled by the user`);
+  return path;
+}
+
 function needParent(path) {
   if (!isFolder(posix.dirname(path))) throw new Error(`No such folder for ${path}`);
 }
@@ -72,11 +93,12 @@ function removeTree(path) {
 
 class Entry {
   constructor(...parts) {
-    const paths = parts.map((part) => part.path ?? (part.startsWith('file://') ? decodeURI(part.slice(7)) : part));
+    const paths = parts.map((part) => part.path ?? (part.includes('://') ? decodeURI(part.split('://')[1]) : part));
     this.path = posix.resolve(posix.join(...paths));
+    if (/[[\]^]/.test(this.path) && !isUsers(this.path)) throw new Error('Illegal character in path');
   }
   get name() {
-    return posix.basename(this.path);
+    return device.listsIds && isUsers(this.path) ? `msf:${this.path.length}` : posix.basename(this.path);
   }
   get parentDirectory() {
     return new Directory(posix.dirname(this.path));
@@ -92,6 +114,8 @@ class Entry {
     needParent(target);
     if (entryAt(target) && !overwrite) throw new Error(`${target} already exists`);
     if (entryAt(target)) removeTree(target);
+    // Into the user's folder it is a copy, which can stop halfway.
+    if (isUsers(target)) new File(target).store(this.read());
     step(() => {
       for (const path of [this.path, ...below(this.path)]) {
         device.entries.set(target + path.slice(this.path.length), device.entries.get(path));
@@ -103,19 +127,26 @@ class Entry {
   async move(destination, { overwrite } = {}) {
     this.path = this.relocate(destination, overwrite, false);
   }
+  rename(name) {
+    this.path = this.relocate(new File(this.parentDirectory, name), false, false);
+  }
   async copy(destination, { overwrite } = {}) {
     this.relocate(destination, overwrite, true);
   }
 }
 
 class File extends Entry {
-  static async pickFileAsync() {
-    return device.pickedFile
-      ? { result: new File(device.pickedFile), canceled: false }
-      : { result: null, canceled: true };
+  static async pickFileAsync(options, mimeType) {
+    // Only the older overload, which takes a type, lets an error through.
+    if (mimeType === undefined) {
+      const result = await File.pickFileAsync(options, '*/*').catch(() => null);
+      return { result, canceled: result === null };
+    }
+    const picked = new File(pick(device.pickedFile));
+    return device.isAndroid ? picked : new File(picked.relocate(Paths.cache, true, true));
   }
   get uri() {
-    return `file://${encodeURI(this.path)}`;
+    return uriOf(this.path);
   }
   get exists() {
     return isFile(this.path);
@@ -133,14 +164,24 @@ class File extends Entry {
     return entryAt(this.path);
   }
   async bytes() {
-    return new Uint8Array(this.read());
+    return new Uint8Array(inHeap(this.read()));
+  }
+  open() {
+    const bytes = this.read();
+    return {
+      offset: 0,
+      readBytes(length) {
+        return new Uint8Array(inHeap(bytes.subarray(this.offset, (this.offset += length))));
+      },
+      close() {},
+    };
   }
   async base64() {
     return this.read().toString('base64');
   }
   async text() {
     if (!isUtf8(this.read())) throw new Error("The text encoding of the contents can't be determined");
-    return this.read().toString();
+    return inHeap(this.read()).toString();
   }
   create({ overwrite, intermediates } = {}) {
     if (entryAt(this.path) && !overwrite) throw new Error(`${this.path} already exists`);
@@ -148,11 +189,13 @@ class File extends Entry {
     this.write('');
   }
   write(content, { append, encoding } = {}) {
+    this.store(inHeap(Buffer.from(content, encoding)), append);
+  }
+  store(bytes, append) {
     if (device.failure) throw device.failure;
     if (isFolder(this.path)) throw new Error(`${this.path} is a folder`);
     needParent(this.path);
     if (!append || !this.exists) step(() => device.put(this.path, ''));
-    const bytes = Buffer.from(content, encoding);
     const add = (count) => device.put(this.path, Buffer.concat([entryAt(this.path), bytes.subarray(0, count)]));
     const room = Math.min(bytes.length, device.freeBytes);
     step(add, room);
@@ -163,11 +206,10 @@ class File extends Entry {
 
 class Directory extends Entry {
   static async pickDirectoryAsync() {
-    if (!device.pickedFolder) throw new Error('File picking was cancelled by the user');
-    return new Directory(device.pickedFolder);
+    return new Directory(pick(device.pickedFolder));
   }
   get uri() {
-    return `file://${encodeURI(this.path)}/`;
+    return `${uriOf(this.path)}/`;
   }
   get exists() {
     return isFolder(this.path);
@@ -176,11 +218,6 @@ class Directory extends Entry {
     if (this.exists && idempotent) return;
     if (entryAt(this.path)) throw new Error(`${this.path} already exists`);
     makeFolder(this.path, intermediates);
-  }
-  createFile(name) {
-    const file = new File(this, name);
-    file.create();
-    return file;
   }
   list() {
     if (!this.exists) throw new Error(`No such folder: ${this.path}`);
@@ -205,4 +242,4 @@ const Paths = {
 
 device.reset();
 
-module.exports = { File, Directory, Paths, device };
+module.exports = { File, FileMode: { ReadOnly: 'r' }, Directory, Paths, device };

@@ -13,12 +13,14 @@ const printer = {
   },
 };
 
-async function printToFileAsync({ html = '', width = 612, height = 792, margins } = {}) {
+async function printToFileAsync({ html = '', width = 612, height = 792, margins, textZoom } = {}) {
   if (printer.failure) throw printer.failure;
   const file = new File(Paths.cache, 'Print', `${randomUUID()}.pdf`);
   file.create({ intermediates: true });
   file.write(`%PDF-1.4\n${html}`);
-  printer.jobs.push({ html, width, height, margins: Platform.OS === 'ios' ? margins : undefined });
+  // Android's web view follows the phone's font size unless it is told otherwise.
+  const zoom = Platform.OS === 'ios' ? 100 : (textZoom ?? 130);
+  printer.jobs.push({ html, width, height, zoom, margins: Platform.OS === 'ios' ? margins : undefined });
   return { uri: file.uri, numberOfPages: 1 };
 }
 

@@ -14,6 +14,8 @@ function createMemoryDisk(initial = {}) {
     list: async (folder) => [...new Set(inside(folder).map((path) => path.slice(folder.length + 1).split('/')[0]))],
     read: async (path) => files.get(path),
     digest: async (path) => (files.has(path) ? createHash('md5').update(files.get(path)).digest('hex') : undefined),
+    size: async (path) => files.get(path)?.length ?? 0,
+    freeBytes: async () => Infinity,
     write: async (path, text) => put(path, text),
     append: async (path, text) => put(path, (files.get(path) ?? '') + text),
     async moveFolder(from, to) {

@@ -43,7 +43,7 @@ const ACTIONS = [
   commit({ put: { ...checkIn('b').put, guests: [guest('filler')] } }),
   restore(() => readBackup(asFile(backupText), env)),
   commit(checkIn('c')),
-  restore((store) => store.readSafetyCopy()),
+  restore(async (store) => store.readSafetyCopy((await store.safetyCopies())[0].id)),
   commit(longNote('filler', FOLD_AT.whenIdle)),
   (app) => app.store.foldIfDue(),
   commit(checkIn('d')),
@@ -89,7 +89,10 @@ test.each(Object.keys(TEARS))('killed at every file operation with %s written, a
 
     const store = await open();
     expect(confirmed ? [after] : [before, after]).toContain(fingerprint(store.books));
-    if (store.books.get('guests', 'restored')) expect(await store.pictures.read('scan')).toBe(PICTURE);
+    if (store.books.get('guests', 'restored')) {
+      expect(await store.pictures.read('scan')).toBe(PICTURE);
+      expect(await store.safetyCopies()).toHaveLength(1);
+    }
     await commitAll(store, checkIn('after'));
     expect(fingerprint((await open()).books)).toBe(fingerprint(store.books));
   }),

@@ -1,5 +1,6 @@
 const { createHash } = require('node:crypto');
 const { TABLE_NAMES } = require('@/lib/domain/records/tables');
+const { prepareBackup } = require('@/lib/storage/backup-write');
 const { FOLD_AT } = require('@/lib/storage/recover');
 
 const AT = '2027-03-01T09:00:00.000Z';
@@ -49,7 +50,21 @@ const fingerprint = (books) =>
     .update(JSON.stringify(recordsOf(books)))
     .digest('hex');
 const idsOf = (books, table) => books.all(table).map((row) => row.id);
-const asFile = (text) => ({ size: Buffer.byteLength(text), text: async () => text });
+
+/** A picked file. A read of more than its head gives at most `most` bytes, so that slices can end anywhere. */
+function asFile(content, most = Infinity) {
+  const bytes = Buffer.from(content);
+  const given = (length) => (length > 1000 ? Math.min(length, most) : length);
+  return { size: bytes.length, read: async (start, length) => bytes.subarray(start, start + given(length)) };
+}
+
+async function textOf(content) {
+  const slices = [];
+  for await (const slice of content.slices()) slices.push(slice);
+  return Buffer.concat(slices).toString();
+}
+
+const backupText = async (store, onProgress) => textOf(await prepareBackup(store, env.now(), onProgress));
 
 module.exports = {
   PICTURE,
@@ -64,4 +79,6 @@ module.exports = {
   fingerprint,
   idsOf,
   asFile,
+  textOf,
+  backupText,
 };

@@ -13,6 +13,11 @@ export const data = {
     invalid: 'No se registró nada porque un valor no se puede guardar ({{fields}}).',
     notPicture: 'Ese archivo no es una imagen.',
   },
+  file: {
+    names: { backup: 'copia', review: 'revisión' },
+    noRoom: 'No hay espacio suficiente en este dispositivo. Libera {{megabytes}} MB y vuelve a intentarlo.',
+    shareOpen: 'Aún se está compartiendo otro archivo. Termina o cierra eso primero.',
+  },
   caption: 'Datos',
   tables: {
     property: 'Alojamiento',
@@ -39,6 +44,7 @@ export const data = {
     cannotOpen: 'No se pueden abrir los registros',
     crashed: 'La app tuvo un problema. Lo que guardaste antes sigue en este dispositivo.',
     retry: 'Reintentar',
+    pinHint: 'La copia requiere un gerente. Escribe el PIN de {{name}}.',
   },
   review: {
     title: 'Datos por revisar',
@@ -69,8 +75,12 @@ export const data = {
   },
   backup: {
     title: 'Copia de seguridad',
-    about:
-      'Este dispositivo tiene la única copia de tus registros. Guarda otra en un lugar distinto. Incluye datos de huéspedes y no está cifrada.',
+    about: 'Este dispositivo tiene la única copia de tus registros. Guarda otra en un lugar distinto.',
+    contains:
+      'La copia incluye los datos y las fotos de documentos de todos los huéspedes, las estancias, los pagos, los gastos y los perfiles del personal. No está cifrada.',
+    shareWarning: 'Quien reciba el archivo podrá leerlo todo.',
+    shareConfirm: 'Compartir',
+    refused: 'No se creó la copia',
     never: 'Aún no hay ninguna copia',
     last: { saved: 'Última copia: {{time}}', shared: 'Última compartida: {{time}}. Comprueba que llegó.' },
     save: 'Guardar una copia',
@@ -80,19 +90,41 @@ export const data = {
     working: 'Creando la copia',
     saved: 'Copia guardada',
     lacksPictures: 'A la copia le faltan imágenes',
-    leftOut_one: 'Se omitió la imagen más antigua para que la copia se pueda restaurar.',
-    leftOut_other: 'Se omitieron las {{count}} imágenes más antiguas para que la copia se pueda restaurar.',
     unreadable_one: 'No se pudo leer {{count}} imagen.',
     unreadable_other: 'No se pudieron leer {{count}} imágenes.',
-    tooLarge: 'Los registros superan por sí solos los {{limit}} MB que admite una copia, así que no se creó.',
+    tooLarge:
+      'Los registros y las imágenes superan los {{limit}} GB que admite una copia. Elimina las fotos de documentos de huéspedes antiguos y vuelve a intentarlo.',
     nothingToRescue: 'No se encontraron registros en este dispositivo.',
+  },
+  notice: {
+    never: 'No se ha hecho ninguna copia de seguridad en este dispositivo.',
+    old: 'Tu última copia lleva más de una semana de retraso.',
+    save: 'Toca para crear una.',
+    chooseFolder: 'Toca para elegir una carpeta para las copias diarias.',
+    askManager: 'Avisa a un gerente.',
+  },
+  daily: {
+    title: 'Copia diaria',
+    off: 'Desactivada. Elige una carpeta de una tarjeta de memoria, o una que se copie fuera de este dispositivo',
+    on: 'Activada. Las siete últimas se conservan en tu carpeta',
+    failed: 'La copia diaria falló. {{cause}}',
+    folderGone: 'Ya no se puede acceder a su carpeta.',
+    offTitle: '¿Desactivar la copia diaria?',
+    offMessage: 'Las copias que ya están en la carpeta se quedan allí. Vuelve a activarla para elegir otra carpeta.',
+    turnOff: 'Desactivar',
+  },
+  copies: {
+    caption: 'Copias de resguardo',
+    replaced: 'Reemplazada: {{time}}',
+    goBack: 'Recuperar',
+    deleteTitle: '¿Eliminar esta copia de resguardo?',
+    deleteMessage:
+      'Tiene los registros de {{name}} tal como estaban el {{time}}. Lo que no esté en otra copia se perderá para siempre.',
   },
   restore: {
     caption: 'Restaurar',
     start: 'Restaurar una copia',
     startDetails: 'Reemplaza los registros de este dispositivo',
-    goBack: 'Volver a la copia de resguardo',
-    goBackDetails: 'Los registros anteriores a la restauración del {{time}}',
     checking: 'Comprobando los registros',
     working: 'Restaurando',
     done: 'Registros restaurados',
@@ -100,7 +132,15 @@ export const data = {
     madeAt: 'Copia del {{time}}',
     change: '{{now}} ahora, {{then}} después',
     replaces:
-      'Se reemplaza todo lo de este dispositivo. Lo actual queda como copia de resguardo, a la que puedes volver desde Copia de seguridad hasta la próxima restauración.',
+      'Se reemplaza todo lo de este dispositivo y sigues siendo gerente. Lo actual queda como copia de resguardo, a la que puedes volver desde Copia de seguridad.',
+    changed:
+      'Este archivo cambió o se dañó después de guardarse, así que alguna cifra puede estar mal. Usa otra copia si la tienes.',
+    picturesMissing_one: 'A esta copia le falta {{count}} imagen.',
+    picturesMissing_other: 'A esta copia le faltan {{count}} imágenes.',
+    dropsPins:
+      'Este dispositivo no pide PIN, así que los perfiles del personal llegan desactivados. Actívalos en $t(staff.title).',
+    tooDeep: 'Este archivo tiene un valor demasiado anidado para ser un registro, así que no se puede restaurar.',
+    tooDamaged: 'Esta copia está demasiado dañada para leerla. Prueba con una anterior.',
     paymentsLost_one: '{{count}} pago de este dispositivo es posterior a esta copia o no está en ella, y se quitará.',
     paymentsLost_other:
       '{{count}} pagos de este dispositivo son posteriores a esta copia o no están en ella, y se quitarán.',
@@ -108,7 +148,7 @@ export const data = {
     damaged_other: 'Se apartarán {{count}} registros dañados para revisarlos.',
     confirm: 'Restaurar',
     refused: 'No se restauró nada',
-    tooLarge: 'Este archivo supera los {{limit}} MB, el máximo de una copia.',
+    tooLarge: 'Este archivo supera los {{limit}} GB, el máximo de una copia.',
     unreadable: 'No se pudo abrir este archivo. Cópialo a este dispositivo y vuelve a elegirlo.',
     empty: 'Este archivo está vacío.',
     notBackup: 'Este archivo no es una copia de esta app.',

@@ -1,0 +1,3 @@
+import type { KeptFolders } from './kept-folders-types';
+
+export const keptFolders: KeptFolders | undefined = undefined;

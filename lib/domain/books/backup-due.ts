@@ -1,0 +1,34 @@
+import { LEDGER_TABLES, TABLE_NAMES } from '../records/tables';
+import type { Instant } from '../time/calendar';
+import type { Books, View } from './books';
+import { findProperty } from './property';
+
+const DAY_MS = 24 * 3_600_000;
+const DUE_AFTER_MS = 7 * DAY_MS;
+
+/** The last backup that this device made. The first release did not note whose books it held. */
+export interface LastCopy {
+  at: Instant;
+  propertyId?: string;
+}
+
+const newestRecord: View<{ at: Instant }> = {
+  tables: TABLE_NAMES,
+  create: () => ({ at: '' }),
+  update(newest, _before, after) {
+    if (after && after.updatedAt > newest.at) newest.at = after.updatedAt;
+  },
+};
+
+export const isCopyOf = (books: Books, { propertyId }: LastCopy): boolean =>
+  propertyId === undefined || propertyId === findProperty(books)?.id;
+
+/** Why to ask for a backup, once there is money in the books: they have none, or have run a week ahead of it. */
+export function backupDue(books: Books, last: LastCopy | undefined, now: Instant): 'never' | 'old' | undefined {
+  if (LEDGER_TABLES.every((table) => books.count(table) === 0)) return undefined;
+  if (!last || !isCopyOf(books, last)) return 'never';
+  const since = (moment: Instant): number => Date.parse(moment) - Date.parse(last.at);
+  // A backup that was made on a clock set far ahead says nothing of how old it is.
+  if (since(now) < -DAY_MS) return 'old';
+  return since(now) >= DUE_AFTER_MS && since(books.view(newestRecord).at) >= DUE_AFTER_MS ? 'old' : undefined;
+}
