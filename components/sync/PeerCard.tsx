@@ -6,12 +6,17 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
+import { useNow } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 import { useRemovePeer, useSyncWith } from '@/lib/hooks/use-sync';
 import type { Peer } from '@/lib/sync/station';
+import { clockText } from './clock-text';
 
-export function PeerCard({ peer: { deviceId, name, address, lastSync, failure } }: { peer: Peer }): ReactElement {
-  const { t, format } = useWords();
+export function PeerCard({ peer }: { peer: Peer }): ReactElement {
+  const { deviceId, name, address, lastSync, failure, clock } = peer;
+  const words = useWords();
+  const { t, format } = words;
+  const now = useNow();
   const attempt = useAttempt();
   const { isSyncing, syncWith } = useSyncWith();
   const removePeer = useRemovePeer();
@@ -36,6 +41,7 @@ export function PeerCard({ peer: { deviceId, name, address, lastSync, failure } 
       {failure && (
         <Notice tone="red" message={t('sync.failedAt', { time: format.moment(failure.at), reason: t(failure.key) })} />
       )}
+      {clock && <Notice icon="clock-alert-outline" message={clockText(words, name, clock.aheadMs, now)} />}
       <ButtonRow>
         <Button
           grow

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CheckField } from '@/components/forms/ChoiceField';
 import { Caption, Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ManagerGate, PlanOffer } from '@/components/ui/Gate';
@@ -8,9 +9,10 @@ import { openSheet } from '@/components/ui/overlays';
 import { FigureRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useAttempt } from '@/components/ui/use-failure';
 import { HAS_SOCKETS } from '@/lib/device/sockets';
 import { useHasFeature } from '@/lib/hooks/use-access';
-import { useOwnAddress, usePairCode } from '@/lib/hooks/use-sync';
+import { useOwnAddress, usePairCode, useSetAutomatic } from '@/lib/hooks/use-sync';
 import { useStation } from '@/lib/hooks/use-station';
 import { useAnswering, usePeers } from '@/lib/stores/sync-store';
 import { PairSheet } from './PairSheet';
@@ -32,6 +34,23 @@ function ThisDevice(): ReactElement {
   );
 }
 
+function AutomaticSwitch(): ReactElement {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const { isAutomatic } = usePeers();
+  const setAutomatic = useSetAutomatic();
+  return (
+    <Card>
+      <CheckField
+        label={t('sync.automatic.label')}
+        hint={t('sync.automatic.hint')}
+        value={isAutomatic}
+        onChange={(isOn) => attempt(() => setAutomatic(isOn))}
+      />
+    </Card>
+  );
+}
+
 /** On a lapsed plan the devices stay listed, so that they can be removed. */
 function Devices(): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +64,7 @@ function Devices(): ReactElement {
       {peers.map((peer) => (
         <PeerCard key={peer.deviceId} peer={peer} />
       ))}
+      {hasPlan && peers.length > 0 && <AutomaticSwitch />}
       {hasPlan && peers.length === 0 && (
         <EmptyState icon="sync" title={t('sync.empty.title')} message={t('sync.empty.message')} action={add} />
       )}

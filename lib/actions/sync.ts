@@ -28,6 +28,11 @@ export async function searchForDevices(station: Station, actor: Actor, terms: Se
   return search(station, terms);
 }
 
+export async function setAutomatic(station: Station, actor: Actor, isOn: boolean): Promise<void> {
+  checkAccess(station, actor);
+  return station.automatic.set(isOn);
+}
+
 /** On any plan. */
 export async function removePeer(station: Station, { staffId }: Actor, deviceId: string): Promise<void> {
   checkManager({ books: station.store.books, staffId });

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { cipherWith } from '@/lib/device/cipher';
 import { newId, randomBytes } from '@/lib/device/random';
 import { secrets } from '@/lib/device/secrets';
 import { sockets } from '@/lib/device/sockets';
@@ -21,12 +22,18 @@ function createStation(store: Store): Station {
     env: { now: () => new Date(), newId, randomBytes },
     sockets,
     secrets,
+    cipherWith,
     peers: { all: () => usePeers.getState().peers, save: savePeers },
     pairCode: {
       current: () => useAnswering.getState().pairCode,
       spend: () => useAnswering.setState({ pairCode: undefined }),
     },
     patienceMs: PATIENCE_MS,
+    automatic: {
+      isOn: () => usePeers.getState().isAutomatic,
+      set: async (isAutomatic) => usePeers.setState({ isAutomatic }),
+    },
+    inboxes: new Map(),
   };
 }
 

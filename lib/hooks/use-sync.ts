@@ -1,36 +1,62 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { issuePairCode, removePeer, searchForDevices, syncWith } from '@/lib/actions/sync';
+import { issuePairCode, removePeer, searchForDevices, setAutomatic, syncWith } from '@/lib/actions/sync';
 import { watchOnline, wifiAddress } from '@/lib/device/network';
 import { neighboursOf } from '@/lib/domain/sync/addresses';
 import { useAnswering, usePeers } from '@/lib/stores/sync-store';
 import { listen } from '@/lib/sync/answer';
 import type { Target } from '@/lib/sync/call';
+import { keepInStep } from '@/lib/sync/keeper';
 import { dropLostCheckpoints } from '@/lib/sync/peers';
 import type { FoundDevice, Station, Tally } from '@/lib/sync/station';
 import { useHasFeature } from './use-access';
 import { currentActor } from './use-action';
 import { useStation } from './use-station';
 
-/** Answers other devices while the app is in front, whoever is signed in. With nobody to answer, no port is open. */
+/** Runs something whenever the app is in front, since iOS takes a suspended app's sockets away. */
+function whileInFront(start: () => () => void): () => void {
+  let stop: (() => void) | undefined = start();
+  const waking = AppState.addEventListener('change', (state) => {
+    stop = state === 'background' ? void stop?.() : (stop ?? start());
+  });
+  return () => {
+    waking.remove();
+    stop?.();
+  };
+}
+
+function startAnswering(station: Station): () => void {
+  setListening(station, true);
+  return () => setListening(station, false);
+}
+
+function startCalling(station: Station): () => void {
+  const keeper = keepInStep(station, () => wifiAddress().then((wifi) => (wifi ? neighboursOf(wifi) : [])));
+  let ownAddress: string | undefined;
+  const stopWatching = watchOnline(async () => {
+    // Android also reports each change in the signal's strength.
+    const address = (await wifiAddress())?.address;
+    if (address && address !== ownAddress) keeper.catchUp();
+    ownAddress = address;
+  });
+  return () => {
+    stopWatching();
+    keeper.stop();
+  };
+}
+
+/** Answers and calls other devices, whoever is signed in. With nobody to answer, no port is open. */
 export function useSyncListener(hasProperty: boolean): void {
   const station = useStation();
   const isAllowed = useHasFeature('sync') && hasProperty;
   const hasPeers = usePeers(({ peers }) => peers.length > 0);
   const isInviting = useAnswering(({ pairCode }) => pairCode !== undefined);
-  const isWanted = isAllowed && (hasPeers || isInviting);
+  const answers = isAllowed && (hasPeers || isInviting);
+  const calls = usePeers(({ isAutomatic }) => isAutomatic) && answers;
   useEffect(() => void dropLostCheckpoints(station), [station]);
-  useEffect(() => {
-    if (!isWanted) return;
-    // iOS takes a suspended app's sockets away.
-    const waking = AppState.addEventListener('change', (state) => setListening(station, state !== 'background'));
-    setListening(station, true);
-    return () => {
-      waking.remove();
-      setListening(station, false);
-    };
-  }, [station, isWanted]);
+  useEffect(() => (answers ? whileInFront(() => startAnswering(station)) : undefined), [station, answers]);
+  useEffect(() => (calls ? whileInFront(() => startCalling(station)) : undefined), [station, calls]);
 }
 
 let listening: Promise<(() => void) | undefined> = Promise.resolve(undefined);
@@ -85,6 +111,11 @@ export function useSyncWith(): { isSyncing: boolean; syncWith(target: Target): P
       return syncWith(station, currentActor(), target).finally(() => setIsSyncing(false));
     },
   };
+}
+
+export function useSetAutomatic(): (isOn: boolean) => Promise<void> {
+  const station = useStation();
+  return (isOn) => setAutomatic(station, currentActor(), isOn);
 }
 
 export function useRemovePeer(): (deviceId: string) => Promise<void> {

@@ -3,8 +3,13 @@ import type { Peer } from '@/lib/sync/station';
 import { useDevice } from './device-store';
 import { persistedStore } from './persisted';
 
-/** The paired devices. Their secrets are in secure storage. */
-export const usePeers = persistedStore<{ peers: Peer[] }>('peers', () => ({ peers: [] }));
+interface Pairings {
+  /** Their secrets are in secure storage. */
+  peers: Peer[];
+  isAutomatic: boolean;
+}
+
+export const usePeers = persistedStore<Pairings>('peers', () => ({ peers: [], isAutomatic: true }));
 
 /** Resolves once they are stored. */
 export async function savePeers(peers: Peer[]): Promise<void> {

@@ -2,8 +2,8 @@ import type { Connection } from '@/lib/device/sockets-types';
 import { plainCode } from '@/lib/domain/text/codes';
 import { newKeyPair, openChannel } from './channel';
 import { framesOver } from './frames';
-import { greet, hearGreeting, introduce, noteFailure, whileBusy } from './meeting';
-import { PROTOCOL_VERSION, introSchema, type Greeting } from './messages';
+import { greet, hearGreeting, meet, notingFailure } from './meeting';
+import { PROTOCOL_VERSION, helloSchema, type Greeting } from './messages';
 import { secretOf } from './peers';
 import type { Station } from './station';
 
@@ -25,17 +25,18 @@ async function answer(station: Station, connection: Connection): Promise<void> {
 
   const { privateKey, key } = newKeyPair(station.env.randomBytes);
   const answerer = greet(frames, station, { key });
-  const channel = openChannel(frames, { side: 'answerer', caller, answerer, privateKey, secret });
-  const theirs = await channel.receive(introSchema).catch(() => undefined);
+  const channel = await openChannel(station, frames, { side: 'answerer', caller, answerer, privateKey, secret });
+  const theirs = await channel.receive(helloSchema).catch(() => undefined);
   const { deviceId, name, pairing = false } = caller;
   // The caller proves itself first. A stranger gets an empty frame, which tells nothing about the secret.
   if (!theirs || (pairing && shownCode(station) !== secret)) return frames.send(new Uint8Array());
 
-  const device = { deviceId, name, address: connection.address };
-  const goOn = introduce(station, { channel, pairing, device }, station.isBusy);
-  if (station.isBusy) return;
   if (pairing) station.pairCode.spend();
-  await whileBusy(station, () => goOn(theirs).catch((error) => noteFailure(station, deviceId, error)));
+  const declines = theirs.isAutomatic && !station.automatic.isOn();
+  await channel.send({ now: station.env.now().getTime(), declines });
+  if (declines) return;
+  const device = { deviceId, name, address: connection.address };
+  await notingFailure(station, deviceId, () => meet(station, { channel, pairing, device, theirNow: theirs.now }));
 }
 
 /** Answers other devices until the function that it gives is called. */

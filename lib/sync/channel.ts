@@ -1,17 +1,17 @@
-import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { x25519 } from '@noble/curves/ed25519.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { hex } from '@scure/base';
 import type { z } from 'zod';
+import { NONCE_BYTES } from '@/lib/device/cipher-types';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import type { MessageKey } from '@/lib/i18n/keys';
 import type { Frames } from './frames';
 import { LIMITS, decode, encode, type Greeting } from './messages';
+import type { Station } from './station';
 
 const KEY_BYTES = 32;
-const NONCE_BYTES = 12;
 
 export function newKeyPair(randomBytes: (length: number) => Uint8Array): { privateKey: Uint8Array; key: string } {
   const privateKey = randomBytes(KEY_BYTES);
@@ -20,7 +20,8 @@ export function newKeyPair(randomBytes: (length: number) => Uint8Array): { priva
 
 /** Encrypted and authenticated messages. One that is changed, repeated or out of order does not open. */
 export interface Channel {
-  send(message: unknown): void;
+  /** Wait for one before sending the next: the cipher may finish them in any order. */
+  send(message: unknown): Promise<void>;
   receive<Message>(schema: z.ZodType<Message>): Promise<Message>;
   /** Both sides send, then both receive, so neither runs ahead of the other. */
   swap<Message>(schema: z.ZodType<Message>, message: Message): Promise<Message>;
@@ -41,46 +42,44 @@ interface Handshake {
 export const strangerKey = ({ pairing }: Greeting): MessageKey =>
   pairing ? 'sync.failed.wrongCode' : 'sync.failed.notPaired';
 
-function orRefuse<Result>(key: MessageKey, work: () => Result): Result {
+async function orRefuse<Result>(key: MessageKey, work: () => Result | Promise<Result>): Promise<Result> {
   try {
-    return work();
+    return await work();
   } catch {
     throw new Refusal(key);
   }
 }
 
-/** Each call gives the cipher for the next message in one direction. */
-function ciphersFor(key: Uint8Array): () => ReturnType<typeof chacha20poly1305> {
-  let count = 0;
-  return () => {
-    const nonce = new Uint8Array(NONCE_BYTES);
-    new DataView(nonce.buffer).setUint32(0, count++);
-    return chacha20poly1305(key, nonce);
-  };
+function nonceOf(count: number): Uint8Array {
+  const nonce = new Uint8Array(NONCE_BYTES);
+  new DataView(nonce.buffer).setUint32(0, count);
+  return nonce;
 }
 
-export function openChannel(frames: Frames, { side, caller, answerer, privateKey, secret }: Handshake): Channel {
+export async function openChannel(station: Station, frames: Frames, handshake: Handshake): Promise<Channel> {
+  const { side, caller, answerer, privateKey, secret } = handshake;
   const { key = '' } = side === 'caller' ? answerer : caller;
-  const agreed = orRefuse('sync.failed.malformed', () => x25519.getSharedSecret(privateKey, hex.decode(key)));
+  const agreed = await orRefuse('sync.failed.malformed', () => x25519.getSharedSecret(privateKey, hex.decode(key)));
   const keyFor = (purpose: string): Uint8Array =>
     hkdf(sha256, concatBytes(agreed, encode(secret)), encode([caller, answerer]), encode(purpose), KEY_BYTES);
-  const outgoing = ciphersFor(keyFor(side));
-  const incoming = ciphersFor(keyFor(side === 'caller' ? 'answerer' : 'caller'));
-  let isProven = false;
+  const outgoing = await station.cipherWith(keyFor(side));
+  const incoming = await station.cipherWith(keyFor(side === 'caller' ? 'answerer' : 'caller'));
+  const counts = { sent: 0, received: 0 };
 
   const channel: Channel = {
     nextSecret: hex.encode(keyFor('pairing')),
-    send: (message) => frames.send(outgoing().encrypt(encode(message))),
+    send: async (message) => frames.send(await outgoing.seal(nonceOf(counts.sent++), encode(message))),
     async receive(schema) {
+      const isProven = counts.received > 0;
       const sealed = await frames.receive(isProven ? LIMITS.peer : LIMITS.stranger);
-      const bytes = orRefuse(isProven ? 'sync.failed.malformed' : strangerKey(caller), () =>
-        incoming().decrypt(sealed),
+      const bytes = await orRefuse(isProven ? 'sync.failed.malformed' : strangerKey(caller), () =>
+        incoming.open(nonceOf(counts.received), sealed),
       );
-      isProven = true;
+      counts.received++;
       return decode(schema, bytes);
     },
-    swap(schema, message) {
-      channel.send(message);
+    async swap(schema, message) {
+      await channel.send(message);
       return channel.receive(schema);
     },
   };

@@ -1,25 +1,62 @@
+import { sumOf } from '@/lib/domain/money/arithmetic';
 import { pictureNames } from '@/lib/storage/pictures';
 import type { Pictures } from '@/lib/storage/store-types';
 import type { Channel } from './channel';
-import { createInbox, merge, receiveRows, type Inbox } from './incoming';
-import { LIMITS, doneSchema, pictureSchema, rowsSchema, wantedSchema } from './messages';
-import { rowsToSend, type Entry } from './outgoing';
+import { digestWith, rowsThatDiffer } from './compare';
+import { digestView, gapIn } from './digest';
+import { createInbox, receiveRows, type Inbox } from './inbox';
+import { merge } from './incoming';
+import { LIMITS, digestSchema, doneSchema, pictureSchema, rowsSchema, wantedSchema } from './messages';
+import { SYNCED_TABLES, changeLogFrom, rowsAfter, type Entry } from './outgoing';
+import { pack } from './packing';
 import { updatePeer } from './peers';
+import { inSlices } from './slices';
 import type { Checkpoint, Station, Tally } from './station';
 
 /** Few enough that the desk can go on working between two messages. */
 const ROWS_PER_MESSAGE = 200;
 const LARGEST_PICTURE = LIMITS.peer - 1000;
 
-async function swapRows(channel: Channel, { store }: Station, outgoing: Entry[]): Promise<Inbox> {
-  const inbox = createInbox();
-  for (let start = 0; ; start += ROWS_PER_MESSAGE) {
-    const end = start + ROWS_PER_MESSAGE;
-    const isLast = end >= outgoing.length;
-    const theirs = await channel.swap(rowsSchema, { rows: outgoing.slice(start, end), isLast });
-    receiveRows(inbox, store.books, theirs.rows);
-    if (isLast && theirs.isLast) return inbox;
+interface Terms {
+  peerId: string;
+  /** Of the two sets of books as they were introduced. */
+  epochs: { own: string; theirs: string };
+  /** Only if both devices have one. */
+  checkpoint: Checkpoint | undefined;
+}
+
+/** Fills the inbox with the peer's changes since the checkpoint, and then with whatever else the digests point to. */
+async function gather(channel: Channel, { store }: Station, inbox: Inbox, checkpoint: Checkpoint | undefined) {
+  const { books } = store;
+
+  /** Says whether the peer sent any news. */
+  async function swapRows(outgoing: Entry[]): Promise<boolean> {
+    let hasNews = false;
+    for (let start = 0; ; start += ROWS_PER_MESSAGE) {
+      const end = start + ROWS_PER_MESSAGE;
+      const isLast = end >= outgoing.length;
+      const theirs = await channel.swap(rowsSchema, { rows: pack(outgoing.slice(start, end)), isLast });
+      if (receiveRows(inbox, books, theirs.rows)) hasNews = true;
+      if (isLast && theirs.isLast) return hasNews;
+    }
   }
+
+  const changeLog = changeLogFrom(books, checkpoint?.sent ?? store.seq);
+  await inSlices(() => books.prepare(changeLog) && books.prepare(digestView));
+  // Taken at one moment with the changes, so that a save made meanwhile is not mistaken for a difference.
+  const [sent, digest] = [store.seq, { ...books.view(digestView) }];
+  if (checkpoint) await swapRows(rowsAfter(books, checkpoint.sent, checkpoint.merged));
+
+  const own = { sums: await digestWith(digest, inbox, books), futileGap: checkpoint?.futileGap };
+  const theirs = await channel.swap(digestSchema, own);
+  const gap = sumOf(SYNCED_TABLES, (table) => gapIn(table, own.sums, theirs.sums));
+  if (gap === 0) return { sent };
+  if (gap === own.futileGap && gap === theirs.futileGap) return { sent, futileGap: gap };
+
+  const differing = await rowsThatDiffer(channel, inbox, books, { own: own.sums, theirs: theirs.sums });
+  // Those may hold part of a save made meanwhile, so all of it goes too.
+  const hasHelped = await swapRows(differing.concat(rowsAfter(books, sent)));
+  return { sent, futileGap: hasHelped ? undefined : gap };
 }
 
 /** Before the rows that name them are written, so that a sync which is cut asks for them again. */
@@ -35,27 +72,25 @@ async function swapPictures(channel: Channel, pictures: Pictures, named: string[
   }
 }
 
-/** Both devices run this, step for step. Without a checkpoint they compare everything. */
-export async function exchange(
-  channel: Channel,
-  station: Station,
-  peerId: string,
-  checkpoint: Checkpoint | undefined,
-): Promise<Tally> {
-  const { store, env } = station;
-  const { seq: sent, epoch: startEpoch } = store;
-  const inbox = await swapRows(channel, station, rowsToSend(store.books, checkpoint));
+/** Both devices run this, step for step. */
+export async function exchange(channel: Channel, station: Station, terms: Terms): Promise<Tally> {
+  const { store, inboxes } = station;
+  const { peerId, epochs, checkpoint } = terms;
+  const between = JSON.stringify(epochs);
+  const kept = inboxes.get(peerId);
+  const inbox = kept?.epochs === between ? kept : createInbox(between);
+  inboxes.set(peerId, inbox);
+
+  const { sent, futileGap } = await gather(channel, station, inbox, checkpoint);
   await swapPictures(channel, store.pictures, pictureNames(inbox.rows));
-  const { received, setAside, merged, epoch, reached } = await merge(station, inbox, checkpoint?.epoch ?? startEpoch);
+  const { received, setAside, merged, epoch, reached } = await merge(station, inbox, epochs.own);
+  inboxes.delete(peerId);
 
   // From "done" on, the peer counts on these commits, whether or not its own "done" arrives.
   await updatePeer(station, peerId, { checkpoint: checkpoint && { ...checkpoint, reached } });
   const done = await channel.swap(doneSchema, { merged: received });
-  const tally = { sent: done.merged, received, setAside };
   await updatePeer(station, peerId, {
-    checkpoint: { epoch, reached, merged, sent: merged === sent + 1 ? merged : sent },
-    lastSync: { ...tally, at: env.now().toISOString() },
-    failure: undefined,
+    checkpoint: { epoch, reached, merged, futileGap, sent: merged === sent + 1 ? merged : sent },
   });
-  return tally;
+  return { sent: done.merged, received, setAside };
 }

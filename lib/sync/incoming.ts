@@ -1,41 +1,15 @@
-import { createBooks, type Books, type WritableBooks } from '@/lib/domain/books/books';
+import type { Books } from '@/lib/domain/books/books';
 import { sumOf } from '@/lib/domain/money/arithmetic';
 import { findProperty } from '@/lib/domain/books/property';
-import { contentOf, type Row, type Tables } from '@/lib/domain/records/tables';
+import { contentOf, type Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { supersedes } from '@/lib/domain/sync/precedence';
 import { isKnownZone } from '@/lib/domain/time/zone';
-import { UNKNOWN_TABLE, toQuarantine, type Damage } from '@/lib/storage/damage';
-import { isObject } from '@/lib/storage/json';
+import { toQuarantine, type Damage } from '@/lib/storage/damage';
 import { discardUnused } from '@/lib/storage/pictures';
-import { checkRow, rawText } from '@/lib/storage/salvage';
+import { isNews, type Inbox } from './inbox';
 import type { Intro } from './messages';
 import { SYNCED_TABLES } from './outgoing';
 import type { Checkpoint, Station, Tally } from './station';
-
-/** What a peer has sent that is news. Nothing is written until all of it has come. */
-export interface Inbox {
-  rows: WritableBooks;
-  damage: Damage[];
-}
-
-export const createInbox = (): Inbox => ({ rows: createBooks(), damage: [] });
-
-export function receiveRows({ rows, damage }: Inbox, books: Books, entries: [string, unknown][]): void {
-  const put: Record<string, Row[]> = {};
-  for (const [name, candidate] of entries) {
-    const table = SYNCED_TABLES.find((each) => each === name);
-    if (!table) {
-      damage.push({ table: UNKNOWN_TABLE, raw: rawText(candidate), reason: 'unknown', detail: name });
-      continue;
-    }
-    const held = isObject(candidate) && books.get(table, String(candidate.id));
-    if (held && contentOf(held) === contentOf(candidate)) continue;
-    const row = checkRow(table, candidate, damage);
-    if (row && (!held || supersedes(table, row, held))) (put[table] ??= []).push(row);
-  }
-  rows.apply({ put });
-}
 
 /** Amounts in two currencies can't share books any more than two properties can. */
 export function checkSameProperty(own: Intro['property'], other: Intro['property']): void {
@@ -55,20 +29,14 @@ function winners({ rows, damage }: Inbox, books: Books, { env }: Station): Table
     if (!isKnownZone(other.timeZone)) throw new Refusal('sync.failed.unknownZone');
   }
   const tables: Tables = Object.fromEntries(
-    SYNCED_TABLES.map((table) => [
-      table,
-      rows.all(table).filter((row) => {
-        const held = books.get(table, row.id);
-        return !held || supersedes(table, row, held);
-      }),
-    ]),
+    SYNCED_TABLES.map((table) => [table, rows.all(table).filter((row) => isNews(books, table, row))]),
   );
   // Only damage gives a payment two versions. The one that gives way is kept for review.
   const displaced = (tables.payments ?? [])
     .flatMap(({ id }) => books.get('payments', id) ?? [])
     .map((held): Damage => ({ table: 'payments', raw: contentOf(held), reason: 'duplicate' }));
   const listed = new Set(books.all('quarantine').map(({ rawJson }) => rawJson));
-  const unlisted = [...damage, ...displaced].filter(({ raw }) => !listed.has(raw));
+  const unlisted = [...damage, ...displaced].filter(({ raw }) => !listed.has(raw) && listed.add(raw));
   const get: Books['get'] = (table, id) => rows.get(table, id) ?? books.get(table, id);
   return { ...tables, quarantine: toQuarantine(unlisted, { get }, env) };
 }
@@ -85,7 +53,10 @@ export async function merge(station: Station, inbox: Inbox, startEpoch: string):
     const tables = winners(inbox, books, station);
     const received = sumOf(SYNCED_TABLES, (table) => tables[table]?.length ?? 0);
     counts = { received, setAside: tables.quarantine?.length ?? 0, merged: received > 0 ? store.seq + 1 : undefined };
-    oldPictures = tables.guests?.map(({ id }) => books.get('guests', id)?.docImageUri) ?? [];
+    oldPictures = (tables.guests ?? []).flatMap(({ id, docImageUri }) => {
+      const held = books.get('guests', id)?.docImageUri;
+      return held === docImageUri ? [] : held;
+    });
     return tables;
   };
   if (findProperty(store.books)) {

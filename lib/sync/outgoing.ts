@@ -1,6 +1,5 @@
 import type { Books, View } from '@/lib/domain/books/books';
 import { TABLE_NAMES, type Row, type TableName } from '@/lib/domain/records/tables';
-import type { Checkpoint } from './station';
 
 export type Entry = [table: TableName, row: Row];
 
@@ -22,14 +21,17 @@ const changeLog = (since: number): ChangeLog => ({
 // Built by one pass over the books, on the first sync after launch.
 const logs = new WeakMap<Books, ChangeLog>();
 
-/** The rows that a peer may lack: those written since the checkpoint, or without one, all. */
-export function rowsToSend(books: Books, checkpoint: Checkpoint | undefined): Entry[] {
-  if (!checkpoint) return SYNCED_TABLES.flatMap((table) => books.all(table).map((row): Entry => [table, row]));
-  const { sent, merged } = checkpoint;
+/** A log that reaches back to a commit, or further. */
+export function changeLogFrom(books: Books, since: number): ChangeLog {
   const known = logs.get(books);
-  const log = known && known.since <= sent ? known : changeLog(sent);
+  const log = known && known.since <= since ? known : changeLog(since);
   logs.set(books, log);
-  return Array.from(books.view(log), ([row, table]): Entry => [table, row]).filter(
-    ([, { seq = 0 }]) => seq > sent && seq !== merged,
+  return log;
+}
+
+/** The rows written after a commit, but for those of the commit that the peer itself sent. */
+export function rowsAfter(books: Books, since: number, except?: number): Entry[] {
+  return Array.from(books.view(changeLogFrom(books, since)), ([row, table]): Entry => [table, row]).filter(
+    ([, { seq = 0 }]) => seq > since && seq !== except,
   );
 }

@@ -24,6 +24,7 @@ export function updatePeer({ peers }: Station, deviceId: string, changes: Partia
 
 export async function forgetPeer(station: Station, deviceId: string): Promise<void> {
   await station.peers.save(othersThan(station, deviceId));
+  station.inboxes.delete(deviceId);
   await station.secrets.remove(secretName(deviceId));
 }
 

@@ -1,7 +1,9 @@
+import type { Cipher } from '@/lib/device/cipher-types';
 import type { Secrets } from '@/lib/device/secrets';
 import type { Sockets } from '@/lib/device/sockets-types';
 import type { MessageKey } from '@/lib/i18n/keys';
 import type { Store, StoreEnv } from '@/lib/storage/store-types';
+import type { Inbox } from './inbox';
 
 /** Where this device and a peer last agreed. The numbers are this device's own commits. */
 export interface Checkpoint {
@@ -12,6 +14,8 @@ export interface Checkpoint {
   merged?: number;
   /** The last commit that the peer counts on this device to have. */
   reached: number;
+  /** A gap between the digests that comparing did nothing for, as when one holds a row that the other set aside. */
+  futileGap?: number;
 }
 
 export interface Tally {
@@ -28,6 +32,8 @@ export interface Peer {
   lastSync?: Tally & { at: string };
   /** The last try, if it failed. */
   failure?: { at: string; key: MessageKey };
+  /** How far its clock is ahead of this device's, while the two disagree. */
+  clock?: { aheadMs: number; isTold: boolean };
 }
 
 export type FoundDevice = Pick<Peer, 'deviceId' | 'name' | 'address'>;
@@ -40,10 +46,16 @@ export interface Station {
   env: StoreEnv & { randomBytes(length: number): Uint8Array };
   sockets: Sockets;
   secrets: Secrets;
+  cipherWith(key: Uint8Array): Promise<Cipher>;
   peers: { all(): Peer[]; save(peers: Peer[]): Promise<void> };
   /** The code on this device's screen, if one is shown. */
   pairCode: { current(): string | undefined; spend(): void };
   /** How long to wait for the other device's next message. */
   patienceMs: number;
-  isBusy?: boolean;
+  /** Whether it takes part in syncs that nobody asked for. */
+  automatic: { isOn(): boolean; set(isOn: boolean): Promise<void> };
+  /** What each peer had sent when its sync was cut, for the next to go on from. */
+  inboxes: Map<string, Inbox>;
+  /** The end of the last sync in line, while any is under way. */
+  queue?: Promise<unknown>;
 }

@@ -9,7 +9,11 @@ const LOOPBACK = '127.0.0.1';
 function createWifi() {
   const listeners = new Map();
   const callers = new Map();
-  const wifi = { wire: (bytes) => bytes, isListening: (address) => listeners.has(address) };
+  const wifi = {
+    wire: (bytes) => bytes,
+    isListening: (address) => listeners.has(address),
+    isIdle: () => callers.size === 0,
+  };
 
   function tapped(socket, from) {
     const write = socket.write.bind(socket);

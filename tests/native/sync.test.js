@@ -10,6 +10,9 @@ const { useDevice } = require('@/lib/stores/device-store');
 const { useEntitlement } = require('@/lib/stores/entitlement-store');
 const { settingsLoaded } = require('@/lib/stores/persisted');
 const { useAnswering, usePeers } = require('@/lib/stores/sync-store');
+const { call } = require('@/lib/sync/call');
+
+const PATIENCE = { timeout: 30_000 };
 
 let desks, other, roomId, switchApp;
 
@@ -17,7 +20,7 @@ beforeEach(async () => {
   device.reset();
   keychain.clear();
   await settingsLoaded();
-  usePeers.setState({ peers: [] });
+  usePeers.setState(usePeers.getInitialState());
   useEntitlement.setState({ entitlement: { tier: 'business', removeAds: false } });
   NetInfo.fetch.mockResolvedValue({ type: 'wifi', details: { ipAddress: PHONE_ADDRESS, subnet: '255.255.255.248' } });
   NetInfo.addEventListener.mockImplementation((listener) => (listener({ isConnected: true }), () => undefined));
@@ -45,6 +48,7 @@ async function join() {
 const expectListening = (isOn) => waitFor(() => expect(wifi.isListening(PHONE_ADDRESS)).toBe(isOn));
 
 test('acceptance 8: two devices each check a guest into room 3, and after a sync "2 stays" lists both', async () => {
+  usePeers.setState({ isAutomatic: false });
   await join();
   await other.walkIn({ roomId, guest: { fullName: 'Bao Tran' } });
   await press('new-reservation');
@@ -63,6 +67,25 @@ test('acceptance 8: two devices each check a guest into room 3, and after a sync
   expect(await button(/Ana Silva/)).toHaveTextContent(/Room 3.*\$50\.00 Due/);
   await press(await button(/Bao Tran/));
   await shows('folio-balance', '$100.00 Due');
+});
+
+test('the phone keeps in step by itself, catches up on coming to the front, and stops when a manager says so', async () => {
+  await join();
+  await act(() => switchApp('background'));
+  const added = await other.addRoom({ name: '4' });
+  await act(() => switchApp('active'));
+  await find(`room-${added}`);
+
+  await press('new-reservation');
+  await type('Guest name', 'Ana Silva');
+  await save();
+  await waitFor(() => expect(other.books.all('guests')).toMatchObject([{ fullName: 'Ana Silva' }]), PATIENCE);
+
+  await launch('/sync');
+  await press(screen.getByRole('checkbox', { name: /Sync automatically/, checked: true }));
+  const automaticCall = { deviceId: useDevice.getState().deviceId, address: PHONE_ADDRESS, isAutomatic: true };
+  await expectListening(true);
+  await expect(call(other.station, automaticCall)).rejects.toMatchObject({ key: 'sync.failed.declined' });
 });
 
 test('a wrong address or code is told and stays as typed', async () => {

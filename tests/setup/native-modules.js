@@ -5,6 +5,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => require('../fakes/expo-crypto-aes'));
 jest.mock('expo-notifications', () => require('../fakes/expo-notifications'));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('../fakes/expo-secure-store'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

@@ -1,27 +1,30 @@
 const { setImmediate: tick } = require('node:timers/promises');
 const { issuePairCode, syncWith } = require('@/lib/actions/sync');
+const { neighboursOf } = require('@/lib/domain/sync/addresses');
 const { listen } = require('@/lib/sync/answer');
+const { keepInStep } = require('@/lib/sync/keeper');
 const { SYNCED_TABLES } = require('@/lib/sync/outgoing');
 const { dropLostCheckpoints } = require('@/lib/sync/peers');
 const { createWifi } = require('../fakes/wifi');
 const { openDevice, openHotel } = require('../support/hotel');
 const { stationOn } = require('../support/station');
 
-/** Hotels on one Wi-Fi. Each gains an `address` and a `station`, and answers until `close`. */
+/** Hotels on one Wi-Fi. Each gains an `address` and a `station`, answers until `close`, and calls when told. */
 function createDesks(wifi = createWifi()) {
   const all = [];
-  const stops = [];
+  const stops = new Map();
+  const keepers = [];
 
   async function add(hotel) {
     hotel.address = `127.0.0.${all.push(hotel) + 1}`;
     hotel.station = stationOn(wifi, hotel.address, hotel);
-    stops.push(await listen(hotel.station));
+    stops.set(hotel, await listen(hotel.station));
     return hotel;
   }
 
   async function settle() {
     do await tick();
-    while (all.some(({ station }) => station.isBusy));
+    while (all.some(({ station }) => station.queue));
   }
 
   const call = (from, target) => syncWith(from.station, from.actor, target).finally(settle);
@@ -44,6 +47,21 @@ function createDesks(wifi = createWifi()) {
       hotel.station.store = hotel.store;
       await dropLostCheckpoints(hotel.station);
     },
+    /** From now on the desk syncs by itself, and searches the first addresses on loopback for a lost peer. */
+    keepInStep(hotel) {
+      const neighbours = async () => neighboursOf({ address: hotel.address, subnet: '255.255.255.240' });
+      keepers.push(keepInStep(hotel.station, neighbours));
+      return keepers.at(-1);
+    },
+    /** Gives a desk another address, or without one, takes it off the Wi-Fi. */
+    async readdress(hotel, address) {
+      stops.get(hotel)?.();
+      stops.delete(hotel);
+      if (!address) return;
+      hotel.address = address;
+      hotel.station.sockets = stationOn(wifi, address, hotel).sockets;
+      stops.set(hotel, await listen(hotel.station));
+    },
     /** Cuts the connection at the write with this number, counted from 0 over both sides. */
     cutAtWrite(number) {
       let count = 0;
@@ -52,7 +70,17 @@ function createDesks(wifi = createWifi()) {
         return bytes;
       };
     },
-    close: () => stops.forEach((stop) => stop()),
+    /** How many bytes both sides write during a piece of work. */
+    async bytesOf(work) {
+      let total = 0;
+      wifi.wire = (bytes) => ((total += bytes.length), bytes);
+      await work();
+      return total;
+    },
+    close() {
+      keepers.forEach(({ stop }) => stop());
+      stops.forEach((stop) => stop());
+    },
   };
   return desks;
 }

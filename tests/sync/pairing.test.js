@@ -1,6 +1,10 @@
-const { issuePairCode, removePeer, searchForDevices } = require('@/lib/actions/sync');
+const { issuePairCode, removePeer, searchForDevices, setAutomatic } = require('@/lib/actions/sync');
 const { neighboursOf, readAddress } = require('@/lib/domain/sync/addresses');
 const { writeBackup } = require('@/lib/storage/backup-write');
+const { framesOver } = require('@/lib/sync/frames');
+const { hearGreeting } = require('@/lib/sync/meeting');
+const { encode } = require('@/lib/sync/messages');
+const { pairings } = require('../fixtures/format-1/desks.figures.json');
 const { createDesks, sharedBooks } = require('./desks');
 
 let desks, a, stay;
@@ -24,7 +28,8 @@ test('a fresh device joins on any plan, and keeps the books across a restart', a
   await desks.restart(b);
   expect(sharedBooks(b)).toEqual(sharedBooks(a));
   expect(b.balance(stay)).toBe(8000);
-  expect(a.station.peers.all()).toMatchObject([{ name: 'Phone b', address: b.address, lastSync: { sent: 6 } }]);
+  const sent = Object.values(sharedBooks(a)).flatMap(Object.keys).length;
+  expect(a.station.peers.all()).toMatchObject([{ name: 'Phone b', address: b.address, lastSync: { sent } }]);
   await expect(desks.sync(b, a)).rejects.toMatchObject({ key: 'common.refused.needs.business' });
 });
 
@@ -63,6 +68,23 @@ test('no record, code or secret is readable on the wire, and no secret is in a b
     expect(traffic()).not.toContain(text);
   }
   expect((await writeBackup(a.store, new Date())).text + JSON.stringify(a.station.peers.all())).not.toContain(secret);
+});
+
+test('a version 1 device hears that it is the older, and its pairing works once both are updated', async () => {
+  const b = await desks.joined('b', a);
+  for (const { deviceId, station } of [a, b]) {
+    await station.peers.save(pairings[deviceId].peers);
+    for (const [name, secret] of Object.entries(pairings[deviceId].keychain)) station.keychain.set(name, secret);
+  }
+  const connection = await b.station.sockets.connect(a.address);
+  const frames = framesOver(connection, 5000);
+  frames.send(encode({ version: 1, deviceId: 'b', name: 'Phone b', pairing: false, key: '09'.repeat(32) }));
+  expect(await hearGreeting(frames)).toEqual({ version: 2, deviceId: 'a', name: 'Phone a' });
+  connection.close();
+
+  await b.pay(stay, 500);
+  await desks.sync(b, a);
+  expect(a.balance(stay)).toBe(7500);
 });
 
 test('two properties are never merged', async () => {
@@ -112,6 +134,7 @@ test('pairing, syncing, searching and removing are for managers, but the desk’
     () => desks.sync(a, b),
     () => searchForDevices(a.station, a.actor, { addresses: [b.address] }),
     () => removePeer(a.station, a.actor, 'b'),
+    () => setAutomatic(a.station, a.actor, false),
   ]) {
     expect((await a.refusal(attempt)).key).toBe('common.refused.managerOnly');
   }

@@ -22,6 +22,21 @@ export const sync = {
   last: 'Last synced {{time}}',
   tally: 'Changes: {{received}} received, {{sent}} sent.',
   failedAt: '{{time}}: {{reason}}',
+  automatic: {
+    label: 'Sync automatically',
+    hint: 'While both apps are open, a change reaches the other device in seconds.',
+  },
+  outOfTouch: {
+    since: 'Out of touch with {{name}} since {{time}}. Payments taken there may be missing here.',
+    never: 'The first sync with {{name}} has not finished. Open the app on both devices.',
+  },
+  clock: {
+    notice: 'The clock on {{name}} does not match this one.',
+    title: 'The clocks disagree',
+    times:
+      'It is {{own}} on this device and {{theirs}} on {{name}}, in the property’s time zone. Correct the wrong clock in that device’s settings, or its records will get the wrong time.',
+    dismiss: 'Got it',
+  },
   remove: {
     action: 'Remove',
     title: 'Remove {{name}}?',
@@ -52,7 +67,7 @@ export const sync = {
     unknownZone: 'This device does not know the property’s time zone. Choose another under Business details.',
     newer: 'The other device has a newer version of the app. Update this one.',
     older: 'The other device has an older version of the app. Update it.',
-    busy: 'Another sync is under way. Try again in a moment.',
+    declined: 'The other device has automatic sync turned off. Turn it on there, or tap Sync now.',
     dropped: 'The connection dropped. Nothing was lost. Sync again.',
     timeout: 'The other device stopped answering. Nothing was lost. Sync again.',
     oversized: 'The other device sent a message that is too large. Nothing was lost.',

@@ -23,6 +23,21 @@ export const sync = {
   last: 'Última sincronización: {{time}}',
   tally: 'Cambios recibidos: {{received}}. Enviados: {{sent}}.',
   failedAt: '{{time}}: {{reason}}',
+  automatic: {
+    label: 'Sincronizar automáticamente',
+    hint: 'Con las dos apps abiertas, un cambio llega al otro dispositivo en segundos.',
+  },
+  outOfTouch: {
+    since: 'Sin contacto con {{name}} desde el {{time}}. Aquí pueden faltar pagos cobrados allí.',
+    never: 'La primera sincronización con {{name}} no ha terminado. Abre la app en los dos dispositivos.',
+  },
+  clock: {
+    notice: 'El reloj de {{name}} no coincide con este.',
+    title: 'Los relojes no coinciden',
+    times:
+      'En la zona horaria del alojamiento, este dispositivo marca {{own}} y {{name}} marca {{theirs}}. Corrige el reloj equivocado en los ajustes de ese dispositivo, o sus registros llevarán una hora incorrecta.',
+    dismiss: 'Entendido',
+  },
   remove: {
     action: 'Quitar',
     title: '¿Quitar {{name}}?',
@@ -55,7 +70,7 @@ export const sync = {
     unknownZone: 'Este dispositivo no conoce la zona horaria del alojamiento. Elige otra en Datos del negocio.',
     newer: 'El otro dispositivo tiene una versión más reciente de la app. Actualiza este.',
     older: 'El otro dispositivo tiene una versión anterior de la app. Actualízalo.',
-    busy: 'Hay otra sincronización en curso. Reinténtalo en un momento.',
+    declined: 'El otro dispositivo tiene desactivada la sincronización automática. Actívala allí o toca Sincronizar.',
     dropped: 'Se cortó la conexión. No se perdió nada. Vuelve a sincronizar.',
     timeout: 'El otro dispositivo dejó de responder. No se perdió nada. Vuelve a sincronizar.',
     oversized: 'El otro dispositivo envió un mensaje demasiado grande. No se perdió nada.',

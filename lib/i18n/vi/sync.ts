@@ -22,6 +22,21 @@ export const sync = {
   last: 'Đồng bộ lần cuối {{time}}',
   tally: 'Thay đổi: nhận {{received}}, gửi {{sent}}.',
   failedAt: '{{time}}: {{reason}}',
+  automatic: {
+    label: 'Tự động đồng bộ',
+    hint: 'Khi cả hai ứng dụng đang mở, thay đổi sẽ sang thiết bị kia trong vài giây.',
+  },
+  outOfTouch: {
+    since: 'Mất liên lạc với {{name}} từ {{time}}. Các khoản đã thu ở đó có thể chưa hiện ở đây.',
+    never: 'Lần đồng bộ đầu tiên với {{name}} chưa xong. Hãy mở ứng dụng trên cả hai thiết bị.',
+  },
+  clock: {
+    notice: 'Đồng hồ của {{name}} không khớp với thiết bị này.',
+    title: 'Hai đồng hồ lệch nhau',
+    times:
+      'Theo múi giờ của cơ sở, thiết bị này đang là {{own}}, còn {{name}} là {{theirs}}. Hãy chỉnh đồng hồ sai trong cài đặt của thiết bị đó, nếu không dữ liệu sẽ bị ghi sai giờ.',
+    dismiss: 'Đã hiểu',
+  },
   remove: {
     action: 'Gỡ',
     title: 'Gỡ {{name}}?',
@@ -52,7 +67,7 @@ export const sync = {
     unknownZone: 'Thiết bị này không nhận biết múi giờ của cơ sở. Hãy chọn múi khác trong Thông tin cơ sở.',
     newer: 'Thiết bị kia dùng phiên bản mới hơn. Hãy cập nhật ứng dụng trên thiết bị này.',
     older: 'Thiết bị kia dùng phiên bản cũ hơn. Hãy cập nhật ứng dụng trên đó.',
-    busy: 'Đang có lần đồng bộ khác. Hãy thử lại sau giây lát.',
+    declined: 'Thiết bị kia đã tắt tự động đồng bộ. Hãy bật trên đó hoặc chạm Đồng bộ ngay.',
     dropped: 'Kết nối bị ngắt. Không mất dữ liệu. Hãy đồng bộ lại.',
     timeout: 'Thiết bị kia ngừng trả lời. Không mất dữ liệu. Hãy đồng bộ lại.',
     oversized: 'Thiết bị kia gửi thông điệp quá lớn. Không mất dữ liệu.',

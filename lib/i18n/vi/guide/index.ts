@@ -2,9 +2,10 @@ import { data } from './data';
 import { money } from './money';
 import { reports } from './reports';
 import { stays } from './stays';
+import { sync } from './sync';
 import { team } from './team';
 
 export const guide = {
   title: 'Hướng dẫn sử dụng',
-  topics: { ...stays, ...money, ...reports, ...data, ...team },
+  topics: { ...stays, ...money, ...reports, ...data, ...team, ...sync },
 };

@@ -1,0 +1,59 @@
+import type { Books } from '@/lib/domain/books/books';
+import type { TableName } from '@/lib/domain/records/tables';
+import { checksum } from '@/lib/storage/json';
+import type { Channel } from './channel';
+import { gapIn, sumAfter, type Digest } from './digest';
+import { eachNews, type Inbox } from './inbox';
+import { bucketsSchema } from './messages';
+import { SYNCED_TABLES, type Entry } from './outgoing';
+import { eachInSlices } from './slices';
+
+const BUCKETS = 256;
+
+const bucketOf = (id: string): number => checksum(id) % BUCKETS;
+
+/** What a digest of the books will be once the inbox is written. */
+export async function digestWith(digest: Digest, inbox: Inbox, books: Books): Promise<Digest> {
+  const sums = { ...digest };
+  for (const table of SYNCED_TABLES) {
+    await eachNews(inbox, books, table, (held, row) => (sums[table] = sumAfter(sums[table], held, row)));
+  }
+  return sums;
+}
+
+async function bucketsOf(table: TableName, inbox: Inbox, books: Books, needsSums: boolean) {
+  const entries = Array.from({ length: BUCKETS }, (): Entry[] => []);
+  const sums = needsSums ? entries.map(() => 0) : [];
+  await eachInSlices(books.all(table), (row) => {
+    const bucket = bucketOf(row.id);
+    entries[bucket]?.push([table, row]);
+    if (needsSums) sums[bucket] = sumAfter(sums[bucket], undefined, row);
+  });
+  await eachNews(inbox, books, table, (held, row) => {
+    const bucket = bucketOf(row.id);
+    if (needsSums) sums[bucket] = sumAfter(sums[bucket], held, row);
+  });
+  return { table, entries, sums };
+}
+
+/**
+ * Divides each table that differs into buckets by id, and gives this device's rows in the buckets that differ.
+ * They go bucket by bucket, so a sync that was cut leaves whole buckets that need not be sent again.
+ */
+export async function rowsThatDiffer(
+  channel: Channel,
+  inbox: Inbox,
+  books: Books,
+  digests: { own: Digest; theirs: Digest },
+): Promise<Entry[]> {
+  const divided = [];
+  for (const table of SYNCED_TABLES) {
+    if (gapIn(table, digests.own, digests.theirs) === 0) continue;
+    // Against an empty table, every bucket differs.
+    divided.push(await bucketsOf(table, inbox, books, Boolean(digests.theirs[table])));
+  }
+  const theirs = await channel.swap(bucketsSchema, Object.fromEntries(divided.map(({ table, sums }) => [table, sums])));
+  return divided.flatMap(({ table, entries, sums }) =>
+    entries.filter((_, bucket) => sums[bucket] !== theirs[table]?.[bucket]).flat(),
+  );
+}

@@ -1,0 +1,41 @@
+import type { View } from '@/lib/domain/books/books';
+import { contentOf, type Row } from '@/lib/domain/records/tables';
+import { SYNCED_TABLES } from './outgoing';
+
+/**
+ * For each table, the sum of its rows' hashes in 32 bits. Order does not matter, so a commit moves it without
+ * reading any other row, and the digests of two parts of a table add up to that of the whole.
+ */
+export type Digest = Partial<Record<string, number>>;
+
+const encoder = new TextEncoder();
+const { imul } = Math;
+
+/** Four bytes at a time, since without a JIT the cost is in the steps. The spaces fill the last word. */
+function hashOf(row: Row | undefined): number {
+  if (!row) return 0;
+  const { buffer, length } = encoder.encode(`${contentOf(row)}   `);
+  const words = new Int32Array(buffer, 0, length >> 2);
+  let hash = length;
+  for (let index = words.length; index--;) {
+    hash = imul(hash ^ (words[index] ?? 0), 0x2c1b3c6d);
+    hash ^= hash >>> 15;
+  }
+  return hash;
+}
+
+/** A sum once a row has been added, replaced or removed. */
+export const sumAfter = (sum = 0, before: Row | undefined, after: Row | undefined): number =>
+  (sum - hashOf(before) + hashOf(after)) | 0;
+
+export const digestView: View<Digest> = {
+  tables: SYNCED_TABLES,
+  create: () => ({}),
+  update(digest, before, after, table) {
+    digest[table] = sumAfter(digest[table], before, after);
+  },
+};
+
+/** Zero where a table is the same in both. It stays as it is while both gain the same rows. */
+export const gapIn = (table: string, one: Digest, other: Digest): number =>
+  Math.abs(((one[table] ?? 0) - (other[table] ?? 0)) | 0);
