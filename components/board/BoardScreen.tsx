@@ -8,6 +8,7 @@ import { AdBanner } from '@/components/plans/AdBanner';
 import { BannerClearance, ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { NoRooms, openNewRoom } from '@/components/rooms/NoRooms';
 import { useSwitchUserActions } from '@/components/staff/use-switch-user';
+import { SyncNotices } from '@/components/sync/SyncNotices';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { StatStrip } from '@/components/ui/StatStrip';
@@ -57,6 +58,7 @@ export function BoardScreen(): ReactElement {
       >
         <BackupNotice />
         <ReviewNotice />
+        <SyncNotices />
         {hasRooms ? (
           <StatStrip
             label={t('rooms.board.dueInHouse')}
