@@ -134,7 +134,6 @@ async function checkHead(file: BackupFile): Promise<boolean> {
   const bytes = await readSlice(file, 0, HEAD_LENGTH);
   const head = new TextDecoder().decode(bytes).trim();
   if (head === '' && bytes.length < HEAD_LENGTH) throw new Refusal('data.restore.empty');
-  if (/^[^{]/.test(head)) throw new Refusal('data.restore.notBackup');
   const version = /"version"\s*:\s*(\d+)/.exec(head);
   if (!version || !/"(createdAt|tables)"/.test(head)) return false;
   checkVersion(Number(version[1]));

@@ -28,10 +28,14 @@ function closingQuote(text: string, opening: number): number {
   return text.length;
 }
 
+/** Most rows: an object with no escape and nothing nested. The regex engine passes over one faster than a loop does. */
+const PLAIN_ROW = /\{(?:[^"{}[\]]*"[^"\\]*"){0,200}[^"{}[\]]*\}/y;
+
 /** Where the comma or bracket after a value is. Undefined if the text stops first. */
 function valueEnd(text: string, start: number): number | undefined {
   let depth = 0;
-  for (let at = start; at < text.length; at++) {
+  PLAIN_ROW.lastIndex = start;
+  for (let at = PLAIN_ROW.test(text) ? PLAIN_ROW.lastIndex : start; at < text.length; at++) {
     const mark = text.charCodeAt(at);
     if (mark === QUOTE) at = closingQuote(text, at);
     else if (mark === OPEN_LIST || mark === OPEN_OBJECT) depth++;

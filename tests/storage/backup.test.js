@@ -35,6 +35,7 @@ describe('format 1, which every later version must open', () => {
     ['with a byte-order mark', `\ufeff${fixture}`],
     ['with CRLF', fixture.replaceAll('\n', '\r\n')],
     ['re-indented', JSON.stringify(JSON.parse(fixture), null, '\t')],
+    ['pasted between other lines', `Here is the file:\n${fixture}\nSent from my phone`],
     ['on one line', JSON.stringify(JSON.parse(fixture))],
   ])('the backup %s', async (_, text) => {
     expect(recordsOf((await restore(text)).books)).toMatchObject(tables);
@@ -81,6 +82,12 @@ test.each([
   const text = await backupText(await restore(fixture));
   expect(await readBackup(asFile(text), env)).toMatchObject({ isChanged: false });
   expect(await readBackup(asFile(change(text)), env)).toMatchObject({ isChanged: true, damagedRows: 0 });
+});
+
+test('the checksum is the one that the docs define, which saved files depend on', async () => {
+  const property = { id: 'ñ', name: 'Inn', currency: 'EUR', currencyDigits: 2, timeZone: 'UTC', more: [true, null] };
+  const text = JSON.stringify({ version: 1, tables: { property: [property] }, checksum: '04244ad8' });
+  expect(await readBackup(asFile(text), env)).toMatchObject({ isChanged: false });
 });
 
 test('a restore tells of pictures that the backup lacks', async () => {

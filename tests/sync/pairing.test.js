@@ -1,9 +1,9 @@
 const { issuePairCode, removePeer, searchForDevices, setAutomatic } = require('@/lib/actions/sync');
 const { neighboursOf, readAddress } = require('@/lib/domain/sync/addresses');
-const { writeBackup } = require('@/lib/storage/backup-write');
 const { framesOver } = require('@/lib/sync/frames');
 const { hearGreeting } = require('@/lib/sync/meeting');
 const { encode } = require('@/lib/sync/messages');
+const { backupText } = require('../storage/sample');
 const { pairings } = require('../fixtures/format-1/desks.figures.json');
 const { createDesks, sharedBooks } = require('./desks');
 
@@ -67,7 +67,7 @@ test('no record, code or secret is readable on the wire, and no secret is in a b
   for (const text of ['Ana Silva', 'Harbour Inn', 'USD', code.replaceAll('-', ''), secret]) {
     expect(traffic()).not.toContain(text);
   }
-  expect((await writeBackup(a.store, new Date())).text + JSON.stringify(a.station.peers.all())).not.toContain(secret);
+  expect((await backupText(a.store)) + JSON.stringify(a.station.peers.all())).not.toContain(secret);
 });
 
 test('a version 1 device hears that it is the older, and its pairing works once both are updated', async () => {
