@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Dialog';
+import { ManagerGate } from '@/components/ui/Gate';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +15,7 @@ import { SafetyCopies } from './SafetyCopies';
 import { useBackupJob } from './use-backup-job';
 import { useLastBackupText } from './use-last-backup-text';
 
-export function BackupScreen(): ReactElement {
+function BackupPage(): ReactElement {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const backUp = useBackUp();
@@ -81,5 +82,14 @@ export function BackupScreen(): ReactElement {
       </RowGroup>
       <SafetyCopies />
     </Screen>
+  );
+}
+
+export function BackupScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ManagerGate title={t('data.backup.title')}>
+      <BackupPage />
+    </ManagerGate>
   );
 }

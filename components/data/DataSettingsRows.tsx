@@ -19,6 +19,7 @@ export function DataSettingsRows(): ReactElement {
         title={t('data.backup.title')}
         details={lastBackup}
         onPress={() => router.push('/backup')}
+        managerOnly
         testID="open-backup"
       />
       <RestoreRow testID="restore-backup" />
@@ -28,6 +29,7 @@ export function DataSettingsRows(): ReactElement {
         title={t('data.review.title')}
         details={count > 0 ? t('data.review.count', { count }) : t('data.review.none')}
         onPress={() => router.push('/review')}
+        managerOnly
         testID="open-review"
       />
     </RowGroup>

@@ -13,6 +13,7 @@ export function RestoreRow({ testID }: { testID?: string }): ReactElement {
       title={t('data.restore.start')}
       details={t('data.restore.startDetails')}
       onPress={fromFile}
+      managerOnly
       testID={testID}
     />
   );

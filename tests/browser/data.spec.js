@@ -91,7 +91,9 @@ test('acceptance 10: back up, delete the app data, restore, and all records retu
   expect([pictures, again.pictures]).toEqual([original.pictures, original.pictures]);
 });
 
-test('a restore from Settings warns of newer payments, and the safety copy brings them back', async ({ page }) => {
+test('a restore from Settings warns of newer payments, and a safety copy brings them back after two restores', async ({
+  page,
+}) => {
   await start(page);
   await pay(page, '10');
   await page.goto('/settings');
@@ -105,11 +107,46 @@ test('a restore from Settings warns of newer payments, and the safety copy bring
   await expect(page).toHaveURL('/');
   await expect(page.getByTestId('room-balance-room-a')).toContainText('54.50');
 
+  await page.goto('/settings');
+  await choose(page, fixture.replace('Casa da Ribeira', 'Wrong Hotel'));
+  await page.getByTestId('confirm').click();
+  await expect(page).toHaveURL('/');
+
   await page.goto('/backup');
+  const copies = page.getByTestId('safety-copy');
+  await expect(copies).toHaveText([/Casa da RibeiraReplaced/, /Casa da RibeiraReplaced/]);
+  await copies.first().getByRole('button', { name: 'Delete' }).click();
+  await page.getByTestId('confirm').click();
+  await expect(copies).toHaveCount(1);
   await page.getByTestId('restore-safety-copy').click();
   await page.getByTestId('confirm').click();
   await expect(page).toHaveURL('/');
   await expect(page.getByTestId('room-balance-room-a')).toContainText('44.50');
+});
+
+test('the board asks for a backup, makes it in a tap, and asks again once records are a week newer', async ({
+  desk,
+  page,
+}) => {
+  await desk.setClock('2027-03-06T09:00:00Z');
+  await start(page);
+  const backup = await downloadFrom(page, desk.id('backup-notice'));
+  await expect(desk.id('backup-notice')).toBeHidden();
+  await desk.setClock('2027-03-13T10:00:00Z');
+  await desk.board();
+  await expect(desk.id('backup-notice')).toBeHidden();
+  await pay(page, '10');
+  await expect(desk.id('backup-notice')).toContainText('over a week');
+
+  await page.goto('/settings');
+  await choose(page, backup.replace('"amount":3000', '"amount":300'));
+  await expect(page.getByRole('dialog')).toContainText('changed or damaged after it was saved');
+  await desk.id('cancel').click();
+
+  await desk.id('open-backup').click();
+  await desk.id('share-backup').click();
+  await expect(page.getByRole('dialog')).toContainText(/ID pictures.*not encrypted/);
+  expect(JSON.parse(await downloadFrom(page, desk.id('confirm'))).tables.payments).toHaveLength(5);
 });
 
 test('a folio that lost a line is marked incomplete', async ({ page }) => {
