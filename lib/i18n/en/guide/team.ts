@@ -1,6 +1,6 @@
 export const team = {
   team: {
-    title: 'Staff and several devices',
-    text: 'On the Business plan, each person has a PIN and can open and close shifts. Devices on the same Wi-Fi pair once with a code. From then on, a manager taps Sync now under Settings, Sync. If two devices check guests into one room, it shows “2 stays”: move one guest, or check one out.',
+    title: 'Staff and managers',
+    text: 'On the Business plan, each person has a PIN and can open and close shifts. A lock marks what is a manager’s. When a save needs one, a manager types their PIN on the spot and the clerk stays signed in. Where there are desk profiles, a manager’s profile locks after five idle minutes, and their PIN brings back what they were typing.',
   },
 } as const;

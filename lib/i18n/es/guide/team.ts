@@ -1,6 +1,6 @@
 export const team = {
   team: {
-    title: 'Personal y varios dispositivos',
-    text: 'Con el plan Business, cada persona tiene un PIN y puede abrir y cerrar turnos. Los dispositivos de una misma red Wi-Fi se vinculan una vez con un código. Después, un gerente toca Sincronizar en Ajustes, Sincronización. Si dos dispositivos dan entrada en la misma habitación, aparece «2 estancias»: cambia a un huésped de habitación o dale salida.',
+    title: 'Personal y gerentes',
+    text: 'Con el plan Business, cada persona tiene un PIN y puede abrir y cerrar turnos. Un candado marca lo que es de los gerentes. Si hace falta uno para guardar, escribe su PIN en el momento y la sesión de recepción sigue abierta. Si hay perfiles de recepción, el de un gerente se bloquea tras cinco minutos sin uso, y con su PIN recupera lo que estaba escribiendo.',
   },
 };

@@ -1,6 +1,6 @@
 export const team = {
   team: {
-    title: 'Nhân viên và nhiều thiết bị',
-    text: 'Với gói Business, mỗi người có mã PIN và có thể mở, đóng ca. Các thiết bị cùng Wi-Fi ghép nối một lần bằng mã. Sau đó, quản lý chạm Đồng bộ ngay trong Cài đặt, Đồng bộ. Nếu hai thiết bị cùng cho khách nhận một phòng, phòng sẽ hiện “2 lượt ở”: hãy chuyển phòng hoặc trả phòng cho một khách.',
+    title: 'Nhân viên và quản lý',
+    text: 'Với gói Business, mỗi người có mã PIN và có thể mở, đóng ca. Hình ổ khóa đánh dấu phần dành cho quản lý. Khi cần duyệt để lưu, quản lý nhập mã PIN ngay tại chỗ và lễ tân vẫn giữ đăng nhập. Nếu có hồ sơ lễ tân, hồ sơ quản lý tự khóa sau năm phút không dùng; nhập mã PIN là thấy lại nội dung đang gõ.',
   },
 };
