@@ -1,18 +1,30 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Layer } from './Layer';
 import { useOverlays } from './overlays';
 import { ToastBar } from './ToastBar';
 
+/** The new balance is painted first, and its toast a frame later. */
+function AfterPaint({ children }: { children: ReactNode }): ReactNode {
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => {
+    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(() => setIsDue(true))));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return isDue && children;
+}
+
 /** The screens, and above them the toast, the sheet and the dialog. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const { sheet, dialog, toast } = useOverlays();
-  // The new balance is painted first, and its toast a frame later.
-  const isToastDue = useDeferredValue(toast) === toast;
   return (
     <>
       <Layer covered={Boolean(sheet ?? dialog)}>
         {children}
-        {toast && isToastDue && <ToastBar key={toast.key} toast={toast} />}
+        {toast && (
+          <AfterPaint key={toast.key}>
+            <ToastBar toast={toast} />
+          </AfterPaint>
+        )}
       </Layer>
       {sheet && <Layer covered={Boolean(dialog)}>{sheet}</Layer>}
       {dialog}

@@ -1,3 +1,4 @@
+const { View } = require('react-native');
 const { fireEvent, render } = require('@testing-library/react-native');
 const { Button } = require('@/components/ui/Button');
 
@@ -15,7 +16,7 @@ test.each([
 ])('a second press %s', (_name, { key = 'first', ...change }, second, presses) => {
   start += 10_000;
   const onPress = jest.fn();
-  const view = render(<Button key="first" label="Check in" onPress={onPress} />);
+  const view = render(<Button key="first" label="Check in" onPress={onPress} />, { wrapper: View });
   const press = (event) => fireEvent.press(view.getByRole('button'), event);
   press(touch(0));
   view.rerender(<Button key={key} label="Check in" onPress={onPress} {...change} />);

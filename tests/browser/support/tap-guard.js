@@ -13,7 +13,7 @@ function patchLastClick() {
     // `dblclick` and `mouse.click` wait for nothing. They are double taps, and the app gets them.
     if (event.target === patch) return document.elementFromPoint(x, y).dispatchEvent(new MouseEvent('click', event));
     patch.style.cssText = `position: fixed; z-index: 9999; left: ${x - RADIUS}px; top: ${y - RADIUS}px; padding: ${RADIUS}px`;
-    document.body.append(patch);
+    document.documentElement.append(patch);
     timer = setTimeout(() => patch.remove(), GUARD_MS);
   };
   addEventListener('click', (event) => event.detail > 0 && follow(event), true);
