@@ -14,20 +14,21 @@ import { Card } from '@/components/ui/Card';
 import { goBack } from '@/components/ui/Screen';
 import { guestName, joinDetails, placeName } from '@/lib/documents/wording';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
-import { endAfter } from '@/lib/domain/stays/pricing';
+import { endAfter } from '@/lib/domain/stays/periods';
 import { toWallTime } from '@/lib/domain/time/calendar';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useBike, useFleet, useInHouseStays, useRentBike, useRentalQuote } from '@/lib/hooks/use-bikes';
 import { useGuest, useRequiredGuestFields } from '@/lib/hooks/use-guests';
 import { currentInstant } from '@/lib/hooks/use-now';
+import { useUsualMethod } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
-import { rememberMethod, usePreferences } from '@/lib/stores/preferences-store';
 import { bikeDetails } from './bike-details';
 
 export function RentalScreen(params: { bikeId?: string }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
+  const usualMethod = useUsualMethod();
   const id = useRecordId();
   const { bikes } = useFleet();
   const firstBike = useBike(params.bikeId);
@@ -55,7 +56,7 @@ export function RentalScreen(params: { bikeId?: string }): ReactElement {
       end: endAfter('hour', now, 24, format.zone),
       dailyRate: format.typed(firstBike?.dailyRate),
       deposit: '',
-      method: usePreferences.getState().lastMethod,
+      method: usualMethod,
     },
     async save({ bikeId, start, end, dailyRate, deposit, method, ...newGuest }) {
       const posted = await rentBike.run({
@@ -68,7 +69,6 @@ export function RentalScreen(params: { bikeId?: string }): ReactElement {
         message: () => t('bikes.rent.done', { guest: guestName(words, posted.account) }),
         undo: null,
       });
-      if (deposit) rememberMethod(method);
     },
   });
 

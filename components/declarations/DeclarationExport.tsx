@@ -19,7 +19,7 @@ export function DeclarationExport({ range }: { range: DayRange }): ReactNode {
   const declaration = useDeclaration(range);
   const exportDeclaration = useExportDeclaration();
   if (!declaration) return null;
-  const { stays, gaps, incomplete } = declaration;
+  const { rows: stays, gaps, incomplete } = declaration;
   return (
     <>
       <Text>{stays.length > 0 ? t('declarations.stays', { count: stays.length }) : t('declarations.none')}</Text>

@@ -8,7 +8,8 @@ import { useRules } from '@/components/forms/use-rules';
 import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Layout';
 import { closeSheet } from '@/components/ui/overlays';
-import { joinDetails, outcomeSentence, postedAmount } from '@/lib/documents/wording';
+import { outcomeSentence } from '@/lib/documents/line-wording';
+import { joinDetails } from '@/lib/documents/wording';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useAccount, useAddCharge, useRecentCharges } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
@@ -50,7 +51,7 @@ export function ChargeSheet({ folioId }: { folioId: string }): ReactElement {
       account={account}
       form={form}
       sentence={result && outcomeSentence(words, result)}
-      saveLabel={result && t('folio.charge.save', { amount: format.money(postedAmount(result)) })}
+      saveLabel={result && t('folio.charge.save', { amount: format.money(result.amount ?? 0) })}
     >
       {recent.length > 0 && (
         <Field label={t('folio.charge.recent')}>

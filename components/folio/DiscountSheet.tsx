@@ -6,8 +6,8 @@ import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { closeSheet } from '@/components/ui/overlays';
 import type { DiscountInput } from '@/lib/actions/charges';
-import { lineTitle, outcomeSentence, postedAmount } from '@/lib/documents/wording';
-import { liveCharges, type ChargeLine } from '@/lib/domain/folio/folio';
+import { lineTitle, outcomeSentence } from '@/lib/documents/line-wording';
+import type { BillingLine } from '@/lib/domain/folio/lines';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useAccount, useAddDiscount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
@@ -17,12 +17,11 @@ import { useSavedToast } from './use-saved-toast';
 
 const MODES = ['amount', 'percent'] as const;
 
-export function DiscountSheet({ charge: tapped }: { charge: ChargeLine }): ReactElement {
+export function DiscountSheet({ charge }: { charge: BillingLine }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
-  const account = useAccount(tapped.record.stayId);
-  const charge = liveCharges(account.folio).find((each) => each.id === tapped.id) ?? tapped;
+  const account = useAccount(charge.folioId);
   const id = useRecordId();
   const addDiscount = useAddDiscount();
   const announce = useSavedToast();
@@ -33,7 +32,7 @@ export function DiscountSheet({ charge: tapped }: { charge: ChargeLine }): React
       .object({ amount: mode === 'amount' ? rules.positiveMoney : rules.percent, description: rules.optionalText })
       .transform(({ amount, description }): DiscountInput => {
         const saving = mode === 'amount' ? { amount } : { percent: amount };
-        return { id, folioId: account.id, chargeId: charge.id, saving, description };
+        return { id, folioId: account.id, chargeId: charge.id, saving, reason: description };
       }),
     defaults: { amount: '', description: '' },
     async save(input) {
@@ -47,16 +46,15 @@ export function DiscountSheet({ charge: tapped }: { charge: ChargeLine }): React
   const saving = {
     ...form.bind('amount'),
     testID: 'amount',
-    hint: t('folio.discount.most', { amount: format.money(charge.left) }),
   };
   return (
     <FolioSheet
       {...LINE_EMBLEMS.discount}
-      title={t('folio.label.discountOn', { charge: lineTitle(words, charge, account.folio) })}
+      title={t('folio.label.discountOn', { charge: lineTitle(words, charge) })}
       account={account}
       form={form}
       sentence={result && outcomeSentence(words, result)}
-      saveLabel={result && t('folio.discount.save', { amount: format.money(postedAmount(result)) })}
+      saveLabel={result && t('folio.discount.save', { amount: format.money(result.amount ?? 0) })}
     >
       <ChoiceField
         label={t('folio.discount.as')}

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { openSheet } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { joinDetails, lineTitle } from '@/lib/documents/wording';
-import type { Folio, FolioLine } from '@/lib/domain/folio/folio';
-import { SUPERSEDED } from '@/lib/domain/folio/ledger';
+import { lineTitle } from '@/lib/documents/line-wording';
+import { joinDetails } from '@/lib/documents/wording';
+import type { FolioLine } from '@/lib/domain/folio/lines';
 import type { Void } from '@/lib/domain/records/ledger';
 import { dayOf } from '@/lib/domain/time/calendar';
 import { useStaffName } from '@/lib/hooks/use-folios';
@@ -17,39 +17,43 @@ function VoidNote({ entry }: { entry: Void }): ReactElement {
   const name = useStaffName(entry.staffId) ?? t('folio.owner');
   return (
     <Text variant="caption" tone="red">
-      {entry.id === SUPERSEDED
-        ? t('folio.superseded')
-        : t('folio.voided', { when: format.moment(entry.at), name, reason: entry.reason || t('folio.undone') })}
+      {t('folio.voided', { when: format.moment(entry.at), name, reason: entry.reason || t('folio.undone') })}
     </Text>
   );
 }
 
-function LineRow({ line, folio }: { line: FolioLine; folio: Folio }): ReactElement {
+function LineRow({ line }: { line: FolioLine }): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const title = lineTitle(words, line, folio);
+  const title = lineTitle(words, line);
   const { record, voidedBy } = line;
   const author = useStaffName(record.staffId) ?? t('folio.owner');
   const isBackdated = line.type === 'payment' && dayOf(line.at, format.zone) < dayOf(record.updatedAt, format.zone);
   const particulars =
-    line.type === 'payment'
+    line.type === 'payment' || line.type === 'adjustment'
       ? line.record.note
       : joinDetails(
-          line.record.qty !== 1 && `${format.decimal(line.record.qty)} × ${format.money(line.record.unitPrice)}`,
+          line.type === 'room' &&
+            Math.abs(line.units) > 1 &&
+            line.unitPrice !== undefined &&
+            `${Math.abs(line.units)} × ${format.money(line.unitPrice)}`,
+          line.type === 'charge' &&
+            line.record.qty !== 1 &&
+            `${format.decimal(line.record.qty)} × ${format.money(line.record.unitPrice)}`,
           line.price.tax > 0 && t('folio.withTax', { amount: format.money(line.price.tax) }),
         );
   return (
     <Row
-      {...LINE_EMBLEMS[record.kind]}
+      {...LINE_EMBLEMS[line.kind]}
       testID="folio-line"
       title={title}
       details={particulars}
-      struck={Boolean(voidedBy)}
+      struck={Boolean(line.struck)}
       onPress={voidedBy ? undefined : () => openSheet(<LineSheet line={line} title={title} />)}
       trailing={
         <>
-          <Text variant="strong" figures struck={Boolean(voidedBy)}>
-            {format.money(line.amount)}
+          <Text variant="strong" figures struck={Boolean(line.struck)}>
+            {format.money(line.effect.balance)}
           </Text>
           {!voidedBy && (
             <Text variant="caption" tone="neutral" figures>
@@ -65,6 +69,11 @@ function LineRow({ line, folio }: { line: FolioLine; folio: Folio }): ReactEleme
           : joinDetails(format.moment(line.at), author)}
       </Text>
       {voidedBy && <VoidNote entry={voidedBy} />}
+      {line.struck && line.struck !== 'voided' && (
+        <Text variant="caption" tone="red">
+          {t(`folio.struck.${line.struck}`)}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { openSheet } from '@/components/ui/overlays';
 import { ActionSheet } from '@/components/ui/Sheet';
 import { useAttempt } from '@/components/ui/use-failure';
 import { joinDetails } from '@/lib/documents/wording';
-import type { FolioLine } from '@/lib/domain/folio/folio';
+import { isBilling, sizeOf, type FolioLine } from '@/lib/domain/folio/lines';
 import { useWords } from '@/lib/hooks/use-property';
 import { useShareReceipt } from '@/lib/hooks/use-receipts';
 import { DiscountSheet } from './DiscountSheet';
@@ -17,9 +17,9 @@ export function LineSheet({ line, title }: { line: FolioLine; title: string }): 
   const shareReceipt = useShareReceipt();
   return (
     <ActionSheet
-      {...LINE_EMBLEMS[line.record.kind]}
+      {...LINE_EMBLEMS[line.kind]}
       title={title}
-      subtitle={joinDetails(format.money(Math.abs(line.amount)), format.moment(line.at))}
+      subtitle={joinDetails(format.money(sizeOf(line)), format.moment(line.at))}
       actions={[
         line.type === 'payment' && {
           icon: 'receipt-text-outline',
@@ -28,8 +28,8 @@ export function LineSheet({ line, title }: { line: FolioLine; title: string }): 
           details: t('receipt.hint'),
           onPress: () => attempt(() => shareReceipt(line.record)),
         },
-        line.type === 'charge' &&
-          line.record.kind !== 'discount' && {
+        isBilling(line) &&
+          line.kind !== 'discount' && {
             ...LINE_EMBLEMS.discount,
             title: t('folio.discount.open'),
             onPress: () => openSheet(<DiscountSheet charge={line} />),

@@ -7,17 +7,17 @@ import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { Button } from '@/components/ui/Button';
 import { closeSheet } from '@/components/ui/overlays';
-import { guestName, outcomeSentence, postedAmount } from '@/lib/documents/wording';
+import { outcomeSentence } from '@/lib/documents/line-wording';
+import { guestName } from '@/lib/documents/wording';
 import { holdsDeposit } from '@/lib/domain/folio/account';
 import { amountDue } from '@/lib/domain/folio/folio';
 import { overpayment } from '@/lib/domain/folio/payment-rules';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
 import { dayOf } from '@/lib/domain/time/calendar';
 import { useRecordId } from '@/lib/hooks/use-action';
-import { useAccount, useRecordPayment } from '@/lib/hooks/use-folios';
+import { useAccount, useRecordPayment, useUsualMethod } from '@/lib/hooks/use-folios';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
-import { rememberMethod, usePreferences } from '@/lib/stores/preferences-store';
 import { leaveSheetForFolio } from './AccountRow';
 import { FolioSheet } from './FolioSheet';
 import { LINE_EMBLEMS } from './looks';
@@ -35,6 +35,7 @@ export function PaymentSheet({ folioId, linksToFolio }: PaymentSheetProps): Reac
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
+  const usualMethod = useUsualMethod();
   const account = useAccount(folioId);
   const line = { id: useRecordId(), folioId };
   const recordPayment = useRecordPayment();
@@ -50,7 +51,7 @@ export function PaymentSheet({ folioId, linksToFolio }: PaymentSheetProps): Reac
     }),
     defaults: {
       amount: format.typed(amountDue(account.folio) || undefined),
-      method: usePreferences.getState().lastMethod,
+      method: usualMethod,
       overpayment: undefined,
       note: '',
       // Today until it is changed, also if the sheet is open over midnight.
@@ -60,13 +61,12 @@ export function PaymentSheet({ folioId, linksToFolio }: PaymentSheetProps): Reac
       const posted = await recordPayment.run({ ...values, ...line });
       closeSheet();
       announce(posted, { message: (amount) => t('folio.payment.done', { amount, guest: guestName(words, account) }) });
-      rememberMethod(values.method);
     },
   });
 
   const { read } = form;
   const { result } = recordPayment.preview(read && { ...read, ...line });
-  const recorded = result ? postedAmount(result) : read?.amount;
+  const recorded = result ? (result.amount ?? 0) : read?.amount;
   const day = form.bind('day');
   return (
     <FolioSheet
@@ -78,7 +78,7 @@ export function PaymentSheet({ folioId, linksToFolio }: PaymentSheetProps): Reac
       saveLabel={recorded === undefined ? undefined : t('folio.payment.save', { amount: format.money(recorded) })}
     >
       <MoneyField label={t('common.amount')} testID="amount" onSubmitEditing={form.submit} {...form.bind('amount')} />
-      <OverpaymentField excess={overpayment(account, read?.amount ?? 0)} {...form.bind('overpayment')} />
+      <OverpaymentField excess={overpayment([account], read?.amount ?? 0)} {...form.bind('overpayment')} />
       <MethodField {...form.bind('method')} />
       <Collapsed label={t('folio.noteAndDate')}>
         <TextField label={t('common.note')} {...form.bind('note')} />

@@ -6,9 +6,9 @@ import { MoneyField, TextField } from '@/components/forms/TextField';
 import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { closeSheet } from '@/components/ui/overlays';
-import { outcomeSentence } from '@/lib/documents/wording';
-import { refundable } from '@/lib/domain/folio/folio';
-import { debtAddedByRefund, suggestedRefund, suggestedRefundMethod } from '@/lib/domain/folio/payment-rules';
+import { outcomeSentence } from '@/lib/documents/line-wording';
+import { BILLED_ROOM } from '@/lib/domain/folio/discounts';
+import { debtAddedByRefund, refundable, suggestedRefund, waysBack } from '@/lib/domain/folio/refunds';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useAccount, useRecordRefund } from '@/lib/hooks/use-folios';
@@ -29,15 +29,21 @@ export function RefundSheet({ folioId }: { folioId: string }): ReactElement {
   const announce = useSavedToast();
 
   const form = useActionForm({
-    schema: z.object({
-      amount: rules.positiveMoney,
-      method: rules.choice(PAYMENT_METHODS),
-      reduceBill: z.boolean(),
-      note: rules.optionalNote,
-    }),
+    schema: z
+      .object({
+        amount: rules.positiveMoney,
+        method: rules.choice(PAYMENT_METHODS),
+        reduceBill: z.boolean(),
+        note: rules.optionalNote,
+      })
+      .transform(({ reduceBill, note, ...money }) => ({
+        ...money,
+        reason: note,
+        purpose: reduceBill ? { chargeId: BILLED_ROOM } : ('payAgain' as const),
+      })),
     defaults: {
       amount: format.typed(suggestedRefund(folio) || undefined),
-      method: suggestedRefundMethod(folio),
+      method: waysBack(folio, 'refundable', 1)[0]?.method ?? 'cash',
       reduceBill: false,
       note: '',
     },

@@ -7,8 +7,8 @@ import { Chips } from '@/components/ui/Chip';
 import { closeSheet, showToast } from '@/components/ui/overlays';
 import { FigureRow } from '@/components/ui/Row';
 import { useFailureText } from '@/components/ui/use-failure';
-import { lineTitle, outcomeSentence } from '@/lib/documents/wording';
-import type { FolioLine } from '@/lib/domain/folio/folio';
+import { lineTitle, outcomeSentence } from '@/lib/documents/line-wording';
+import { sizeOf, type FolioLine } from '@/lib/domain/folio/lines';
 import { useAccount, useVoidLine } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { FolioSheet } from './FolioSheet';
@@ -20,7 +20,7 @@ export function VoidSheet({ line }: { line: FolioLine }): ReactElement {
   const { t, format } = words;
   const rules = useRules();
   const failureText = useFailureText();
-  const account = useAccount(line.record.stayId);
+  const account = useAccount(line.folioId);
   const voidLine = useVoidLine();
   const target = { folioId: account.id, lineId: line.id };
 
@@ -37,7 +37,7 @@ export function VoidSheet({ line }: { line: FolioLine }): ReactElement {
   // The result does not depend on the reason, so it shows before one is given.
   const { result, refusal } = voidLine.preview({ ...target, reason: line.id });
   const reasons = COMMON_REASONS.map((key) => t(`folio.void.reasons.${key}`)).map((label) => ({ label, value: label }));
-  const amount = format.money(Math.abs(line.amount));
+  const amount = format.money(sizeOf(line));
   return (
     <FolioSheet
       icon="cancel"
@@ -49,7 +49,7 @@ export function VoidSheet({ line }: { line: FolioLine }): ReactElement {
       saveTone="red"
       saveLabel={t('folio.void.save', { amount })}
     >
-      <FigureRow strong label={lineTitle(words, line, account.folio)} value={amount} />
+      <FigureRow strong label={lineTitle(words, line)} value={amount} />
       <TextField
         label={t('folio.void.reason')}
         hint={t(line.type === 'payment' ? 'folio.void.paymentHint' : 'folio.void.hint')}

@@ -1,8 +1,8 @@
 import { showToast, type Toast } from '@/components/ui/overlays';
 import { useAttempt } from '@/components/ui/use-failure';
 import type { Posted } from '@/lib/actions/posting';
-import { postedAmount, postedLine } from '@/lib/documents/wording';
-import { UNDO_WINDOW_MS, useUndoLine } from '@/lib/hooks/use-folios';
+import { postedLine } from '@/lib/documents/line-wording';
+import { UNDO_WINDOW_MS, useUndoEntry } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { useShareReceipt } from '@/lib/hooks/use-receipts';
 
@@ -17,13 +17,13 @@ interface Announcement {
 export function useSavedToast(): (posted: Posted, announcement: Announcement) => void {
   const { t, format } = useWords();
   const attempt = useAttempt();
-  const undoLine = useUndoLine();
+  const undoEntry = useUndoEntry();
   const shareReceipt = useShareReceipt();
 
   return (posted, announcement) => {
+    const { undoId } = posted;
     const line = postedLine(posted);
-    const { message, undo = line && (() => undoLine.run({ folioId: posted.account.id, lineId: line.id })) } =
-      announcement;
+    const { message, undo = undoId && (() => undoEntry.run({ undoId })) } = announcement;
     const actions: Toast['actions'] = [];
     if (undo) {
       const undoAndSay = (): Promise<void> => undo().then(() => showToast({ message: t('common.undone') }));
@@ -33,6 +33,6 @@ export function useSavedToast(): (posted: Posted, announcement: Announcement) =>
       actions.push({ label: t('receipt.open'), onPress: () => attempt(() => shareReceipt(line.record)) });
     }
     const durationMs = actions.length > 0 ? UNDO_WINDOW_MS : undefined;
-    showToast({ message: message(format.money(postedAmount(posted))), actions, durationMs });
+    showToast({ message: message(format.money(posted.amount ?? 0)), actions, durationMs });
   };
 }

@@ -12,7 +12,7 @@ import { ListScreen, MissingScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { idTypeName } from '@/lib/documents/wording';
 import type { Guest } from '@/lib/domain/records/lodging';
-import { useGuest, useGuestBalance } from '@/lib/hooks/use-guests';
+import { useGuest, useGuestAccounts, useGuestBalance } from '@/lib/hooks/use-guests';
 import { useWords } from '@/lib/hooks/use-property';
 
 const PARTS = ['due', 'credit', 'held'] as const;
@@ -42,6 +42,7 @@ export function GuestScreen({ id }: { id: string }): ReactElement {
   const { t, format } = useWords();
   const guest = useGuest(id);
   const totals = useGuestBalance(id);
+  const accounts = useGuestAccounts(id);
   if (!guest) return <MissingScreen />;
   const parts = PARTS.filter((part) => totals[part] > 0);
   return (
@@ -54,7 +55,7 @@ export function GuestScreen({ id }: { id: string }): ReactElement {
           onPress: () => router.push({ pathname: '/guests/[id]/edit', params: { id } }),
         },
       ]}
-      items={totals.accounts}
+      items={accounts}
       renderItem={(account) => <AccountRow folioId={account.id} byPlace />}
       empty={<Text tone="neutral">{t('guests.noFolios')}</Text>}
     >

@@ -4,10 +4,10 @@ import { LINE_EMBLEMS } from '@/components/folio/looks';
 import { PaymentSheet } from '@/components/folio/PaymentSheet';
 import { openSheet } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
+import { lineTitle } from '@/lib/documents/line-wording';
 import { joinDetails } from '@/lib/documents/wording';
 import type { FolioBalance } from '@/lib/domain/folio/balances';
-import { moneyIn } from '@/lib/domain/folio/folio';
-import type { Payment } from '@/lib/domain/records/ledger';
+import type { MoneyLine } from '@/lib/domain/folio/lines';
 import { dayOf, daysBetween, type Day } from '@/lib/domain/time/calendar';
 import { useWords } from '@/lib/hooks/use-property';
 
@@ -23,18 +23,19 @@ export function DebtRow({ debt: { id, owedSince }, today }: { debt: FolioBalance
   );
 }
 
-export function HistoryRow({ payment }: { payment: Payment }): ReactElement {
-  const { t, format } = useWords();
-  const { id, stayId, kind, method, at } = payment;
+export function HistoryRow({ payment }: { payment: MoneyLine }): ReactElement {
+  const words = useWords();
+  const { format } = words;
+  const { id, folioId, kind, at } = payment;
   return (
     <AccountRow
-      folioId={stayId}
+      folioId={folioId}
       {...LINE_EMBLEMS[kind]}
       testID={`payment-${id}`}
-      details={joinDetails(t(`folio.kind.${kind}`), t(`folio.methods.${method}`), format.moment(at))}
+      details={joinDetails(lineTitle(words, payment), format.moment(at))}
       trailing={
         <Text variant="strong" figures tone={kind === 'refund' ? 'red' : undefined}>
-          {format.money(moneyIn(payment))}
+          {format.money(payment.effect.revenue)}
         </Text>
       }
     />

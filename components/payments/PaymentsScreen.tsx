@@ -7,7 +7,7 @@ import { ListScreen } from '@/components/ui/Screen';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { Stepper } from '@/components/ui/Stepper';
 import type { FolioBalance } from '@/lib/domain/folio/balances';
-import type { Payment } from '@/lib/domain/records/ledger';
+import type { MoneyLine } from '@/lib/domain/folio/lines';
 import { firstOfMonth, lastOfMonth, periodOfDays, shiftMonth } from '@/lib/domain/time/calendar';
 import { useOpenBalances, useTakings } from '@/lib/hooks/use-folios';
 import { useToday } from '@/lib/hooks/use-now';
@@ -25,15 +25,15 @@ export function PaymentsScreen(): ReactElement {
   const month = shiftMonth(firstOfMonth(today), -monthsBack);
   const takings = useTakings(periodOfDays(month, lastOfMonth(month), format.zone));
   const { due, credit, held, incomplete } = useOpenBalances();
-  const lists: Record<Filter, (FolioBalance | Payment)[]> = {
+  const lists: Record<Filter, (FolioBalance | MoneyLine)[]> = {
     due: due.folios,
     credit: [...credit.folios, ...held.folios],
-    history: [...takings.payments].reverse(),
+    history: [...takings.lines].reverse(),
   };
   const monthName = format.day(month, 'LLLL yyyy');
 
-  const renderItem = (item: FolioBalance | Payment): ReactElement => {
-    if ('method' in item) return <HistoryRow payment={item} />;
+  const renderItem = (item: FolioBalance | MoneyLine): ReactElement => {
+    if ('effect' in item) return <HistoryRow payment={item} />;
     return item.balance > 0 ? <DebtRow debt={item} today={today} /> : <AccountRow folioId={item.id} tone="blue" />;
   };
 

@@ -86,7 +86,7 @@ export function ReportSections({ range }: { range: DayRange }): ReactNode {
         ]}
       />
       <Section section="revenue" range={range} total={revenue.total}>
-        {revenue.payments.length > 0 ? (
+        {revenue.lines.length > 0 ? (
           <RevenueChart {...report.trend} />
         ) : (
           <Text tone="neutral">{t('reports.empty.revenue')}</Text>

@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorScreen } from '@/components/data/ErrorScreen';
+import { QuestionHost } from '@/components/forms/QuestionHost';
 import { ApprovalHost } from '@/components/staff/ApprovalHost';
 import { PinGate } from '@/components/staff/PinGate';
 import { OverlayHost } from '@/components/ui/OverlayHost';
@@ -32,9 +33,11 @@ function OpenedApp(): ReactElement | null {
     <StoreContext value={store}>
       <PinGate>
         <ApprovalHost>
-          <OverlayHost>
-            <AppStack />
-          </OverlayHost>
+          <QuestionHost>
+            <OverlayHost>
+              <AppStack />
+            </OverlayHost>
+          </QuestionHost>
         </ApprovalHost>
       </PinGate>
     </StoreContext>

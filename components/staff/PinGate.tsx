@@ -8,6 +8,7 @@ import { useIdleLock } from '@/lib/hooks/use-idle-lock';
 import { useCurrentProfile, useStaffWatch, useUsesPins } from '@/lib/hooks/use-staff';
 import { useApproval } from '@/lib/stores/approval-store';
 import { forgetRecoveryCode, useNewRecoveryCode } from '@/lib/stores/pin-store';
+import { useQuestion } from '@/lib/stores/question-store';
 import { noteActivity, screenOwner, useSignedInStaff } from '@/lib/stores/staff-store';
 import { PinScreen } from './PinScreen';
 import { RecoveryCodeScreen } from './RecoveryCodeScreen';
@@ -23,6 +24,7 @@ function clearDesk(): void {
   const { sheet, dialog, toast } = useOverlays.getState();
   if (sheet ?? dialog ?? toast) useOverlays.setState({}, true);
   useApproval.getState().request?.answer();
+  useQuestion.getState().asked?.answer(false);
 }
 
 function clearOnHandover(): () => void {

@@ -8,10 +8,10 @@ import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { closeSheet } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
-import type { CancelInput } from '@/lib/actions/stay-moves';
-import { outcomeSentence } from '@/lib/documents/wording';
+import type { CancelInput } from '@/lib/actions/cancelling';
+import { outcomeSentence } from '@/lib/documents/line-wording';
 import { amountInCredit } from '@/lib/domain/folio/folio';
-import { suggestedRefundMethod } from '@/lib/domain/folio/payment-rules';
+import { waysBack } from '@/lib/domain/folio/refunds';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
@@ -44,7 +44,7 @@ export function CancelSheet({ stayId, status }: Pick<CancelInput, 'stayId' | 'st
     defaults: {
       choice: held > 0 ? '' : 'later',
       amount: format.typed(held),
-      method: suggestedRefundMethod(account.folio),
+      method: waysBack(account.folio, 'refundable', 1)[0]?.method ?? 'cash',
     },
     async save(input) {
       const posted = await cancelStay.run(input);

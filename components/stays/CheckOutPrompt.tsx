@@ -12,18 +12,17 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { closeDialog } from '@/components/ui/overlays';
-import type { CheckOutInput } from '@/lib/actions/stay-moves';
-import { guestName, outcomeSentence, postedAmount } from '@/lib/documents/wording';
-import { overpayment, suggestedRefundMethod } from '@/lib/domain/folio/payment-rules';
+import type { CheckOutInput } from '@/lib/actions/check-out';
+import { outcomeSentence } from '@/lib/documents/line-wording';
+import { guestName } from '@/lib/documents/wording';
+import { overpayment } from '@/lib/domain/folio/payment-rules';
+import { waysBack } from '@/lib/domain/folio/refunds';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
-import type { Stay } from '@/lib/domain/records/lodging';
-import type { PriceBasis } from '@/lib/domain/folio/moves';
-import { useAccount } from '@/lib/hooks/use-folios';
+import type { Stay } from '@/lib/domain/records/stays';
+import type { CheckOutTerms, PriceBasis } from '@/lib/actions/check-out-terms';
+import { useAccount, useUsualMethod } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { useCheckOut, useCheckOutTerms } from '@/lib/hooks/use-stays';
-import { rememberMethod, usePreferences } from '@/lib/stores/preferences-store';
-
-const BASES = ['booked', 'used'] as const;
 
 interface CheckOutPromptProps {
   stay: Stay;
@@ -32,29 +31,34 @@ interface CheckOutPromptProps {
 }
 
 /** Settles the time used, the money and the check-out in one dialog and one commit. */
-export function CheckOutPrompt({ stay, commit }: CheckOutPromptProps): ReactElement {
+export function CheckOutPrompt(props: CheckOutPromptProps): ReactElement | undefined {
+  // From the live folio, since a sync can change it while the prompt is open.
+  const terms = useCheckOutTerms()({ stayId: useAccount(props.stay.id).id }).result;
+  return terms && <Prompt {...props} terms={terms} />;
+}
+
+function Prompt({ stay, commit, terms }: CheckOutPromptProps & { terms: CheckOutTerms }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
+  const usualMethod = useUsualMethod();
   const checkOut = useCheckOut();
-  // From the live folio, since a sync can change it while the prompt is open.
-  const terms = useCheckOutTerms()(useAccount(stay.id).stay ?? stay);
   const [chosen, setChosen] = useState<PriceBasis>();
   const basis = chosen ?? terms.suggested;
-  const { account } = terms[basis ?? 'booked'];
+  const { account } = terms[basis ?? 'booked'] ?? terms.booked;
+  const bikesOut = terms.openRentals.filter(({ rental }) => !rental?.end);
   const { balance } = account.folio;
   const direction = !basis || balance === 0 ? undefined : balance > 0 ? 'payment' : 'refund';
 
   // Until the desk types its own, the amount and the method follow the balance.
   const suggested = {
     amount: format.typed(Math.abs(balance)),
-    method: direction === 'refund' ? suggestedRefundMethod(account.folio) : usePreferences.getState().lastMethod,
+    method: direction === 'refund' ? (waysBack(account.folio, 'refundable', 1)[0]?.method ?? 'cash') : usualMethod,
   };
   const asItStands: CheckOutInput = { stayId: stay.id, basis, shownBalance: balance };
   const finish = async (input: CheckOutInput): Promise<void> => {
     await commit(input);
     closeDialog();
-    if (input.payment) rememberMethod(input.payment.method);
   };
   const form = useActionForm({
     schema: z.object({
@@ -70,7 +74,7 @@ export function CheckOutPrompt({ stay, commit }: CheckOutPromptProps): ReactElem
 
   const { read, values } = form;
   const { result } = checkOut.preview(direction && read && withMoney(read));
-  const amount = result ? postedAmount(result) : read?.amount;
+  const amount = result ? (result.amount ?? 0) : read?.amount;
   const leaveAsItStands = (): void => form.attempt(() => finish(asItStands));
 
   const actions = direction ? (
@@ -108,17 +112,16 @@ export function CheckOutPrompt({ stay, commit }: CheckOutPromptProps): ReactElem
       }
     >
       <FolioWarnings account={account} />
-      {terms.bikesOut.length > 0 && (
-        <Notice icon="motorbike" message={t('checkOut.bikeOut', { count: terms.bikesOut.length })} />
-      )}
-      {terms.differs && (
+      {bikesOut.length > 0 && <Notice icon="motorbike" message={t('checkOut.bikeOut', { count: bikesOut.length })} />}
+      {(terms.timing ?? terms.night) && (
         <ChoiceField
           label={t(terms.suggested ? 'checkOut.early' : 'checkOut.late')}
-          options={BASES.map((value) => ({
+          options={terms.bases.map((value) => ({
             value,
+            testID: `price-${value}`,
             label: t(`checkOut.basis.${value}`, {
-              units: t(`stays.units.${stay.rateType}`, { count: terms[value].units }),
-              amount: format.money(terms[value].roomTotal),
+              units: t(`stays.units.${stay.rateType}`, { count: (terms[value] ?? terms.booked).units }),
+              amount: format.money((terms[value] ?? terms.booked).roomTotal),
             }),
           }))}
           value={basis}
@@ -137,7 +140,7 @@ export function CheckOutPrompt({ stay, commit }: CheckOutPromptProps): ReactElem
             {...form.bind('amount')}
             value={values.amount ?? suggested.amount}
           />
-          <OverpaymentField excess={overpayment(account, read?.amount ?? 0)} {...form.bind('overpayment')} />
+          <OverpaymentField excess={overpayment([account], read?.amount ?? 0)} {...form.bind('overpayment')} />
           <MethodField narrow {...form.bind('method')} value={values.method ?? suggested.method} />
         </>
       )}

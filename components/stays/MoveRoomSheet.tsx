@@ -6,7 +6,7 @@ import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { ROOM_LOOKS } from '@/components/rooms/looks';
 import { closeSheet, showToast } from '@/components/ui/overlays';
-import type { Stay } from '@/lib/domain/records/lodging';
+import type { Stay } from '@/lib/domain/records/stays';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { useBoard } from '@/lib/hooks/use-rooms';
@@ -18,7 +18,7 @@ export function MoveRoomSheet({ stay }: { stay: Stay }): ReactElement {
   const rules = useRules();
   const account = useAccount(stay.id);
   const moveRoom = useMoveRoom();
-  const previewIn = (roomId: string) => moveRoom.preview({ stayId: stay.id, roomId });
+  const previewIn = (roomId: string) => moveRoom.preview({ stayId: stay.id, roomId, price: 'agreed' });
   const options = useBoard()
     .tiles.filter(({ room }) => !room.archived && room.id !== stay.roomId)
     .map(({ room, state }) => ({
@@ -31,7 +31,7 @@ export function MoveRoomSheet({ stay }: { stay: Stay }): ReactElement {
     schema: z.object({ roomId: rules.chosen }),
     defaults: { roomId: '' },
     async save({ roomId }) {
-      const moved = await moveRoom.run({ stayId: stay.id, roomId });
+      const moved = await moveRoom.run({ stayId: stay.id, roomId, price: 'agreed' });
       closeSheet();
       showToast({ message: t('stays.moveRoom.done', { name: moved.account.room?.name ?? '' }) });
     },

@@ -9,7 +9,7 @@ import { MoneyField, TextField } from '@/components/forms/TextField';
 import { GuestFinder } from '@/components/guests/GuestFinder';
 import { Card } from '@/components/ui/Card';
 import { joinDetails, roomDetails } from '@/lib/documents/wording';
-import { offeredRateTypes, rateOf } from '@/lib/domain/stays/pricing';
+import { offeredRateTypes, rateOf } from '@/lib/domain/stays/rates';
 import type { Day } from '@/lib/domain/time/calendar';
 import { useGuest } from '@/lib/hooks/use-guests';
 import { useWords } from '@/lib/hooks/use-property';

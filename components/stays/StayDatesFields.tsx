@@ -5,8 +5,8 @@ import { useRules } from '@/components/forms/use-rules';
 import { Button } from '@/components/ui/Button';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { Stay } from '@/lib/domain/records/lodging';
-import { endAfter, endAfterMoving } from '@/lib/domain/stays/pricing';
+import type { Stay } from '@/lib/domain/records/stays';
+import { endAfter, endAfterMoving, measure } from '@/lib/domain/stays/periods';
 import type { Period, WallTime } from '@/lib/domain/time/calendar';
 import { useWords } from '@/lib/hooks/use-property';
 import { useQuote } from '@/lib/hooks/use-stays';
@@ -88,7 +88,7 @@ export function StayDatesFields({ terms, start, end, fixedStart }: StayDatesFiel
     // Hours and months keep their length. A nightly stay keeps its last day, unless the start would pass it.
     const next = periodOf({ start: moved, end: end.value });
     if (isInOrder && next && (next.start >= next.end || terms.rateType !== 'night')) {
-      end.onChange(endAfterMoving(terms.rateType, period, moved, format.zone));
+      end.onChange(endAfterMoving(terms.rateType, measure(terms.rateType, period, format.zone), moved, format.zone));
     }
   };
   const setUnits = (units: number): void => {

@@ -5,7 +5,7 @@ import { openSheet } from '@/components/ui/overlays';
 import { ActionSheet } from '@/components/ui/Sheet';
 import { guestName, placeName } from '@/lib/documents/wording';
 import type { Account } from '@/lib/domain/folio/account';
-import { isActive } from '@/lib/domain/stays/occupancy';
+import { isActive } from '@/lib/domain/stays/history';
 import { useIsManager } from '@/lib/hooks/use-access';
 import { useWords } from '@/lib/hooks/use-property';
 import { CancelSheet } from './CancelSheet';

@@ -11,13 +11,12 @@ import { FigureRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { guestName } from '@/lib/documents/wording';
 import { holdsDeposit, type Account } from '@/lib/domain/folio/account';
-import type { Stay, StayStatus } from '@/lib/domain/records/lodging';
+import type { Stay, StayStatus } from '@/lib/domain/records/stays';
 import { isOverdue } from '@/lib/domain/stays/occupancy';
-import { bookedPeriod } from '@/lib/domain/stays/pricing';
 import { initialsOf } from '@/lib/domain/text/text';
 import { useNow } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
-import { useQuote } from '@/lib/hooks/use-stays';
+import { useExpectedTotal } from '@/lib/hooks/use-stays';
 import type { Tone } from '@/lib/theme/colors';
 import { useStayMoves } from './use-stay-moves';
 
@@ -45,10 +44,10 @@ const StayStatusLine = memo(function StayStatusLine({ stay }: { stay: Stay }): R
   );
 });
 
-function ExpectedTotal({ stay, billed }: { stay: Stay; billed: number }): ReactElement {
+function ExpectedTotal({ folioId }: { folioId: string }): ReactElement {
   const { t, format } = useWords();
-  const { total } = useQuote(stay, bookedPeriod(stay));
-  return <FigureRow label={t('stays.expectedTotal')} value={format.money(total + billed)} />;
+  const total = useExpectedTotal(folioId);
+  return <FigureRow label={t('stays.expectedTotal')} value={format.money(total)} />;
 }
 
 interface StaySummaryProps {
@@ -76,7 +75,7 @@ export function StaySummary({ account, idPrefix = '', children }: StaySummaryPro
         </Column>
       </Inline>
       <Balance size="large" balance={folio.balance} standing={standing} testID={`${idPrefix}folio-balance`} />
-      {stay?.status === 'reserved' && <ExpectedTotal stay={stay} billed={folio.billed} />}
+      {stay?.status === 'reserved' && <ExpectedTotal folioId={account.id} />}
       <FolioWarnings account={account} testID={`${idPrefix}folio-incomplete`} />
       <ButtonRow>
         <Button

@@ -7,14 +7,15 @@ import { guestDefaults, guestShape } from '@/components/guests/guest-schema';
 import type { ReservationInput } from '@/lib/actions/bookings';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
 import { RATE_TYPES, type Guest, type RateType, type Room } from '@/lib/domain/records/lodging';
-import { defaultStart, endAfter, endAfterMoving, offeredRateTypes } from '@/lib/domain/stays/pricing';
+import { defaultStart, endAfter, endAfterMoving, measure } from '@/lib/domain/stays/periods';
+import { offeredRateTypes } from '@/lib/domain/stays/rates';
 import { dayOf, toWallTime, type Day } from '@/lib/domain/time/calendar';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useRequiredGuestFields } from '@/lib/hooks/use-guests';
 import { currentInstant } from '@/lib/hooks/use-now';
+import { useUsualMethod } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { useReserve } from '@/lib/hooks/use-stays';
-import { rememberMethod, usePreferences } from '@/lib/stores/preferences-store';
 import { usePeriodOf } from './StayDatesFields';
 import { useMovedToast } from './use-stay-moves';
 
@@ -28,6 +29,7 @@ interface ReservationPrefill {
 export function useReservationForm(prefill: ReservationPrefill) {
   const { zone } = useWords().format;
   const rules = useRules();
+  const usualMethod = useUsualMethod();
   const id = useRecordId();
   const reserve = useReserve();
   const announce = useMovedToast();
@@ -82,13 +84,12 @@ export function useReservationForm(prefill: ReservationPrefill) {
       adults: '1',
       channelId: '',
       deposit: '',
-      method: usePreferences.getState().lastMethod,
+      method: usualMethod,
     },
     async save(input) {
       const posted = await reserve.run(input);
       router.replace({ pathname: '/stays/[id]', params: { id } });
       announce(posted);
-      if (input.deposit) rememberMethod(input.deposit.method);
     },
   });
 
@@ -114,7 +115,9 @@ export function useReservationForm(prefill: ReservationPrefill) {
     },
     setCheckInNow(isNow: boolean): void {
       const now = toWallTime(currentInstant(), zone);
-      const end = period ? endAfterMoving(rateType, period, now, zone) : endAfter(rateType, now, 1, zone);
+      const end = period
+        ? endAfterMoving(rateType, measure(rateType, period, zone), now, zone)
+        : endAfter(rateType, now, 1, zone);
       form.fill({ checkInNow: isNow, ...(isNow && { start: now, end }) });
     },
   };

@@ -3,9 +3,9 @@ import { confirm } from '@/components/ui/Dialog';
 import { openDialog, showToast } from '@/components/ui/overlays';
 import { useAttempt } from '@/components/ui/use-failure';
 import type { Posted } from '@/lib/actions/posting';
-import type { CheckOutInput } from '@/lib/actions/stay-moves';
+import type { CheckOutInput } from '@/lib/actions/check-out';
 import { guestName } from '@/lib/documents/wording';
-import type { Stay, StayStatus } from '@/lib/domain/records/lodging';
+import type { Stay, StayStatus } from '@/lib/domain/records/stays';
 import { dayOf } from '@/lib/domain/time/calendar';
 import { useIsManager } from '@/lib/hooks/use-access';
 import { currentInstant } from '@/lib/hooks/use-now';
@@ -61,7 +61,8 @@ export function useStayMoves(): StayMoves {
       });
     },
     checkOut(stay) {
-      if (readTerms(stay).needsNoPrompt) attempt(() => commitCheckOut({ stayId: stay.id, shownBalance: 0 }));
+      if (readTerms({ stayId: stay.id }).result?.needsNoPrompt)
+        attempt(() => commitCheckOut({ stayId: stay.id, shownBalance: 0 }));
       else openDialog(<CheckOutPrompt stay={stay} commit={commitCheckOut} />);
     },
     undo(stayId, status) {

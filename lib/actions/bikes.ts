@@ -1,17 +1,18 @@
 import { bikeStatus, inHouseStays, rentalDays } from '@/lib/domain/bikes/fleet';
 import type { Account } from '@/lib/domain/folio/account';
-import { checkAboveZero } from '@/lib/domain/folio/payment-rules';
-import { priceLine } from '@/lib/domain/money/arithmetic';
+import { amountOf, claimKey } from '@/lib/domain/folio/claims';
+import { checkAboveZero, checkLineSize } from '@/lib/domain/folio/payment-rules';
+import { readRental } from '@/lib/domain/folio/rentals';
 import { currentTax } from '@/lib/domain/books/property';
 import type { Bike } from '@/lib/domain/records/bikes';
 import type { PaymentMethod } from '@/lib/domain/records/ledger';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { checkLineSize } from '@/lib/domain/stays/pricing';
 import { foldText, tidyLine } from '@/lib/domain/text/text';
 import type { Instant, Period } from '@/lib/domain/time/calendar';
 import type { Desk } from './desk';
-import { saveGuest, type GuestFields } from './guests';
-import { postChargeFrom, postPayment, type Posted } from './posting';
+import { guestIdOf, type GuestChoice } from './guests';
+import { newGroup, postCharge, postPayment, type Posted } from './posting';
+import { settleSecurity, type Released, type SecurityChoice } from './security';
 
 type BikeInput = Pick<Bike, 'id' | 'plate' | 'model' | 'dailyRate'> & { inMaintenance: boolean };
 
@@ -30,11 +31,17 @@ interface RentalInput extends Period {
   /** Made when the form opens, so that a second press of save rents nothing more. */
   id: string;
   bikeId: string;
-  guest: { id: string } | GuestFields;
+  guest: GuestChoice;
   /** Which of the guest's checked-in stays, where there are several. */
   stayId?: string;
   dailyRate: number;
   deposit?: { amount: number; method: PaymentMethod };
+}
+
+/** One of the guest's checked-in stays: the preferred one, if it is among them. */
+function stayOfGuest({ books }: Desk, guestId: string, preferred: string | undefined): string | undefined {
+  const stayIds = inHouseStays(books).flatMap(({ stay }) => (stay.guestId === guestId ? [stay.id] : []));
+  return stayIds.find((each) => each === preferred) ?? stayIds[0];
 }
 
 export function rentBike(desk: Desk, input: RentalInput): Posted {
@@ -46,10 +53,8 @@ export function rentBike(desk: Desk, input: RentalInput): Posted {
   checkLineSize({ qty: rentalDays(input), unitPrice: dailyRate });
   if (deposit) checkAboveZero(deposit.amount, 'deposit');
 
-  const guestId = 'id' in input.guest ? desk.need('guests', input.guest.id).id : desk.newId();
-  if (!('id' in input.guest)) saveGuest(desk, { ...input.guest, id: guestId });
-  const stayIds = inHouseStays(desk.books).flatMap(({ stay }) => (stay.guestId === guestId ? [stay.id] : []));
-  const stayId = stayIds.find((each) => each === input.stayId) ?? stayIds[0];
+  const guestId = guestIdOf(desk, input.guest);
+  const stayId = stayOfGuest(desk, guestId, input.stayId);
   desk.put('bikeRentals', {
     id,
     bikeId,
@@ -60,8 +65,8 @@ export function rentBike(desk: Desk, input: RentalInput): Posted {
     dailyRate,
     deposit: deposit?.amount ?? 0,
   });
-  const lineId = deposit && postPayment(desk, id, { kind: 'deposit', ...deposit }).id;
-  return { account: desk.account(id), lineId };
+  const lineId = deposit && postPayment(desk, newGroup(desk), id, { kind: 'security', ...deposit }).id;
+  return { account: desk.account(id), lineId, amount: deposit?.amount };
 }
 
 interface ReturnInput {
@@ -69,6 +74,8 @@ interface ReturnInput {
   end: Instant;
   /** Names the bike on the bill. */
   description: string;
+  /** Left out, the deposit stays held. */
+  security?: SecurityChoice;
 }
 
 export interface Returned {
@@ -79,27 +86,30 @@ export interface Returned {
   billedTo: Account;
   /** The rental's own folio, which holds its deposit. */
   account: Account;
+  security: Released;
 }
 
-export function returnBike(desk: Desk, { rentalId, end, description }: ReturnInput): Returned {
+export function returnBike(desk: Desk, { rentalId, end, description, security = 'keep' }: ReturnInput): Returned {
   const rental = desk.need('bikeRentals', rentalId);
-  if (rental.end) throw new Refusal('bikes.refused.returned');
+  if (readRental(desk.books, rentalId)?.end) throw new Refusal('bikes.refused.returned');
   if (end > desk.now) throw new Refusal('bikes.refused.futureReturn', { field: 'end' });
   // A rental whose start is still to come has no valid end, and must be returnable all the same.
   if (end < rental.start && rental.start <= desk.now)
     throw new Refusal('stays.refused.endBeforeStart', { field: 'end' });
   desk.put('bikeRentals', { ...rental, end });
 
-  const stay = desk.books.get('stays', rental.stayId);
-  const folioId = stay?.status === 'checked_in' ? stay.id : rentalId;
+  const folioId = stayOfGuest(desk, rental.guestId, rental.stayId) ?? rentalId;
   const days = rentalDays({ start: rental.start, end });
-  const draft = {
-    kind: 'bike',
-    description,
-    qty: days,
-    unitPrice: rental.dailyRate,
-    ...currentTax(desk.books),
-  } as const;
-  postChargeFrom(desk, ['bikeRentals', rentalId], folioId, draft);
-  return { days, total: priceLine(draft).total, billedTo: desk.account(folioId), account: desk.account(rentalId) };
+  const charge = postCharge(desk, newGroup(desk), folioId, {
+    ...{ kind: 'bike', description, qty: days, unitPrice: rental.dailyRate, ...currentTax(desk.books) },
+    ...{ returnedAt: end, claim: { key: claimKey('return', rentalId) } },
+  });
+  const released = settleSecurity(desk, newGroup(desk), rentalId, security, folioId);
+  return {
+    days,
+    total: amountOf(charge),
+    billedTo: desk.account(folioId),
+    account: desk.account(rentalId),
+    security: released,
+  };
 }

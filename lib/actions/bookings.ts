@@ -1,104 +1,89 @@
-import { checkAboveZero } from '@/lib/domain/folio/payment-rules';
-import { checkBookable, checkFeature } from '@/lib/domain/plans/plans';
 import { propertyOf } from '@/lib/domain/books/property';
+import { checkAboveZero } from '@/lib/domain/folio/payment-rules';
+import { checkBookable, checkFeature, hasFeature } from '@/lib/domain/plans/plans';
 import type { PaymentMethod } from '@/lib/domain/records/ledger';
-import type { RateType, Room, Stay } from '@/lib/domain/records/lodging';
+import type { RateType } from '@/lib/domain/records/lodging';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { wrongStatus } from '@/lib/domain/folio/moves';
-import { checkRoomFree, isActive } from '@/lib/domain/stays/occupancy';
-import { bookedPeriod, checkLineSize, checkPeriod, rateOf, unitsOf } from '@/lib/domain/stays/pricing';
-import type { Period } from '@/lib/domain/time/calendar';
+import { checkRoomFree } from '@/lib/domain/stays/occupancy';
+import { checkPeriod, firstNightOf, measure } from '@/lib/domain/stays/periods';
+import { firstHoursOf, rateOf } from '@/lib/domain/stays/rates';
+import { earlier, toInstant, toWallTime, type Day, type Period } from '@/lib/domain/time/calendar';
+import { checkIn } from './check-in';
+import { asConcession } from './concessions';
 import type { Desk } from './desk';
-import { saveGuest, type GuestFields } from './guests';
-import { postPayment, type Posted } from './posting';
-import { checkIn, checkRoomUsable, postRepricing, shiftHousekeeping, type StayRef } from './stay-moves';
+import { guestIdOf, type GuestChoice } from './guests';
+import { momentOn, needStay, newGroup, postPayment, type Posted } from './posting';
+import { openRoom } from './stay-details';
+import { postPrice, setPayer, type Price } from './stay-prices';
 
-export interface ReservationInput extends Period {
+/** A price that is left out is the room's own. */
+export interface ReservationInput extends Period, Partial<Omit<Price, 'afterUnits'>> {
   /** Made when the form opens, so that a second press of save books nothing more. */
   id: string;
-  guest: { id: string } | GuestFields;
+  /** An hourly walk-in needs none, unless the declaration has required fields. */
+  guest?: GuestChoice;
   roomId: string;
   rateType: RateType;
   adults?: number;
   channelId?: string;
-  deposit?: { amount: number; method: PaymentMethod };
+  /** The company or agency that owes the room. */
+  payer?: string;
+  deposit?: { amount: number; method: PaymentMethod; day?: Day };
+  /** The guest is here, and came at `start`. */
   checkInNow?: boolean;
+  /** `start` only stands for the moment of saving. Hours move along with it. */
+  startsWhenSaved?: boolean;
+  /** A guest who walks in before 06:00 is not billed the night under way. */
+  earlyArrival?: boolean;
 }
 
-function openRoom(desk: Desk, roomId: string): Room {
-  const room = desk.need('rooms', roomId);
-  if (room.archived) throw new Refusal('stays.refused.archived', { field: 'roomId' });
-  return room;
+function datesOf({ now }: Desk, { start, end, rateType, startsWhenSaved }: ReservationInput): Period {
+  if (!startsWhenSaved) return { start, end };
+  return {
+    start: now,
+    end: rateType === 'hour' ? toInstant(Date.parse(now) + Date.parse(end) - Date.parse(start)) : end,
+  };
 }
 
-function checkDates(desk: Desk, stay: Stay): void {
-  const { timeZone } = propertyOf(desk.books);
-  checkPeriod(bookedPeriod(stay), timeZone);
-  checkLineSize({ qty: unitsOf(stay.rateType, bookedPeriod(stay), timeZone), unitPrice: stay.rate });
-  checkRoomFree(desk.books, stay, desk.now);
+function mayBeNameless({ books, tier }: Desk, { rateType, checkInNow }: ReservationInput): boolean {
+  const mustDeclare =
+    hasFeature(tier, 'declarations') && Boolean(books.all('declarationSettings')[0]?.requiredFields.length);
+  return rateType === 'hour' && checkInNow === true && !mustDeclare;
 }
 
 export function reserve(desk: Desk, input: ReservationInput): Posted {
-  const { id, roomId, rateType, channelId, deposit } = input;
+  const { id, roomId, rateType, channelId, deposit, checkInNow, reason } = input;
   if (desk.books.get('stays', id)) return { account: desk.account(id) };
   const room = openRoom(desk, roomId);
   checkBookable(desk.books, desk.tier, room);
-  const rate = rateOf(room, rateType);
+  const [rate, firstHours] = [rateOf(room, rateType), firstHoursOf(room, rateType)];
   if (rate === undefined) throw new Refusal('stays.refused.rateNotOffered', { field: 'rateType' });
   if (channelId) checkFeature(desk.tier, 'commissions');
+  if (!input.guest && !mayBeNameless(desk, input)) throw new Refusal('input.required', { field: 'fullName' });
 
-  const guest =
-    'id' in input.guest ? desk.need('guests', input.guest.id) : saveGuest(desk, { ...input.guest, id: desk.newId() });
-  const stay = desk.put('stays', {
-    id,
-    roomId,
-    guestId: guest.id,
-    channelId,
+  const { timeZone } = propertyOf(desk.books);
+  const dates = datesOf(desk, input);
+  checkPeriod(dates, timeZone);
+  const firstNight = firstNightOf(toWallTime(input.start, timeZone), !checkInNow || input.earlyArrival);
+  desk.put('stays', {
+    ...{ id, roomId, channelId, rateType, rate, firstHours, status: 'reserved', adults: input.adults ?? 1 },
+    ...measure(rateType, dates, timeZone, firstNight),
+    guestId: input.guest && guestIdOf(desk, input.guest),
     commissionPct: channelId ? desk.need('channels', channelId).commissionPct : undefined,
-    rateType,
-    rate,
-    plannedStart: input.start,
-    plannedEnd: input.end,
-    status: 'reserved',
-    adults: input.adults ?? 1,
     createdBy: desk.staffId,
+    createdAt: desk.now,
   });
-  checkDates(desk, stay);
+  if (!checkInNow) checkRoomFree(desk.books, needStay(desk, id), desk.now);
+  const agreed = { rate: input.rate ?? rate, firstHours: firstHours && (input.firstHours ?? firstHours), reason };
+  asConcession(desk, id, reason, () => postPrice(desk, newGroup(desk), id, agreed));
+  if (input.payer?.trim()) setPayer(desk, { stayId: id, payer: input.payer });
+  if (checkInNow) checkIn(desk, { stayId: id, arrivedAt: earlier(dates.start, desk.now) });
+  if (!deposit) return { account: desk.account(id) };
 
-  if (deposit) checkAboveZero(deposit.amount, 'deposit');
-  const lineId = deposit && postPayment(desk, id, { kind: 'deposit', ...deposit }).id;
-  if (input.checkInNow) checkIn(desk, { stayId: id });
-  return { account: desk.account(id), lineId };
-}
-
-function activeStay(desk: Desk, stayId: string): Stay {
-  const stay = desk.need('stays', stayId);
-  if (!isActive(stay)) throw wrongStatus(stay);
-  return stay;
-}
-
-/** Once the guest is in, only the end can change. */
-export function changeDates(desk: Desk, { stayId, start, end }: StayRef & Period): Posted {
-  const before = activeStay(desk, stayId);
-  const isIn = before.status === 'checked_in';
-  const stay = desk.put('stays', { ...before, plannedStart: isIn ? before.plannedStart : start, plannedEnd: end });
-  checkDates(desk, stay);
-  if (isIn) {
-    const { timeZone } = propertyOf(desk.books);
-    const units = (version: Stay): number => unitsOf(version.rateType, bookedPeriod(version), timeZone);
-    postRepricing(desk, stay, { from: units(before), to: units(stay) });
-  }
-  return { account: desk.account(stayId) };
-}
-
-/** The folio and the rate go with the guest. */
-export function moveRoom(desk: Desk, { stayId, roomId }: StayRef & { roomId: string }): Posted {
-  const before = activeStay(desk, stayId);
-  if (roomId === before.roomId) throw new Refusal('stays.refused.sameRoom', { field: 'roomId' });
-  const room = openRoom(desk, roomId);
-  // A guest who is in can always be given another room. A reservation moved there would be a new booking.
-  if (before.status === 'reserved') checkBookable(desk.books, desk.tier, room);
-  checkRoomUsable(desk, desk.put('stays', { ...before, roomId }));
-  if (before.status === 'checked_in') shiftHousekeeping(desk, before.roomId, 'clean', 'dirty');
-  return { account: desk.account(stayId) };
+  const { amount, method, day } = deposit;
+  checkAboveZero(amount, 'deposit');
+  const at = momentOn(desk, { stay: needStay(desk, id) }, day, 'depositDay');
+  const kind = checkInNow && at === desk.now ? 'payment' : 'deposit';
+  const lineId = postPayment(desk, newGroup(desk), id, { kind, amount, method, at }).id;
+  return { account: desk.account(id), lineId, amount };
 }

@@ -1,34 +1,37 @@
 import type { Books } from '@/lib/domain/books/books';
 import { totalsIncomplete } from '@/lib/domain/folio/account';
+import { ledgers, type Ledger } from '@/lib/domain/folio/ledger';
 import { propertyOf } from '@/lib/domain/books/property';
 import type { Property } from '@/lib/domain/records/property';
-import type { Row, TableName } from '@/lib/domain/records/tables';
+import { LINE_TABLES } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { checkManager, type Desk } from './desk';
 import { checkedBasics, type PropertyBasics } from './onboarding';
+import { rezoneStays } from './stay-dates';
 
 export type BusinessDetails = PropertyBasics & Pick<Property, 'address' | 'taxId' | 'logoUri'>;
 
+const hasLines = ({ lines }: Ledger): boolean => lines.length > 0;
+
 /** A line that was set aside as unreadable is money too. */
 export const isCurrencyLocked = (books: Books): boolean =>
-  books.count('charges') + books.count('payments') > 0 || totalsIncomplete(books);
+  ledgers.open(books).some(hasLines) || LINE_TABLES.some((table) => books.count(table) > 0) || totalsIncomplete(books);
+
+const PRICED_TABLES = ['rooms', 'stays', 'stayChanges', 'bikes', 'bikeRentals', 'expenses', 'shifts'] as const;
+const AMOUNT_FIELD = /^(rate(Hour|Night|Month)?|dailyRate|price|deposit|amount|\w+Cash)$/;
 
 /** Amounts are minor units, so a rate of 50.00 would otherwise read 5,000 in a currency without decimals. */
 function keepFigures(desk: Desk, moreDigits: number): void {
   const rescale = (amount: number): number =>
     moreDigits > 0 ? amount * 10 ** moreDigits : Math.round(amount / 10 ** -moreDigits);
-  function rescaleAll<Table extends TableName>(table: Table, ...fields: (keyof Row<Table>)[]): void {
+  for (const table of PRICED_TABLES) {
     for (const row of desk.books.all(table)) {
-      const amounts = fields.flatMap((field) => (row[field] ? [[field, rescale(Number(row[field]))]] : []));
-      if (amounts.length > 0) desk.put(table, { ...row, ...Object.fromEntries(amounts) });
+      const text = JSON.stringify(row, (field, value) =>
+        typeof value === 'number' && AMOUNT_FIELD.test(field) ? rescale(value) : value,
+      );
+      if (text !== JSON.stringify(row)) desk.put(table, JSON.parse(text));
     }
   }
-  rescaleAll('rooms', 'rateHour', 'rateNight', 'rateMonth');
-  rescaleAll('stays', 'rate');
-  rescaleAll('bikes', 'dailyRate');
-  rescaleAll('bikeRentals', 'dailyRate', 'deposit');
-  rescaleAll('expenses', 'amount');
-  rescaleAll('shifts', 'openingCash', 'closingCash');
 }
 
 export function saveBusiness(desk: Desk, details: BusinessDetails): void {
@@ -40,6 +43,7 @@ export function saveBusiness(desk: Desk, details: BusinessDetails): void {
     if (isCurrencyLocked(desk.books)) throw new Refusal('business.currencyLocked', { field: 'currency' });
     keepFigures(desk, currencyDigits - before.currencyDigits);
   }
+  if (basics.timeZone !== before.timeZone) rezoneStays(desk, before.timeZone, basics.timeZone);
   const { address, taxId, logoUri } = details;
   desk.put('property', { ...before, ...basics, currencyDigits, address, taxId, logoUri });
 }

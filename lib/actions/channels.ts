@@ -1,10 +1,11 @@
+import { isMarked } from '@/lib/domain/books/marks';
 import { activeChannels } from '@/lib/domain/channels/channels';
 import { checkFeature } from '@/lib/domain/plans/plans';
 import type { Channel } from '@/lib/domain/records/channels';
 import { percent } from '@/lib/domain/records/fields';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { tidyLine } from '@/lib/domain/text/text';
-import { checkManager, type Desk } from './desk';
+import { checkManager, mark, type Desk } from './desk';
 
 function checkAccess(desk: Desk): void {
   checkManager(desk);
@@ -13,7 +14,7 @@ function checkAccess(desk: Desk): void {
 
 export function saveChannel(desk: Desk, input: Pick<Channel, 'id' | 'name' | 'commissionPct'>): Channel {
   checkAccess(desk);
-  if (desk.books.get('channels', input.id)?.deleted) throw new Refusal('common.refused.notFound');
+  if (isMarked(desk.books, 'deleted', input.id)) throw new Refusal('common.refused.notFound');
   const name = tidyLine(input.name);
   if (!name) throw new Refusal('input.required', { field: 'name' });
   const isTwin = (other: Channel): boolean => other.id !== input.id && other.name.toLowerCase() === name.toLowerCase();
@@ -25,5 +26,5 @@ export function saveChannel(desk: Desk, input: Pick<Channel, 'id' | 'name' | 'co
 /** Stays booked through it keep their commission. */
 export function deleteChannel(desk: Desk, id: string): void {
   checkAccess(desk);
-  desk.put('channels', { ...desk.need('channels', id), deleted: true });
+  mark(desk, 'deleted', desk.need('channels', id).id);
 }

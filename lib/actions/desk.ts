@@ -1,8 +1,10 @@
-import { latestRow, type Books } from '@/lib/domain/books/books';
+import type { Books } from '@/lib/domain/books/books';
+import { draftOf } from '@/lib/domain/books/draft';
 import { accountExists, readAccount, type Account } from '@/lib/domain/folio/account';
 import type { Tier } from '@/lib/domain/plans/plans';
-import type { Changes, Row, TableName, Tables, Unstamped } from '@/lib/domain/records/tables';
-import { Refusal } from '@/lib/domain/refusals/refusal';
+import { markId, type Mark } from '@/lib/domain/records/marks';
+import type { Changes, Row, TableName, Unstamped } from '@/lib/domain/records/tables';
+import { Question, Refusal } from '@/lib/domain/refusals/refusal';
 import { ManagerNeeded, isManager } from '@/lib/domain/staff/roles';
 import { toInstant, type Instant } from '@/lib/domain/time/calendar';
 import type { Store } from '@/lib/storage/store-types';
@@ -15,17 +17,19 @@ export interface Actor {
   staffId: string | undefined;
   /** The manager who has given their PIN for this one action. */
   approvedBy?: string;
+  /** The keys of the questions that the user has answered with yes. */
+  confirmed?: string[];
   tier: Tier;
 }
 
 /** What an action works with. The rows that it puts are committed together, or not at all. */
 export interface Desk extends Actor {
-  /** The books before this action. */
+  /** The books as this action has left them so far. */
   books: Books;
   put<Table extends TableName>(table: Table, row: Unstamped<Table>): Row<Table>;
-  /** A row as this action has left it so far. Refuses if there is none. */
+  /** Refuses if there is none. */
   need<Table extends TableName>(table: Table, id: string): Row<Table>;
-  /** A folio as this action has left it so far. Refuses if there is none. */
+  /** Refuses if there is none. */
   account(folioId: string): Account;
 }
 
@@ -37,8 +41,21 @@ export function checkManager({ books, staffId }: Pick<Desk, 'books' | 'staffId'>
 }
 
 /** For what desk staff may do once a manager has given their PIN. */
-export function checkApproved({ books, staffId, approvedBy }: Desk): void {
-  if (!isManager(books, approvedBy ?? staffId)) throw new ManagerNeeded('common.refused.managerOnly');
+export function checkApproved(
+  { books, staffId, approvedBy }: Desk,
+  key: Refusal['key'] = 'common.refused.managerOnly',
+  details?: Refusal['details'],
+): void {
+  if (!isManager(books, approvedBy ?? staffId)) throw new ManagerNeeded(key, details);
+}
+
+/** Goes on only once the user has said that this is right. */
+export function ask(desk: Desk, ...question: ConstructorParameters<typeof Question>): void {
+  if (!desk.confirmed?.includes(question[0])) throw new Question(...question);
+}
+
+export function mark(desk: Desk, kind: Mark['kind'], targetId: string, stayId?: string): void {
+  desk.put('marks', { id: markId(kind, targetId), kind, targetId, stayId, at: desk.now, staffId: desk.staffId });
 }
 
 // Later than the version it replaces even on a slow clock, or sync would bring that version back.
@@ -53,30 +70,29 @@ export function rehearse<Input, Result>(
   action: Action<Input, Result>,
   input: Input,
 ): { result: Result; changes: Changes } {
-  const pending: Tables = {};
-  const pendingIn = <Table extends TableName>(table: Table): Row<Table>[] => pending[table] ?? [];
+  const draft = draftOf(books);
   const desk: Desk = {
     ...actor,
-    books,
+    books: draft,
     put<Table extends TableName>(table: Table, fields: Unstamped<Table>) {
       const { id } = fields as { id: string };
       const updatedAt = stampAfter(books.get(table, id)?.updatedAt, actor.now);
-      const row = { ...fields, updatedAt, deviceId: actor.deviceId } as Row<Table>;
-      Object.assign(pending, { [table]: [...pendingIn(table).filter((other) => other.id !== id), row] });
+      const row = { ...fields, updatedAt, deviceId: actor.deviceId } as unknown as Row<Table>;
+      draft.put(table, row);
       return row;
     },
     need(table, id) {
-      const row = latestRow(books, pending, table, id);
+      const row = draft.get(table, id);
       if (!row) throw new Refusal('common.refused.notFound');
       return row;
     },
     account(folioId) {
-      const account = readAccount(books, folioId, pending);
+      const account = readAccount(draft, folioId, actor.now);
       if (!accountExists(account)) throw new Refusal('common.refused.notFound');
       return account;
     },
   };
-  return { result: action(desk, input), changes: { put: pending } };
+  return { result: action(desk, input), changes: { put: draft.draft.pending } };
 }
 
 /** Runs an action as one commit. It resolves only once that is written. */

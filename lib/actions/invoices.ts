@@ -1,5 +1,6 @@
 import { lastSequence, nextNumber, type Numbering } from '@/lib/domain/invoices/numbers';
-import { folioOf, readInvoices } from '@/lib/domain/invoices/snapshots';
+import { totalOfLines } from '@/lib/domain/invoices/lines';
+import { readInvoices } from '@/lib/domain/invoices/snapshots';
 import { checkFeature } from '@/lib/domain/plans/plans';
 import { propertyOf } from '@/lib/domain/books/property';
 import type { Invoice } from '@/lib/domain/records/invoices';
@@ -11,7 +12,7 @@ import { checkManager, type Desk } from './desk';
 /** Asked again with nothing changed, it gives the same invoice. */
 export function issueInvoice(desk: Desk, { folioId, ...numbering }: Numbering & { folioId: string }): Invoice {
   const { books, deviceId } = desk;
-  const { draft, current } = readInvoices(books, folioId);
+  const { draft, current } = readInvoices(books, folioId, desk.now);
   if (!draft) {
     if (!current) throw new Refusal('invoices.empty.message');
     return current;
@@ -20,9 +21,8 @@ export function issueInvoice(desk: Desk, { folioId, ...numbering }: Numbering & 
     ...draft,
     ...nextNumber(books, { ...numbering, deviceId }),
     id: desk.newId(),
-    stayId: folioId,
     issuedAt: desk.now,
-    total: folioOf(draft.snapshot).billed,
+    total: totalOfLines(draft.snapshot.lines).total,
   });
 }
 

@@ -1,67 +1,153 @@
-import { v5 as uuidFromName } from 'uuid';
-import type { Account } from '@/lib/domain/folio/account';
-import type { ChargeDraft } from '@/lib/domain/folio/discounts';
-import type { Charge, Payment } from '@/lib/domain/records/ledger';
-import { checkLineSize } from '@/lib/domain/stays/pricing';
-import type { Desk } from './desk';
+import { propertyOf } from '@/lib/domain/books/property';
+import type { Account, FolioOwner } from '@/lib/domain/folio/account';
+import { likenessOf } from '@/lib/domain/folio/concerns';
+import { entriesOf } from '@/lib/domain/folio/groups';
+import { checkLineSize } from '@/lib/domain/folio/payment-rules';
+import { paymentsOf } from '@/lib/domain/folio/stored-lines';
+import type { Adjustment, Charge, Payment } from '@/lib/domain/records/ledger';
+import type { ChangeDraft, Stay, StayChange } from '@/lib/domain/records/stays';
+import type { Unstamped } from '@/lib/domain/records/tables';
+import { Refusal } from '@/lib/domain/refusals/refusal';
+import { inShift, shiftOn } from '@/lib/domain/staff/shifts';
+import { changesOf, placeAfter } from '@/lib/domain/stays/changes';
+import { stayHistories, type StayHistory } from '@/lib/domain/stays/history';
+import { realPeriod } from '@/lib/domain/stays/periods';
+import { dayOf, daysBetween, fromWallTime, type Day, type Instant } from '@/lib/domain/time/calendar';
+import { ask, type Desk } from './desk';
 
-/** What a saved action leaves: the folio as it now stands, and the line to undo or to print a receipt for. */
+/** What a saved action leaves. */
 export interface Posted {
+  /** The folio as it now stands. */
   account: Account;
+  /** The line to name, or to print a receipt for. */
   lineId?: string;
+  /** What changed hands or came off the bill, over all of its lines. */
+  amount?: number;
+  /** What `undoEntry` takes back. */
+  undoId?: string;
 }
 
-const ID_NAMESPACE = '5d0f6a0e-8b1c-4c57-9a44-2f6f1f0c7b31';
-
-/** The stay or the rental whose change posts a line. */
-type Source = [table: 'stays' | 'bikeRentals', id: string];
-
-function unusedId(desk: Desk, name: string): string {
-  const id = uuidFromName(name, ID_NAMESPACE);
-  return (desk.books.get('charges', id) ?? desk.books.get('voids', id)) ? unusedId(desk, id) : id;
+/** Gives ids to entries that stand and fall together. */
+export interface Group {
+  id: string;
+  next(): Pick<Charge, 'id' | 'groupId' | 'staffId' | 'approvedBy'>;
 }
 
-/**
- * Lists a new line on its source. Two devices that make the same change give the line the same id, so syncing leaves
- * one. Where their changes differ, only the lines of the version that is kept count.
- */
-function listLine(desk: Desk, [table, sourceId]: Source, content: unknown): { id: string; sourceId: string } {
-  const { lineIds = [], ...source } = desk.need(table, sourceId);
-  const id = unusedId(desk, JSON.stringify([sourceId, lineIds, content]));
-  desk.put(table, { ...source, lineIds: [...lineIds, id] });
-  return { id, sourceId };
+export function newGroup(desk: Desk, id = desk.newId()): Group {
+  const { staffId, approvedBy } = desk;
+  let count = 0;
+  return { id, next: () => ({ ...(count++ === 0 ? { id } : { id: desk.newId(), groupId: id }), staffId, approvedBy }) };
 }
 
-export function postCharge(desk: Desk, folioId: string, draft: ChargeDraft, id = desk.newId()): Charge {
+type Draft<Table extends 'charges' | 'payments' | 'adjustments'> = Omit<
+  Unstamped<Table>,
+  'id' | 'stayId' | 'date' | 'at'
+> & { at?: Instant };
+
+const enteredAt = ({ now }: Desk, at: Instant): Instant | undefined => (at === now ? undefined : now);
+
+export function postCharge(
+  desk: Desk,
+  group: Group,
+  folioId: string,
+  { at = desk.now, ...draft }: Draft<'charges'>,
+): Charge {
   checkLineSize(draft);
-  return desk.put('charges', { ...draft, id, stayId: folioId, date: desk.now, staffId: desk.staffId });
+  return desk.put('charges', { ...draft, ...group.next(), stayId: folioId, date: at, enteredAt: enteredAt(desk, at) });
 }
 
-export function postChargeFrom(desk: Desk, source: Source, folioId: string, draft: ChargeDraft): void {
-  const { id, sourceId } = listLine(desk, source, { ...draft, folioId, description: undefined });
-  postCharge(desk, folioId, { ...draft, sourceId }, id);
+export function postPayment(
+  desk: Desk,
+  group: Group,
+  folioId: string,
+  { at = desk.now, ...draft }: Draft<'payments'>,
+): Payment {
+  const { books, deviceId, now } = desk;
+  return desk.put('payments', {
+    ...inShift(books, shiftOn(books, deviceId), at, now),
+    ...{ ...draft, ...group.next(), stayId: folioId, at, enteredAt: enteredAt(desk, at) },
+    alikeSeen: paymentsOf(books, folioId).filter((other) => likenessOf(other) === likenessOf(draft)).length,
+  });
 }
 
-type PaymentDraft = Pick<Payment, 'kind' | 'method' | 'amount'> & Partial<Pick<Payment, 'id' | 'at' | 'note'>>;
-
-export function postPayment(desk: Desk, folioId: string, draft: PaymentDraft): Payment {
-  const { id = desk.newId(), at = desk.now } = draft;
-  return desk.put('payments', { ...draft, id, at, stayId: folioId, staffId: desk.staffId });
+export function postAdjustment(
+  desk: Desk,
+  group: Group,
+  folioId: string,
+  { at = desk.now, ...draft }: Draft<'adjustments'>,
+): Adjustment {
+  return desk.put('adjustments', { ...draft, ...group.next(), stayId: folioId, at, enteredAt: enteredAt(desk, at) });
 }
 
-export function postVoid(desk: Desk, folioId: string, targetId: string, reason: string, source?: Source): void {
-  const identity = source ? listLine(desk, source, targetId) : { id: desk.newId() };
-  desk.put('voids', { ...identity, stayId: folioId, targetId, reason, at: desk.now, staffId: desk.staffId });
+export function postChange(desk: Desk, group: Group, stayId: string, draft: ChangeDraft, reason?: string): StayChange {
+  const place = placeAfter(changesOf(desk.books, stayId), desk.now);
+  return desk.put('stayChanges', {
+    ...draft,
+    ...group.next(),
+    ...place,
+    stayId,
+    at: desk.now,
+    reason: reason?.trim() || undefined,
+  });
 }
 
-/** A form names its line when it opens, so that however often save is pressed, the line is posted once. */
+export interface StayRef {
+  stayId: string;
+}
+
+export function needHistory({ books }: Desk, stayId: string): StayHistory {
+  const history = stayHistories.get(books, stayId);
+  if (!history) throw new Refusal('common.refused.notFound');
+  return history;
+}
+
+export const needStay = (desk: Desk, stayId: string): Stay => needHistory(desk, stayId).terms.stay;
+
+/** A form names its entry when it opens, so that however often save is pressed, the entry is posted once. */
 export interface LineInput {
   id: string;
   folioId: string;
 }
 
-export function postOnce(desk: Desk, { id, folioId }: LineInput, post: (account: Account) => void): Posted {
+/** `post` gives the amount that it posted. */
+export function postOnce(
+  desk: Desk,
+  { id, folioId }: LineInput,
+  post: (account: Account, group: Group) => number,
+): Posted {
   const account = desk.account(folioId);
-  if (!account.folio.lines.some((line) => line.id === id)) post(account);
-  return { account: desk.account(folioId), lineId: id };
+  const amount = entriesOf(desk.books, id).length === 0 ? post(account, newGroup(desk, id)) : undefined;
+  return { account: desk.account(folioId), lineId: id, undoId: id, amount };
+}
+
+const DAYS_IN_YEAR = 366;
+
+/** A date over a year from a stay is likely a slip in the year. */
+export function questionFarDate(
+  desk: Desk,
+  { stay, rental }: Pick<FolioOwner, 'stay' | 'rental'>,
+  at: Instant,
+  field: string,
+): void {
+  const period = stay ? realPeriod(stay) : rental && { start: rental.start, end: rental.end ?? desk.now };
+  const dayIn = (instant: Instant): Day => dayOf(instant, propertyOf(desk.books).timeZone);
+  if (!period || dayIn(at) === dayIn(desk.now)) return;
+  const days = Math.max(daysBetween(dayIn(at), dayIn(period.start)), daysBetween(dayIn(period.end), dayIn(at)));
+  if (days > DAYS_IN_YEAR) ask(desk, 'folio.farDate', { field, values: { year: dayIn(at).slice(0, 4) } });
+}
+
+/** Now, or noon on an earlier day. */
+export function momentOn(
+  desk: Desk,
+  owner: Pick<FolioOwner, 'stay' | 'rental'>,
+  day: Day | undefined,
+  field = 'day',
+): Instant {
+  const { timeZone } = propertyOf(desk.books);
+  const today = dayOf(desk.now, timeZone);
+  if (day === undefined || day === today) return desk.now;
+  if (day > today) throw new Refusal('folio.refused.futureDate', { field });
+  const at = fromWallTime({ day, time: '12:00' }, timeZone);
+  questionFarDate(desk, owner, at, field);
+  return at;
 }

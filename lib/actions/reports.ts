@@ -12,5 +12,5 @@ export function exportReport(
 ): OutgoingFile {
   checkManager(desk);
   if (section === 'commissions') checkFeature(desk.tier, 'commissions');
-  return reportCsv(words, desk.books, range, section);
+  return reportCsv(words, desk.books, range, section, desk.now);
 }

@@ -1,7 +1,7 @@
 import { checkFeature } from '@/lib/domain/plans/plans';
 import type { Shift } from '@/lib/domain/records/staff';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { drawerOf, openShifts, shiftCash } from '@/lib/domain/staff/shifts';
+import { drawerOf, shiftCash, shiftOn } from '@/lib/domain/staff/shifts';
 import { checkManager, type Desk } from './desk';
 
 export function openShift(desk: Desk, { id, cash }: { id: string; cash: number }): Shift {
@@ -11,7 +11,7 @@ export function openShift(desk: Desk, { id, cash }: { id: string; cash: number }
   checkFeature(desk.tier, 'staff');
   const staff = books.get('staff', desk.staffId);
   if (!staff?.active) throw new Refusal('staff.refused.signIn');
-  if (openShifts(books).some((shift) => drawerOf(shift) === deviceId)) throw new Refusal('staff.refused.shiftOpen');
+  if (shiftOn(books, deviceId)) throw new Refusal('staff.refused.shiftOpen');
   return desk.put('shifts', {
     id,
     staffId: staff.id,
@@ -34,7 +34,7 @@ export function closeShift(desk: Desk, { id, cash, note = '' }: { id: string; ca
     closedAt: desk.now > shift.openedAt ? desk.now : shift.openedAt,
     closedBy: desk.staffId,
     closingCash: cash,
-    expectedCash: shiftCash(desk.books, shift, desk.now).expected,
+    expectedCash: shiftCash(desk.books, shift).expected,
     note,
   });
 }

@@ -1,36 +1,117 @@
-import { checkVoid, lineOf } from '@/lib/domain/folio/payment-rules';
+import { standingVoids, voidOf } from '@/lib/domain/books/voids';
+import { readAccount } from '@/lib/domain/folio/account';
+import { areRivals, claimKey, claimsOn, firstInstead } from '@/lib/domain/folio/claims';
+import { lineOf } from '@/lib/domain/folio/folio';
+import { entriesOf, type Entry } from '@/lib/domain/folio/groups';
+import { isVoidable, sizeOf, type FolioLine } from '@/lib/domain/folio/lines';
+import { groupOf } from '@/lib/domain/records/fields';
+import type { Void } from '@/lib/domain/records/ledger';
+import type { LineRow } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
+import { changesOf } from '@/lib/domain/stays/changes';
+import { checkReason } from './concessions';
 import { checkApproved, type Desk } from './desk';
-import { postVoid, type Posted } from './posting';
+import { newGroup, type Group, type Posted } from './posting';
 
-/** How long a line's author can undo it. After that, voiding it takes a manager. */
-export const UNDO_WINDOW_MS = 10_000;
-
-// The toast appears a moment after the line is stamped, and a tap takes a moment to arrive.
-const UNDO_GRACE_MS = 2_000;
-
-interface LineRef {
+export interface LineRef {
   folioId: string;
   lineId: string;
 }
 
-function strikeOut(desk: Desk, { folioId, lineId }: LineRef, reason: string): Posted {
-  const { folio } = desk.account(folioId);
-  checkVoid(folio, lineOf(folio, lineId));
-  postVoid(desk, folioId, lineId, reason);
-  return { account: desk.account(folioId) };
+type Target = Pick<Void, 'id' | 'stayId'> & { frees?: Void['spans'] };
+type Why = Pick<Void, 'cause' | 'reason'>;
+
+const isLine = (entry: Target | Entry): entry is LineRow => 'kind' in entry && !('order' in entry);
+
+/** Lines that only repeat a target go with it, or they would count in its place. */
+export function postVoids(desk: Desk, group: Group, targets: (Target | Entry)[], why: Why): void {
+  const { books, now: at } = desk;
+  const repeats = targets
+    .filter(isLine)
+    .flatMap((line) =>
+      line.claim ? claimsOn(books, line.claim.key).filter((row) => firstInstead(books, row)?.id === line.id) : [],
+    );
+  for (const target of [...targets, ...repeats]) {
+    const spans = 'frees' in target ? target.frees : undefined;
+    const standing = voidOf(books, target);
+    if (!standing || standing.carried)
+      desk.put('voids', { ...group.next(), ...why, stayId: target.stayId, targetId: target.id, spans, at });
+  }
 }
 
-export function voidLine(desk: Desk, input: LineRef & { reason: string }): Posted {
+/** Does work that strikes lines out or back in, unless more would then have gone out of a folio than came in. */
+export function keepingWhole(desk: Desk, entries: { stayId: string }[], work: () => void): void {
+  const before = [...new Set(entries.map(({ stayId }) => stayId))].map((id) => readAccount(desk.books, id, desk.now));
+  work();
+  for (const { id, folio: was, overDiscounted } of before) {
+    const account = readAccount(desk.books, id, desk.now);
+    const { refundable, security } = account.folio;
+    if (refundable < Math.min(0, was.refundable))
+      throw new Refusal('folio.refused.voidUnderRefunds', { amount: Math.max(0, was.refundable) });
+    if (security < Math.min(0, was.security))
+      throw new Refusal('folio.refused.voidUnderSecurity', { amount: Math.max(0, was.security) });
+    if (account.overDiscounted && !overDiscounted) throw new Refusal('folio.refused.usedSince');
+  }
+}
+
+function targetsOf({ books }: Desk, line: FolioLine): (Target | Entry)[] {
+  const { stayId } = line.record;
+  if (line.type === 'room') {
+    const { discount, spans } = line;
+    if (!discount) return [{ id: line.id, stayId, frees: spans }];
+    const givings = changesOf(books, stayId).filter(
+      (change) => change.kind === 'discount' && change.discount.slot === discount.slot,
+    );
+    return [{ id: discount.id, stayId }, ...givings];
+  }
+  if (line.type === 'charge')
+    return [line.record.span ? { id: line.id, stayId, frees: [line.record.span] } : line.record];
+  return entriesOf(books, groupOf(line.record));
+}
+
+export function voidLine(desk: Desk, { folioId, lineId, reason }: LineRef & { reason: string }): Posted {
   checkApproved(desk);
-  if (!input.reason.trim()) throw new Refusal('folio.refused.reasonNeeded', { field: 'reason' });
-  return strikeOut(desk, input, input.reason);
+  checkReason(reason);
+  const line = lineOf(desk.account(folioId).folio, lineId);
+  if (line.struck) throw new Refusal('folio.refused.alreadyVoided');
+  if (!isVoidable(line)) throw new Refusal('folio.refused.notVoidable');
+  const targets = targetsOf(desk, line);
+  const group = newGroup(desk);
+  keepingWhole(desk, targets, () => postVoids(desk, group, targets, { cause: 'mistake', reason: reason.trim() }));
+  return { account: desk.account(folioId), amount: sizeOf(line), undoId: group.id };
 }
 
-export function undoLine(desk: Desk, input: LineRef): Posted {
-  const { record } = lineOf(desk.account(input.folioId).folio, input.lineId);
-  const age = Date.parse(desk.now) - Date.parse(record.updatedAt);
-  const isJustMade = record.staffId === desk.staffId && age >= 0 && age <= UNDO_WINDOW_MS + UNDO_GRACE_MS;
-  if (!isJustMade) checkApproved(desk);
-  return strikeOut(desk, input, '');
+/** The lines that have since taken the place of a voided one. */
+function successorsOf({ books }: Desk, { targetId }: Void): LineRow[] {
+  const line = entriesOf(books, targetId)
+    .filter(isLine)
+    .find(({ id }) => id === targetId);
+  const rivals = line?.claim ? claimsOn(books, line.claim.key).filter((row) => areRivals(row, line)) : [];
+  return [...rivals, ...claimsOn(books, claimKey('correction', targetId))].filter((row) => !voidOf(books, row));
+}
+
+/** Taking back a correction voids the line that it posted. */
+export function takeBack(desk: Desk, group: Group, voids: Void[]): void {
+  const successors = voids.flatMap((entry) => successorsOf(desk, entry).map((line) => ({ entry, line })));
+  if (successors.some(({ entry }) => entry.cause !== 'corrected')) throw new Refusal('folio.refused.usedSince');
+  const replacements = successors.map(({ line }) => line);
+  keepingWhole(desk, [...voids, ...replacements], () =>
+    postVoids(desk, group, [...replacements, ...voids], { cause: 'undone' }),
+  );
+}
+
+/** Takes back the void that struck a line, on whichever desks it was made. */
+export function restoreLine(desk: Desk, { folioId, lineId }: LineRef): Posted {
+  checkApproved(desk);
+  const line = lineOf(desk.account(folioId).folio, lineId);
+  const { voidedBy } = line;
+  if (!voidedBy) throw new Refusal('folio.refused.notVoided');
+  if (voidedBy.carried) throw new Refusal('folio.refused.notVoidable');
+  const voids = standingVoids(desk.books, voidedBy.stayId)
+    .filter(({ targetId }) => targetId === voidedBy.targetId)
+    .flatMap((entry) => entriesOf(desk.books, groupOf(entry)))
+    .filter((entry) => 'cause' in entry);
+  const group = newGroup(desk);
+  takeBack(desk, group, voids);
+  return { account: desk.account(folioId), amount: sizeOf(line), undoId: group.id };
 }

@@ -3,12 +3,13 @@ import { perform, rehearse, type Action, type Actor } from '@/lib/actions/desk';
 import { signalOutcome } from '@/lib/device/haptics';
 import { newId } from '@/lib/device/random';
 import { tierAt } from '@/lib/domain/plans/entitlement';
-import { Refusal } from '@/lib/domain/refusals/refusal';
+import { Question, Refusal } from '@/lib/domain/refusals/refusal';
 import { workingManagers } from '@/lib/domain/staff/profiles';
 import { ManagerNeeded } from '@/lib/domain/staff/roles';
 import { askManager } from '@/lib/stores/approval-store';
 import { useDevice } from '@/lib/stores/device-store';
 import { useEntitlement } from '@/lib/stores/entitlement-store';
+import { askUser } from '@/lib/stores/question-store';
 import { useSignedInStaff } from '@/lib/stores/staff-store';
 import { currentInstant } from './use-now';
 import { useStore } from './use-store';
@@ -32,40 +33,45 @@ export interface Preview<Result> {
 }
 
 export interface BoundAction<Input, Result> {
-  /** Asks for a manager's PIN if need be, and resolves once the commit is written. Rejects with nothing changed. */
+  /** Asks its questions, and for a manager's PIN if need be, and resolves once the commit is written. Rejects with nothing changed. */
   run(input: Input): Promise<Result>;
   /** What `run` would do now, without writing. No input gives an empty preview. */
   preview(input: Input | undefined): Preview<Result>;
 }
 
+type Grants = Pick<Actor, 'approvedBy' | 'confirmed'>;
+
+const answered = (granted: Grants, { key }: Question): Grants => ({
+  ...granted,
+  confirmed: [...(granted.confirmed ?? []), key],
+});
+
 export function useAction<Input, Result>(action: Action<Input, Result>): BoundAction<Input, Result> {
   const store = useStore();
 
-  function rehearseWith(approvedBy: string | undefined, input: Input): Preview<Result> {
+  /** Each question is taken as answered with yes, and a manager's PIN as given. */
+  function preview(input: Input, granted: Grants = {}): Preview<Result> {
     try {
-      return { result: rehearse(store.books, { ...currentActor(), approvedBy }, action, input).result };
+      return { result: rehearse(store.books, { ...currentActor(), ...granted }, action, input).result };
     } catch (error) {
-      if (error instanceof Refusal) return { refusal: error };
-      throw error;
+      if (error instanceof Question) return preview(input, answered(granted, error));
+      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof ManagerNeeded) || 'approvedBy' in granted) return { refusal: error };
+      return { ...preview(input, { ...granted, approvedBy: workingManagers(store.books)[0]?.id }), needsManager: true };
     }
   }
 
-  function preview(input: Input): Preview<Result> {
-    const alone = rehearseWith(undefined, input);
-    if (!(alone.refusal instanceof ManagerNeeded)) return alone;
-    return { ...rehearseWith(workingManagers(store.books)[0]?.id, input), needsManager: true };
-  }
-
-  async function performOrAsk(input: Input): Promise<Result> {
+  async function performOrAsk(input: Input, granted: Grants = {}): Promise<Result> {
     try {
-      return await perform(store, currentActor(), action, input);
+      return await perform(store, { ...currentActor(), ...granted }, action, input);
     } catch (error) {
-      if (!(error instanceof ManagerNeeded)) throw error;
-      // No manager is fetched for what would be refused anyway.
-      const { refusal } = preview(input);
+      if (!(error instanceof Question || (error instanceof ManagerNeeded && !granted.approvedBy))) throw error;
+      // Nobody is asked about what would be refused anyway.
+      const { refusal } = preview(input, granted);
       if (refusal) throw refusal;
-      const approvedBy = await askManager(error);
-      return perform(store, { ...currentActor(), approvedBy }, action, input);
+      if (!(error instanceof Question)) return performOrAsk(input, { ...granted, approvedBy: await askManager(error) });
+      await askUser(error);
+      return performOrAsk(input, answered(granted, error));
     }
   }
 

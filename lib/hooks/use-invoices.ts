@@ -3,6 +3,7 @@ import { issueInvoice } from '@/lib/actions/invoices';
 import { savePdf, sharePdf } from '@/lib/device/print';
 import { invoiceDocument } from '@/lib/documents/invoice';
 import { invoiceText, type InvoiceText } from '@/lib/documents/invoice-text';
+import { readAccount } from '@/lib/domain/folio/account';
 import { readInvoices, type FolioInvoices, type InvoiceContent } from '@/lib/domain/invoices/snapshots';
 import type { Invoice } from '@/lib/domain/records/invoices';
 import { Refusal } from '@/lib/domain/refusals/refusal';
@@ -12,13 +13,16 @@ import { useBooks } from './use-books';
 import { readLogo } from './use-business';
 import { useLocale } from './use-property';
 import { useStore } from './use-store';
+import { useStartOfToday } from './use-today';
 
-export const useInvoices = (folioId: string): FolioInvoices => useBooks(readInvoices, folioId);
+export const useInvoices = (folioId: string): FolioInvoices => useBooks(readInvoices, folioId, useStartOfToday());
 
 export function useInvoiceText(): (invoice: InvoiceContent) => InvoiceText {
   const { t } = useTranslation();
   const locale = useLocale();
-  return (invoice) => invoiceText(t, locale, invoice);
+  const store = useStore();
+  const today = useStartOfToday();
+  return (invoice) => invoiceText(t, locale, invoice, readAccount(store.books, invoice.stayId, today));
 }
 
 export function useIssueInvoice(): (folioId: string) => Promise<Invoice> {

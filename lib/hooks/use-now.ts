@@ -6,12 +6,26 @@ const TICK_MS = 20_000;
 
 export const currentInstant = (): Instant => new Date().toISOString();
 
-function watchClock(tick: () => void): () => void {
+const watchers = new Set<() => void>();
+let stopClock: (() => void) | undefined;
+
+function startClock(): () => void {
+  const tick = (): void => watchers.forEach((watcher) => watcher());
   const timer = setInterval(tick, TICK_MS);
   const waking = AppState.addEventListener('change', tick);
   return () => {
     clearInterval(timer);
     waking.remove();
+  };
+}
+
+/** One timer serves every row that shows a balance. */
+function watchClock(watcher: () => void): () => void {
+  if (watchers.size === 0) stopClock = startClock();
+  watchers.add(watcher);
+  return () => {
+    watchers.delete(watcher);
+    if (watchers.size === 0) stopClock?.();
   };
 }
 

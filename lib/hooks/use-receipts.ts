@@ -14,7 +14,7 @@ export function useShareReceipt(): (payment: Payment) => Promise<void> {
   return async (payment) => {
     const business = propertyOf(store.books);
     const logo = await readLogo(store, business.logoUri);
-    const account = readAccount(store.books, payment.stayId);
+    const account = readAccount(store.books, payment.stayId, currentInstant());
     await sharePdf(receiptDocument(words, { business, logo, account, payment, now: currentInstant() }));
   };
 }

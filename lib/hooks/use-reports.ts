@@ -6,10 +6,11 @@ import { useIsManager } from './use-access';
 import { useBooksIf } from './use-books';
 import { useCsvExport } from './use-csv';
 import { useStore } from './use-store';
+import { useStartOfToday } from './use-today';
 
 /** Undefined for anybody but a manager. */
 export function useReport(range: DayRange): Report | undefined {
-  return useBooksIf(useIsManager(), buildReport, range);
+  return useBooksIf(useIsManager(), buildReport, range, useStartOfToday());
 }
 
 /** Names the few folios of a report that are shown. */

@@ -1,14 +1,15 @@
 import { saveRoom, setHousekeeping } from '@/lib/actions/rooms';
 import type { Books } from '@/lib/domain/books/books';
+import { readRoom } from '@/lib/domain/books/rooms';
 import type { Room } from '@/lib/domain/records/lodging';
 import { readBoard, roomStatus, sortedRooms, type Board, type RoomStatus } from '@/lib/domain/rooms/board';
 import { useAction } from './use-action';
-import { useBooks, useSelected } from './use-books';
+import { useBooks } from './use-books';
 import { useNow } from './use-now';
 
 export const useRooms = (): Room[] => useBooks(sortedRooms);
 
-export const useRoom = (id: string | undefined): Room | undefined => useSelected((books) => books.get('rooms', id));
+export const useRoom = (id: string | undefined): Room | undefined => useBooks(readRoom, id);
 
 export function useBoard(): Board {
   const now = useNow();
@@ -16,7 +17,7 @@ export function useBoard(): Board {
 }
 
 function readRoomStatus(books: Books, id: string, now: string): RoomStatus | undefined {
-  const room = books.get('rooms', id);
+  const room = readRoom(books, id);
   return room && roomStatus(books, room, now);
 }
 

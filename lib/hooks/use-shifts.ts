@@ -1,11 +1,9 @@
 import { closeShift, openShift } from '@/lib/actions/shifts';
-import type { Books } from '@/lib/domain/books/books';
 import type { Shift } from '@/lib/domain/records/staff';
 import { drawerOf, lastHandovers, openShifts, shiftCash, type ShiftCash } from '@/lib/domain/staff/shifts';
 import { useDevice } from '@/lib/stores/device-store';
 import { useAction } from './use-action';
 import { useBooks } from './use-books';
-import { currentInstant } from './use-now';
 
 export function useShifts(): { open: Shift[]; handovers: Shift[]; isHere(shift: Shift): boolean } {
   const { deviceId } = useDevice();
@@ -16,9 +14,7 @@ export function useShifts(): { open: Shift[]; handovers: Shift[]; isHere(shift: 
   };
 }
 
-const readShiftCash = (books: Books, shift: Shift): ShiftCash => shiftCash(books, shift, currentInstant());
-
-export const useShiftCash = (shift: Shift): ShiftCash => useBooks(readShiftCash, shift);
+export const useShiftCash = (shift: Shift): ShiftCash => useBooks(shiftCash, shift);
 
 export const useOpenShift = () => useAction(openShift);
 export const useCloseShift = () => useAction(closeShift);

@@ -1,7 +1,6 @@
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { checksum } from './json';
 
-export const BACKUP_VERSION = 1;
 export const BACKUP_LIMIT_GB = 2;
 export const BACKUP_LIMIT_BYTES = BACKUP_LIMIT_GB * 1e9;
 

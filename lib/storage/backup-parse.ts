@@ -1,9 +1,10 @@
 import type { PickedFile } from '@/lib/device/pick-file-types';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { BACKUP_VERSION, BackupChecksum, SLICE_BYTES } from './backup-format';
+import { BackupChecksum, SLICE_BYTES } from './backup-format';
 import { splitByBrackets, splitByLines, type Piece, type Splitter } from './backup-split';
 import type { Damage } from './damage';
 import { isObject, parseJson } from './json';
+import { FORMAT } from './migrations/formats';
 import { isPicture } from './pictures';
 import { rawText, salvageLine } from './salvage';
 import type { Contents, OnProgress } from './store-types';
@@ -87,7 +88,7 @@ function checkVersion(version: unknown): number {
   if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) {
     throw new Refusal('data.restore.notBackup');
   }
-  if (version > BACKUP_VERSION) throw new Refusal('data.restore.newer');
+  if (version > FORMAT) throw new Refusal('data.restore.newer');
   return version;
 }
 

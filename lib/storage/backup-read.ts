@@ -9,6 +9,7 @@ import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_GB } from './backup-format';
 import { parseBackup, type BackupFile, type BackupParts } from './backup-parse';
 import { UNKNOWN_TABLE, isTableName, toQuarantine, type Damage } from './damage';
 import { isObject } from './json';
+import { schemasOf, upgrade } from './migrations/formats';
 import { pictureNames } from './pictures';
 import { partOf } from './progress';
 import { checkRows, rawText } from './salvage';
@@ -32,7 +33,7 @@ async function checkTables(parts: BackupParts, damage: Damage[], onProgress?: On
     if (isTableName(table)) {
       const rows = sound.get(table) ?? new Map<string, Row>();
       sound.set(table, rows);
-      checkRows(table, candidates, rows, damage);
+      checkRows(table, candidates, rows, damage, schemasOf(parts.version));
     } else {
       damage.push(
         ...candidates.map((row): Damage => ({
@@ -93,10 +94,11 @@ export async function readBackup(file: BackupFile, env: StoreEnv, onProgress?: O
   await onProgress?.(0);
   const parts = await parseBackup(file, partOf(onProgress, 0, 0.7));
   const damage: Damage[] = [];
-  const tables = await checkTables(parts, damage, partOf(onProgress, 0.7, 1));
+  const asWritten = await checkTables(parts, damage, partOf(onProgress, 0.7, 1));
   checkCounts(parts, damage);
-  checkProperty(tables, parts, damage);
-  const folios = createBooks({ stays: tables.stays, bikeRentals: tables.bikeRentals });
+  checkProperty(asWritten, parts, damage);
+  const tables = upgrade(asWritten, parts.version);
+  const folios = createBooks({ stays: tables.stays, bikeRentals: tables.bikeRentals, folios: tables.folios });
   const setAside = toQuarantine([...damage, ...parts.damagedPictures], folios, env);
   return {
     tables: { ...tables, quarantine: [...(tables.quarantine ?? []), ...setAside] },

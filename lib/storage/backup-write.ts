@@ -1,9 +1,12 @@
 import type { SlicedContent } from '@/lib/device/save-file-types';
 import type { Books } from '@/lib/domain/books/books';
+import { withHousekeeping } from '@/lib/domain/books/rooms';
 import { sumOf } from '@/lib/domain/money/arithmetic';
 import { TABLE_NAMES, contentOf, type Row, type TableName } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_GB, BACKUP_VERSION, BackupChecksum, SLICE_BYTES } from './backup-format';
+import { bookingAsShown } from '@/lib/domain/stays/history';
+import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_GB, BackupChecksum, SLICE_BYTES } from './backup-format';
+import { FORMAT } from './migrations/formats';
 import { pictureNames } from './pictures';
 import type { OnProgress, Store } from './store-types';
 
@@ -14,7 +17,13 @@ export interface BackupContent extends SlicedContent {
 
 type Snapshot = [TableName, Row[]][];
 
-const rowsToBackUp = (books: Books): Snapshot => TABLE_NAMES.map((table) => [table, books.all(table)]);
+/** A stay and a room are shown as they now are, to anybody who reads the file. Restoring takes the records behind them. */
+function shownRows(books: Books, table: TableName): Row[] {
+  if (table === 'stays') return books.all(table).map((booking) => bookingAsShown(books, booking));
+  return table === 'rooms' ? books.all(table).map((room) => withHousekeeping(books, room)) : books.all(table);
+}
+
+const rowsToBackUp = (books: Books): Snapshot => TABLE_NAMES.map((table) => [table, shownRows(books, table)]);
 
 const SAMPLED_ROWS = 100;
 const ROWS_PER_RUN = 200;
@@ -40,7 +49,7 @@ async function* textOf(snapshot: Snapshot, pictures: AsyncIterable<object>, crea
   const lineBreak = (index: number): string => (index === 0 ? '\n' : ',\n');
 
   const counts = Object.fromEntries(snapshot.map(([table, rows]) => [table, rows.length]));
-  yield `{${field('version', BACKUP_VERSION)}, ${field('createdAt', createdAt.toISOString())},\n`;
+  yield `{${field('version', FORMAT)}, ${field('createdAt', createdAt.toISOString())},\n`;
   yield `${field('counts', counts)},\n"tables": {`;
   for (const [place, [table, rows]] of snapshot.entries()) {
     yield `${lineBreak(place)}"${table}": [`;

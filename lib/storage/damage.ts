@@ -25,7 +25,9 @@ export function isTableName(name: unknown): name is TableName {
 function folioOf(raw: string, books: Pick<Books, 'get'>): string | undefined {
   const ids = new Set(Array.from(raw.matchAll(/"stayId"\s*:\s*"([^"]+)"/g), (match) => match[1]));
   const [id] = ids;
-  return ids.size === 1 && (books.get('stays', id) ?? books.get('bikeRentals', id)) ? id : undefined;
+  return ids.size === 1 && (books.get('stays', id) ?? books.get('bikeRentals', id) ?? books.get('folios', id))
+    ? id
+    : undefined;
 }
 
 export function toQuarantine(damage: Damage[], books: Pick<Books, 'get'>, env: StoreEnv): QuarantineRecord[] {

@@ -2,7 +2,8 @@ import type { Disk } from '@/lib/device/disk-types';
 import type { Books } from '@/lib/domain/books/books';
 import { TABLE_NAMES, type TableName } from '@/lib/domain/records/tables';
 import { arrayOfLines, withChecksum } from './json';
-import { manifestText, shapeOf, type Manifest } from './manifest';
+import { manifestText, type Manifest } from './manifest';
+import { FORMAT } from './migrations/formats';
 import type { OnProgress } from './store-types';
 
 const ROOT = 'books';
@@ -20,6 +21,13 @@ export const tablePath = (folder: string, table: TableName): string => `${folder
 export const journalPath = (folder: string): string => `${folder}/journal.jsonl`;
 export const manifestPath = (folder: string): string => `${folder}/manifest.json`;
 export const sparePropertyPath = (folder: string): string => `${folder}/property-spare.json`;
+
+type Head = Omit<Manifest, 'format' | 'tables'>;
+
+/** For when the manifest is damaged: a file's name says the format too, from the second on. */
+export async function formatByName(disk: Disk, folder: string): Promise<number> {
+  return Number((await disk.list(folder)).map((name) => /^format-(\d+)$/.exec(name)?.[1]).find(Boolean) ?? 1);
+}
 
 /** Newest first. */
 export async function listGenerations(disk: Disk): Promise<Generation[]> {
@@ -51,7 +59,7 @@ export function writeSpareProperty(disk: Disk, folder: string, books: Books): Pr
   return disk.write(sparePropertyPath(folder), withChecksum(JSON.stringify(books.all('property'))));
 }
 
-async function writeScratch(disk: Disk, books: Books, head: Omit<Manifest, 'tables'>, onProgress?: OnProgress) {
+async function writeScratch(disk: Disk, books: Books, head: Head, onProgress?: OnProgress) {
   const tables: Manifest['tables'] = {};
   await disk.remove(SCRATCH);
   for (const [index, table] of TABLE_NAMES.entries()) {
@@ -59,12 +67,13 @@ async function writeScratch(disk: Disk, books: Books, head: Omit<Manifest, 'tabl
     const lines = books.all(table).map((row) => JSON.stringify(row));
     const text = `${arrayOfLines(lines)}\n`;
     await disk.write(path, text);
-    tables[table] = { rows: lines.length, digest: await disk.digest(path, text), shape: shapeOf(table) };
+    tables[table] = { rows: lines.length, digest: await disk.digest(path, text) };
     if (lines.length > 0) await onProgress?.((index + 1) / TABLE_NAMES.length);
   }
   await writeSpareProperty(disk, SCRATCH, books);
   await disk.write(journalPath(SCRATCH), '');
-  await disk.write(manifestPath(SCRATCH), manifestText({ ...head, tables }));
+  await disk.write(`${SCRATCH}/format-${FORMAT}`, '');
+  await disk.write(manifestPath(SCRATCH), manifestText({ format: FORMAT, ...head, tables }));
 }
 
 async function removeOlder(disk: Disk, current: Generation): Promise<void> {
@@ -80,7 +89,7 @@ export async function writeGeneration(
   disk: Disk,
   generation: Generation,
   books: Books,
-  head: Omit<Manifest, 'tables'>,
+  head: Head,
   onProgress?: OnProgress,
 ): Promise<void> {
   try {

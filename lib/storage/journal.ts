@@ -1,6 +1,7 @@
 import { TABLE_NAMES, type Changes, type Row, type TableName } from '@/lib/domain/records/tables';
 import { UNKNOWN_TABLE, isTableName, type Damage } from './damage';
 import { isObject, parseChecked, parseJson, withChecksum } from './json';
+import type { Schemas } from './migrations/formats';
 import { Unparsed, checkRow } from './salvage';
 
 /** A row to put, or the id of a set-aside row to remove. */
@@ -30,13 +31,13 @@ export function journalLine(seq: number, { put, remove }: Changes): string {
   return `\n${withChecksum(`{"seq":${seq},"rows":[${rows}\t]}`)}\n`;
 }
 
-function toChanges(entries: Entry[], damage: Damage[]): Changes {
+function toChanges(entries: Entry[], damage: Damage[], schemas: Schemas): Changes {
   const put: { [Table in TableName]?: Row[] } = {};
   const removed: string[] = [];
   for (const [table, value] of entries) {
     if (table === 'quarantine' && typeof value === 'string') removed.push(value);
     else if (isTableName(table)) {
-      const row = checkRow(table, value, damage);
+      const row = checkRow(table, value, damage, schemas);
       if (row) (put[table] ??= []).push(row);
     } else {
       const raw = value instanceof Unparsed ? value.raw : JSON.stringify([table, value]);
@@ -52,12 +53,12 @@ function salvageEntry(piece: string): Entry {
   return [/^\["(\w+)",/.exec(piece)?.[1] ?? UNKNOWN_TABLE, new Unparsed(piece)];
 }
 
-function salvageCommit(line: string, damage: Damage[]): Changes {
+function salvageCommit(line: string, damage: Damage[], schemas: Schemas): Changes {
   const known = damage.length;
   const pieces = line
     .split('\t')
     .filter((piece) => !/^(\{"sum":\d+,"data":\{"seq":\d+,"rows":\[|\]\}\}|)$/.test(piece));
-  const changes = toChanges(pieces.map(salvageEntry), damage);
+  const changes = toChanges(pieces.map(salvageEntry), damage, schemas);
   if (damage.length === known) damage.push({ table: UNKNOWN_TABLE, raw: line, reason: 'changed' });
   return changes;
 }
@@ -70,7 +71,7 @@ function isUnconfirmed(line: string, isLast: boolean): boolean {
 }
 
 /** `startSeq` is the last commit that the tables hold, where that is known. */
-export function readJournal(text: string, startSeq: number | undefined, damage: Damage[]): Journal {
+export function readJournal(text: string, startSeq: number | undefined, damage: Damage[], schemas: Schemas): Journal {
   const lines = text.split('\n');
   const commits: Changes[] = [];
   let seq = startSeq;
@@ -79,7 +80,7 @@ export function readJournal(text: string, startSeq: number | undefined, damage: 
     if (line === '' || isUnconfirmed(line, index === lines.length - 1)) return;
     const commit = parseChecked(line);
     if (!isObject(commit) || typeof commit.seq !== 'number' || !Array.isArray(commit.rows)) {
-      commits.push(salvageCommit(line, damage));
+      commits.push(salvageCommit(line, damage, schemas));
       damagedLines++;
       return;
     }
@@ -88,7 +89,7 @@ export function readJournal(text: string, startSeq: number | undefined, damage: 
     }
     // A number is used again only after its write was reported as failed.
     if (commit.seq === seq && damagedLines === 0) commits.pop();
-    commits.push(toChanges(commit.rows as Entry[], damage));
+    commits.push(toChanges(commit.rows as Entry[], damage, schemas));
     seq = commit.seq;
     damagedLines = 0;
   });

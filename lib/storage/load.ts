@@ -1,11 +1,21 @@
 import type { Disk } from '@/lib/device/disk-types';
 import { createBooks, type Books, type WritableBooks } from '@/lib/domain/books/books';
 import { TABLE_NAMES, TABLE_SCHEMAS, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
+import { Refusal } from '@/lib/domain/refusals/refusal';
 import { UNKNOWN_TABLE, toQuarantine, type Damage } from './damage';
-import { folderOf, journalPath, manifestPath, parentOf, sparePropertyPath, type Generation } from './generations';
+import {
+  folderOf,
+  formatByName,
+  journalPath,
+  manifestPath,
+  parentOf,
+  sparePropertyPath,
+  type Generation,
+} from './generations';
 import { readJournal } from './journal';
 import { parseChecked } from './json';
 import { parseManifest, type Manifest } from './manifest';
+import { FORMAT, schemasOf, upgrade } from './migrations/formats';
 import type { StoreEnv } from './store-types';
 import { readTableFile } from './table-file';
 
@@ -13,6 +23,8 @@ interface Loaded {
   /** With whatever was damaged already in `quarantine`. */
   books: WritableBooks;
   manifest: Manifest | undefined;
+  /** That of the files. */
+  format: number;
   seq: number;
   damaged: boolean;
   /** Every table was exactly as this version of the app wrote it. */
@@ -37,22 +49,19 @@ function highestSeq(books: WritableBooks): number {
   return TABLE_NAMES.flatMap((table): Row[] => books.all(table)).reduce((seq, row) => Math.max(seq, row.seq ?? 0), 0);
 }
 
-/** Reads a generation and replays its journal. It writes nothing, and rejects if a file can't be read. */
-export async function loadGeneration(
-  disk: Disk,
-  generation: Generation,
-  all: Generation[],
-  env: StoreEnv,
-): Promise<Loaded> {
+/** The rows are left in the generation's own format. */
+async function readGeneration(disk: Disk, generation: Generation, all: Generation[], env: StoreEnv): Promise<Loaded> {
   const folder = folderOf(generation);
   const manifest = parseManifest(await disk.read(manifestPath(folder)));
+  const format = manifest?.format ?? (await formatByName(disk, folder));
+  if (format > FORMAT) throw new Refusal('data.open.newer');
   const parent = parentOf(generation, all);
   let parentLoad: Promise<Loaded> | undefined;
 
   /** The parent's tables with its journal are what this generation's tables were written from. */
   async function rebuild(table: TableName): Promise<Row[] | undefined> {
     if (!parent) return undefined;
-    const { books, damaged } = await (parentLoad ??= loadGeneration(disk, parent, all, env));
+    const { books, damaged } = await (parentLoad ??= loadGeneration(disk, parent, all, env, { to: format }));
     const isWhole = manifest ? books.count(table) === manifest.tables[table]?.rows : !damaged;
     return isWhole ? books.all(table) : undefined;
   }
@@ -61,7 +70,7 @@ export async function loadGeneration(
   let damage: Damage[] = [];
   let trusted = true;
   for (const table of TABLE_NAMES) {
-    const file = await readTableFile(disk, folder, table, manifest);
+    const file = await readTableFile(disk, folder, table, manifest, format);
     const rebuilt = file.cutShort ? await rebuild(table) : undefined;
     tables[table] = rebuilt ?? file.rows;
     if (!rebuilt) damage = damage.concat(file.damage);
@@ -71,7 +80,7 @@ export async function loadGeneration(
   let books = createBooks(tables as Tables);
   const journalText = await disk.read(journalPath(folder));
   if (journalText === undefined) damage.push({ table: UNKNOWN_TABLE, raw: '', reason: 'missing' });
-  const journal = readJournal(journalText ?? '', manifest?.seq, damage);
+  const journal = readJournal(journalText ?? '', manifest?.seq, damage, schemasOf(format));
   for (const changes of journal.commits) books.apply(changes);
 
   const damaged = damage.length > 0;
@@ -82,10 +91,25 @@ export async function loadGeneration(
   return {
     books,
     manifest,
+    format,
     seq: manifest && !damaged ? journal.seq : Math.max(journal.seq, highestSeq(books)),
     damaged,
     trusted,
     journalLength: journalText?.length ?? 0,
     journalEndsOpen: journal.endsOpen,
   };
+}
+
+/** Reads a generation, replays its journal and upgrades it. It writes nothing, and rejects if a file can't be read. */
+export async function loadGeneration(
+  disk: Disk,
+  generation: Generation,
+  all: Generation[],
+  env: StoreEnv,
+  options?: Parameters<typeof upgrade>[2],
+): Promise<Loaded> {
+  const read = await readGeneration(disk, generation, all, env);
+  return read.format < FORMAT
+    ? { ...read, books: createBooks(upgrade(tablesOf(read.books), read.format, options)) }
+    : read;
 }

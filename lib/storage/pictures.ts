@@ -37,7 +37,8 @@ export function openPictures(disk: Disk, env: StoreEnv): Pictures {
 
 /** The pictures that records name: logos, then documents from the newest, then those of set-aside rows. */
 export function pictureNames(books: Pick<Books, 'all'>): string[] {
-  const guests = books.all('guests').filter((guest) => guest.docImageUri);
+  const deleted = new Set(books.all('marks').map(({ targetId }) => targetId));
+  const guests = books.all('guests').filter(({ docImageUri }) => docImageUri && !deleted.has(docImageUri));
   const names = [
     ...books.all('property').map((property) => property.logoUri),
     ...books.all('invoices').map((invoice) => invoice.snapshot?.business.logoUri),

@@ -4,6 +4,7 @@ import { TABLE_NAMES } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { listGenerations, writeGeneration, type Generation } from './generations';
 import { loadGeneration } from './load';
+import { FORMAT } from './migrations/formats';
 import type { StoreEnv } from './store-types';
 
 /** In characters. The first is some hundreds of commits, which replay in less time than the tables take to parse. */
@@ -19,15 +20,15 @@ interface OpenBooks {
   journalEndsOpen: boolean;
 }
 
-/** Writes the books as the next generation. With no room for that they go on as they are, until the next try. */
-export async function fold(disk: Disk, open: OpenBooks): Promise<OpenBooks> {
+async function writeNext(disk: Disk, open: OpenBooks): Promise<OpenBooks> {
   const { books, epoch, seq, safetyCopyAt } = open;
   const generation = { ...open.generation, number: open.generation.number + 1 };
-  return writeGeneration(disk, generation, books, { epoch, seq, safetyCopyAt }).then(
-    () => ({ ...open, generation, journalLength: 0, journalEndsOpen: false }),
-    () => open,
-  );
+  await writeGeneration(disk, generation, books, { epoch, seq, safetyCopyAt });
+  return { ...open, generation, journalLength: 0, journalEndsOpen: false };
 }
+
+/** Writes the books as the next generation. With no room for that they go on as they are, until the next try. */
+export const fold = (disk: Disk, open: OpenBooks): Promise<OpenBooks> => writeNext(disk, open).catch(() => open);
 
 async function listOrStart(disk: Disk, env: StoreEnv): Promise<Generation[]> {
   const found = await listGenerations(disk);
@@ -42,7 +43,7 @@ export async function recover(disk: Disk, env: StoreEnv): Promise<OpenBooks> {
   const all = await listOrStart(disk, env);
   const [generation] = all;
   if (!generation) throw new Refusal('data.open.unreadable');
-  const { books, manifest, seq, damaged, trusted, journalLength, journalEndsOpen } = await loadGeneration(
+  const { books, manifest, format, seq, damaged, trusted, journalLength, journalEndsOpen } = await loadGeneration(
     disk,
     generation,
     all,
@@ -52,7 +53,7 @@ export async function recover(disk: Disk, env: StoreEnv): Promise<OpenBooks> {
   // Onboarding would hide these books, and could give their amounts another currency.
   if (damaged && hasRecords && books.count('property') === 0) throw new Refusal('data.open.noProperty');
 
-  const epoch = manifest && !damaged ? manifest.epoch : env.newId();
+  const epoch = manifest && !damaged && format === FORMAT ? manifest.epoch : env.newId();
   const opened = {
     books,
     generation,
@@ -62,5 +63,7 @@ export async function recover(disk: Disk, env: StoreEnv): Promise<OpenBooks> {
     journalLength,
     journalEndsOpen,
   };
+  // An old journal can't take new rows, so upgraded books open only once they are written.
+  if (format < FORMAT) return writeNext(disk, opened);
   return trusted && !damaged && journalLength < FOLD_AT.onOpening ? opened : fold(disk, opened);
 }

@@ -15,6 +15,6 @@ export async function rescueBooks(disk: Disk, env: StoreEnv): Promise<{ books: B
     read: (path) => disk.read(path).catch(() => undefined),
     digest: (path, text) => disk.digest(path, text).catch(() => undefined),
   };
-  const { books } = await loadGeneration(forgiving, all[0], all, env);
+  const { books } = await loadGeneration(forgiving, all[0], all, env, { unchecked: true });
   return { books, pictures: openPictures(disk, env) };
 }

@@ -1,6 +1,7 @@
 import { TABLE_SCHEMAS, type Row, type TableName } from '@/lib/domain/records/tables';
 import type { Damage } from './damage';
 import { parseJson } from './json';
+import type { Schemas } from './migrations/formats';
 
 /** Text that should have been a row, and is not JSON. */
 export class Unparsed {
@@ -12,22 +13,33 @@ export function rawText(candidate: unknown): string {
 }
 
 /** The row as its schema reads it, or undefined once the reason has been added to `damage`. */
-export function checkRow(table: TableName, candidate: unknown, damage: Damage[]): Row | undefined {
+export function checkRow(
+  table: TableName,
+  candidate: unknown,
+  damage: Damage[],
+  schemas: Schemas = TABLE_SCHEMAS,
+): Row | undefined {
   if (candidate instanceof Unparsed) {
     damage.push({ table, raw: candidate.raw, reason: 'unreadable' });
     return undefined;
   }
-  const result = TABLE_SCHEMAS[table].safeParse(candidate);
-  if (result.success) return result.data;
+  const result = schemas[table].safeParse(candidate);
+  if (result.success) return result.data as Row;
   const fields = new Set(result.error.issues.map((issue) => issue.path.join('.')));
   damage.push({ table, raw: rawText(candidate), reason: 'invalid', detail: [...fields].join(', ') });
   return undefined;
 }
 
 /** Adds the sound candidates to `rows`. Of two different rows with one id, the second is set aside. */
-export function checkRows(table: TableName, candidates: unknown[], rows: Map<string, Row>, damage: Damage[]): void {
+export function checkRows(
+  table: TableName,
+  candidates: unknown[],
+  rows: Map<string, Row>,
+  damage: Damage[],
+  schemas: Schemas,
+): void {
   for (const candidate of candidates) {
-    const row = checkRow(table, candidate, damage);
+    const row = checkRow(table, candidate, damage, schemas);
     if (!row) continue;
     const first = rows.get(row.id);
     if (!first) rows.set(row.id, row);

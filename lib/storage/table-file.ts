@@ -3,7 +3,8 @@ import type { Row, TableName } from '@/lib/domain/records/tables';
 import type { Damage } from './damage';
 import { tablePath } from './generations';
 import { parseJson } from './json';
-import { shapeOf, type Manifest } from './manifest';
+import type { Manifest } from './manifest';
+import { FORMAT, hasTable, schemasOf } from './migrations/formats';
 import { checkRows, salvageLine } from './salvage';
 
 interface TableFile {
@@ -20,24 +21,25 @@ export async function readTableFile(
   folder: string,
   table: TableName,
   manifest: Manifest | undefined,
+  format: number,
 ): Promise<TableFile> {
   const written = manifest?.tables[table];
   // The version that wrote this generation did not have the table yet.
-  if (manifest && !written) return { rows: [], damage: [], trusted: true, cutShort: false };
+  if (manifest ? !written : !hasTable(format, table)) return { rows: [], damage: [], trusted: true, cutShort: false };
 
   const path = tablePath(folder, table);
   const text = (await disk.read(path)) ?? '';
   const parsed = parseJson(text);
   const digest = written?.digest && (await disk.digest(path, text));
   const changed = Boolean(digest) && digest !== written?.digest;
-  if (digest && !changed && written?.shape === shapeOf(table) && Array.isArray(parsed)) {
+  if (digest && !changed && format === FORMAT && Array.isArray(parsed)) {
     return { rows: parsed as Row[], damage: [], trusted: true, cutShort: false };
   }
 
   const candidates = Array.isArray(parsed) ? parsed : text.split('\n').flatMap(salvageLine);
   const rows = new Map<string, Row>();
   const damage: Damage[] = [];
-  checkRows(table, candidates, rows, damage);
+  checkRows(table, candidates, rows, damage, schemasOf(format));
   const hasEnd = text.trimEnd().endsWith(']');
   const lacksRows = written ? candidates.length < written.rows : !hasEnd;
   if (lacksRows) damage.push({ table, raw: '', reason: 'missing' });

@@ -20,7 +20,7 @@ export const createInbox = (epochs: string): Inbox => ({ epochs, rows: createBoo
 
 export function isNews(books: Books, table: TableName, row: Row): boolean {
   const held = books.get(table, row.id);
-  return !held || supersedes(table, row, held);
+  return !held || supersedes(row, held);
 }
 
 /** Says whether any of the rows was news. */

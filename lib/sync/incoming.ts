@@ -69,6 +69,6 @@ export async function merge(station: Station, inbox: Inbox, startEpoch: string):
     });
   }
   const { epoch, seq: reached } = store;
-  await discardUnused(store, oldPictures);
+  await discardUnused(store, [...oldPictures, ...inbox.rows.all('marks').map(({ targetId }) => targetId)]);
   return { ...counts, epoch, reached };
 }

@@ -52,7 +52,7 @@ test('every section adds up to the total on the screen', async () => {
     await hotel.refund(stay, 33, { method });
     await spend('');
   }
-  const { revenue, outstanding, expenses, commissions } = buildReport(hotel.books, JUNE);
+  const { revenue, outstanding, expenses, commissions } = buildReport(hotel.books, JUNE, hotel.now);
   for (const [name, { total }] of Object.entries({ revenue, methods: revenue, outstanding, expenses, commissions })) {
     expect(total).toBeGreaterThan(0);
     expect([name, centsIn(await section(name))]).toEqual([name, total]);

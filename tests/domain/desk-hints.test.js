@@ -2,7 +2,7 @@ const { openBalances } = require('@/lib/domain/folio/balances');
 const { suggestedRefund, suggestedRefundMethod } = require('@/lib/domain/folio/payment-rules');
 const { recentCharges } = require('@/lib/domain/folio/recent-charges');
 const { currentTax } = require('@/lib/domain/books/property');
-const { bookedPeriod, quoteStay } = require('@/lib/domain/stays/pricing');
+const { bookedPeriod, quoteStay } = require('@/lib/domain/stays/periods');
 const { openHotel } = require('../support/hotel');
 
 let hotel;
@@ -62,5 +62,5 @@ test('a line that was set aside marks its folio and the totals, and brings up th
   await hotel.put('quarantine', { table: 'charges', rawJson: '{', error: '', foundAt: hotel.now, stayId: damaged });
   expect([damaged, whole].map((stay) => hotel.account(stay).incomplete)).toEqual([true, false]);
   expect([damaged, whole].map((stay) => hotel.checkOutTerms(stay).needsNoPrompt)).toEqual([false, true]);
-  expect(openBalances(hotel.books).incomplete).toBe(true);
+  expect(openBalances(hotel.books, hotel.now).incomplete).toBe(true);
 });

@@ -138,16 +138,16 @@ describe('balances over several folios', () => {
     const owing = await billOf(2500);
     const guest = { id: hotel.stay(owing).guestId };
     await billOf(2500, { guest, deposit: 5000 });
-    const { accounts, ...totals } = guestBalance(hotel.books, guest.id);
+    const { accounts, ...totals } = guestBalance(hotel.books, guest.id, hotel.now);
     expect(totals).toMatchObject({ balance: 0, due: 2500, credit: 2500 });
     expect(accounts.map(({ standing }) => standing).sort()).toEqual(['credit', 'due']);
-    expect(openBalances(hotel.books)).toMatchObject({ due: { total: 2500 }, credit: { total: 2500 } });
+    expect(openBalances(hotel.books, hotel.now)).toMatchObject({ due: { total: 2500 }, credit: { total: 2500 } });
   });
 
   test('a reservation’s deposit is held, apart from credit, with nothing billed', async () => {
     const stay = await hotel.reserve({ deposit: 3000 });
     expect(hotel.account(stay)).toMatchObject({ standing: 'held', folio: { billed: 0 } });
-    expect(openBalances(hotel.books)).toMatchObject({ held: { total: 3000 }, credit: { total: 0 } });
+    expect(openBalances(hotel.books, hotel.now)).toMatchObject({ held: { total: 3000 }, credit: { total: 0 } });
   });
 
   test('a debt from May that is paid in June is outstanding at the end of May only', async () => {
@@ -156,8 +156,8 @@ describe('balances over several folios', () => {
     await hotel.checkOut(stay);
     hotel.setClock('2027-06-02 09:00');
     await hotel.pay(stay, 9000);
-    expect(debtsAsOf(hotel.books, hotel.at('2027-06-01 00:00')).total).toBe(9000);
-    expect(debtsAsOf(hotel.books, hotel.at('2027-07-01 00:00')).total).toBe(0);
+    expect(debtsAsOf(hotel.books, hotel.at('2027-06-01 00:00'), hotel.now).total).toBe(9000);
+    expect(debtsAsOf(hotel.books, hotel.at('2027-07-01 00:00'), hotel.now).total).toBe(0);
   });
 
   test('debts come oldest first, guests who have left included', async () => {
@@ -165,6 +165,6 @@ describe('balances over several folios', () => {
     await hotel.checkOut(earlier);
     hotel.wait({ hours: 1 });
     await hotel.checkIn(later);
-    expect(openBalances(hotel.books).due.folios.map(({ id }) => id)).toEqual([earlier, later]);
+    expect(openBalances(hotel.books, hotel.now).due.folios.map(({ id }) => id)).toEqual([earlier, later]);
   });
 });

@@ -125,14 +125,14 @@ describe('snapshots', () => {
     const { hotel, stay, issue } = await openDesk();
     const before = textOf(await issue());
     await hotel.do(saveBusiness, { ...propertyOf(hotel.books), name: 'New Inn', timeZone: 'Pacific/Auckland' });
-    expect(readInvoices(hotel.books, stay)).toMatchObject({ current: { number: 'INV-1' }, draft: {} });
+    expect(readInvoices(hotel.books, stay, hotel.now)).toMatchObject({ current: { number: 'INV-1' }, draft: {} });
     await hotel.void(stay, hotel.folio(stay).lines[0].id);
-    expect(readInvoices(hotel.books, stay).current).toBeUndefined();
+    expect(readInvoices(hotel.books, stay, hotel.now).current).toBeUndefined();
     expect(await issue()).toMatchObject({ number: 'INV-2', replaces: ['INV-1'], total: 0 });
     await hotel.charge(stay, 500);
     expect(await issue()).toMatchObject({ number: 'INV-3', replaces: ['INV-2'] });
     await hotel.reopen();
-    expect(textOf(readInvoices(hotel.books, stay).issued[2])).toEqual(before);
+    expect(textOf(readInvoices(hotel.books, stay, hotel.now).issued[2])).toEqual(before);
   });
 
   test('a folio without a charge has none', async () => {

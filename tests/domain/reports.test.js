@@ -12,7 +12,7 @@ beforeEach(async () => {
   hotel = await openHotel();
 });
 
-const month = (number) => buildReport(hotel.books, monthRange(`2027-0${number}-01`));
+const month = (number) => buildReport(hotel.books, monthRange(`2027-0${number}-01`), hotel.now);
 const spend = (fields) =>
   hotel.do(saveExpense, { id: hotel.newId(), date: '2027-06-10', category: 'Gas', amount: 100, note: '', ...fields });
 const channel = (fields) => hotel.do(saveChannel, { id: hotel.newId(), name: 'Agoda', commissionPct: 15, ...fields });
@@ -65,7 +65,7 @@ describe('revenue and debts', () => {
       hotel.setClock(`2027-${time}`);
       await hotel.pay(stay, amount);
     }
-    const { unit, bars } = buildReport(hotel.books, { first: '2027-06-11', last: '2027-09-15' }).trend;
+    const { unit, bars } = buildReport(hotel.books, { first: '2027-06-11', last: '2027-09-15' }, hotel.now).trend;
     expect([unit, ...bars.map(({ total }) => total)]).toEqual(['month', 20, 3, 0, 0]);
   });
 
@@ -113,7 +113,7 @@ describe('commissions', () => {
     const stay = await hotel.walkIn({ channelId: (await channel()).id, room: { rateNight: 5005 } });
     hotel.setClock('2027-07-01 09:00');
     await hotel.discount(stay, hotel.folio(stay).lines[0].id, { amount: 1003 });
-    const year = buildReport(hotel.books, QUICK_RANGES.thisYear('2027-07-01'));
+    const year = buildReport(hotel.books, QUICK_RANGES.thisYear('2027-07-01'), hotel.now);
     expect([month(6), month(7), year].map(({ commissions }) => commissions.total)).toEqual([1502, -151, 1351]);
   });
 

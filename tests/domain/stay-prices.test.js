@@ -29,7 +29,7 @@ describe('check-out', () => {
     const terms = hotel.checkOutTerms(stay);
     expect([terms.needsNoPrompt, terms[terms.suggested].account.folio.balance]).toEqual([false, 9000]);
     await hotel.checkOut(stay);
-    expect(openBalances(hotel.books).due.total).toBe(9000);
+    expect(openBalances(hotel.books, hotel.now).due.total).toBe(9000);
     await hotel.pay(stay, 9000);
     expect(hotel.account(stay).standing).toBe('settled');
   });
@@ -154,7 +154,7 @@ describe('cancelling with money held', () => {
     const stay = await hotel.reserve({ deposit: 5000 });
     expect((await hotel.refusal(() => hotel.cancel(stay, { keep: 5001 }))).details.amount).toBe(5000);
     await hotel.cancel(stay);
-    expect(openBalances(hotel.books)).toMatchObject({ credit: { total: 5000 }, held: { total: 0 } });
+    expect(openBalances(hotel.books, hotel.now)).toMatchObject({ credit: { total: 5000 }, held: { total: 0 } });
   });
 });
 

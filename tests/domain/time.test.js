@@ -1,5 +1,5 @@
 const { takingsWithin } = require('@/lib/domain/folio/ledger');
-const { defaultStart, endAfter, endAfterMoving, unitsOf } = require('@/lib/domain/stays/pricing');
+const { defaultStart, endAfter, endAfterMoving, unitsOf } = require('@/lib/domain/stays/periods');
 const { fromWallTime, lastOfMonth, periodOfDays, shiftDay, toWallTime } = require('@/lib/domain/time/calendar');
 const { isKnownZone } = require('@/lib/domain/time/zone');
 const { ZONES, findZone } = require('@/lib/domain/time/zone-list');

@@ -1,15 +1,32 @@
-const { changeDates, moveRoom, reserve } = require('@/lib/actions/bookings');
+const { rentBike, returnBike } = require('@/lib/actions/bikes');
+const { reserve } = require('@/lib/actions/bookings');
+const { cancelStay } = require('@/lib/actions/cancelling');
 const { addCharge, addDiscount } = require('@/lib/actions/charges');
-const { perform } = require('@/lib/actions/desk');
+const { checkIn, checkInTerms } = require('@/lib/actions/check-in');
+const { checkOut } = require('@/lib/actions/check-out');
+const { checkOutTerms } = require('@/lib/actions/check-out-terms');
+const { correctLine } = require('@/lib/actions/corrections');
+const { addOpeningBalance, applyCredit, writeOff } = require('@/lib/actions/credit');
+const { perform, rehearse } = require('@/lib/actions/desk');
 const { createProperty } = require('@/lib/actions/onboarding');
-const { recordPayment, recordRefund } = require('@/lib/actions/payments');
+const { recordPayment } = require('@/lib/actions/payments');
+const { recordRefund } = require('@/lib/actions/refunds');
 const { saveRoom } = require('@/lib/actions/rooms');
-const { cancelStay, checkIn, checkOut, undoMove } = require('@/lib/actions/stay-moves');
-const { voidLine } = require('@/lib/actions/voids');
+const { releaseSecurity, takeSecurity } = require('@/lib/actions/security');
+const { changeDates } = require('@/lib/actions/stay-dates');
+const { moveRoom } = require('@/lib/actions/stay-details');
+const { changePrice, setPayer } = require('@/lib/actions/stay-prices');
+const { undoEntry } = require('@/lib/actions/undo');
+const { undoMove } = require('@/lib/actions/undo-move');
+const { restoreLine, voidLine } = require('@/lib/actions/voids');
+const { readRoom } = require('@/lib/domain/books/rooms');
 const { readAccount } = require('@/lib/domain/folio/account');
+const { WHOLE_ROOM } = require('@/lib/domain/folio/discounts');
 const { TABLE_NAMES } = require('@/lib/domain/records/tables');
 const { Refusal } = require('@/lib/domain/refusals/refusal');
-const { checkOutTerms } = require('@/lib/domain/folio/check-out');
+const { buildReport } = require('@/lib/domain/reports/report');
+const { readStay, stayHistories } = require('@/lib/domain/stays/history');
+const { payerFolioOf } = require('@/lib/domain/stays/room-price');
 const { fromWallTime } = require('@/lib/domain/time/calendar');
 const { openStore } = require('@/lib/storage/store');
 const { createMemoryDisk } = require('../fakes/memory-disk');
@@ -17,7 +34,7 @@ const { createMemoryDisk } = require('../fakes/memory-disk');
 /**
  * A property on the real store and actions, with the disk in memory and a clock that stands still.
  * Amounts are minor units. Times are the property's own, as '2027-06-10 14:00', or instants.
- * Assign `tier` or `staffId` to change who acts.
+ * Assign `tier`, `staffId` or `approvedBy` to change who acts, and `confirmed` to answer questions.
  */
 class Hotel {
   staffId = undefined;
@@ -35,8 +52,8 @@ class Hotel {
   }
 
   get actor() {
-    const { now, newId, deviceId, staffId, tier } = this;
-    return { now, newId, deviceId, staffId, tier };
+    const { now, newId, deviceId, staffId, approvedBy, confirmed, tier } = this;
+    return { now, newId, deviceId, staffId, approvedBy, confirmed, tier };
   }
 
   at(time) {
@@ -87,15 +104,21 @@ class Hotel {
     return error;
   }
 
-  account = (folioId) => readAccount(this.books, folioId);
+  account = (folioId) => readAccount(this.books, folioId, this.now);
 
   folio = (folioId) => this.account(folioId).folio;
 
   balance = (folioId) => this.folio(folioId).balance;
 
-  stay = (stayId) => this.books.get('stays', stayId);
+  stay = (stayId) => readStay(this.books, stayId);
 
-  checkOutTerms = (stayId) => checkOutTerms(this.books, this.stay(stayId), this.now);
+  room = (roomId) => readRoom(this.books, roomId);
+
+  report = (first, last = first) => buildReport(this.books, { first, last }, this.now);
+
+  checkInTerms = (stayId, fields) => rehearse(this.books, this.actor, checkInTerms, { stayId, ...fields }).result;
+
+  checkOutTerms = (stayId, fields) => rehearse(this.books, this.actor, checkOutTerms, { stayId, ...fields }).result;
 
   setTax = (defaultRate, { included = false } = {}) =>
     this.put('taxSettings', { id: 'tax', defaultRate, pricesIncludeTax: included, label: 'Tax' });
@@ -110,7 +133,7 @@ class Hotel {
   }
 
   /** Gives the stay's id. By default it is two nights from 10 June 2027, for a new guest in a new room. */
-  async reserve({ start = '2027-06-10 14:00', end = '2027-06-12 11:00', deposit, room, ...fields } = {}) {
+  async reserve({ start = '2027-06-10 14:00', end = '2027-06-12 11:00', deposit, depositDay, room, ...fields } = {}) {
     const { account } = await this.do(reserve, {
       id: this.newId(),
       guest: { fullName: 'Ana Silva' },
@@ -119,39 +142,47 @@ class Hotel {
       roomId: fields.roomId ?? (await this.addRoom(room)),
       start: this.at(start),
       end: this.at(end),
-      deposit: deposit === undefined ? undefined : { amount: deposit, method: 'cash' },
+      deposit: deposit === undefined ? undefined : { amount: deposit, method: 'cash', day: depositDay },
     });
     return account.id;
   }
 
   walkIn = (fields) => this.reserve({ ...fields, checkInNow: true });
 
-  checkIn = (stayId) => this.do(checkIn, { stayId });
+  checkIn = (stayId, choices) => this.do(checkIn, { stayId, ...choices });
 
   /** Answers the prompt with the balance that it shows. */
-  checkOut(stayId, choices = {}) {
-    const shownBalance = this.checkOutTerms(stayId)[choices.basis ?? 'booked'].account.folio.balance;
+  async checkOut(stayId, choices = {}) {
+    const shownBalance = this.checkOutTerms(stayId, choices)[choices.basis ?? 'booked'].account.folio.balance;
     return this.do(checkOut, { stayId, shownBalance, ...choices });
   }
 
   /** `keep` is the fee. Left out, what becomes of the money is decided later. */
   cancel = (stayId, { status = 'cancelled', keep } = {}) =>
-    this.do(cancelStay, { stayId, status, settle: keep === undefined ? undefined : { keep, method: 'cash' } });
+    this.do(cancelStay, { stayId, status, settle: keep === undefined ? undefined : { keep } });
 
   undoMove = (stayId) => this.do(undoMove, { stayId, status: this.stay(stayId).status });
 
-  moveRoom = (stayId, roomId) => this.do(moveRoom, { stayId, roomId });
+  moveRoom = (stayId, roomId, choices) => this.do(moveRoom, { stayId, roomId, price: 'agreed', ...choices });
+
+  changePrice = (stayId, rate, fields) => this.do(changePrice, { stayId, rate, ...fields });
+
+  /** Gives the payer's folio. */
+  async setPayer(stayId, payer) {
+    await this.do(setPayer, { stayId, payer });
+    return payerFolioOf(stayHistories.get(this.books, stayId).terms);
+  }
 
   changeDates(stayId, dates) {
     const { start = this.stay(stayId).plannedStart, end = this.stay(stayId).plannedEnd } = dates;
-    return this.do(changeDates, { stayId, start: this.at(start), end: this.at(end) });
+    return this.do(changeDates, { ...dates, stayId, start: this.at(start), end: this.at(end) });
   }
 
   async post(action, folioId, input) {
     return (await this.do(action, { id: this.newId(), folioId, ...input })).lineId;
   }
 
-  // Each of these four gives the id of the line that it posts.
+  // Each of these gives the id of the line that it posts.
   charge = (folioId, unitPrice, fields) =>
     this.post(addCharge, folioId, { kind: 'extra', description: 'Breakfast', qty: 1, unitPrice, ...fields });
 
@@ -159,7 +190,48 @@ class Hotel {
 
   pay = (folioId, amount, fields) => this.post(recordPayment, folioId, { amount, method: 'cash', ...fields });
 
-  refund = (folioId, amount, fields) => this.post(recordRefund, folioId, { amount, method: 'cash', ...fields });
+  discountRoom = (folioId, saving, fields) => this.discount(folioId, WHOLE_ROOM, saving, fields);
+
+  refund = (folioId, amount, fields) => this.post(recordRefund, folioId, { amount, purpose: 'payAgain', ...fields });
+
+  takeSecurity = (folioId, amount, fields) => this.post(takeSecurity, folioId, { amount, method: 'cash', ...fields });
+
+  releaseSecurity = (folioId, fields) => this.post(releaseSecurity, folioId, { apply: 0, giveBack: 0, ...fields });
+
+  applyCredit = (folioId, amount, fields) => this.post(applyCredit, folioId, { amount, ...fields });
+
+  writeOff = (folioId, amount, reason = 'Never paid') => this.post(writeOff, folioId, { amount, reason });
+
+  correct = (folioId, lineId, fields) => this.post(correctLine, folioId, { lineId, reason: 'Mistyped', ...fields });
+
+  /** Gives the folio that holds it. */
+  async openingBalance(guestId, amount, day, kind = 'opening_debt') {
+    return (await this.do(addOpeningBalance, { id: this.newId(), guestId, kind, amount, day })).account.id;
+  }
+
+  /** Gives the rental's id. By default it is a new bike, for a day from now at 7.00. */
+  async rentBike(guestId, { deposit, ...fields } = {}) {
+    const id = this.newId();
+    const bikeId = await this.put('bikes', { plate: id, model: '', dailyRate: 700, status: 'available' });
+    const period = { start: this.now, end: new Date(Date.parse(this.now) + 86_400_000).toISOString() };
+    const held = deposit && { amount: deposit, method: 'cash' };
+    await this.do(rentBike, {
+      id,
+      bikeId,
+      guest: { id: guestId },
+      dailyRate: 700,
+      ...period,
+      deposit: held,
+      ...fields,
+    });
+    return id;
+  }
+
+  returnBike = (rentalId, fields) => this.do(returnBike, { rentalId, end: this.now, description: 'Bike', ...fields });
+
+  undo = (undoId) => this.do(undoEntry, { undoId });
+
+  unvoid = (folioId, lineId) => this.do(restoreLine, { folioId, lineId });
 
   void = (folioId, lineId, reason = 'Wrong amount') => this.do(voidLine, { folioId, lineId, reason });
 }

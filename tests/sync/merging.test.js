@@ -29,10 +29,10 @@ async function checkInOnBoth() {
 
 /** The folio and the Payments tab agree on both devices. The tab's index is built before the sync changes it. */
 async function expectDueAfterSync(amount) {
-  for (const hotel of [a, b]) openBalances(hotel.books);
+  for (const hotel of [a, b]) openBalances(hotel.books, hotel.now);
   await sync();
   for (const hotel of [a, b])
-    expect([hotel.balance(stay), openBalances(hotel.books).due.total]).toEqual([amount, amount]);
+    expect([hotel.balance(stay), openBalances(hotel.books, hotel.now).due.total]).toEqual([amount, amount]);
 }
 
 const guestOf = (hotel) => hotel.account(stay).guest;

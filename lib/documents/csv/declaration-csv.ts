@@ -1,6 +1,7 @@
 import type { OutgoingFile } from '@/lib/device/save-file-types';
 import type { Books } from '@/lib/domain/books/books';
-import { DECLARATION_FIELDS, arrivalOf, buildDeclaration, departureOf } from '@/lib/domain/declarations/declarations';
+import { readRoom } from '@/lib/domain/books/rooms';
+import { DECLARATION_FIELDS, buildDeclaration } from '@/lib/domain/declarations/declarations';
 import { ownerOf } from '@/lib/domain/folio/account';
 import type { DayRange } from '@/lib/domain/time/range';
 import type { Instant } from '@/lib/domain/time/calendar';
@@ -11,7 +12,10 @@ import { ownerColumns } from './owner-columns';
 export function declarationCsv(words: Words, books: Books, range: DayRange, now: Instant): OutgoingFile {
   const { t, format } = words;
   const clock = wallClock(format.zone);
-  const rows = buildDeclaration(books, range, now).stays.map((stay) => ({ stay, owner: ownerOf(books, stay.id) }));
+  const rows = buildDeclaration(books, range, now).rows.map((row) => ({
+    ...row,
+    owner: { ...ownerOf(books, row.stay.id), room: readRoom(books, row.roomId) },
+  }));
   const guestColumns = DECLARATION_FIELDS.map((field): Column<(typeof rows)[number]> => [
     t(`guests.field.${field}`),
     ({ owner: { guest } }) => (guest && field === 'idType' ? idTypeName(words, guest.idType) : guest?.[field]),
@@ -20,8 +24,8 @@ export function declarationCsv(words: Words, books: Books, range: DayRange, now:
     ...ownerColumns(words),
     ...guestColumns,
     [t('stays.adults'), ({ stay }) => stay.adults],
-    [t('reports.columns.arrival'), ({ stay }) => clock(arrivalOf(stay))],
-    [t('reports.columns.departure'), ({ stay }) => clock(departureOf(stay))],
+    [t('reports.columns.arrival'), ({ start }) => clock(start)],
+    [t('reports.columns.departure'), ({ end }) => clock(end)],
     [t('reports.columns.status'), ({ stay }) => t(`stays.status.${stay.status}`)],
   ]);
   return csvFile(words, t('declarations.title'), range, table);

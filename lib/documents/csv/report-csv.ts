@@ -1,19 +1,26 @@
 import type { OutgoingFile } from '@/lib/device/save-file-types';
 import type { Books } from '@/lib/domain/books/books';
-import { arrivalOf } from '@/lib/domain/declarations/declarations';
 import { ownerOf, type FolioOwner } from '@/lib/domain/folio/account';
-import { moneyIn } from '@/lib/domain/folio/folio';
 import { propertyOf } from '@/lib/domain/books/property';
 import type { DayRange } from '@/lib/domain/time/range';
 import { buildReport, type ReportSection } from '@/lib/domain/reports/report';
+import { sourceOf } from '@/lib/domain/reports/revenue';
+import { realPeriod } from '@/lib/domain/stays/periods';
+import type { Instant } from '@/lib/domain/time/calendar';
 import type { Words } from '../wording';
 import { csvFile, tableOf, wallClock, type Column } from './csv-file';
 import { ownerColumns } from './owner-columns';
 
-export function reportCsv(words: Words, books: Books, range: DayRange, section: ReportSection): OutgoingFile {
+export function reportCsv(
+  words: Words,
+  books: Books,
+  range: DayRange,
+  section: ReportSection,
+  now: Instant,
+): OutgoingFile {
   const { t } = words;
   const { currency, currencyDigits, timeZone } = propertyOf(books);
-  const report = buildReport(books, range);
+  const report = buildReport(books, range, now);
   const clock = wallClock(timeZone);
   // Looked up once, since translating by the row would take longer than all the rest.
   const kinds = t('folio.kind', { returnObjects: true });
@@ -29,14 +36,14 @@ export function reportCsv(words: Words, books: Books, range: DayRange, section: 
   const tables = {
     revenue: () =>
       tableOf(
-        withOwners(report.revenue.payments, ({ stayId }) => stayId),
+        withOwners(report.revenue.lines, ({ folioId }) => folioId),
         [
           [t('common.date'), ({ item }) => clock(item.at)],
           ...ownerColumns(words),
           [t('reports.columns.kind'), ({ item }) => kinds[item.kind]],
-          [t('folio.method'), ({ item }) => methods[item.method]],
-          [t('common.note'), ({ item }) => item.note],
-          money(t('common.amount'), ({ item }) => moneyIn(item)),
+          [t('folio.method'), ({ item }) => methods[sourceOf(item)]],
+          [t('common.note'), ({ item }) => item.record.note],
+          money(t('common.amount'), ({ item }) => item.effect.revenue),
         ],
       ),
     methods: () =>
@@ -66,7 +73,7 @@ export function reportCsv(words: Words, books: Books, range: DayRange, section: 
       tableOf(
         withOwners(report.commissions.items, ({ stay }) => stay.id),
         [
-          [t('reports.columns.arrival'), ({ item }) => clock(arrivalOf(item.stay))],
+          [t('reports.columns.arrival'), ({ item }) => clock(realPeriod(item.stay).start)],
           ...ownerColumns(words),
           [t('channels.channel'), ({ item }) => item.channel?.name ?? t('channels.unknown')],
           money(t('reports.columns.roomRevenue'), ({ item }) => item.roomRevenue),

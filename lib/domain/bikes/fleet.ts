@@ -1,15 +1,23 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
-import { openBalances } from '../folio/balances';
+import { readRoom } from '../books/rooms';
+import { ledgers } from '../folio/ledger';
+import { readRental } from '../folio/rentals';
 import type { Bike, BikeRental } from '../records/bikes';
-import type { Guest, Room, Stay } from '../records/lodging';
-import { allActiveStays } from '../stays/occupancy';
+import type { Guest, Room } from '../records/lodging';
+import type { Stay } from '../records/stays';
+import { allActiveStays } from '../stays/history';
 import { naturalKey } from '../text/text';
 import { ascending, type Period } from '../time/calendar';
 
-const openRentalsOf = groupIndex('bikeRentals', (rental) => (rental.end ? undefined : rental.bikeId));
 const rentalsByState = groupIndex('bikeRentals', (rental) => (rental.end ? undefined : 'open'));
+
+/** Oldest first. After a sync, two can name one bike. */
+export const openRentals = (books: Books): BikeRental[] =>
+  rentalsByState(books, 'open')
+    .filter(({ id }) => !readRental(books, id)?.end)
+    .sort((a, b) => ascending(a.start, b.start));
 
 /** Each started 24 hours, and at least one. */
 export const rentalDays = ({ start, end }: Period): number =>
@@ -17,29 +25,29 @@ export const rentalDays = ({ start, end }: Period): number =>
 
 /** It follows from the rentals, so that no edit of the bike on another device can make it wrong. */
 export function bikeStatus(books: Books, bike: Bike): Bike['status'] {
-  if (openRentalsOf(books, bike.id).length > 0) return 'rented';
+  if (openRentals(books).some(({ bikeId }) => bikeId === bike.id)) return 'rented';
   return bike.status === 'maintenance' ? 'maintenance' : 'available';
 }
 
 export interface Fleet {
   bikes: Bike[];
-  /** Oldest first. After a sync, two can name one bike. */
   out: BikeRental[];
   /** Returned, with money still due or still to hand back. */
   unsettledIds: string[];
 }
 
 export function readFleet(books: Books): Fleet {
-  const { due, credit } = openBalances(books);
   return {
     bikes: books
       .all('bikes')
       .map((bike) => ({ ...bike, status: bikeStatus(books, bike) }))
       .sort((a, b) => ascending(naturalKey(a.plate), naturalKey(b.plate))),
-    out: [...rentalsByState(books, 'open')].sort((a, b) => ascending(a.start, b.start)),
-    unsettledIds: [...due.folios, ...credit.folios]
-      .map(({ id }) => id)
-      .filter((id) => books.get('bikeRentals', id)?.end),
+    out: openRentals(books),
+    unsettledIds: ledgers
+      .open(books)
+      .filter(({ id }) => readRental(books, id)?.end)
+      .sort((a, b) => ascending(a.firstAt, b.firstAt))
+      .map(({ id }) => id),
   };
 }
 
@@ -52,6 +60,6 @@ export interface InHouseStay {
 export function inHouseStays(books: Books): InHouseStay[] {
   return allActiveStays(books).flatMap((stay) => {
     const guest = books.get('guests', stay.guestId);
-    return guest && stay.status === 'checked_in' ? [{ stay, guest, room: books.get('rooms', stay.roomId) }] : [];
+    return guest && stay.status === 'checked_in' ? [{ stay, guest, room: readRoom(books, stay.roomId) }] : [];
   });
 }

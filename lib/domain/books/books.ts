@@ -16,24 +16,16 @@ export interface Books {
   get<Table extends TableName>(table: Table, id: string | undefined): Row<Table> | undefined;
   all<Table extends TableName>(table: Table): Row<Table>[];
   count(table: TableName): number;
+  /** A view knows saved rows only. */
   view<State, Table extends TableName>(view: View<State, Table>): State;
   /** Builds a little more of a view, and says whether it is complete. */
   prepare(view: View<unknown>): boolean;
+  /** While an action is under way: the books without it, and the rows that it has put so far. */
+  draft?: { saved: Books; pending: Tables };
 }
 
 export interface WritableBooks extends Books {
   apply(changes: Changes): void;
-}
-
-/** A row as an action under way has left it: its pending version, or else the saved one. */
-export function latestRow<Table extends TableName>(
-  books: Books,
-  pending: Tables,
-  table: Table,
-  id: string | undefined,
-): Row<Table> | undefined {
-  const rows: Row<Table>[] | undefined = pending[table];
-  return rows?.find((row) => row.id === id) ?? books.get(table, id);
 }
 
 function keyById(rows: readonly Row[]): Map<string, Row> {

@@ -1,5 +1,6 @@
 import type { Row, TableName } from '../records/tables';
 import type { Books, View } from './books';
+import { pendingRows, unchanged } from './draft';
 
 /** Finds a table's rows by a key. The array it returns changes with later commits: copy it to keep it. */
 interface GroupIndex<Table extends TableName> {
@@ -30,5 +31,10 @@ export function groupIndex<Table extends TableName>(
       else groups.set(key, [after]);
     },
   };
-  return Object.assign((books: Books, key: string) => books.view(view).get(key) ?? NO_ROWS, { view });
+  const find = (books: Books, key: string): readonly Row<Table>[] => {
+    const saved = books.view(view).get(key) ?? NO_ROWS;
+    const pending = pendingRows(books, table);
+    return pending.length > 0 ? [...unchanged(saved, pending), ...pending.filter((row) => keyOf(row) === key)] : saved;
+  };
+  return Object.assign(find, { view });
 }

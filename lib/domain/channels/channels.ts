@@ -1,4 +1,5 @@
 import type { Books } from '../books/books';
+import { isMarked } from '../books/marks';
 import type { Channel } from '../records/channels';
 import { naturalKey } from '../text/text';
 import { ascending } from '../time/calendar';
@@ -7,6 +8,6 @@ import { ascending } from '../time/calendar';
 export function activeChannels(books: Books): Channel[] {
   return books
     .all('channels')
-    .filter(({ deleted }) => !deleted)
+    .filter(({ id }) => !isMarked(books, 'deleted', id))
     .sort((a, b) => ascending(naturalKey(a.name), naturalKey(b.name)));
 }

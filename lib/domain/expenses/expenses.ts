@@ -1,13 +1,12 @@
 import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
+import { isMarked } from '../books/marks';
 import { propertyOf } from '../books/property';
 import type { Expense } from '../records/expenses';
 import type { DayRange } from '../time/range';
 import { ascending, dayOf, firstOfMonth, shiftDay, shiftMonth } from '../time/calendar';
 
-export const expensesInMonth = groupIndex('expenses', ({ date, deleted }) =>
-  deleted ? undefined : firstOfMonth(date),
-);
+export const expensesInMonth = groupIndex('expenses', ({ date }) => firstOfMonth(date));
 
 /** Oldest first, each dated with a day on the property's calendar. */
 export function expensesWithin(books: Books, { first, last }: DayRange): Expense[] {
@@ -18,7 +17,7 @@ export function expensesWithin(books: Books, { first, last }: DayRange): Expense
   for (let month = firstOfMonth(shiftDay(first, -1)); month <= end; month = shiftMonth(month, 1)) {
     for (const expense of expensesInMonth(books, month)) {
       const date = expense.date.includes('T') ? dayOf(expense.date, timeZone) : expense.date;
-      if (date >= first && date <= last) found.push({ ...expense, date });
+      if (date >= first && date <= last && !isMarked(books, 'deleted', expense.id)) found.push({ ...expense, date });
     }
   }
   return found.sort((a, b) => ascending(a.date, b.date) || ascending(a.updatedAt, b.updatedAt));

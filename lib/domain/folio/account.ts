@@ -1,29 +1,47 @@
-import { latestRow, type Books } from '../books/books';
+import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
+import { readGuest } from '../books/guests';
+import { readRoom } from '../books/rooms';
 import type { BikeRental } from '../records/bikes';
-import type { Guest, Room, Stay } from '../records/lodging';
-import { LEDGER_TABLES, TABLE_NAMES, type Tables } from '../records/tables';
-import { computeFolio, liveCharges, type Folio } from './folio';
-import { folioRows } from './ledger';
+import type { Guest, Room } from '../records/lodging';
+import type { Stay } from '../records/stays';
+import { LEDGER_TABLES, TABLE_NAMES } from '../records/tables';
+import { hasGap } from '../stays/changes';
+import { readStay, stayHistories } from '../stays/history';
+import { quotedRuns, totalOfRuns, type Run } from '../stays/room-price';
+import type { Instant } from '../time/calendar';
+import type { Concern } from './concerns';
+import { computeFolio, type Folio } from './folio';
+import { ledgerOf } from './ledger';
+import { counts } from './lines';
+import { readRental } from './rentals';
+import { neverCame } from './stored-lines';
 
-export type Standing = 'due' | 'credit' | 'settled' | 'held';
+/** `held` and `noDeposit` are a reservation's, and `ahead` is rent paid before its month. */
+export type Standing = 'due' | 'credit' | 'settled' | 'held' | 'ahead' | 'noDeposit';
 
 /** Whose a folio is. Any part can be missing, where its row was set aside as unreadable. */
 export interface FolioOwner {
   id: string;
+  /** Also on a payer's folio, whose id is not the stay's. */
   stay?: Stay;
   rental?: BikeRental;
   guest?: Guest;
   room?: Room;
+  /** The company or agency that owes this folio in the guest's place. */
+  payer?: string;
+  /** It holds a balance from before the app. */
+  isOpening?: boolean;
 }
 
 /** A folio together with its owner: what every screen shows a balance from. */
 export interface Account extends FolioOwner {
   folio: Folio;
   standing: Standing;
-  /** One of its lines was set aside, so the balance may be wrong. */
+  concerns: Concern[];
+  /** One of its entries was set aside, so the balance may be wrong. */
   incomplete: boolean;
-  /** Refunds made on two devices together exceed what was received. */
+  /** More has gone back than came in, as refunds on two devices can bring about. */
   overRefunded: boolean;
   /** Discounts made on two devices together exceed their charge. */
   overDiscounted: boolean;
@@ -42,11 +60,20 @@ export function totalsIncomplete(books: Books): boolean {
   return books.all('quarantine').some(({ table }) => !OTHER_TABLES.includes(table));
 }
 
-export function ownerOf(books: Books, id: string, pending: Tables = {}): FolioOwner {
-  const stay = latestRow(books, pending, 'stays', id);
-  const rental = latestRow(books, pending, 'bikeRentals', id);
-  const guest = latestRow(books, pending, 'guests', (stay ?? rental)?.guestId);
-  return { id, stay, rental, guest, room: latestRow(books, pending, 'rooms', stay?.roomId) };
+export function ownerOf(books: Books, id: string): FolioOwner {
+  const record = books.get('folios', id);
+  const stay = readStay(books, record?.stayId ?? id);
+  const rental = readRental(books, id);
+  const guest = readGuest(books, (stay ?? rental ?? record)?.guestId);
+  return {
+    id,
+    stay,
+    rental,
+    guest,
+    room: readRoom(books, stay?.roomId),
+    payer: record?.payer,
+    isOpening: record?.guestId !== undefined,
+  };
 }
 
 /** Nothing has been billed yet, so money taken is a deposit rather than credit. */
@@ -54,28 +81,47 @@ export function holdsDeposit({ stay, rental }: Pick<FolioOwner, 'stay' | 'rental
   return stay?.status === 'reserved' || (rental !== undefined && rental.end === undefined);
 }
 
-export function standingOf(owner: Pick<FolioOwner, 'stay' | 'rental'>, balance: number): Standing {
-  if (balance === 0) return 'settled';
+export function standingOf(
+  owner: Pick<FolioOwner, 'stay' | 'rental'>,
+  { balance, toCome }: Pick<Folio, 'balance' | 'toCome'>,
+): Standing {
+  if (balance === 0) return owner.stay?.status === 'reserved' ? 'noDeposit' : 'settled';
   if (balance > 0) return 'due';
-  return holdsDeposit(owner) ? 'held' : 'credit';
+  if (holdsDeposit(owner)) return 'held';
+  return toCome > 0 ? 'ahead' : 'credit';
 }
 
-export function readAccount(books: Books, id: string, pending?: Tables): Account {
-  const owner = ownerOf(books, id, pending);
-  const folio = computeFolio(folioRows(books, id, pending));
+export function readAccount(books: Books, id: string, now: Instant): Account {
+  const owner = ownerOf(books, id);
+  const { lines, concerns } = ledgerOf(books, id);
+  const folio = computeFolio(lines, now);
+  const changes = (owner.stay && stayHistories.get(books, owner.stay.id)?.changes) ?? [];
   return {
     ...owner,
     folio,
-    standing: standingOf(owner, folio.balance),
-    incomplete: lostLines(books, id).length > 0,
-    overRefunded: folio.refunded > folio.received,
-    overDiscounted: liveCharges(folio).some(({ left }) => left < 0),
+    concerns,
+    standing: standingOf(owner, folio),
+    incomplete: lostLines(books, id).length > 0 || hasGap(changes),
+    overRefunded: folio.refundable < 0 || folio.security < 0,
+    overDiscounted: lines.some((line) => line.type === 'charge' && counts(line) && line.left.total < 0),
   };
 }
 
 export const needsReview = (account: Account): boolean =>
-  account.incomplete || account.overRefunded || account.overDiscounted;
+  account.incomplete || account.overRefunded || account.overDiscounted || account.concerns.length > 0;
 
-export function accountExists({ stay, rental, folio }: Account): boolean {
-  return stay !== undefined || rental !== undefined || folio.lines.length > 0;
+export function accountExists({ stay, rental, isOpening, folio }: Account): boolean {
+  return stay !== undefined || rental !== undefined || isOpening === true || folio.lines.length > 0;
+}
+
+/** The folio's part of the whole stay's room, billed or not. */
+export function roomRunsOf(books: Books, { id, stay }: FolioOwner): Run[] {
+  const terms = stay && !neverCame(stay) && stayHistories.get(books, stay.id)?.terms;
+  return terms ? quotedRuns(books, terms).filter(({ folioId }) => folioId === id) : [];
+}
+
+/** What the folio will come to if nothing changes. */
+export function expectedTotal(books: Books, account: Account): number {
+  const room = account.stay?.status === 'reserved' ? totalOfRuns(roomRunsOf(books, account)) : 0;
+  return account.folio.billed + account.folio.toCome + room;
 }

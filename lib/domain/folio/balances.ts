@@ -1,10 +1,9 @@
-import type { Books, View } from '../books/books';
+import type { Books } from '../books/books';
 import { sumOf } from '../money/arithmetic';
-import { LEDGER_TABLES, type Row } from '../records/tables';
 import { ascending, type Instant } from '../time/calendar';
-import { ownerOf, standingOf, totalsIncomplete, type Standing } from './account';
+import { ownerOf, standingOf, totalsIncomplete } from './account';
 import { computeFolio } from './folio';
-import { folioRows } from './ledger';
+import { ledgers } from './ledger';
 
 export interface FolioBalance {
   id: string;
@@ -12,93 +11,55 @@ export interface FolioBalance {
   owedSince: Instant | undefined;
 }
 
-interface Summary extends FolioBalance {
-  firstAt: Instant;
-  lastAt: Instant;
-}
-
-interface Summaries {
-  stale: Set<string>;
-  byFolio: Map<string, Summary>;
-  unsettled: Map<string, Summary>;
-}
-
-// A stay or a rental decides which of the lines that it posted count.
-const FOLIO_TABLES = [...LEDGER_TABLES, 'stays', 'bikeRentals'] as const;
-
-function markStale(stale: Set<string>, row: Row<(typeof FOLIO_TABLES)[number]>): void {
-  if ('guestId' in row) stale.add(row.id);
-  if ('stayId' in row && row.stayId) stale.add(row.stayId);
-}
-
-export const summariesView: View<Summaries, (typeof FOLIO_TABLES)[number]> = {
-  tables: FOLIO_TABLES,
-  create: () => ({ stale: new Set(), byFolio: new Map(), unsettled: new Map() }),
-  update({ stale }, before, after) {
-    if (before) markStale(stale, before);
-    if (after) markStale(stale, after);
-  },
-};
-
-/** Works out up to `limit` of the folios that changed since the last call, and says whether that was all. */
-export function refreshBalances(books: Books, limit = Infinity): boolean {
-  const { stale, byFolio, unsettled } = books.view(summariesView);
-  let done = 0;
-  for (const id of stale) {
-    if (done++ >= limit) return false;
-    const { balance, owedSince, lines } = computeFolio(folioRows(books, id));
-    const summary = { id, balance, owedSince, firstAt: lines[0]?.at ?? '', lastAt: lines.at(-1)?.at ?? '' };
-    byFolio.set(id, summary);
-    if (balance === 0) unsettled.delete(id);
-    else unsettled.set(id, summary);
-    stale.delete(id);
-  }
-  return true;
-}
-
-function summaries(books: Books): Summaries {
-  refreshBalances(books);
-  return books.view(summariesView);
-}
-
-const oldestDebtFirst = (a: FolioBalance, b: FolioBalance): number =>
-  ascending(a.owedSince ?? '', b.owedSince ?? '') || ascending(a.id, b.id);
-
 export interface BalanceGroup {
   folios: FolioBalance[];
   /** Always positive, or zero. */
   total: number;
 }
 
+export const END_OF_TIME = '9999';
+
+const oldestDebtFirst = (a: FolioBalance, b: FolioBalance): number =>
+  ascending(a.owedSince ?? '', b.owedSince ?? '') || ascending(a.id, b.id);
+
 function toGroup(folios: FolioBalance[]): BalanceGroup {
   return { folios, total: sumOf(folios, ({ balance }) => Math.abs(balance)) };
 }
 
-export type OpenBalances = Record<Exclude<Standing, 'settled'>, BalanceGroup> & { incomplete: boolean };
+type Listed = 'due' | 'credit' | 'held' | 'ahead' | 'security';
+
+/** Under `security`, a folio's figure is the security deposit that it holds. */
+export type OpenBalances = Record<Listed, BalanceGroup> & { incomplete: boolean };
 
 /** Every folio that is not settled. Debts, credits and deposits are kept apart: one never offsets another. */
-export function openBalances(books: Books): OpenBalances {
-  const groups: Record<Standing, Summary[]> = { due: [], credit: [], held: [], settled: [] };
-  for (const summary of summaries(books).unsettled.values()) {
-    groups[summary.balance > 0 ? 'due' : standingOf(ownerOf(books, summary.id), summary.balance)].push(summary);
+export function openBalances(books: Books, now: Instant): OpenBalances {
+  const groups: Record<Listed, FolioBalance[]> = { due: [], credit: [], held: [], ahead: [], security: [] };
+  const newestFirst = ledgers.open(books).sort((a, b) => ascending(b.lastAt, a.lastAt) || ascending(a.id, b.id));
+  for (const { id, lines } of newestFirst) {
+    const folio = computeFolio(lines, now);
+    const standing = folio.balance > 0 ? 'due' : standingOf(ownerOf(books, id), folio);
+    if (standing !== 'settled' && standing !== 'noDeposit')
+      groups[standing].push({ id, balance: folio.balance, owedSince: folio.owedSince });
+    if (folio.security > 0) groups.security.push({ id, balance: folio.security, owedSince: undefined });
   }
-  const newestFirst = (a: Summary, b: Summary): number => ascending(b.lastAt, a.lastAt);
   return {
     due: toGroup(groups.due.sort(oldestDebtFirst)),
-    credit: toGroup(groups.credit.sort(newestFirst)),
-    held: toGroup(groups.held.sort(newestFirst)),
+    credit: toGroup(groups.credit),
+    held: toGroup(groups.held),
+    ahead: toGroup(groups.ahead),
+    security: toGroup(groups.security),
     incomplete: totalsIncomplete(books),
   };
 }
 
-/** The debts as they stood just before a moment, oldest first. */
-export function debtsAsOf(books: Books, moment: Instant): BalanceGroup {
+/** The debts as they stood just before a moment, oldest first. Each is still open, or has been touched since. */
+export function debtsAsOf(books: Books, moment: Instant, now: Instant): BalanceGroup {
+  const candidates = new Set([...ledgers.open(books), ...ledgers.within(books, { start: moment, end: END_OF_TIME })]);
   const debts: FolioBalance[] = [];
-  for (const summary of summaries(books).byFolio.values()) {
-    if (summary.firstAt >= moment) continue;
-    const { balance, owedSince } =
-      summary.lastAt < moment ? summary : computeFolio(folioRows(books, summary.id), moment);
-    if (balance > 0) debts.push({ id: summary.id, balance, owedSince });
+  for (const { id, lines, firstAt } of candidates) {
+    if (firstAt >= moment) continue;
+    const { balance, owedSince } = computeFolio(lines, now, moment);
+    if (balance > 0) debts.push({ id, balance, owedSince });
   }
   return toGroup(debts.sort(oldestDebtFirst));
 }

@@ -1,132 +1,94 @@
-import { priceLine, type Priced } from '../money/arithmetic';
-import type { Charge, Payment, Void } from '../records/ledger';
+import { sumOf } from '../money/arithmetic';
+import { Refusal } from '../refusals/refusal';
 import { ascending, type Instant } from '../time/calendar';
+import { effectOf, sumEffects, type Effect, type LineKind } from './effects';
+import { counts, type AdjustmentLine, type FolioLine } from './lines';
 
-export interface FolioRows {
-  charges: readonly Charge[];
-  payments: readonly Payment[];
-  voids: readonly Void[];
-}
-
-interface LineBase {
-  id: string;
-  at: Instant;
-  /** What the line adds to the balance, unless it is voided. Negative for a discount or money received. */
-  amount: number;
-  voidedBy: Void | undefined;
-  balanceAfter: number;
-}
-
-export interface ChargeLine extends LineBase {
-  type: 'charge';
-  record: Charge;
-  price: Priced;
-  /** The total less the discounts against it. */
-  left: number;
-}
-
-export interface PaymentLine extends LineBase {
-  type: 'payment';
-  record: Payment;
-}
-
-export type FolioLine = ChargeLine | PaymentLine;
-
-export interface Folio {
-  /** Oldest first, voided ones included. */
+export interface Folio extends Effect {
+  /** Oldest first, struck ones included. */
   lines: FolioLine[];
-  net: number;
-  tax: number;
-  /** Charges with tax, less discounts. */
-  billed: number;
-  /** Deposits and payments. */
-  received: number;
-  refunded: number;
-  /** What the guest owes. Below zero, it is the guest's credit. */
-  balance: number;
+  /** Not owed yet: later months of rent, and the extras of a reservation. */
+  upcoming: FolioLine[];
+  /** What those come to. */
+  toCome: number;
   /** Since when the balance has been above zero without a break. */
   owedSince: Instant | undefined;
 }
 
-/** Money coming in is positive, and a refund is negative. */
-export const moneyIn = (payment: Payment): number => (payment.kind === 'refund' ? -payment.amount : payment.amount);
+// Lines of one moment read best as: the room, other charges, discounts, money in, money out, what closes a debt.
+const RANKS: Record<LineKind, number> = {
+  ...{ opening_debt: 0, opening_credit: 0, room: 0, service: 1, extra: 1, bike: 1, fee: 1, discount: 2 },
+  ...{ security: 3, credit_in: 3, security_applied: 4, deposit: 5, payment: 5 },
+  ...{ credit_out: 6, refund: 6, security_return: 6, payer_kept: 7, write_off: 7, recovered: 8 },
+};
 
-// Lines of one moment read best as: room, other charges, discount, money in, money out.
-function rank({ type, record }: FolioLine): number {
-  if (record.kind === 'room') return -1;
-  return (type === 'payment' ? 2 : 0) + (record.kind === 'discount' || record.kind === 'refund' ? 1 : 0);
-}
+const rankOf = (line: FolioLine): number => (line.type === 'room' ? -1 : RANKS[line.kind]);
 
-function toLines({ charges, payments, voids }: FolioRows): FolioLine[] {
-  const voidOf = (id: string | undefined): Void | undefined => voids.find((entry) => entry.targetId === id);
+const inOrder = (a: FolioLine, b: FolioLine): number =>
+  ascending(a.at, b.at) ||
+  rankOf(a) - rankOf(b) ||
+  (a.type === 'room' && b.type === 'room'
+    ? a.record.order - b.record.order
+    : ascending(a.enteredAt, b.enteredAt) || ascending(a.id, b.id));
+
+/** Sorts lines and gives each its running balance. A write-off never leaves credit: what is paid after all is recovered. */
+export function arrange(unsorted: FolioLine[]): FolioLine[] {
   const lines: FolioLine[] = [];
-  for (const record of charges) {
-    const price = priceLine(record);
-    lines.push({
-      type: 'charge',
-      id: record.id,
-      at: record.date,
-      record,
-      price,
-      left: price.total,
-      amount: record.kind === 'discount' ? -price.total : price.total,
-      // A discount falls with the charge that it reduces, and with the refund that it came with.
-      voidedBy: voidOf(record.id) ?? voidOf(record.targetId) ?? voidOf(record.refundId),
-      balanceAfter: 0,
+  let [balance, writtenOff] = [0, 0];
+  let writeOff: AdjustmentLine | undefined;
+  const add = (line: FolioLine): void => {
+    if (counts(line) && line.waitsFor !== 'arrival') {
+      balance += line.effect.balance;
+      writtenOff += line.effect.writtenOff;
+      if (line.type === 'adjustment' && line.kind === 'write_off') writeOff = line;
+    }
+    line.balanceAfter = balance;
+    lines.push(line);
+  };
+  unsorted.sort(inOrder).forEach((line, index) => {
+    add(line);
+    const amount = Math.min(writtenOff, -balance);
+    if (!writeOff || amount <= 0 || unsorted[index + 1]?.at === line.at) return;
+    const { at, enteredAt, waitsFor } = line;
+    add({
+      ...writeOff,
+      id: `${line.id}/recovered`,
+      kind: 'recovered',
+      at,
+      enteredAt,
+      waitsFor,
+      effect: effectOf({ kind: 'recovered', amount }),
     });
-  }
-  for (const record of payments) {
-    const { id, at } = record;
-    lines.push({ type: 'payment', id, at, record, amount: -moneyIn(record), voidedBy: voidOf(id), balanceAfter: 0 });
-  }
-  return lines.sort((a, b) => ascending(a.at, b.at) || rank(a) - rank(b) || ascending(a.id, b.id));
+  });
+  return lines;
 }
+
+export const isUpcoming = ({ waitsFor, at }: FolioLine, now: Instant): boolean =>
+  waitsFor === 'arrival' || (waitsFor === 'month' && at > now);
 
 /** The one place where a balance is worked out. With `before`, it is the folio as of that moment. */
-export function computeFolio(rows: FolioRows, before?: Instant): Folio {
-  const lines = before === undefined ? toLines(rows) : toLines(rows).filter((line) => line.at < before);
-  const folio: Folio = { lines, net: 0, tax: 0, billed: 0, received: 0, refunded: 0, balance: 0, owedSince: undefined };
-  for (const line of lines) {
-    if (!line.voidedBy) addLine(folio, line);
-    line.balanceAfter = folio.balance;
-  }
-  return folio;
-}
-
-function addLine(folio: Folio, line: FolioLine): void {
-  if (line.type === 'charge') {
-    const direction = line.record.kind === 'discount' ? -1 : 1;
-    folio.net += direction * line.price.net;
-    folio.tax += direction * line.price.tax;
-    folio.billed += line.amount;
-    const target = direction < 0 ? folio.lines.find(({ id }) => id === line.record.targetId) : undefined;
-    if (target?.type === 'charge') target.left -= line.price.total;
-  } else if (line.record.kind === 'refund') {
-    folio.refunded += line.record.amount;
-  } else {
-    folio.received += line.record.amount;
-  }
-  folio.balance += line.amount;
-  folio.owedSince = folio.balance > 0 ? (folio.owedSince ?? line.at) : undefined;
+export function computeFolio(arranged: FolioLine[], now: Instant, before?: Instant): Folio {
+  const upcoming = arranged.filter((line) => isUpcoming(line, now));
+  const lines = arranged.filter((line) => !isUpcoming(line, now) && (before === undefined || line.at < before));
+  const counted = lines.filter(counts);
+  const lastClear = counted.findLastIndex(({ balanceAfter }) => balanceAfter <= 0);
+  const toCome = sumOf(upcoming.filter(counts), ({ effect }) => effect.balance);
+  return Object.assign(sumEffects(counted), { lines, upcoming, toCome, owedSince: counted[lastClear + 1]?.at });
 }
 
 export const amountDue = (folio: Pick<Folio, 'balance'>): number => Math.max(0, folio.balance);
 
-export const amountInCredit = (folio: Pick<Folio, 'balance'>): number => Math.max(0, -folio.balance);
+/** What is the guest's to have back or to use elsewhere. Money paid ahead for later months is not. */
+export const amountInCredit = ({ balance, toCome, refundable }: Folio): number =>
+  Math.max(0, Math.min(-balance - toCome, refundable));
 
-/** The most that can be handed back. */
-export const refundable = (folio: Folio): number => Math.max(0, folio.received - folio.refunded);
+export const allLines = (folio: Folio): FolioLine[] => [...folio.lines, ...folio.upcoming];
 
-/** The charges that count, without their discounts. */
-export function liveCharges(folio: Folio): ChargeLine[] {
-  return folio.lines.filter(
-    (line): line is ChargeLine => line.type === 'charge' && !line.voidedBy && line.record.kind !== 'discount',
-  );
-}
+export const findLine = (folio: Folio, lineId: string | undefined): FolioLine | undefined =>
+  allLines(folio).find(({ id }) => id === lineId);
 
-/** The discounts that count against a charge. */
-export function liveDiscounts(folio: Folio, chargeId: string): ChargeLine[] {
-  return folio.lines.filter(
-    (line): line is ChargeLine => line.type === 'charge' && !line.voidedBy && line.record.targetId === chargeId,
-  );
+export function lineOf(folio: Folio, lineId: string): FolioLine {
+  const line = findLine(folio, lineId);
+  if (!line) throw new Refusal('common.refused.notFound');
+  return line;
 }

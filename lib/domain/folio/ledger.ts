@@ -1,57 +1,97 @@
-import { latestRow, type Books } from '../books/books';
+import type { Books } from '../books/books';
+import { derivedIndex, lifeOf, type Derived } from '../books/derived-index';
 import { groupIndex } from '../books/group-index';
-import { periodIndex } from '../books/period-index';
-import { sumOf } from '../money/arithmetic';
-import type { Charge, Payment, Void } from '../records/ledger';
-import type { Tables } from '../records/tables';
-import type { Period } from '../time/calendar';
-import { moneyIn, type FolioRows } from './folio';
+import { standingVoids, voidsOf } from '../books/voids';
+import { LEDGER_TABLES } from '../records/tables';
+import { stayHistories } from '../stays/history';
+import { ascending, type Instant, type Period } from '../time/calendar';
+import { claimsOn } from './claims';
+import { concernsOf, type Concern } from './concerns';
+import { sumEffects } from './effects';
+import { arrange, isUpcoming } from './folio';
+import { counts, isMoney, type FolioLine, type MoneyLine } from './lines';
+import { roomLines } from './room-lines';
+import { lineRowsOf, storedLines } from './stored-lines';
 
-const chargesOf = groupIndex('charges', (charge) => charge.stayId);
-const paymentsOf = groupIndex('payments', (payment) => payment.stayId);
-const voidsOf = groupIndex('voids', (entry) => entry.stayId);
-export const paymentsWithin = periodIndex('payments', (payment) => payment.at);
-
-/** Whether a line came from a version of a stay or a rental that gave way to another device's. */
-function isSuperseded(books: Books, pending: Tables, { id, sourceId, deviceId, updatedAt }: Charge | Void): boolean {
-  if (sourceId === undefined) return false;
-  const source = latestRow(books, pending, 'stays', sourceId) ?? latestRow(books, pending, 'bikeRentals', sourceId);
-  if (source?.lineIds?.includes(id) !== false) return false;
-  // An older version from the line's own device is no rival: it is what damage left of the newer one.
-  return source.deviceId !== deviceId || source.updatedAt >= updatedAt;
+/** A folio's lines, which follow from its records alone, whatever the time. */
+export interface Ledger extends Derived {
+  lines: FolioLine[];
+  concerns: Concern[];
+  /** Whose balance it is: a guest's or a payer's. */
+  guestId: string | undefined;
+  payer: string | undefined;
 }
 
-/** The id of the void on a superseded charge. It is worked out and never stored, so every device has the same. */
-export const SUPERSEDED = 'superseded';
+export const payerFoliosOf = groupIndex('folios', (folio) => folio.stayId);
 
-function supersedingVoid({ id: targetId, stayId, date: at }: Charge): Void {
-  return { id: SUPERSEDED, stayId, targetId, reason: '', at, updatedAt: at, deviceId: '' };
+function deriveLedger(books: Books, id: string): Ledger {
+  const record = books.get('folios', id);
+  const rental = books.get('bikeRentals', id);
+  const history = stayHistories.get(books, record?.stayId ?? id);
+  const own = record ? undefined : history;
+  const lines = arrange([
+    ...(history ? roomLines(history).filter(({ folioId }) => folioId === id) : []),
+    ...storedLines(books, id, own?.voids ?? standingVoids(books, id), own),
+  ]);
+  const concerns = concernsOf(books, lines, own?.conflicts ?? []);
+  const { balance, security } = sumEffects(lines.filter(counts));
+  const isUnderWay = history?.isOpen ?? (rental !== undefined && !rental.end);
+  return {
+    id,
+    lines,
+    concerns,
+    guestId: (record ?? rental ?? own?.terms.stay)?.guestId,
+    payer: record?.payer,
+    isOpen: isUnderWay || balance !== 0 || security !== 0 || concerns.length > 0,
+    ...lifeOf([
+      ...[lines[0]?.at, lines.at(-1)?.at],
+      ...lines.map(({ enteredAt }) => enteredAt),
+      ...[...voidsOf(books, history?.id ?? id), ...(own?.changes ?? [])].map(({ at }) => at),
+      ...(record ? voidsOf(books, id) : []).map(({ at }) => at),
+    ]),
+  };
 }
 
-/** A folio's rows. `pending` are rows that the action under way has yet to commit. */
-export function folioRows(books: Books, folioId: string, pending: Tables = {}): FolioRows {
-  const withPending = <Line extends { stayId: string }>(saved: readonly Line[], added?: Line[]): readonly Line[] =>
-    added ? [...saved, ...added.filter((line) => line.stayId === folioId)] : saved;
-  const charges = withPending(chargesOf(books, folioId), pending.charges);
-  const voids = withPending(voidsOf(books, folioId), pending.voids).filter(
-    (each) => !isSuperseded(books, pending, each),
-  );
-  for (const charge of charges) if (isSuperseded(books, pending, charge)) voids.push(supersedingVoid(charge));
-  return { charges, payments: withPending(paymentsOf(books, folioId), pending.payments), voids };
-}
+export const ledgers = derivedIndex({
+  tables: [...LEDGER_TABLES, 'stays', 'bikeRentals', 'folios', 'marks'],
+  ownerOf: (row, table) =>
+    table === 'stays' || table === 'bikeRentals' || table === 'folios'
+      ? row.id
+      : 'stayId' in row
+        ? row.stayId
+        : undefined,
+  linkedTo: (books, id) => [
+    ...payerFoliosOf(books, id).map((folio) => folio.id),
+    ...lineRowsOf(books, id).flatMap(({ claim }) =>
+      claim ? claimsOn(books, claim.key).map(({ stayId }) => stayId) : [],
+    ),
+  ],
+  derive: deriveLedger,
+});
 
-export function isVoided(books: Books, line: { id: string; stayId: string }): boolean {
-  return voidsOf(books, line.stayId).some((entry) => entry.targetId === line.id);
+export const ledgerOf = (books: Books, id: string): Ledger => ledgers.get(books, id) ?? deriveLedger(books, id);
+
+/** The lines of every folio that count and are dated in a period, oldest first. */
+export function linesWithin(books: Books, period: Period, now: Instant): FolioLine[] {
+  const isWithin = (line: FolioLine): boolean =>
+    line.at >= period.start && line.at < period.end && counts(line) && !isUpcoming(line, now);
+  return ledgers
+    .within(books, period)
+    .flatMap(({ lines }) => lines.filter(isWithin))
+    .sort((a, b) => ascending(a.at, b.at) || ascending(a.folioId, b.folioId));
 }
 
 export interface Takings {
-  /** Deposits, payments and refunds, oldest first, voided ones left out. */
-  payments: Payment[];
-  /** Money received, less refunds. */
+  /** Deposits, payments, refunds and security that was applied, oldest first. */
+  lines: MoneyLine[];
+  /** Money received for bills, less refunds. */
   total: number;
 }
 
-export function takingsWithin(books: Books, period: Period): Takings {
-  const payments = paymentsWithin(books, period).filter((payment) => !isVoided(books, payment));
-  return { payments, total: sumOf(payments, moneyIn) };
+export function takingsOf(all: FolioLine[]): Takings {
+  const lines = all.filter(isMoney).filter(({ effect }) => effect.revenue !== 0);
+  return { lines, total: sumEffects(lines).revenue };
 }
+
+export const takingsWithin = (books: Books, period: Period): Takings =>
+  takingsOf(linesWithin(books, period, period.start));

@@ -1,7 +1,9 @@
-import type { PaymentMethod } from '../records/ledger';
+import type { Books, View } from '../books/books';
+import { MAX_AMOUNT, handOut, sumOf } from '../money/arithmetic';
+import { PAYMENT_METHODS, type PaymentMethod } from '../records/ledger';
 import { Refusal } from '../refusals/refusal';
 import { holdsDeposit, type Account } from './account';
-import { amountDue, amountInCredit, refundable, type Folio, type FolioLine } from './folio';
+import { amountDue } from './folio';
 
 export type OverpaymentChoice = 'change' | 'credit';
 
@@ -9,63 +11,68 @@ export function checkAboveZero(amount: number, field = 'amount'): void {
   if (!(amount > 0)) throw new Refusal('input.aboveZero', { field });
 }
 
-/** What is handed over beyond a debt. With no debt, or before arrival, the whole sum is an advance instead. */
-export function overpayment(account: Account, handedOver: number): number {
-  const due = amountDue(account.folio);
-  return due > 0 && !holdsDeposit(account) ? Math.max(0, handedOver - due) : 0;
+export function checkLineSize({ qty, unitPrice }: { qty: number; unitPrice: number }, field?: string): void {
+  if (unitPrice < 0) throw new Refusal('input.amount.sign', { field });
+  if (qty * unitPrice > MAX_AMOUNT) throw new Refusal('folio.refused.lineTooLarge', { field, amount: MAX_AMOUNT });
 }
 
-/** How much of the money handed over is kept, and so recorded. */
-export function amountToRecord(account: Account, handedOver: number, choice: OverpaymentChoice | undefined): number {
-  checkAboveZero(handedOver);
-  const excess = overpayment(account, handedOver);
-  if (excess > 0 && !choice) {
-    throw new Refusal('folio.refused.chooseOverpayment', { field: 'overpayment', amount: account.folio.balance });
-  }
-  return choice === 'change' ? handedOver - excess : handedOver;
+export const totalDue = (accounts: Account[]): number =>
+  sumOf(accounts, (account) => (holdsDeposit(account) ? 0 : amountDue(account.folio)));
+
+/** What is handed over beyond the debts. With no debt, or before arrival, the whole sum is an advance instead. */
+export function overpayment(accounts: Account[], handedOver: number): number {
+  const due = totalDue(accounts);
+  return due > 0 ? Math.max(0, handedOver - due) : 0;
+}
+
+/** A tenant who hands over more is paying ahead. Anybody else's excess is for the desk to decide. */
+export const usualOverpayment = ({ folio }: Account, excess: number): OverpaymentChoice | undefined =>
+  excess <= folio.toCome ? 'credit' : undefined;
+
+interface HandedOver {
+  amount: number;
+  method: PaymentMethod;
+  overpayment?: OverpaymentChoice;
+}
+
+/** What each folio gets of the money handed over: its debt, in the order given. What is kept beyond that stays on `main`. */
+export function splitPayment(
+  main: Account,
+  accounts: Account[],
+  { amount, method, overpayment: chosen }: HandedOver,
+): [Account, number][] {
+  checkAboveZero(amount);
+  const excess = overpayment(accounts, amount);
+  const choice = excess > 0 ? (chosen ?? usualOverpayment(main, excess)) : 'credit';
+  const details = { field: 'overpayment', amount: totalDue(accounts) };
+  if (!choice) throw new Refusal('folio.refused.chooseOverpayment', details);
+  if (choice === 'change' && method !== 'cash') throw new Refusal('folio.refused.changeOnCash', details);
+  const parts = new Map(handOut(amount, accounts, (account) => totalDue([account])));
+  const beyond = amount - sumOf(parts.values(), (part) => part);
+  if (beyond > 0 && choice === 'credit') parts.set(main, (parts.get(main) ?? 0) + beyond);
+  return [...parts];
 }
 
 export function receiptKind(account: Account): 'deposit' | 'payment' {
-  const isAdvance = account.stay?.status === 'checked_in' && account.folio.balance <= 0;
+  const { stay, folio } = account;
+  const isAdvance = stay?.status === 'checked_in' && folio.balance <= 0 && folio.toCome === 0;
   return holdsDeposit(account) || isAdvance ? 'deposit' : 'payment';
 }
 
-export function checkRefund(folio: Folio, amount: number): void {
-  checkAboveZero(amount);
-  const most = refundable(folio);
-  if (amount <= most) return;
-  const key = most > 0 ? 'folio.refused.refundTooLarge' : 'folio.refused.nothingToRefund';
-  throw new Refusal(key, { field: 'amount', amount: most });
-}
+export const methodCounts: View<Map<PaymentMethod, number>, 'payments'> = {
+  tables: ['payments'],
+  create: () => new Map(),
+  update(counts, before, payment) {
+    if (payment && !before) counts.set(payment.method, (counts.get(payment.method) ?? 0) + 1);
+  },
+};
 
-/** The guest's credit if there is any, otherwise all that can go back. */
-export function suggestedRefund(folio: Folio): number {
-  return Math.min(amountInCredit(folio) || Infinity, refundable(folio));
-}
+/** A payment or two says little about a property, so cash starts this far ahead. */
+const CASH_LEAD = 2;
 
-/** Money goes back the way that it last came in. */
-export function suggestedRefundMethod(folio: Folio): PaymentMethod {
-  const receipts = folio.lines.flatMap((line) =>
-    line.type === 'payment' && !line.voidedBy && line.record.kind !== 'refund' ? [line.record.method] : [],
-  );
-  return receipts.at(-1) ?? 'cash';
-}
-
-/** How much more the guest would owe after a refund. */
-export function debtAddedByRefund(folio: Folio, amount: number): number {
-  return amountDue({ balance: folio.balance + amount }) - amountDue(folio);
-}
-
-export function lineOf(folio: Folio, lineId: string): FolioLine {
-  const line = folio.lines.find(({ id }) => id === lineId);
-  if (!line) throw new Refusal('common.refused.notFound');
-  return line;
-}
-
-export function checkVoid(folio: Folio, line: FolioLine): void {
-  if (line.voidedBy) throw new Refusal('folio.refused.alreadyVoided');
-  const isReceipt = line.type === 'payment' && line.record.kind !== 'refund';
-  if (isReceipt && line.record.amount > refundable(folio)) {
-    throw new Refusal('folio.refused.voidUnderRefunds', { amount: refundable(folio) });
-  }
+/** The method that this property uses most. */
+export function usualMethod(books: Books): PaymentMethod {
+  const uses = (method: PaymentMethod): number =>
+    (books.view(methodCounts).get(method) ?? 0) + (method === 'cash' ? CASH_LEAD : 0);
+  return PAYMENT_METHODS.reduce((usual, method) => (uses(method) > uses(usual) ? method : usual));
 }

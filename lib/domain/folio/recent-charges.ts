@@ -1,7 +1,7 @@
 import type { Books, View } from '../books/books';
+import { voidOf } from '../books/voids';
 import type { Charge } from '../records/ledger';
 import { ascending } from '../time/calendar';
-import { isVoided } from './ledger';
 
 const KEPT = 40;
 const OFFERED = 6;
@@ -22,7 +22,7 @@ export function recentCharges(books: Books): Charge[] {
   const newestFirst = [...books.view(latestView)].reverse().sort((a, b) => ascending(b.date, a.date));
   for (const charge of newestFirst) {
     const name = charge.description.toLowerCase();
-    if (name && !byName.has(name) && !isVoided(books, charge)) byName.set(name, charge);
+    if (name && !byName.has(name) && !voidOf(books, charge)) byName.set(name, charge);
   }
   return [...byName.values()].slice(0, OFFERED);
 }

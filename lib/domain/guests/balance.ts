@@ -1,14 +1,34 @@
 import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
 import { readAccount, type Account, type Standing } from '../folio/account';
+import { ledgerOf } from '../folio/ledger';
+import { openAccountsOf } from '../folio/related';
 import { sumOf } from '../money/arithmetic';
-import { ascending } from '../time/calendar';
+import { ascending, type Instant } from '../time/calendar';
 
-export const staysOf = groupIndex('stays', (stay) => stay.guestId);
+export const bookingsOf = groupIndex('stays', (stay) => stay.guestId);
+const namingsOf = groupIndex('stayChanges', (change) => (change.kind === 'guest' ? change.guestId : undefined));
 const rentalsOf = groupIndex('bikeRentals', (rental) => rental.guestId);
+const openingsOf = groupIndex('folios', (folio) => folio.guestId);
 
-export interface GuestBalance extends Record<Exclude<Standing, 'settled'>, number> {
-  /** Newest first. */
+/** Every folio that is or was the guest's to pay, newest first. */
+export function guestAccounts(books: Books, guestId: string, now: Instant): Account[] {
+  const owned = [...bookingsOf(books, guestId), ...rentalsOf(books, guestId), ...openingsOf(books, guestId)];
+  const ids = new Set([...owned.map(({ id }) => id), ...namingsOf(books, guestId).map(({ stayId }) => stayId)]);
+  const startOf = ({ stay, rental, folio }: Account): string =>
+    stay?.plannedStart ?? rental?.start ?? folio.lines[0]?.at ?? '';
+  return [...ids]
+    .filter((id) => ledgerOf(books, id).guestId === guestId)
+    .map((id) => readAccount(books, id, now))
+    .sort((a, b) => ascending(startOf(b), startOf(a)));
+}
+
+/** What has been written off for a guest, to mention when they book again. */
+export const writtenOffFor = (books: Books, guestId: string, now: Instant): number =>
+  sumOf(guestAccounts(books, guestId, now), ({ folio }) => folio.writtenOff);
+
+export interface GuestBalance extends Record<'due' | 'credit' | 'held' | 'ahead' | 'security', number> {
+  /** Those that are under way or not settled, the oldest debt before the newer. */
   accounts: Account[];
   /** The sum over the folios, so that here a credit does offset a debt. */
   balance: number;
@@ -16,16 +36,24 @@ export interface GuestBalance extends Record<Exclude<Standing, 'settled'>, numbe
   incomplete: boolean;
 }
 
-export function guestBalance(books: Books, guestId: string): GuestBalance {
-  const startOf = ({ stay, rental }: Account): string => stay?.plannedStart ?? rental?.start ?? '';
-  const accounts = [...staysOf(books, guestId), ...rentalsOf(books, guestId)]
-    .map(({ id }) => readAccount(books, id))
-    .sort((a, b) => ascending(startOf(b), startOf(a)));
+export function guestBalance(books: Books, guestId: string, now: Instant): GuestBalance {
+  const accounts = openAccountsOf(books, { guestId }, now);
   const totalOf = (standing: Standing): number =>
     sumOf(accounts, (account) => (account.standing === standing ? Math.abs(account.folio.balance) : 0));
-  const [due, credit, held] = [totalOf('due'), totalOf('credit'), totalOf('held')];
-  const balance = due - credit - held;
-  const inCredit = credit > 0 ? 'credit' : 'held';
+  const [due, credit, held, ahead] = [totalOf('due'), totalOf('credit'), totalOf('held'), totalOf('ahead')];
+  const balance = due - credit - held - ahead;
+  const inCredit = credit > 0 ? 'credit' : ahead > 0 ? 'ahead' : 'held';
   const standing = balance === 0 ? 'settled' : balance > 0 ? 'due' : inCredit;
-  return { accounts, balance, standing, due, credit, held, incomplete: accounts.some(({ incomplete }) => incomplete) };
+  const security = sumOf(accounts, ({ folio }) => folio.security);
+  return {
+    accounts,
+    balance,
+    standing,
+    due,
+    credit,
+    held,
+    ahead,
+    security,
+    incomplete: accounts.some(({ incomplete }) => incomplete),
+  };
 }

@@ -1,5 +1,5 @@
 import type { Books } from '../books/books';
-import type { Room } from '../records/lodging';
+import type { RoomRecord } from '../records/lodging';
 import { Refusal } from '../refusals/refusal';
 import { ascending } from '../time/calendar';
 
@@ -40,7 +40,7 @@ export function checkFeature(tier: Tier, feature: Feature): void {
   if (!hasFeature(tier, feature)) throw new PlanNeeded(`common.refused.needs.${PLAN_GATES[feature]}`);
 }
 
-const activeRooms = (books: Books): Room[] => books.all('rooms').filter((room) => !room.archived);
+const activeRooms = (books: Books): RoomRecord[] => books.all('rooms').filter((room) => !room.archived);
 
 export function checkRoomAllowance(books: Books, tier: Tier): void {
   if (!hasFeature(tier, 'unlimitedRooms') && activeRooms(books).length >= FREE_ROOMS) {
@@ -49,10 +49,10 @@ export function checkRoomAllowance(books: Books, tier: Tier): void {
 }
 
 /** On the free plan, only the five oldest active rooms take new bookings. */
-export function checkBookable(books: Books, tier: Tier, room: Room): void {
+export function checkBookable(books: Books, tier: Tier, room: RoomRecord): void {
   if (hasFeature(tier, 'unlimitedRooms')) return;
   const oldest = activeRooms(books).sort((a, b) => ascending(a.createdAt ?? '', b.createdAt ?? ''));
-  if (!oldest.slice(0, FREE_ROOMS).includes(room)) {
+  if (!oldest.slice(0, FREE_ROOMS).some(({ id }) => id === room.id)) {
     throw new PlanNeeded('rooms.refused.pastLimit', { field: 'roomId', values: { count: FREE_ROOMS } });
   }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount, id, instant, lineIds, optional, stamped, text } from './fields';
+import { amount, flag, id, instant, optional, stamped, text } from './fields';
 
 export const bikeSchema = stamped.extend({
   plate: z.string().min(1),
@@ -15,11 +15,11 @@ export const bikeRentalSchema = stamped.extend({
   guestId: id,
   start: instant,
   plannedEnd: optional(instant),
-  /** When the bike came back. */
+  /** When the bike came back, or the rental was cancelled. */
   end: optional(instant),
   dailyRate: amount,
   deposit: amount,
-  lineIds,
+  cancelled: flag,
 });
 
 export type Bike = z.output<typeof bikeSchema>;

@@ -1,12 +1,16 @@
 import { z } from 'zod';
-import { amount, day, instant, stamped, text } from './fields';
+import { amount, day, flag, id, instant, optional, stamped, text } from './fields';
 
 export const expenseSchema = stamped.extend({
   date: z.union([day, instant]),
   category: text,
   amount,
   note: text,
-  deleted: z.boolean().optional(),
+  /** Who recorded it. */
+  staffId: optional(id),
+  /** Paid in cash from the drawer, during the shift that `shiftId` names if one was open. */
+  fromDrawer: flag,
+  shiftId: optional(id),
 });
 
 export type Expense = z.output<typeof expenseSchema>;

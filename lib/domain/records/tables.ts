@@ -3,21 +3,27 @@ import { bikeRentalSchema, bikeSchema } from './bikes';
 import { channelSchema } from './channels';
 import { expenseSchema } from './expenses';
 import { invoiceSchema } from './invoices';
-import { chargeSchema, paymentSchema, voidSchema } from './ledger';
-import { guestSchema, roomSchema, staySchema } from './lodging';
+import { adjustmentSchema, chargeSchema, folioSchema, paymentSchema, voidSchema } from './ledger';
+import { guestSchema, housekeepingSchema, roomSchema } from './lodging';
+import { markSchema } from './marks';
 import { declarationSettingsSchema, propertySchema, taxSettingsSchema } from './property';
 import { quarantineSchema } from './quarantine';
 import { shiftSchema, staffSchema } from './staff';
+import { bookingSchema, stayChangeSchema } from './stays';
 
 export const TABLE_SCHEMAS = {
   property: propertySchema,
   taxSettings: taxSettingsSchema,
   declarationSettings: declarationSettingsSchema,
   rooms: roomSchema,
+  housekeeping: housekeepingSchema,
   guests: guestSchema,
-  stays: staySchema,
+  stays: bookingSchema,
+  stayChanges: stayChangeSchema,
+  folios: folioSchema,
   charges: chargeSchema,
   payments: paymentSchema,
+  adjustments: adjustmentSchema,
   voids: voidSchema,
   channels: channelSchema,
   expenses: expenseSchema,
@@ -26,6 +32,7 @@ export const TABLE_SCHEMAS = {
   invoices: invoiceSchema,
   staff: staffSchema,
   shifts: shiftSchema,
+  marks: markSchema,
   quarantine: quarantineSchema,
 } as const;
 
@@ -34,15 +41,19 @@ export type Row<Table extends TableName = TableName> = z.output<(typeof TABLE_SC
 export type Tables = { [Table in TableName]?: Row<Table>[] };
 
 /** A row as an action writes it, before saving stamps it. */
-export type Unstamped<Table extends TableName> = Omit<Row<Table>, 'updatedAt' | 'deviceId' | 'seq'>;
+export type Unstamped<Table extends TableName> = WithoutStamps<Row<Table>>;
+type WithoutStamps<Each> = Each extends unknown ? Omit<Each, 'updatedAt' | 'deviceId' | 'seq'> : never;
 
 /** All that a row says, which is the same on every device that holds it. */
 export const contentOf = (row: object): string => JSON.stringify({ ...row, seq: undefined });
 
 export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
 
+export const LINE_TABLES = ['charges', 'payments', 'adjustments'] as const;
+export type LineRow = Row<(typeof LINE_TABLES)[number]>;
+
 /** The tables whose rows make up folios. Their rows are only ever added. */
-export const LEDGER_TABLES = ['charges', 'payments', 'voids'] as const;
+export const LEDGER_TABLES = [...LINE_TABLES, 'voids', 'stayChanges'] as const;
 
 /** Everything that one action writes. */
 export interface Changes {

@@ -18,3 +18,8 @@ export class Refusal extends Error {
     this.name = 'Refusal';
   }
 }
+
+/** Unlikely, but possible. The same action goes through once the user has said that it is right. */
+export class Question extends Refusal {
+  override readonly name = 'Question';
+}

@@ -2,12 +2,13 @@ import type { Books } from '../books/books';
 import { expensesWithin } from '../expenses/expenses';
 import { totalsIncomplete } from '../folio/account';
 import { debtsAsOf, type BalanceGroup } from '../folio/balances';
-import { takingsWithin, type Takings } from '../folio/ledger';
+import { sumEffects } from '../folio/effects';
+import { linesWithin, takingsOf, type Takings } from '../folio/ledger';
 import { sumOf } from '../money/arithmetic';
 import { propertyOf } from '../books/property';
 import type { Expense } from '../records/expenses';
-import { periodOfDays } from '../time/calendar';
-import { billChangesWithin, commissionsOn, totalBilled, type Commission } from './billing';
+import { periodOfDays, type Instant } from '../time/calendar';
+import { commissionsOn, type Commission } from './commissions';
 import { checkRange, type DayRange } from '../time/range';
 import { revenueTrend, totalsByMethod, type MethodTotal, type Trend } from './revenue';
 
@@ -27,6 +28,9 @@ interface Costs<Item> {
 export interface Report {
   revenue: Takings;
   billed: number;
+  /** Debts that were closed without money. */
+  writtenOff: number;
+  keptByPayers: number;
   trend: Trend;
   methods: MethodTotal[];
   outstanding: BalanceGroup;
@@ -52,20 +56,23 @@ function costsBy<Item extends { amount: number }>(items: Item[], nameOf: (item: 
   return { items, groups: Array.from(groups.values()).sort((a, b) => b.total - a.total), total };
 }
 
-export function buildReport(books: Books, range: DayRange): Report {
+export function buildReport(books: Books, range: DayRange, now: Instant): Report {
   checkRange(range);
   const { timeZone } = propertyOf(books);
   const period = periodOfDays(range.first, range.last, timeZone);
-  const revenue = takingsWithin(books, period);
-  const billChanges = billChangesWithin(books, period);
+  const lines = linesWithin(books, period, now);
+  const revenue = takingsOf(lines);
+  const { billed, writtenOff, keptByPayers } = sumEffects(lines);
   return {
     revenue,
-    billed: totalBilled(billChanges),
-    trend: revenueTrend(revenue.payments, range, timeZone),
-    methods: totalsByMethod(revenue.payments),
-    outstanding: debtsAsOf(books, period.end),
+    billed,
+    writtenOff,
+    keptByPayers,
+    trend: revenueTrend(revenue.lines, range, timeZone),
+    methods: totalsByMethod(revenue.lines),
+    outstanding: debtsAsOf(books, period.end, now),
     expenses: costsBy(expensesWithin(books, range), ({ category }) => category),
-    commissions: costsBy(commissionsOn(books, billChanges), ({ channel }) => channel?.name ?? ''),
+    commissions: costsBy(commissionsOn(books, lines, period, now), ({ channel }) => channel?.name ?? ''),
     incomplete: totalsIncomplete(books) || books.all('quarantine').some(({ table }) => COST_TABLES.includes(table)),
   };
 }

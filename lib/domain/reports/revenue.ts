@@ -1,22 +1,25 @@
-import { moneyIn } from '../folio/folio';
-import { sumOf } from '../money/arithmetic';
-import { PAYMENT_METHODS, type Payment, type PaymentMethod } from '../records/ledger';
+import { sumEffects } from '../folio/effects';
+import type { MoneyLine } from '../folio/lines';
+import { PAYMENT_METHODS, type PaymentMethod } from '../records/ledger';
 import { daysBetween, firstOfMonth, shiftDay, shiftMonth, startOfDay, type Day } from '../time/calendar';
 import type { DayRange } from '../time/range';
 
+/** Security that is applied to a bill is revenue, though no money comes in that day. */
+export type RevenueSource = PaymentMethod | 'security';
+
+export const sourceOf = (line: MoneyLine): RevenueSource => (line.type === 'payment' ? line.record.method : 'security');
+
 export interface MethodTotal {
-  method: PaymentMethod;
+  method: RevenueSource;
   received: number;
   refunded: number;
   total: number;
 }
 
-export function totalsByMethod(payments: Payment[]): MethodTotal[] {
-  return PAYMENT_METHODS.map((method) => {
-    const own = payments.filter((payment) => payment.method === method);
-    const total = sumOf(own, moneyIn);
-    const refunded = sumOf(own, ({ kind, amount }) => (kind === 'refund' ? amount : 0));
-    return { method, received: total + refunded, refunded, total };
+export function totalsByMethod(takings: MoneyLine[]): MethodTotal[] {
+  return [...new Set([...PAYMENT_METHODS, ...takings.map(sourceOf)])].map((method) => {
+    const { received, refunded, revenue } = sumEffects(takings.filter((line) => sourceOf(line) === method));
+    return { method, received, refunded, total: revenue };
   });
 }
 
@@ -33,7 +36,7 @@ export interface Trend {
 const MOST_DAILY_BARS = 62;
 
 /** Revenue by the day, or by the month over a long range. The payments are those of the range, oldest first. */
-export function revenueTrend(payments: Payment[], range: DayRange, zone: string): Trend {
+export function revenueTrend(payments: MoneyLine[], range: DayRange, zone: string): Trend {
   const unit = daysBetween(range.first, range.last) < MOST_DAILY_BARS ? 'day' : 'month';
   const bars: Bar[] = [];
   let index = 0;
@@ -42,7 +45,7 @@ export function revenueTrend(payments: Payment[], range: DayRange, zone: string)
     const end = startOfDay(next, zone);
     let total = 0;
     for (let payment = payments[index]; payment && payment.at < end; payment = payments[++index]) {
-      total += moneyIn(payment);
+      total += payment.effect.revenue;
     }
     bars.push({ first, total });
     first = next;

@@ -3,8 +3,11 @@ import { readAccount, type Account } from '../folio/account';
 import { amountDue } from '../folio/folio';
 import { sumOf } from '../money/arithmetic';
 import { propertyOf } from '../books/property';
-import type { Room, Stay } from '../records/lodging';
-import { activeStays, allActiveStays, hasClashingBookings, isOverdue } from '../stays/occupancy';
+import { withHousekeeping } from '../books/rooms';
+import type { Room } from '../records/lodging';
+import type { Stay } from '../records/stays';
+import { allActiveStays } from '../stays/history';
+import { activeStays, hasClashingBookings, isOverdue } from '../stays/occupancy';
 import { naturalKey } from '../text/text';
 import { ascending, dayOf, shiftDay, startOfDay, type Instant } from '../time/calendar';
 
@@ -25,7 +28,10 @@ export interface RoomStatus {
 
 /** Every room, archived ones too, in the order of their names. */
 export function sortedRooms(books: Books): Room[] {
-  return books.all('rooms').sort((a, b) => ascending(naturalKey(a.name), naturalKey(b.name)));
+  return books
+    .all('rooms')
+    .map((room) => withHousekeeping(books, room))
+    .sort((a, b) => ascending(naturalKey(a.name), naturalKey(b.name)));
 }
 
 function startOfTomorrow(books: Books, now: Instant): Instant {
@@ -43,14 +49,14 @@ export function roomStatus(books: Books, room: Room, now: Instant, tomorrow = st
   const stays = activeStays(books, room.id);
   const checkedIn = stays.filter((stay) => stay.status === 'checked_in');
   const reservations = stays.filter((stay) => stay.status === 'reserved');
-  const occupants = checkedIn.map((stay) => readAccount(books, stay.id));
+  const occupants = checkedIn.map((stay) => readAccount(books, stay.id, now));
   const expected = reservations.find((stay) => stay.plannedStart < tomorrow);
   return {
     room,
     state: stateOf(room, occupants.length > 0, expected !== undefined),
     occupants,
     reservations,
-    featured: occupants[0] ?? (expected && readAccount(books, expected.id)),
+    featured: occupants[0] ?? (expected && readAccount(books, expected.id, now)),
     overdue: checkedIn.some((stay) => isOverdue(stay, now)),
     doubleBooked: occupants.length < 2 && hasClashingBookings(stays.filter((stay) => stay.plannedEnd > now)),
   };
@@ -72,7 +78,7 @@ export function readBoard(books: Books, now: Instant): Board {
     .filter((tile) => !tile.room.archived || tile.occupants.length + tile.reservations.length > 0);
   const roomless = allActiveStays(books)
     .filter((stay) => !books.get('rooms', stay.roomId))
-    .map((stay) => readAccount(books, stay.id));
+    .map((stay) => readAccount(books, stay.id, now));
   const inHouse = [
     ...tiles.flatMap((tile) => tile.occupants),
     ...roomless.filter(({ stay }) => stay?.status === 'checked_in'),

@@ -1,7 +1,7 @@
 import type { Books } from '../books/books';
 import { findProperty } from '../books/property';
-import type { Stay } from '../records/lodging';
-import { allActiveStays } from '../stays/occupancy';
+import type { Stay } from '../records/stays';
+import { allActiveStays } from '../stays/history';
 import { ascending, dayOf, fromWallTime, type Day, type Instant } from '../time/calendar';
 
 /** iOS keeps no more pending notifications than this. */

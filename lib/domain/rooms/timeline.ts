@@ -1,9 +1,21 @@
-import type { Books, View } from '../books/books';
+import type { Books } from '../books/books';
 import { propertyOf } from '../books/property';
-import type { Room, Stay } from '../records/lodging';
+import type { Room } from '../records/lodging';
+import type { Stay } from '../records/stays';
+import { staysAround } from '../stays/history';
 import { sortedRooms } from './board';
-import { allActiveStays, isOverdue, occupiedPeriod } from '../stays/occupancy';
-import { ascending, shiftDay, startOfDay, type Day, type Instant, type Period } from '../time/calendar';
+import { isOverdue, stintsOf } from '../stays/occupancy';
+import { firstNightOf } from '../stays/periods';
+import {
+  ascending,
+  shiftDay,
+  dayOf,
+  daysBetween,
+  periodOfDays,
+  toWallTime,
+  type Day,
+  type Instant,
+} from '../time/calendar';
 
 /** Neighbouring days of one room that hold the same stays. A free day is a span of its own. */
 export interface Span {
@@ -21,60 +33,27 @@ export interface TimelineRow {
   spans: Span[];
 }
 
-const pastPeriod = (stay: Stay): Period => ({
-  start: stay.actualIn ?? stay.plannedStart,
-  end: stay.actualOut ?? stay.plannedEnd,
-});
-
-const monthOf = (instant: Instant): number => Number(instant.slice(0, 4)) * 12 + Number(instant.slice(5, 7));
-
-function eachMonth({ start, end }: Period, visit: (month: number) => void): void {
-  const first = monthOf(start);
-  for (let month = first, last = Math.max(first, monthOf(end)); month <= last; month++) visit(month);
-}
-
-/** Each stay that has ended, under every UTC month that it touches. */
-export const pastStays: View<Map<number, Stay[]>, 'stays'> = {
-  tables: ['stays'],
-  create: () => new Map(),
-  update(months, before, after) {
-    if (before?.status === 'checked_out') {
-      eachMonth(pastPeriod(before), (month) =>
-        months.set(month, months.get(month)?.filter((stay) => stay !== before) ?? []),
-      );
-    }
-    if (after?.status === 'checked_out') {
-      eachMonth(pastPeriod(after), (month) => months.get(month)?.push(after) ?? months.set(month, [after]));
-    }
-  },
-};
-
 /**
  * Each room's stays by day. A stay fills the days whose nights it takes, or its one day if it takes none,
  * so the day of departure is free to book. An overdue guest fills today too.
  */
 function staysByRoom(books: Books, days: Day[], now: Instant): Map<string, Stay[][]> {
   const { timeZone } = propertyOf(books);
-  const midnights = [...days, ...days.slice(-1).map((day) => shiftDay(day, 1))].map((day) => startOfDay(day, timeZone));
-  // From -1, before the first day, to the number of days, after the last.
-  const columnOf = (instant: Instant): number => midnights.filter((midnight) => midnight <= instant).length - 1;
-  const nearby = new Set(allActiveStays(books));
-  eachMonth({ start: midnights[0] ?? now, end: midnights.at(-1) ?? now }, (month) =>
-    books
-      .view(pastStays)
-      .get(month)
-      ?.forEach((stay) => nearby.add(stay)),
-  );
-
+  const [firstDay = '', lastDay = ''] = [days[0], days.at(-1)];
   const rooms = new Map<string, Stay[][]>();
-  for (const stay of nearby) {
-    const { start, end } = stay.status === 'checked_out' ? pastPeriod(stay) : occupiedPeriod(stay, now);
-    const first = columnOf(start);
-    const last = Math.max(first, columnOf(end) - (isOverdue(stay, now) ? 0 : 1));
-    if (last < 0 || first >= days.length) continue;
-    const columns = rooms.get(stay.roomId) ?? days.map(() => []);
-    rooms.set(stay.roomId, columns);
-    for (let column = first; column <= last; column++) columns[column]?.push(stay);
+  // A day longer, for a guest who came in the small hours of the last night.
+  for (const stay of staysAround(books, periodOfDays(firstDay, shiftDay(lastDay, 1), timeZone))) {
+    const stints = stintsOf(stay, now);
+    stints.forEach(({ roomId, start, end }, index) => {
+      const clock = toWallTime(start, timeZone);
+      const first = daysBetween(firstDay, firstNightOf(clock, index > 0 || stay.firstNight >= clock.day));
+      const lastNight = daysBetween(firstDay, dayOf(end, timeZone)) - 1;
+      const last = index < stints.length - 1 ? lastNight : Math.max(first, lastNight + Number(isOverdue(stay, now)));
+      if (last < Math.max(0, first) || first >= days.length) return;
+      const columns = rooms.get(roomId) ?? days.map(() => []);
+      rooms.set(roomId, columns);
+      for (let column = first; column <= last; column++) columns[column]?.push(stay);
+    });
   }
   return rooms;
 }

@@ -1,13 +1,13 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { Books, View } from '../books/books';
 import { groupIndex } from '../books/group-index';
-import { periodIndex } from '../books/period-index';
-import { moneyIn } from '../folio/folio';
-import { isVoided } from '../folio/ledger';
+import { isMarked } from '../books/marks';
+import { ledgerOf } from '../folio/ledger';
+import { counts, type PaymentLine } from '../folio/lines';
 import { sumOf } from '../money/arithmetic';
 import { propertyOf } from '../books/property';
+import type { Payment } from '../records/ledger';
 import type { Shift } from '../records/staff';
-import { ascending, dayOf, startOfDay, toInstant, type Instant } from '../time/calendar';
+import { ascending, dayOf, type Instant } from '../time/calendar';
 
 export const drawerOf = (shift: Shift): string => shift.drawerId ?? shift.deviceId;
 
@@ -32,34 +32,53 @@ export function lastHandovers(books: Books, drawerId: string): Shift[] {
     .filter((shift, index) => index === 0 || drawerOf(shift) === drawerId);
 }
 
+export const shiftOn = (books: Books, deviceId: string): Shift | undefined =>
+  openShifts(books).find((shift) => drawerOf(shift) === deviceId);
+
+/** Ties money to a shift. What is dated before the day that it opened was in its opening count already. */
+export function inShift(
+  books: Books,
+  shift: Shift | undefined,
+  at: Instant,
+  now: Instant,
+): Pick<Payment, 'shiftId' | 'beforeShift'> {
+  const { timeZone } = propertyOf(books);
+  const isBefore = shift && at !== now && dayOf(at, timeZone) < dayOf(shift.openedAt, timeZone);
+  return { shiftId: shift?.id, beforeShift: isBefore || undefined };
+}
+
 export interface ShiftCash {
-  /** Deposits and payments. */
+  /** Deposits, payments and security deposits. */
   received: number;
+  /** Refunds, and security that was returned. */
   refunded: number;
-  /** Entered in this shift, but dated before the day that it opened. The opening count already holds it. */
+  /** Expenses paid from the drawer. */
+  paidOut: number;
+  /** Entered in this shift, but dated before the day that it opened. */
   backDated: number;
   expected: number;
 }
 
-// A payment is never edited, so its stamp says when and on which device it was entered.
-const paymentsEntered = periodIndex('payments', (payment) => payment.updatedAt);
+const paymentsOfShift = groupIndex('payments', (payment) => payment.shiftId);
+const expensesOfShift = groupIndex('expenses', (expense) => expense.shiftId);
 
-/** The cash that has passed through an open shift's drawer. */
-export function shiftCash(books: Books, shift: Shift, now: Instant): ShiftCash {
-  const { timeZone } = propertyOf(books);
-  const firstDay = startOfDay(dayOf(shift.openedAt, timeZone), timeZone);
-  // A day ahead, for lines that were stamped before the clock was set back.
-  const end = toInstant(Math.max(Date.parse(now), Date.parse(shift.openedAt)) + millisecondsInDay);
-  const cash = paymentsEntered(books, { start: shift.openedAt, end }).filter(
-    (payment) => payment.method === 'cash' && payment.deviceId === drawerOf(shift) && !isVoided(books, payment),
+/** The cash that has passed through a shift's drawer. */
+export function shiftCash(books: Books, shift: Shift): ShiftCash {
+  const folioIds = new Set(paymentsOfShift(books, shift.id).map(({ stayId }) => stayId));
+  const lines = [...folioIds]
+    .flatMap((id) => ledgerOf(books, id).lines)
+    .filter((line): line is PaymentLine => line.type === 'payment' && line.record.shiftId === shift.id && counts(line));
+  const own = lines.filter(({ record }) => !record.beforeShift);
+  const received = sumOf(own, ({ effect }) => Math.max(0, effect.drawer));
+  const net = sumOf(own, ({ effect }) => effect.drawer);
+  const paidOut = sumOf(expensesOfShift(books, shift.id), ({ id, amount }) =>
+    isMarked(books, 'deleted', id) ? 0 : amount,
   );
-  const own = cash.filter(({ at }) => at >= firstDay);
-  const received = sumOf(own, ({ kind, amount }) => (kind === 'refund' ? 0 : amount));
-  const net = sumOf(own, moneyIn);
   return {
     received,
     refunded: received - net,
-    backDated: sumOf(cash, moneyIn) - net,
-    expected: shift.openingCash + net,
+    paidOut,
+    backDated: sumOf(lines, ({ effect }) => effect.drawer) - net,
+    expected: shift.openingCash + net - paidOut,
   };
 }

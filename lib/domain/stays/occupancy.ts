@@ -1,44 +1,54 @@
 import type { Books } from '../books/books';
-import { groupIndex } from '../books/group-index';
-import type { Stay } from '../records/lodging';
+import type { Stay } from '../records/stays';
 import { Refusal } from '../refusals/refusal';
-import { ascending, type Instant, type Period } from '../time/calendar';
-import { bookedPeriod } from './pricing';
+import { ascending, earlier, later, type Instant, type Period } from '../time/calendar';
+import { allActiveStays } from './history';
+import { realPeriod } from './periods';
 
-export const isActive = ({ status }: Stay): boolean => status === 'reserved' || status === 'checked_in';
+export const wrongStatus = ({ status }: Stay): Refusal => new Refusal(`stays.refused.status.${status}`);
 
 export const isOverdue = (stay: Stay, now: Instant): boolean => stay.status === 'checked_in' && stay.plannedEnd < now;
 
-const activeStaysIn = groupIndex('stays', (stay) => (isActive(stay) ? stay.roomId : undefined));
-
-const staysByActivity = groupIndex('stays', (stay) => (isActive(stay) ? 'active' : undefined));
-
-export const allActiveStays = (books: Books): readonly Stay[] => staysByActivity(books, 'active');
-
 /** A room's checked-in and reserved stays, earliest first. */
 export function activeStays(books: Books, roomId: string): Stay[] {
-  return [...activeStaysIn(books, roomId)].sort((a, b) => ascending(a.plannedStart, b.plannedStart));
+  return allActiveStays(books)
+    .filter((stay) => stay.roomId === roomId)
+    .sort((a, b) => ascending(a.plannedStart, b.plannedStart));
 }
 
-/** When an active stay needs its room: a guest who came early, or has not left, is in it regardless of the booking. */
-export function occupiedPeriod(stay: Stay, now: Instant): Period {
-  if (stay.status !== 'checked_in') return bookedPeriod(stay);
-  const arrived = stay.actualIn ?? stay.plannedStart;
-  return {
-    start: arrived < stay.plannedStart ? arrived : stay.plannedStart,
-    end: isOverdue(stay, now) ? now : stay.plannedEnd,
-  };
+/** When a stay needs a room. A guest who has not left is in it regardless of the booking. */
+function occupiedPeriod(stay: Stay, now: Instant): Period {
+  const { start, end } = realPeriod(stay);
+  return { start, end: isOverdue(stay, now) ? later(start, now) : end };
+}
+
+export interface Stint extends Period {
+  roomId: string;
+}
+
+/** The rooms of a stay, each with its time, oldest first. */
+export function stintsOf(stay: Stay, now: Instant): Stint[] {
+  const whole = occupiedPeriod(stay, now);
+  let end = whole.start;
+  return [...stay.formerRooms, { roomId: stay.roomId, until: whole.end }].map(({ roomId, until }) => {
+    const start = end;
+    end = later(start, earlier(until, whole.end));
+    return { roomId, start, end };
+  });
 }
 
 const overlaps = (a: Period, b: Period): boolean => a.start < b.end && b.start < a.end;
 
-function findConflict(books: Books, stay: Stay, now: Instant): Stay | undefined {
+function findConflict(books: Books, stay: Stay, now: Instant, isGoingBack: boolean): Stay | undefined {
   const isIn = stay.status === 'checked_in';
+  const { start, end } = occupiedPeriod(stay, now);
   // For a guest who is in, only the time still to come can be in anybody's way.
-  const wanted = isIn ? { start: now, end: occupiedPeriod(stay, now).end } : bookedPeriod(stay);
+  const wanted = { start: isIn || isGoingBack ? later(start, now) : start, end };
+  const wantsTime = !isGoingBack || end > now;
   return activeStays(books, stay.roomId).find(
     (other) =>
-      other.id !== stay.id && ((isIn && other.status === 'checked_in') || overlaps(wanted, occupiedPeriod(other, now))),
+      other.id !== stay.id &&
+      ((isIn && other.status === 'checked_in') || (wantsTime && overlaps(wanted, occupiedPeriod(other, now)))),
   );
 }
 
@@ -56,15 +66,16 @@ export function hasClashingBookings(stays: Stay[]): boolean {
 export class RoomTaken extends Refusal {
   constructor(
     readonly stayId: string,
-    guestName: string,
+    guest: string | undefined,
     isIn: boolean,
   ) {
-    super(isIn ? 'stays.refused.occupied' : 'stays.refused.overlap', { values: { guest: guestName } });
+    super(`stays.refused.${!guest ? 'taken' : isIn ? 'occupied' : 'overlap'}`, { values: { guest: guest ?? '' } });
   }
 }
 
-export function checkRoomFree(books: Books, stay: Stay, now: Instant): void {
-  const other = findConflict(books, stay, now);
+/** A stay that is `goingBack` to how it was, by an undo, is refused only where another has since taken the room. */
+export function checkRoomFree(books: Books, stay: Stay, now: Instant, { goingBack = false } = {}): void {
+  const other = findConflict(books, stay, now, goingBack);
   if (!other) return;
-  throw new RoomTaken(other.id, books.get('guests', other.guestId)?.fullName ?? '?', other.status === 'checked_in');
+  throw new RoomTaken(other.id, books.get('guests', other.guestId)?.fullName, other.status === 'checked_in');
 }

@@ -67,3 +67,7 @@ export function periodOfDays(first: Day, last: Day, zone: string): Period {
 
 /** Sorts instants, days and other ASCII keys, far faster than localeCompare. */
 export const ascending = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+export const earlier = (a: Instant, b: Instant): Instant => (a < b ? a : b);
+
+export const later = (a: Instant, b: Instant): Instant => (a > b ? a : b);

@@ -3,7 +3,11 @@ export const checkOut = {
   title: 'Check out {{guest}}',
   early: 'Leaving early. Charge for:',
   late: 'Stayed longer than booked. Charge for:',
-  basis: { booked: 'Booked: {{units}}, {{amount}}', used: 'Used: {{units}}, {{amount}}' },
+  basis: {
+    booked: 'Booked: {{units}}, {{amount}}',
+    used: 'Used: {{units}}, {{amount}}',
+    night: 'As a night: {{amount}}',
+  },
   bikeOut_one: 'This guest still has a bike out.',
   bikeOut_other: 'This guest still has {{count}} bikes out.',
   payment: {
@@ -22,5 +26,7 @@ export const checkOut = {
   refused: {
     chooseBasis: 'Choose the booked price or the price of the time used.',
     billChanged: 'The bill has just changed. Check the new figures, then try again.',
+    chooseSecurity: '{{amount}} is held as security. Say what becomes of it.',
+    refundOverCredit: 'The guest has {{amount}} in credit, so that is the most that can go back here.',
   },
 } as const;

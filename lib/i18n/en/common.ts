@@ -47,4 +47,5 @@ export const common = {
     managerOnly: 'Only a manager can do this.',
     needs: { pro: 'This needs the Pro plan.', business: 'This needs the Business plan.' },
   },
+  question: { title: 'Is this right?', yes: 'Yes, save', no: 'Go back' },
 } as const;

@@ -6,6 +6,7 @@ export const data = {
     unreadable: 'The records on this device could not be read. Nothing has been changed.',
     diskFull: 'This device has no storage left. Free some space, then try again.',
     noProperty: 'The property’s details and currency are damaged, so the records cannot be shown.',
+    upgrade: 'These records could not be brought up to this version with the same balances, so nothing was changed.',
   },
   write: {
     failed: 'Nothing was recorded, because the device could not save it. Try again.',
@@ -38,6 +39,11 @@ export const data = {
     shifts: 'Shifts',
     quarantine: 'Data needing review',
     unknown: 'Records of an unknown kind',
+    housekeeping: 'Housekeeping',
+    stayChanges: 'Changes of stays',
+    folios: 'Payers and opening balances',
+    adjustments: 'Credit moves and write-offs',
+    marks: 'Deletions and reviews',
   },
   error: {
     title: 'Something went wrong',

@@ -39,5 +39,6 @@ export const rooms = {
     pastLimit: 'On the Free plan, only the {{count}} oldest rooms take new bookings.',
     nameTaken: 'Another room has this name.',
     hasStays: 'This room has a guest or a reservation. Move or end those first.',
+    hourlyRateNeeded: 'A price for the first hours needs an hourly rate for the hours after.',
   },
 } as const;

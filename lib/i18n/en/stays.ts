@@ -97,5 +97,12 @@ export const stays = {
       cancelled: 'This reservation is cancelled. Nothing was changed.',
       no_show: 'This reservation is marked as a no-show. Nothing was changed.',
     },
+    taken: 'Another guest has this room at that time.',
+    leftBeforeArrival: 'The departure must be after the arrival.',
+    futureTime: 'That time has not come yet. Choose now or earlier.',
+    choosePayer: 'Say who pays for the added time.',
+    choosePrice: 'That room has another rate. Choose the price from now on.',
+    pastEnd: 'That is after the stay ends. Choose a time within it.',
   },
+  walkIn: 'Walk-in guest',
 } as const;

@@ -3,7 +3,11 @@ export const checkOut = {
   title: 'Salida de {{guest}}',
   early: 'Se va antes. Cobrar por:',
   late: 'Se quedó más de lo reservado. Cobrar por:',
-  basis: { booked: 'Reservado: {{units}}, {{amount}}', used: 'Usado: {{units}}, {{amount}}' },
+  basis: {
+    booked: 'Reservado: {{units}}, {{amount}}',
+    used: 'Usado: {{units}}, {{amount}}',
+    night: 'Como noche: {{amount}}',
+  },
   bikeOut_one: 'Este huésped aún tiene una moto alquilada.',
   bikeOut_other: 'Este huésped aún tiene {{count}} motos alquiladas.',
   payment: {
@@ -22,5 +26,7 @@ export const checkOut = {
   refused: {
     chooseBasis: 'Elige el precio reservado o el del tiempo usado.',
     billChanged: 'La cuenta acaba de cambiar. Revisa las cifras y vuelve a intentarlo.',
+    chooseSecurity: 'Hay {{amount}} de fianza. Indica qué hacer con ella.',
+    refundOverCredit: 'El huésped tiene {{amount}} a favor, y es lo máximo que se puede devolver aquí.',
   },
 };

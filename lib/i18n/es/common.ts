@@ -43,4 +43,5 @@ export const common = {
     managerOnly: 'Solo un gerente puede hacer esto.',
     needs: { pro: 'Esto requiere el plan Pro.', business: 'Esto requiere el plan Business.' },
   },
+  question: { title: '¿Es correcto?', yes: 'Sí, guardar', no: 'Volver' },
 };

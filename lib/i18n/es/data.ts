@@ -6,6 +6,7 @@ export const data = {
     unreadable: 'No se pudieron leer los registros de este dispositivo. No se cambió nada.',
     diskFull: 'No queda espacio en este dispositivo. Libera espacio y vuelve a intentarlo.',
     noProperty: 'Los datos y la moneda del alojamiento están dañados, así que no se pueden mostrar los registros.',
+    upgrade: 'No se pudieron actualizar estos datos con los mismos saldos, así que no se cambió nada.',
   },
   write: {
     failed: 'No se registró nada porque el dispositivo no pudo guardarlo. Vuelve a intentarlo.',
@@ -38,6 +39,11 @@ export const data = {
     shifts: 'Turnos',
     quarantine: 'Datos por revisar',
     unknown: 'Registros de tipo desconocido',
+    housekeeping: 'Limpieza',
+    stayChanges: 'Cambios de estancias',
+    folios: 'Pagadores y saldos iniciales',
+    adjustments: 'Traspasos e incobrables',
+    marks: 'Borrados y revisiones',
   },
   error: {
     title: 'Algo salió mal',

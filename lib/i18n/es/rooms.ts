@@ -45,5 +45,6 @@ export const rooms = {
     pastLimit: 'En el plan Gratis, solo las {{count}} habitaciones más antiguas admiten reservas nuevas.',
     nameTaken: 'Otra habitación tiene este nombre.',
     hasStays: 'Esta habitación tiene un huésped o una reserva. Trasládalos o termínalos antes.',
+    hourlyRateNeeded: 'Un precio para las primeras horas necesita una tarifa por hora para las siguientes.',
   },
 };

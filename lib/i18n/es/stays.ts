@@ -97,5 +97,12 @@ export const stays = {
       cancelled: 'Esta reserva está cancelada. No se cambió nada.',
       no_show: 'En esta reserva consta que el huésped no se presentó. No se cambió nada.',
     },
+    taken: 'Otro huésped tiene esta habitación a esa hora.',
+    leftBeforeArrival: 'La salida debe ser posterior a la llegada.',
+    futureTime: 'Esa hora aún no ha llegado. Elige ahora o antes.',
+    choosePayer: 'Indica quién paga el tiempo añadido.',
+    choosePrice: 'Esa habitación tiene otra tarifa. Elige el precio a partir de ahora.',
+    pastEnd: 'Eso es después del final de la estancia. Elige un momento dentro de ella.',
   },
+  walkIn: 'Huésped de paso',
 };

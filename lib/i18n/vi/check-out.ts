@@ -3,7 +3,11 @@ export const checkOut = {
   title: 'Trả phòng cho {{guest}}',
   early: 'Khách trả phòng sớm. Tính theo:',
   late: 'Khách ở lâu hơn đã đặt. Tính theo:',
-  basis: { booked: 'Đã đặt: {{units}}, {{amount}}', used: 'Đã ở: {{units}}, {{amount}}' },
+  basis: {
+    booked: 'Đã đặt: {{units}}, {{amount}}',
+    used: 'Đã ở: {{units}}, {{amount}}',
+    night: 'Tính theo đêm: {{amount}}',
+  },
   bikeOut_other: 'Khách còn {{count}} xe chưa trả.',
   payment: {
     amount: 'Thu ngay',
@@ -21,5 +25,7 @@ export const checkOut = {
   refused: {
     chooseBasis: 'Hãy chọn giá đã đặt hoặc giá theo thời gian đã ở.',
     billChanged: 'Bảng kê vừa thay đổi. Hãy xem lại số mới rồi thử lại.',
+    chooseSecurity: 'Đang giữ {{amount}} tiền bảo đảm. Hãy chọn cách xử lý.',
+    refundOverCredit: 'Khách còn dư {{amount}}, nên ở đây chỉ hoàn được tối đa chừng đó.',
   },
 };

@@ -43,4 +43,5 @@ export const common = {
     managerOnly: 'Chỉ quản lý mới làm được việc này.',
     needs: { pro: 'Cần gói Pro.', business: 'Cần gói Business.' },
   },
+  question: { title: 'Có đúng không?', yes: 'Đúng, lưu lại', no: 'Quay lại' },
 };

@@ -6,6 +6,7 @@ export const data = {
     unreadable: 'Không đọc được dữ liệu trên thiết bị này. Không có gì thay đổi.',
     diskFull: 'Thiết bị đã hết dung lượng. Hãy giải phóng bộ nhớ rồi thử lại.',
     noProperty: 'Thông tin và tiền tệ của cơ sở bị hỏng nên không thể hiển thị dữ liệu.',
+    upgrade: 'Không thể nâng dữ liệu lên phiên bản này mà giữ nguyên số dư, nên chưa có gì bị thay đổi.',
   },
   write: {
     failed: 'Chưa ghi gì cả vì thiết bị không lưu được. Hãy thử lại.',
@@ -38,6 +39,11 @@ export const data = {
     shifts: 'Ca làm',
     quarantine: 'Dữ liệu cần xem lại',
     unknown: 'Bản ghi không rõ loại',
+    housekeeping: 'Dọn phòng',
+    stayChanges: 'Thay đổi lưu trú',
+    folios: 'Bên trả và số dư đầu kỳ',
+    adjustments: 'Chuyển tiền dư và xóa nợ',
+    marks: 'Mục đã xóa và đã xem',
   },
   error: {
     title: 'Đã xảy ra lỗi',

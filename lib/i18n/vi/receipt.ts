@@ -1,7 +1,13 @@
 export const receipt = {
   open: 'Biên nhận',
   hint: 'Chia sẻ dạng PDF',
-  title: { deposit: 'Biên nhận đặt cọc', payment: 'Biên nhận thanh toán', refund: 'Biên nhận hoàn tiền' },
+  title: {
+    deposit: 'Biên nhận đặt cọc',
+    payment: 'Biên nhận thanh toán',
+    refund: 'Biên nhận hoàn tiền',
+    security: 'Biên nhận tiền bảo đảm',
+    security_return: 'Biên nhận trả tiền bảo đảm',
+  },
   reference: 'Mã tham chiếu {{reference}}',
   taxId: 'Mã số thuế {{taxId}}',
   remaining: 'Số dư lúc {{when}}',

@@ -39,5 +39,6 @@ export const rooms = {
     pastLimit: 'Với gói Miễn phí, chỉ {{count}} phòng tạo sớm nhất nhận đặt phòng mới.',
     nameTaken: 'Đã có phòng khác mang tên này.',
     hasStays: 'Phòng này đang có khách hoặc đã được đặt. Hãy chuyển hoặc kết thúc trước.',
+    hourlyRateNeeded: 'Giá cho những giờ đầu cần có giá theo giờ cho các giờ sau.',
   },
 };

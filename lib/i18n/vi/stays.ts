@@ -93,5 +93,12 @@ export const stays = {
       cancelled: 'Đặt phòng này đã bị hủy. Không có gì thay đổi.',
       no_show: 'Đặt phòng này đã được đánh dấu không đến. Không có gì thay đổi.',
     },
+    taken: 'Lúc đó phòng đã có khách khác.',
+    leftBeforeArrival: 'Giờ đi phải sau giờ đến.',
+    futureTime: 'Thời điểm đó chưa tới. Hãy chọn bây giờ hoặc sớm hơn.',
+    choosePayer: 'Hãy chọn ai trả cho thời gian thêm.',
+    choosePrice: 'Phòng đó có giá khác. Hãy chọn giá áp dụng từ bây giờ.',
+    pastEnd: 'Lúc đó kỳ lưu trú đã hết. Hãy chọn thời điểm trong kỳ.',
   },
+  walkIn: 'Khách vãng lai',
 };

@@ -1,0 +1,80 @@
+import type { Account } from '@/lib/domain/folio/account';
+import { findLine } from '@/lib/domain/folio/folio';
+import type { FolioLine, RoomLine } from '@/lib/domain/folio/lines';
+import { namingOf } from '@/lib/domain/invoices/lines';
+import type { ChargeNaming } from '@/lib/domain/records/invoices';
+import { DAYS_IN_MONTH } from '@/lib/domain/stays/periods';
+import { dayOf, shiftDay, startOfDay, type Instant } from '@/lib/domain/time/calendar';
+import { joinDetails, type Words } from './wording';
+
+/** Months of rent by their dates, from the first day of one to the last day of another: 10 Jun – 9 Jul. */
+export function monthsText({ format }: Words, first: Instant, last = first): string {
+  const end = startOfDay(shiftDay(dayOf(last, format.zone), DAYS_IN_MONTH - 1), format.zone);
+  return format.period({ start: first, end });
+}
+
+export function chargeTitle(
+  words: Words,
+  { label, description, kind, units = 1, month }: ChargeNaming,
+  target?: ChargeNaming,
+): string {
+  const { t } = words;
+  if (!label && target)
+    return joinDetails(t('folio.label.discountOn', { charge: chargeTitle(words, target) }), description);
+  if (!label) return description || t(`folio.kind.${kind}`);
+  if (label !== 'night' && label !== 'hour' && label !== 'month') return t(`folio.label.${label}`);
+  const isGivenBack = kind === 'discount' || units < 0;
+  if (month)
+    return t(isGivenBack ? 'folio.label.rentDropped' : 'folio.label.rent', { month: monthsText(words, month) });
+  return t(isGivenBack ? 'folio.label.shortened' : 'folio.label.room', {
+    units: t(`stays.units.${label}`, { count: Math.abs(units) }),
+  });
+}
+
+function roomLineTitle(words: Words, { record, rateType: label, units, month, discount, price }: RoomLine): string {
+  const { t, format } = words;
+  const during = month && monthsText(words, month.start);
+  if (discount) {
+    const percent = discount.percent !== undefined && `${format.decimal(discount.percent)}%`;
+    return joinDetails(
+      t(price.total < 0 ? 'folio.label.discountEnded' : 'folio.label.roomDiscount'),
+      percent,
+      during,
+      discount.reason,
+    );
+  }
+  if (units === 0) return joinDetails(t('folio.label.priceChanged'), during, record.reason);
+  if (units < 0 && record.kind === 'payer') return joinDetails(t('folio.label.otherPayer'), during);
+  if (units < 0 && record.kind === 'status' && record.status === 'reserved')
+    return joinDetails(t('folio.label.checkInUndone'), during);
+  return chargeTitle(words, { kind: 'room', label, units, month: month?.start });
+}
+
+export function lineTitle(words: Words, line: FolioLine): string {
+  if (line.type === 'room') return roomLineTitle(words, line);
+  if (line.type === 'charge') return chargeTitle(words, namingOf(line.record), line.target && namingOf(line.target));
+  return joinDetails(
+    words.t(`folio.kind.${line.kind}`),
+    line.type === 'payment' && words.t(`folio.methods.${line.record.method}`),
+  );
+}
+
+/** A folio after an action, and what the action posted. */
+interface Outcome {
+  account: Account;
+  lineId?: string;
+  amount?: number;
+}
+
+export const postedLine = ({ account, lineId }: Outcome): FolioLine | undefined => findLine(account.folio, lineId);
+
+/** What saving will do, such as "Record 90.00 cash. Nothing left to pay." */
+export function outcomeSentence({ t, format }: Words, outcome: Outcome): string {
+  const { folio, standing } = outcome.account;
+  const result = t(`folio.result.${standing}`, { amount: format.figure(Math.abs(folio.balance)) });
+  const line = postedLine(outcome);
+  if (line?.type !== 'payment') return result;
+  const { amount = line.record.amount } = outcome;
+  const key = line.effect.money < 0 ? 'folio.refund.sentence' : 'folio.payment.sentence';
+  return `${t(key, { amount: format.figure(amount), method: t(`folio.byMethod.${line.record.method}`) })} ${result}`;
+}

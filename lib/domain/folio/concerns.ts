@@ -1,0 +1,51 @@
+import type { Books } from '../books/books';
+import { isMarked } from '../books/marks';
+import type { Payment } from '../records/ledger';
+import type { Conflict } from '../stays/merge';
+import { amountOf, firstInstead } from './claims';
+import { effectOf } from './effects';
+import { counts, type FolioLine, type PaymentLine } from './lines';
+
+/** Something that two desks did unaware of each other, which the folio shows until someone has looked. */
+export type Concern = { id: string } & (
+  | ({ kind: 'conflict' } & Conflict)
+  | { kind: 'doublePayment'; line: PaymentLine; twin: PaymentLine }
+  | { kind: 'repeat'; line: FolioLine }
+);
+
+/** Equal for payments that could be one and the same. */
+export function likenessOf(payment: Pick<Payment, 'kind' | 'amount'>): string {
+  const { money, security } = effectOf(payment);
+  return `${money} ${security}`;
+}
+
+function doublePayments(lines: FolioLine[]): Concern[] {
+  const firsts = new Map<string, PaymentLine>();
+  return lines.flatMap((line): Concern[] => {
+    if (line.type !== 'payment' || !counts(line) || line.record.alikeSeen === undefined) return [];
+    const key = `${likenessOf(line.record)} ${line.record.alikeSeen}`;
+    const twin = firsts.get(key);
+    if (!twin) firsts.set(key, line);
+    return twin ? [{ kind: 'doublePayment', id: `${twin.id} ${line.id}`, line, twin }] : [];
+  });
+}
+
+/** A line that says just what the one in its place says needs no look. */
+function differingRepeats(books: Books, lines: FolioLine[]): Concern[] {
+  return lines.flatMap((line): Concern[] => {
+    const first = line.struck === 'repeat' && line.type !== 'room' && firstInstead(books, line.record);
+    if (!first) return [];
+    const [own, other] = [line.record, first].map((row) =>
+      [amountOf(row), ...[row.stayId, 'otherFolioId' in row ? row.otherFolioId : undefined].sort()].join(),
+    );
+    return own === other ? [] : [{ kind: 'repeat', id: line.id, line }];
+  });
+}
+
+export function concernsOf(books: Books, lines: FolioLine[], conflicts: Conflict[]): Concern[] {
+  return [
+    ...conflicts.map((conflict): Concern => ({ kind: 'conflict', id: conflict.lost.id, ...conflict })),
+    ...doublePayments(lines),
+    ...differingRepeats(books, lines),
+  ].filter(({ id }) => !isMarked(books, 'seen', id));
+}

@@ -1,0 +1,39 @@
+import type { Books } from '../books/books';
+import { foldText } from '../text/text';
+import { ascending, type Instant } from '../time/calendar';
+import { readAccount, roomRunsOf, type Account, type FolioOwner } from './account';
+import { amountInCredit } from './folio';
+import { ledgerOf, ledgers, payerFoliosOf, type Ledger } from './ledger';
+
+type Debtor = Partial<Pick<Ledger, 'guestId' | 'payer'>>;
+
+export const isSameDebtor = (a: Debtor, b: Debtor): boolean =>
+  a.payer && b.payer ? foldText(a.payer) === foldText(b.payer) : a.guestId !== undefined && a.guestId === b.guestId;
+
+export const oldestFirst = (a: Account, b: Account): number =>
+  ascending(a.folio.owedSince ?? '', b.folio.owedSince ?? '') || ascending(a.id, b.id);
+
+/** A guest's or a payer's folios that are under way or not settled, the oldest debt before the newer. */
+export function openAccountsOf(books: Books, debtor: Debtor, now: Instant): Account[] {
+  return ledgers
+    .open(books)
+    .filter((ledger) => isSameDebtor(debtor, ledger))
+    .map(({ id }) => readAccount(books, id, now))
+    .sort(oldestFirst);
+}
+
+/** The other open folios of whoever owes this one. */
+export const otherAccounts = (books: Books, folioId: string, now: Instant): Account[] =>
+  openAccountsOf(books, ledgerOf(books, folioId), now).filter(({ id }) => id !== folioId);
+
+/** A deposit for a stay to come, or rent paid ahead, is spoken for. */
+export const creditToUse = ({ standing, folio }: Account): number => (standing === 'held' ? 0 : amountInCredit(folio));
+
+/** The folios of those who owe part of a stay's room, or have money on it. */
+export function payerAccounts(books: Books, { id }: Pick<FolioOwner, 'id'>, now: Instant): Account[] {
+  return payerFoliosOf(books, id)
+    .map((folio) => readAccount(books, folio.id, now))
+    .filter(
+      (account) => account.folio.balance !== 0 || account.folio.revenue !== 0 || roomRunsOf(books, account).length > 0,
+    );
+}

@@ -1,0 +1,98 @@
+import type { Books } from '../books/books';
+import { groupIndex } from '../books/group-index';
+import { minus, priceLine, type Priced } from '../money/arithmetic';
+import type { Charge, Void } from '../records/ledger';
+import type { Stay } from '../records/stays';
+import type { LineRow } from '../records/tables';
+import { isLeftBehind, type StayHistory } from '../stays/history';
+import { later } from '../time/calendar';
+import { dateOf, enteredAtOf, firstInstead } from './claims';
+import { effectOf } from './effects';
+import type { ChargeLine, FolioLine } from './lines';
+
+const chargesOf = groupIndex('charges', (charge) => charge.stayId);
+export const paymentsOf = groupIndex('payments', (payment) => payment.stayId);
+const adjustmentsOf = groupIndex('adjustments', (adjustment) => adjustment.stayId);
+
+export const lineRowsOf = (books: Books, folioId: string): LineRow[] => [
+  ...chargesOf(books, folioId),
+  ...paymentsOf(books, folioId),
+  ...adjustmentsOf(books, folioId),
+];
+
+export const neverCame = (stay: Stay | undefined): boolean =>
+  stay?.status === 'cancelled' || stay?.status === 'no_show';
+
+export function priceOf(charge: Pick<Charge, 'qty' | 'unitPrice' | 'taxRate' | 'taxIncluded' | 'taxPart'>): Priced {
+  const price = priceLine(charge);
+  return charge.taxPart === undefined
+    ? price
+    : { net: price.total - charge.taxPart, tax: charge.taxPart, total: price.total };
+}
+
+/** What was booked goes with a guest who never came, and the fee for that goes if the guest came after all. */
+function isDropped(charge: Charge, history: StayHistory | undefined): boolean {
+  if (!history) return false;
+  const isFee = charge.kind === 'fee' && charge.claim !== undefined;
+  return isLeftBehind(history.changes, charge) || (neverCame(history.terms.stay) ? charge.booked === true : isFee);
+}
+
+/** A discount shares the fate of the charge that it reduces. */
+function attach(discount: ChargeLine, charge: ChargeLine): void {
+  discount.target = charge.record;
+  discount.ofRoom = charge.ofRoom;
+  discount.waitsFor = charge.waitsFor;
+  discount.struck ??= charge.struck;
+  discount.voidedBy ??= charge.voidedBy;
+  if (charge.record.booked) discount.at = later(discount.at, charge.at);
+  if (!discount.struck) charge.left = minus(charge.left, discount.price);
+}
+
+export function storedLines(
+  books: Books,
+  folioId: string,
+  voids: Void[],
+  history: StayHistory | undefined,
+): FolioLine[] {
+  const stay = history?.terms.stay;
+  const voidByTarget = new Map(voids.map((entry): [string, Void] => [entry.targetId, entry]).reverse());
+  const common = (record: LineRow): Omit<FolioLine, 'type' | 'record' | 'effect'> => {
+    const voidedBy = voidByTarget.get(record.id);
+    const struck = voidedBy ? 'voided' : firstInstead(books, record) && 'repeat';
+    const { id, kind } = record;
+    return { id, folioId, kind, at: dateOf(record), enteredAt: enteredAtOf(record), struck, voidedBy, balanceAfter: 0 };
+  };
+
+  const charges = new Map<string | undefined, ChargeLine>();
+  for (const record of chargesOf(books, folioId)) {
+    const { kind, taxRate } = record;
+    const price = priceOf(record);
+    const effect = effectOf({ kind, amount: price.total, tax: price.tax });
+    const line: ChargeLine = Object.assign(common(record), {
+      type: 'charge' as const,
+      record,
+      price,
+      left: price,
+      effect,
+      taxRate,
+      ofRoom: kind === 'room',
+    });
+    if (isDropped(record, history)) line.struck ??= 'dropped';
+    if (stay?.status === 'reserved' && !line.ofRoom && !line.struck) line.waitsFor = 'arrival';
+    if (record.booked && stay?.actualIn) line.at = later(line.at, stay.actualIn);
+    charges.set(record.id, line);
+  }
+  for (const line of charges.values()) {
+    const charge = line.kind === 'discount' && charges.get(line.record.targetId);
+    if (charge) attach(line, charge);
+  }
+  return [
+    ...charges.values(),
+    ...paymentsOf(books, folioId).map((record) =>
+      Object.assign(common(record), { type: 'payment' as const, record, effect: effectOf(record) }),
+    ),
+    ...adjustmentsOf(books, folioId).map((record) =>
+      Object.assign(common(record), { type: 'adjustment' as const, record, effect: effectOf(record) }),
+    ),
+  ];
+}

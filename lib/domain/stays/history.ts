@@ -1,0 +1,97 @@
+import type { Books } from '../books/books';
+import { derivedIndex, lifeOf, type Derived } from '../books/derived-index';
+import { standingVoids } from '../books/voids';
+import type { Void } from '../records/ledger';
+import type { Booking, Stay, StayChange } from '../records/stays';
+import type { Period } from '../time/calendar';
+import { changesOf, knowledgeOf } from './changes';
+import { mergeChanges, type Conflict } from './merge';
+import { replay, termsAsBooked, type Step, type Terms } from './terms';
+
+export interface StayHistory extends Derived {
+  booking: Booking;
+  /** All of them, in order: those that were undone or overridden too. */
+  changes: StayChange[];
+  /** The voids that stand on the stay's own folio. */
+  voids: Void[];
+  conflicts: Conflict[];
+  /** As they now are. */
+  terms: Terms;
+}
+
+export const isActive = ({ status }: Pick<Stay, 'status'>): boolean => status === 'reserved' || status === 'checked_in';
+
+/** Whether an entry is no part of the state that the stay was upgraded in. */
+export function isLeftBehind(changes: StayChange[], { id, carried }: { id: string; carried?: true }): boolean {
+  return carried === true && changes.findLast((change) => change.kind === 'carried')?.entryIds.includes(id) === false;
+}
+
+/** The changes that hold, as if what was voided had never been. */
+export function stepsOf({ booking, changes, voids }: Pick<StayHistory, 'booking' | 'changes' | 'voids'>): {
+  steps: Step[];
+  conflicts: Conflict[];
+} {
+  const stands = ({ id }: { id: string }): boolean => !voids.some(({ targetId }) => targetId === id);
+  const knows = knowledgeOf(changes);
+  const standing = changes.filter(stands);
+  const { applied, conflicts } = knows ? mergeChanges(standing, knows) : { applied: standing, conflicts: [] };
+  const steps = replay(booking, applied);
+  if (voids.length === 0) return { steps, conflicts };
+  const waived = voids.flatMap(({ spans }) => spans ?? []);
+  const voided = (terms: Terms): Terms => ({ ...terms, waived, discounts: terms.discounts.filter(stands) });
+  return {
+    steps: steps.map(({ change, before, after }) => ({ change, before: voided(before), after: voided(after) })),
+    conflicts,
+  };
+}
+
+function deriveHistory(books: Books, id: string): StayHistory | undefined {
+  const booking = books.get('stays', id);
+  if (!booking) return undefined;
+  const changes = changesOf(books, id);
+  const voids = standingVoids(books, id).filter((entry) => !isLeftBehind(changes, entry));
+  const { steps, conflicts } = stepsOf({ booking, changes, voids });
+  const terms = steps.at(-1)?.after ?? termsAsBooked(booking);
+  const { stay } = terms;
+  const life = lifeOf([
+    stay.plannedStart,
+    stay.plannedEnd,
+    stay.actualIn,
+    stay.actualOut,
+    ...changes.map(({ at }) => at),
+  ]);
+  return { id, booking, changes, voids, conflicts, terms, isOpen: isActive(stay), ...life };
+}
+
+export const stayHistories = derivedIndex({
+  tables: ['stays', 'stayChanges', 'voids'],
+  ownerOf: (row) => ('stayId' in row ? row.stayId : row.id),
+  derive: deriveHistory,
+});
+
+export const readStay = (books: Books, id: string | undefined): Stay | undefined =>
+  id === undefined ? undefined : stayHistories.get(books, id)?.terms.stay;
+
+/** Those that are reserved or checked in. */
+export const allActiveStays = (books: Books): Stay[] => stayHistories.open(books).map(({ terms }) => terms.stay);
+
+/** Every stay that may have needed a room during the period, and some others. */
+export const staysAround = (books: Books, period: Period): Stay[] => [
+  ...allActiveStays(books),
+  ...stayHistories.within(books, period).flatMap(({ terms: { stay } }) => (stay.status === 'checked_out' ? stay : [])),
+];
+
+/** A booking as a backup shows it: as the stay now is, with what it takes to get the booking back. */
+export function bookingAsShown(books: Books, booking: Booking): Booking {
+  const {
+    formerRooms: _rooms,
+    companionIds: _companions,
+    ...stay
+  } = readStay(books, booking.id) ?? termsAsBooked(booking).stay;
+  const fields = [...new Set([...Object.keys(booking), ...Object.keys(stay)])] as (keyof Booking)[];
+  const changed = fields.filter(
+    (field) => field !== 'seq' && JSON.stringify(stay[field]) !== JSON.stringify(booking[field]),
+  );
+  const asBooked = Object.fromEntries(changed.map((field) => [field, booking[field] ?? null]));
+  return changed.length > 0 ? Object.assign(stay, { asBooked }) : booking;
+}

@@ -1,0 +1,28 @@
+import type { Span } from '../records/fields';
+
+/** A value for some of a stay's time. Of several that cover one unit, the last holds. */
+export interface Layer<Value> extends Span {
+  value: Value;
+}
+
+export const ALL_TIME: Span = { from: -Infinity, to: Infinity };
+
+export const covers = ({ from, to }: Span, unit: number): boolean => from <= unit && unit < to;
+
+export const lengthOf = ({ from, to }: Span): number => Math.max(0, to - from);
+
+export const overlapOf = (a: Span, b: Span): Span => ({ from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) });
+
+export const valueAt = <Value>(layers: Layer<Value>[], unit: number): Value | undefined =>
+  layers.findLast((layer) => covers(layer, unit))?.value;
+
+export function without(spans: Span[], removed: Span[]): Span[] {
+  const cut = (left: Span[], { from, to }: Span): Span[] =>
+    left
+      .flatMap((span) => [overlapOf(span, { from: -Infinity, to: from }), overlapOf(span, { from: to, to: Infinity })])
+      .filter(lengthOf);
+  return removed.reduce(
+    cut,
+    spans.map(({ from, to }) => ({ from, to })),
+  );
+}

@@ -1,0 +1,145 @@
+import type { TaxTerms } from '../money/arithmetic';
+import type { Span } from '../records/fields';
+import type { FirstHours } from '../records/lodging';
+import type { Booking, ChangeOf, RoomDiscount, Stay, StayChange, StayPeriod } from '../records/stays';
+import { ALL_TIME, overlapOf, valueAt, type Layer } from './spans';
+
+export interface Tariff {
+  rates: Layer<number>[];
+  firstHours: FirstHours | undefined;
+}
+
+export interface GivenDiscount extends RoomDiscount {
+  /** The entry that gave it. */
+  id: string;
+  reason?: string;
+}
+
+/** All that the price of a stay's room follows from. */
+export interface Terms {
+  stay: Stay;
+  agreed: Tariff;
+  /** What the rooms themselves cost, to tell how much has been taken off. */
+  listed: Tariff;
+  /** `line` keeps the time of one stored line apart, since its tax was rounded by itself. */
+  taxes: Layer<TaxTerms & { line?: number }>[];
+  /** The payers' folios. */
+  payers: Layer<string | undefined>[];
+  discounts: GivenDiscount[];
+  /** Time whose line was voided. */
+  waived: Span[];
+  /** Once a tenant has left, no further month falls due. */
+  monthsBegun?: number;
+}
+
+export const hasArrived = ({ status }: Pick<Stay, 'status'>): boolean =>
+  status === 'checked_in' || status === 'checked_out';
+
+export const spanOfPeriod = ({ firstUnit, units }: StayPeriod): Span => ({ from: firstUnit, to: firstUnit + units });
+
+export function termsAsBooked(booking: Booking): Terms {
+  const tariff = { rates: [{ ...ALL_TIME, value: booking.rate }], firstHours: booking.firstHours };
+  const stay = { ...booking, formerRooms: [], companionIds: [] };
+  return { stay, agreed: tariff, listed: tariff, taxes: [], payers: [], discounts: [], waived: [] };
+}
+
+/** Time that is on the bill keeps its tax, and all other time takes this one. */
+export function withTax(terms: Terms, tax: TaxTerms | undefined): Terms {
+  if (!tax) return terms;
+  const { stay, taxes } = terms;
+  const kept = hasArrived(stay) ? taxes.map((layer) => ({ ...layer, ...overlapOf(layer, spanOfPeriod(stay)) })) : [];
+  return { ...terms, taxes: [{ ...ALL_TIME, value: tax }, ...kept] };
+}
+
+function withStay(terms: Terms, fields: Partial<Stay>): Terms {
+  const stay = { ...terms.stay, ...fields, firstHours: terms.agreed.firstHours };
+  stay.rate = valueAt(terms.agreed.rates, spanOfPeriod(stay).to - 1) ?? stay.rate;
+  return { ...terms, stay };
+}
+
+function withTariff(terms: Terms, isListed: boolean | undefined, change: (tariff: Tariff) => Tariff): Terms {
+  return withStay(
+    { ...terms, agreed: change(terms.agreed), listed: isListed ? change(terms.listed) : terms.listed },
+    {},
+  );
+}
+
+function afterMove(terms: Terms, { status, realAt, tax }: ChangeOf<'status'>): Terms {
+  const { stay } = terms;
+  if (status === stay.status) return terms;
+  const moved = { ...withTax(terms, tax), monthsBegun: undefined };
+  if (!hasArrived({ status }))
+    return withStay(moved, { status, actualIn: undefined, actualOut: undefined, formerRooms: [] });
+  const actualIn = stay.actualIn ?? stay.plannedStart;
+  if (status === 'checked_in') return withStay(moved, { status, actualIn: realAt ?? actualIn, actualOut: undefined });
+  const begun = stay.monthStarts.filter((start, month) => month === 0 || start <= (realAt ?? start)).length;
+  return withStay({ ...moved, monthsBegun: begun || undefined }, { status, actualIn, actualOut: realAt });
+}
+
+function afterRoomMove(terms: Terms, { roomId, since }: ChangeOf<'room'>): Terms {
+  const { stay } = terms;
+  if (roomId === stay.roomId) return terms;
+  const left = since && hasArrived(stay) ? [{ roomId: stay.roomId, until: since }] : [];
+  return withStay(terms, { roomId, formerRooms: [...stay.formerRooms, ...left] });
+}
+
+function asCarried({ stay: booking }: Terms, { stay, billed, discounts }: ChangeOf<'carried'>): Terms {
+  const { id, updatedAt, deviceId, createdBy } = booking;
+  const terms = termsAsBooked({ id, updatedAt, deviceId, createdBy, ...stay });
+  const rates = [...terms.agreed.rates, ...billed.map(({ from, to, rate }) => ({ from, to, value: rate }))];
+  const tariff = { ...terms.agreed, rates };
+  const taxes = billed.map(({ from, taxRate, taxIncluded }, line) => ({
+    from,
+    to: Infinity,
+    value: { taxRate, taxIncluded, line },
+  }));
+  return { ...terms, agreed: tariff, listed: tariff, taxes, discounts };
+}
+
+export function applyChange(terms: Terms, change: StayChange): Terms {
+  switch (change.kind) {
+    case 'status':
+      return afterMove(terms, change);
+    case 'arrival':
+      return terms.stay.actualIn ? withStay(terms, { actualIn: change.realAt }) : terms;
+    case 'departure':
+      return terms.stay.actualOut ? withStay(terms, { actualOut: change.realAt }) : terms;
+    case 'period':
+      return withStay(withTax(terms, change.tax), change.period);
+    case 'room':
+      return afterRoomMove(terms, change);
+    case 'price': {
+      const layer = { from: change.from ?? -Infinity, to: Infinity, value: change.rate };
+      return withTariff(terms, change.listed, (tariff) => ({ ...tariff, rates: [...tariff.rates, layer] }));
+    }
+    case 'firstHours':
+      return withTariff(terms, change.listed, (tariff) => ({ ...tariff, firstHours: change.firstHours }));
+    case 'discount': {
+      const others = terms.discounts.filter(({ slot }) => slot !== change.discount.slot);
+      const discounts = [...others, { ...change.discount, id: change.id, reason: change.reason }];
+      return { ...terms, discounts: discounts.sort((a, b) => a.slot - b.slot) };
+    }
+    case 'payer':
+      return { ...terms, payers: [...terms.payers, { ...change.span, value: change.folioId }] };
+    case 'guest':
+      return withStay(terms, { guestId: change.guestId });
+    case 'party':
+      return withStay(terms, { adults: change.adults, companionIds: change.companionIds });
+    case 'channel':
+      return withStay(terms, { channelId: change.channelId, commissionPct: change.commissionPct });
+    case 'carried':
+      return asCarried(terms, change);
+  }
+}
+
+/** A change, and the terms on either side of it. */
+export interface Step {
+  change: StayChange;
+  before: Terms;
+  after: Terms;
+}
+
+export function replay(booking: Booking, changes: StayChange[]): Step[] {
+  let terms = termsAsBooked(booking);
+  return changes.map((change) => ({ change, before: terms, after: (terms = applyChange(terms, change)) }));
+}
