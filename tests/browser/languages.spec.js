@@ -2,7 +2,8 @@ const { test, expect } = require('./support/fixtures');
 const { printedPdf } = require('./support/pdf');
 
 for (const [language, balance, invoice, share, printed] of [
-  ['Español', '1.250,00 $ Pendiente', 'Factura', 'Compartir', ['Emitida el 10 jun 2027', 'Habitación, 1 noche']],
+  // The browser is in the United States, where Spanish has marks of its own and Vietnamese has none.
+  ['Español', '$1,250.00 Pendiente', 'Factura', 'Compartir', ['Emitida el 10 jun 2027', 'Habitación, 1 noche']],
   ['Tiếng Việt', '1.250,00 $ Còn nợ', 'Hóa đơn', 'Chia sẻ', ['10 thg 6 2027', '1 đêm']],
 ]) {
   test(`screens, amounts, dates and the invoice are in ${language}, also after a reload`, async ({ desk, page }) => {
