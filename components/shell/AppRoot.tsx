@@ -13,6 +13,7 @@ import { StoreContext, queryClient, useOpenedStore } from '@/lib/hooks/use-store
 import { FONT_FILES } from '@/lib/theme/fonts';
 import { Appearance } from './Appearance';
 import { AppStack } from './AppStack';
+import { SheetRehearsal } from './SheetRehearsal';
 
 void preventAutoHideAsync();
 
@@ -40,6 +41,7 @@ function OpenedApp(): ReactElement | null {
           </QuestionHost>
         </ApprovalHost>
       </PinGate>
+      <SheetRehearsal />
     </StoreContext>
   );
 }

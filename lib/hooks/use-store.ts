@@ -5,6 +5,7 @@ import { openDisk } from '@/lib/device/disk';
 import { newId } from '@/lib/device/random';
 import { openStore } from '@/lib/storage/store';
 import type { Store } from '@/lib/storage/store-types';
+import '@/lib/stores/all-settings';
 import { settingsLoaded } from '@/lib/stores/persisted';
 
 export const queryClient = new QueryClient({
