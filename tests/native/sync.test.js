@@ -88,6 +88,24 @@ test('the phone keeps in step by itself, catches up on coming to the front, and 
   await expect(call(other.station, automaticCall)).rejects.toMatchObject({ key: 'sync.failed.declined' });
 });
 
+test('the board says once that the clocks disagree, and says when the other desk is out of touch', async () => {
+  other.setClock('2031-01-01 09:00');
+  await join();
+  await press(await button(/The clock on Phone tablet does not match/));
+  expect(screen.getByText(/and 1 Jan 2031, 0[89]:\d\d on Phone tablet/)).toBeVisible();
+  await press('confirm');
+  await expectListening(true);
+  await act(() => desks.sync(other, { deviceId: useDevice.getState().deviceId, address: PHONE_ADDRESS }));
+  expect([screen.queryByTestId('clocks-differ'), screen.queryByTestId('out-of-touch')]).toEqual([null, null]);
+
+  await desks.readdress(other, undefined);
+  await screen.findByText(/Out of touch with Phone tablet since/, {}, { timeout: 200_000, interval: 2000 });
+  await desks.readdress(other, '127.0.0.5');
+  for (const state of ['background', 'active']) await act(() => switchApp(state));
+  await waitFor(() => expect(screen.queryByTestId('out-of-touch')).toBeNull(), PATIENCE);
+  expect(usePeers.getState().peers).toMatchObject([{ address: '127.0.0.5' }]);
+});
+
 test('a wrong address or code is told and stays as typed', async () => {
   await launch('/');
   await press(await button('Join a property'));
