@@ -12,6 +12,8 @@ import { LIMITS, decode, encode, type Greeting } from './messages';
 import type { Station } from './station';
 
 const KEY_BYTES = 32;
+/** The only message that is one byte long. */
+const STILL_WORKING = 0;
 
 export function newKeyPair(randomBytes: (length: number) => Uint8Array): { privateKey: Uint8Array; key: string } {
   const privateKey = randomBytes(KEY_BYTES);
@@ -25,6 +27,8 @@ export interface Channel {
   receive<Message>(schema: z.ZodType<Message>): Promise<Message>;
   /** Both sides send, then both receive, so neither runs ahead of the other. */
   swap<Message>(schema: z.ZodType<Message>, message: Message): Promise<Message>;
+  /** Keeps the other side from giving up during long work that sends nothing. */
+  during<Result>(work: Promise<Result>): Promise<Result>;
   /** What both sides keep in place of a pair code. */
   nextSecret: string;
 }
@@ -76,11 +80,19 @@ export async function openChannel(station: Station, frames: Frames, handshake: H
         incoming.open(nonceOf(counts.received), sealed),
       );
       counts.received++;
-      return decode(schema, bytes);
+      return bytes.length === 1 ? channel.receive(schema) : decode(schema, bytes);
     },
     async swap(schema, message) {
       await channel.send(message);
       return channel.receive(schema);
+    },
+    during(work) {
+      let sent = Promise.resolve();
+      const timer = setInterval(() => (sent = sent.then(() => channel.send(STILL_WORKING))), station.patienceMs / 3);
+      return work.finally(() => {
+        clearInterval(timer);
+        return sent;
+      });
     },
   };
   return channel;

@@ -33,7 +33,7 @@ async function bucketsOf(table: TableName, inbox: Inbox, books: Books, needsSums
     const bucket = bucketOf(row.id);
     if (needsSums) sums[bucket] = sumAfter(sums[bucket], held, row);
   });
-  return { table, entries, sums };
+  return { entries, sums };
 }
 
 /**
@@ -46,14 +46,13 @@ export async function rowsThatDiffer(
   books: Books,
   digests: { own: Digest; theirs: Digest },
 ): Promise<Entry[]> {
-  const divided = [];
+  let differing: Entry[] = [];
   for (const table of SYNCED_TABLES) {
     if (gapIn(table, digests.own, digests.theirs) === 0) continue;
     // Against an empty table, every bucket differs.
-    divided.push(await bucketsOf(table, inbox, books, Boolean(digests.theirs[table])));
+    const { entries, sums } = await channel.during(bucketsOf(table, inbox, books, Boolean(digests.theirs[table])));
+    const theirs = await channel.swap(bucketsSchema, sums);
+    differing = differing.concat(...entries.filter((_, bucket) => sums[bucket] !== theirs[bucket]));
   }
-  const theirs = await channel.swap(bucketsSchema, Object.fromEntries(divided.map(({ table, sums }) => [table, sums])));
-  return divided.flatMap(({ table, entries, sums }) =>
-    entries.filter((_, bucket) => sums[bucket] !== theirs[table]?.[bucket]).flat(),
-  );
+  return differing;
 }

@@ -42,12 +42,12 @@ async function gather(channel: Channel, { store }: Station, inbox: Inbox, checkp
   }
 
   const changeLog = changeLogFrom(books, checkpoint?.sent ?? store.seq);
-  await inSlices(() => books.prepare(changeLog) && books.prepare(digestView));
+  await channel.during(inSlices(() => books.prepare(changeLog) && books.prepare(digestView)));
   // Taken at one moment with the changes, so that a save made meanwhile is not mistaken for a difference.
   const [sent, digest] = [store.seq, { ...books.view(digestView) }];
   if (checkpoint) await swapRows(rowsAfter(books, checkpoint.sent, checkpoint.merged));
 
-  const own = { sums: await digestWith(digest, inbox, books), futileGap: checkpoint?.futileGap };
+  const own = { sums: await channel.during(digestWith(digest, inbox, books)), futileGap: checkpoint?.futileGap };
   const theirs = await channel.swap(digestSchema, own);
   const gap = sumOf(SYNCED_TABLES, (table) => gapIn(table, own.sums, theirs.sums));
   if (gap === 0) return { sent };

@@ -46,7 +46,7 @@ const packedSchema = z.object({
 
 export const rowsSchema = z.object({ rows: packedSchema, isLast: z.boolean() });
 export const digestSchema = z.object({ sums: z.record(z.string(), z.int().optional()), futileGap: z.int().optional() });
-export const bucketsSchema = z.record(z.string(), z.array(z.int()));
+export const bucketsSchema = z.array(z.int());
 export const wantedSchema = z.object({ pictures: z.array(z.string()) });
 export const pictureSchema = z.object({ data: z.string().nullable() });
 export const doneSchema = z.object({ merged: z.int() });

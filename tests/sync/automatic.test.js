@@ -62,6 +62,20 @@ test('a payment is saved while a sync hangs, and follows it', async () => {
   expect(b.balance(stay)).toBe(7000);
 });
 
+test('a desk that takes minutes to read a long history is waited for', async () => {
+  await b.pay(stay, 3000);
+  const reading = jest.spyOn(b.books, 'prepare').mockImplementation(() => (jest.advanceTimersByTime(100), false));
+  const outcome = desks.sync(a, b).catch(({ key }) => key);
+  while (reading.mock.calls.length === 0) await tick();
+  for (let waited = 0; waited < 3 * a.station.patienceMs; waited += 1000) {
+    jest.advanceTimersByTime(1000);
+    await tick();
+  }
+  reading.mockRestore();
+  await pass(1);
+  expect(await outcome).toMatchObject({ received: 1 });
+});
+
 test('a payment taken at any point of a sync follows within 3 seconds', async () => {
   desks.keepInStep(a);
   for (let number = 0; number < 14; number++) {

@@ -94,11 +94,13 @@ test('a row that one desk set aside is not sought at every sync, and hides no la
 });
 
 describe('a first sync that is cut', () => {
-  let b, code;
+  let b, code, whole;
   beforeEach(async () => {
+    whole = await desks.bytesOf(() => desks.joined('c', a));
     b = await desks.fresh('b');
     code = desks.showCode(a);
-    desks.cutAtWrite(28);
+    let written = 0;
+    desks.wifi.wire = (bytes, { socket }) => ((written += bytes.length) > whole * 0.9 && socket.destroy(), bytes);
     expect((await b.refusal(() => desks.pair(b, a, code))).key).toBe('sync.failed.dropped');
   });
 
@@ -107,7 +109,7 @@ describe('a first sync that is cut', () => {
     const rest = await desks.bytesOf(() => desks.pair(b, a, code));
     expect(sharedBooks(b)).toEqual(sharedBooks(a));
     expect(b.balance(stay)).toBe(7500);
-    expect(rest).toBeLessThan((await desks.bytesOf(() => desks.joined('c', a))) / 3);
+    expect(rest).toBeLessThan(whole / 3);
   });
 
   test('leaves nothing of books that the other desk has since replaced', async () => {
