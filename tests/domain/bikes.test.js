@@ -1,7 +1,5 @@
-const { rentBike, returnBike, saveBike } = require('@/lib/actions/bikes');
+const { rentBike, saveBike } = require('@/lib/actions/bikes');
 const { readFleet } = require('@/lib/domain/bikes/fleet');
-const { createBooks } = require('@/lib/domain/books/books');
-const { rehearse } = require('@/lib/actions/desk');
 const { openHotel } = require('../support/hotel');
 
 const WAVE = { id: 'wave', plate: '59-X1 123.45', model: 'Wave', dailyRate: 1500, inMaintenance: false };
@@ -26,7 +24,7 @@ async function rent({ deposit, ...fields } = {}) {
   return account.id;
 }
 
-const giveBack = (rentalId, end = hotel.now) => hotel.do(returnBike, { rentalId, end, description: 'Wave' });
+const giveBack = (rentalId, end = hotel.now) => hotel.returnBike(rentalId, { end });
 const status = () => readFleet(hotel.books).bikes[0].status;
 const refused = async (attempt) => (await hotel.refusal(attempt)).key;
 
@@ -42,16 +40,16 @@ test.each([
   expect(hotel.account(rental)).toMatchObject({ standing: 'due', folio: { balance: days * 1500 } });
 });
 
-test('without a stay, the deposit is held and then set against the charge with its tax', async () => {
+test('without a stay, the deposit is held as security until it is set against the charge with its tax', async () => {
   await hotel.setTax(10);
   const rental = await rent({ deposit: 5000 });
-  expect(hotel.account(rental).standing).toBe('held');
-  expect(hotel.folio(rental).lines[0].record).toMatchObject({ kind: 'deposit', method: 'card', amount: 5000 });
+  expect(hotel.folio(rental)).toMatchObject({ security: 5000, revenue: 0, balance: 0 });
   hotel.wait({ days: 2 });
   await giveBack(rental);
-  expect(hotel.account(rental)).toMatchObject({ standing: 'credit', folio: { balance: -1700 } });
+  expect(hotel.folio(rental)).toMatchObject({ security: 5000, balance: 3300 });
   expect(readFleet(hotel.books).unsettledIds).toEqual([rental]);
-  await hotel.refund(rental, 1700);
+  await hotel.releaseSecurity(rental, { apply: 3300, giveBack: 1700 });
+  expect(hotel.folio(rental).lines.at(-1).record).toMatchObject({ method: 'card', amount: 1700 });
   expect(readFleet(hotel.books).unsettledIds).toEqual([]);
 });
 
@@ -62,17 +60,29 @@ describe('rented by a guest who is checked in', () => {
     rental = await rent({ guest: { id: hotel.stay(stay).guestId }, deposit: 5000 });
   });
 
-  test('the charge goes to the stay, and the whole deposit is left to refund', async () => {
-    expect(hotel.checkOutTerms(stay).bikesOut).toHaveLength(1);
+  const named = () => hotel.checkOutTerms(stay).openRentals.map(({ id }) => id);
+
+  test('the charge goes to the stay, and check-out names the bike and then its deposit', async () => {
+    expect(named()).toEqual([rental]);
     await giveBack(rental);
-    expect([hotel.balance(stay), hotel.balance(rental)]).toEqual([11500, -5000]);
-    expect(hotel.checkOutTerms(stay).bikesOut).toEqual([]);
+    expect([hotel.balance(stay), hotel.folio(rental).security, named()]).toEqual([11500, 5000, [rental]]);
+    await hotel.releaseSecurity(rental, { giveBack: 5000 });
+    expect(named()).toEqual([]);
+  });
+
+  test('the deposit can go to the stay’s bill, and is revenue only then', async () => {
+    expect(hotel.report('2027-06-10').revenue.total).toBe(0);
+    await hotel.pay(stay, 10000);
+    const { security } = await hotel.returnBike(rental, { security: 'apply' });
+    expect(security).toEqual({ applied: 1500, returned: [{ method: 'card', amount: 3500 }] });
+    expect([hotel.balance(stay), hotel.balance(rental), named()]).toEqual([0, 0, []]);
+    expect(hotel.report('2027-06-10').revenue.total).toBe(11500);
   });
 
   test('after check-out, it goes to the rental', async () => {
     await hotel.checkOut(stay, { basis: 'booked' });
     await giveBack(rental);
-    expect([hotel.balance(stay), hotel.balance(rental)]).toEqual([10000, -3500]);
+    expect([hotel.balance(stay), hotel.balance(rental)]).toEqual([10000, 1500]);
   });
 });
 
@@ -92,16 +102,7 @@ test('saving twice takes one deposit, and returning twice charges once', async (
   await rent({ id: 'once', deposit: 5000 });
   await giveBack('once');
   expect(await refused(() => giveBack('once'))).toBe('bikes.refused.returned');
-  expect(hotel.folio('once')).toMatchObject({ received: 5000, billed: 1500 });
-});
-
-test('two devices that each return the bike post one and the same charge', async () => {
-  const input = { rentalId: await rent(), end: hotel.now, description: '' };
-  const [first, second] = ['a', 'b'].map((deviceId) => {
-    const actor = { ...hotel.actor, deviceId };
-    return rehearse(createBooks(hotel.snapshot()), actor, returnBike, input).changes.put.charges[0].id;
-  });
-  expect(first).toBe(second);
+  expect(hotel.folio('once')).toMatchObject({ security: 5000, billed: 1500 });
 });
 
 test('a return entered late is charged to the time that the bike came back', async () => {

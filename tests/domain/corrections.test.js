@@ -1,4 +1,3 @@
-const { undoLine } = require('@/lib/actions/voids');
 const { takingsWithin } = require('@/lib/domain/folio/ledger');
 const { periodOfDays } = require('@/lib/domain/time/calendar');
 const { openHotel } = require('../support/hotel');
@@ -35,18 +34,23 @@ describe('refunds', () => {
   test('a refund that reduces the bill leaves the guest settled, and voiding it restores the bill', async () => {
     const stay = await billOf(10000);
     await hotel.pay(stay, 10000);
-    const refund = await hotel.refund(stay, 2000, { reduceBill: true });
+    const refund = await hotel.refund(stay, 2000, { purpose: { chargeId: firstLine(stay) } });
     expect([hotel.balance(stay), revenue()]).toEqual([0, 8000]);
     await hotel.void(stay, refund);
     expect(hotel.folio(stay)).toMatchObject({ billed: 10000, balance: 0 });
   });
 
-  test('the bill is reduced only by what goes beyond the credit, over as many charges as that takes', async () => {
+  test('a charge is reduced only by what goes beyond the credit, and by no more than it comes to', async () => {
     const stay = await billOf(3000);
     await hotel.charge(stay, 2000);
     await hotel.pay(stay, 6000, { overpayment: 'credit' });
-    await hotel.refund(stay, 5000, { reduceBill: true });
-    expect(hotel.folio(stay)).toMatchObject({ billed: 1000, balance: 0 });
+    const refund = (amount) => hotel.refund(stay, amount, { purpose: { chargeId: firstLine(stay) } });
+    expect(await hotel.refusal(() => refund(4001))).toMatchObject({
+      key: 'folio.refused.refundOverCharge',
+      details: { amount: 4000 },
+    });
+    await refund(3500);
+    expect(hotel.folio(stay)).toMatchObject({ billed: 2500, balance: 0 });
   });
 });
 
@@ -96,16 +100,15 @@ describe('corrections', () => {
   test('a clerk can undo only their own line, and only right after saving it', async () => {
     const stay = await billOf(9000);
     const [ben, mai] = [await hotel.addStaff('desk', 'Ben'), await hotel.addStaff('desk', 'Mai')];
-    const undo = (lineId) => hotel.do(undoLine, { folioId: stay, lineId });
     hotel.staffId = ben;
     const [first, second] = [await hotel.pay(stay, 1000, { day: '2027-06-01' }), await hotel.pay(stay, 2000)];
     hotel.wait({ seconds: 9 });
-    await undo(first);
+    await hotel.undo(first);
     hotel.staffId = mai;
-    expect((await hotel.refusal(() => undo(second))).key).toBe('common.refused.managerOnly');
+    expect((await hotel.refusal(() => hotel.undo(second))).key).toBe('common.refused.managerOnly');
     hotel.staffId = ben;
     hotel.wait({ seconds: 9 });
-    expect((await hotel.refusal(() => undo(second))).key).toBe('common.refused.managerOnly');
+    expect((await hotel.refusal(() => hotel.undo(second))).key).toBe('common.refused.managerOnly');
     expect(hotel.balance(stay)).toBe(7000);
   });
 });

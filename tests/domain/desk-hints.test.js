@@ -1,8 +1,7 @@
+const { expectedTotal } = require('@/lib/domain/folio/account');
 const { openBalances } = require('@/lib/domain/folio/balances');
-const { suggestedRefund, suggestedRefundMethod } = require('@/lib/domain/folio/payment-rules');
 const { recentCharges } = require('@/lib/domain/folio/recent-charges');
-const { currentTax } = require('@/lib/domain/books/property');
-const { bookedPeriod, quoteStay } = require('@/lib/domain/stays/periods');
+const { suggestedRefund, waysBack } = require('@/lib/domain/folio/refunds');
 const { openHotel } = require('../support/hotel');
 
 let hotel;
@@ -12,22 +11,21 @@ beforeEach(async () => {
 
 test('the expected total of a reservation is what check-in then charges', async () => {
   await hotel.setTax(8.875);
-  const stay = hotel.stay(await hotel.reserve({ rateType: 'month', end: '2027-07-11 11:00' }));
-  const quote = quoteStay(stay, bookedPeriod(stay), 'UTC', currentTax(hotel.books));
-  await hotel.checkIn(stay.id);
-  expect(quote).toMatchObject({ days: 31, units: 2, total: 130650 });
-  expect(hotel.balance(stay.id)).toBe(130650);
+  const stay = await hotel.reserve({ rateType: 'month', end: '2027-07-11 11:00' });
+  expect(expectedTotal(hotel.books, hotel.account(stay))).toBe(130650);
+  await hotel.checkIn(stay);
+  expect(hotel.folio(stay)).toMatchObject({ balance: 65325, toCome: 65325 });
 });
 
 test('a refund is prefilled with the credit, or else all that was paid, by the last method that stands', async () => {
   const stay = await hotel.walkIn();
-  const suggestion = () => [suggestedRefund(hotel.folio(stay)), suggestedRefundMethod(hotel.folio(stay))];
+  const suggestion = () => waysBack(hotel.folio(stay), 'refundable', suggestedRefund(hotel.folio(stay)));
   await hotel.pay(stay, 4000, { method: 'card' });
   hotel.wait({ minutes: 1 });
   const transfer = await hotel.pay(stay, 7500, { method: 'transfer', overpayment: 'credit' });
-  expect(suggestion()).toEqual([1500, 'transfer']);
+  expect(suggestion()).toEqual([{ amount: 1500, method: 'transfer' }]);
   await hotel.void(stay, transfer);
-  expect(suggestion()).toEqual([4000, 'card']);
+  expect(suggestion()).toEqual([{ amount: 4000, method: 'card' }]);
 });
 
 test('recent charges are offered newest first, each name once at its last price, without voided ones', async () => {
@@ -60,6 +58,7 @@ test('a line that was set aside marks its folio and the totals, and brings up th
   const settled = () => hotel.walkIn({ end: '2027-06-11 11:00', deposit: 5000 });
   const [damaged, whole] = [await settled(), await settled()];
   await hotel.put('quarantine', { table: 'charges', rawJson: '{', error: '', foundAt: hotel.now, stayId: damaged });
+  hotel.setClock('2027-06-11 10:00');
   expect([damaged, whole].map((stay) => hotel.account(stay).incomplete)).toEqual([true, false]);
   expect([damaged, whole].map((stay) => hotel.checkOutTerms(stay).needsNoPrompt)).toEqual([false, true]);
   expect(openBalances(hotel.books, hotel.now).incomplete).toBe(true);

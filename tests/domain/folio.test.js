@@ -23,6 +23,7 @@ describe('charges and tax', () => {
     await hotel.charge(stay, 440);
     await hotel.pay(stay, 7510);
     expect(hotel.account(stay)).toMatchObject({ standing: 'settled', folio: { balance: 0 } });
+    hotel.setClock('2027-06-11 10:00');
     expect(hotel.checkOutTerms(stay).needsNoPrompt).toBe(true);
   });
 
@@ -42,7 +43,7 @@ describe('charges and tax', () => {
     { qty: 1, unitPrice: 9_000_000_000_005, rate: 10, billed: 9_900_000_000_006 },
   ])('a half rounds up: $qty × $unitPrice at $rate% is $billed', async ({ qty, unitPrice, rate, billed }) => {
     await hotel.setTax(rate);
-    const stay = await hotel.reserve();
+    const stay = await billOf(0);
     await hotel.charge(stay, unitPrice, { qty });
     expect(hotel.folio(stay).billed).toBe(billed);
   });

@@ -1,5 +1,5 @@
 const { takingsWithin } = require('@/lib/domain/folio/ledger');
-const { defaultStart, endAfter, endAfterMoving, unitsOf } = require('@/lib/domain/stays/periods');
+const { defaultStart, endAfter, endAfterMoving, measure } = require('@/lib/domain/stays/periods');
 const { fromWallTime, lastOfMonth, periodOfDays, shiftDay, toWallTime } = require('@/lib/domain/time/calendar');
 const { isKnownZone } = require('@/lib/domain/time/zone');
 const { ZONES, findZone } = require('@/lib/domain/time/zone-list');
@@ -58,7 +58,7 @@ describe('the length of a stay', () => {
     ['30 days gain an hour', '2027-10-10 14:00', '2027-11-09 14:00', { night: 30, hour: 721, month: 1 }],
     ['it is 31 days', '2027-07-01 14:00', '2027-08-01 11:00', { night: 31, hour: 741, month: 2 }],
   ])('when %s', (_, start, end, expected) => {
-    const units = (rateType) => unitsOf(rateType, period(start, end, LISBON), LISBON);
+    const units = (rateType) => measure(rateType, period(start, end, LISBON), LISBON).units;
     expect({ night: units('night'), hour: units('hour'), month: units('month') }).toEqual(expected);
   });
 
@@ -76,6 +76,7 @@ describe('the length of a stay', () => {
     ['night', '2027-06-10 01:00', '2027-06-10 11:00', '2027-06-10 14:00', '2027-06-11 11:00'],
     ['hour', '2027-06-10 14:00', '2027-06-10 17:00', '2027-06-10 22:00', '2027-06-11 01:00'],
   ])('by the %s, %s to %s moved to %s ends %s', (rateType, start, end, newStart, newEnd) => {
-    expect(endAfterMoving(rateType, period(start, end, LISBON), wall(newStart), LISBON)).toEqual(wall(newEnd));
+    const was = measure(rateType, period(start, end, LISBON), LISBON);
+    expect(endAfterMoving(rateType, was, wall(newStart), LISBON)).toEqual(wall(newEnd));
   });
 });

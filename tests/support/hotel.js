@@ -110,6 +110,8 @@ class Hotel {
 
   balance = (folioId) => this.folio(folioId).balance;
 
+  roomLines = (folioId) => this.folio(folioId).lines.filter(({ type }) => type === 'room');
+
   stay = (stayId) => readStay(this.books, stayId);
 
   room = (roomId) => readRoom(this.books, roomId);

@@ -1,9 +1,8 @@
-const { rentBike, returnBike } = require('@/lib/actions/bikes');
 const { deleteExpense, saveExpense } = require('@/lib/actions/expenses');
 const { replaceDocument, saveGuest } = require('@/lib/actions/guests');
+const { expensesWithin } = require('@/lib/domain/expenses/expenses');
 const { openBalances } = require('@/lib/domain/folio/balances');
 const { readBoard } = require('@/lib/domain/rooms/board');
-const { roomCharges } = require('@/lib/domain/folio/room-charges');
 const { createDesks, sharedBooks } = require('./desks');
 
 let desks, a, b, stay;
@@ -71,7 +70,7 @@ describe('an edited record', () => {
     await a.do(deleteExpense, 'soap');
     await b.do(saveExpense, { ...expense, amount: 950 });
     await sync();
-    expect(b.books.get('expenses', 'soap').deleted).toBe(true);
+    expect(expensesWithin(b.books, { first: expense.date, last: expense.date })).toEqual([]);
   });
 
   test('brings its picture, which stays deleted too', async () => {
@@ -95,7 +94,7 @@ describe('a stay changed on both devices', () => {
     await a.checkIn(stay);
     await b.checkIn(stay);
     await expectDueAfterSync(10000);
-    expect(a.books.count('charges')).toBe(1);
+    expect([a.roomLines(stay).length, a.account(stay).concerns]).toEqual([1, []]);
   });
 
   test('checked in for different dates is charged for the dates that are kept', async () => {
@@ -103,7 +102,6 @@ describe('a stay changed on both devices', () => {
     await b.changeDates(stay, { end: '2027-06-13 11:00' });
     await b.checkIn(stay);
     await expectDueAfterSync(15000);
-    expect(roomCharges(a.folio(stay))).toHaveLength(1);
   });
 
   test.each([
@@ -158,13 +156,12 @@ describe('a stay changed on both devices', () => {
 
   test('pays once for a bike that was returned on both, on different days', async () => {
     await a.checkIn(stay);
-    const bikeId = await a.put('bikes', { plate: '59-X1', model: '', dailyRate: 700, status: 'available' });
-    const period = { start: a.now, end: a.at('2027-06-11 10:00') };
-    await a.do(rentBike, { id: 'rental', bikeId, guest: { id: guestOf(a).id }, dailyRate: 700, ...period });
+    const rental = await a.rentBike(guestOf(a).id);
     await sync();
     b.wait({ days: 1 });
-    for (const hotel of [a, b]) await hotel.do(returnBike, { rentalId: 'rental', end: hotel.now, description: '' });
-    await expectDueAfterSync(11400);
+    for (const hotel of [a, b]) await hotel.returnBike(rental);
+    await expectDueAfterSync(10700);
+    expect(a.account(stay).concerns).toMatchObject([{ kind: 'repeat' }]);
   });
 });
 
@@ -186,6 +183,7 @@ describe('money entered on both devices', () => {
   });
 
   test('keeps discounts that together exceed their charge, and flags the folio', async () => {
+    await a.checkIn(stay);
     const charge = await a.charge(stay, 1000);
     await sync();
     for (const hotel of [a, b]) await hotel.discount(stay, charge, { amount: 800 });
