@@ -7,11 +7,15 @@ import { FormScreen } from '@/components/forms/FormFrame';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ManagerGate, PlanGate } from '@/components/ui/Gate';
+import { ManagerGate, PlanOffer } from '@/components/ui/Gate';
 import { showToast } from '@/components/ui/overlays';
-import { goBack } from '@/components/ui/Screen';
-import { useInvoiceSettings, useSaveInvoiceSettings } from '@/lib/hooks/use-business';
+import { goBack, Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useAttempt } from '@/components/ui/use-failure';
+import { useHasFeature } from '@/lib/hooks/use-access';
+import { useInvoiceSettings, useSaveInvoiceSettings, useTurnTaxOff } from '@/lib/hooks/use-business';
 import { useWords } from '@/lib/hooks/use-property';
 
 const PREFIX_LIMIT = 20;
@@ -28,7 +32,7 @@ function TaxForm({ title }: { title: string }): ReactElement {
       label: rules.optionalText,
       pricesIncludeTax: z.boolean(),
       invoicePrefix: rules.optionalText.pipe(z.string().max(PREFIX_LIMIT, t('input.tooLong', { max: PREFIX_LIMIT }))),
-      nextInvoiceNo: rules.wholeNumber(1, HIGHEST_NUMBER),
+      nextInvoiceNo: rules.wholeNumber(1, Math.max(HIGHEST_NUMBER, settings.nextInvoiceNo)),
     }),
     defaults: {
       ...settings,
@@ -63,13 +67,32 @@ function TaxForm({ title }: { title: string }): ReactElement {
   );
 }
 
+function WithoutPlan({ title }: { title: string }): ReactElement {
+  const { t, format } = useWords();
+  const { defaultRate } = useInvoiceSettings();
+  const turnOff = useTurnTaxOff();
+  const attempt = useAttempt();
+  const onPress = (): void =>
+    attempt(() => turnOff.run(undefined).then(() => showToast({ message: t('business.tax.turnedOff') })));
+  return (
+    <Screen title={title}>
+      {defaultRate > 0 && (
+        <Card title={t('folio.tax')} icon="percent-outline">
+          <Text>{t('business.tax.stillOn', { rate: format.decimal(defaultRate) })}</Text>
+          <Button label={t('business.tax.turnOff')} onPress={onPress} />
+        </Card>
+      )}
+      <PlanOffer feature="taxSettings" />
+    </Screen>
+  );
+}
+
 export function TaxScreen(): ReactElement {
   const title = useTranslation().t('settings.rows.tax.title');
+  const Content = useHasFeature('taxSettings') ? TaxForm : WithoutPlan;
   return (
     <ManagerGate title={title}>
-      <PlanGate title={title} feature="taxSettings">
-        <TaxForm title={title} />
-      </PlanGate>
+      <Content title={title} />
     </ManagerGate>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Logo } from '@/components/business/Logo';
 import { Card, RowGroup } from '@/components/ui/Card';
@@ -23,33 +23,40 @@ function Block({ title, lines }: { title: string; lines: string[] }): ReactEleme
   );
 }
 
-export function InvoicePreview({ invoice }: { invoice: InvoiceContent }): ReactElement {
+/** Its children stand under the customer. */
+export function InvoicePreview({ invoice, children }: { invoice: InvoiceContent; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const text = useInvoiceText()(invoice);
   const logo = useLogo(invoice.snapshot.business.logoUri);
   const { name, address, taxId } = text.business;
   return (
     <Column testID="invoice-preview">
+      {text.replaced !== undefined && <Notice message={text.replaced} />}
       {text.warning !== undefined && <Notice tone="red" message={text.warning} />}
       <Card>
         {logo && <Logo uri={logo} />}
         <Block title={name} lines={[address, taxId && t('receipt.taxId', { taxId })]} />
         <Block title={text.title} lines={text.references} />
-        <Block title={text.guest} lines={[text.stay]} />
+        <Block title={text.customer} lines={text.particulars} />
+        {children}
       </Card>
       {text.lines.length > 0 && (
         <RowGroup>
-          {text.lines.map(({ id, title, details, net }) => (
+          {text.lines.map(({ title, details, sum, total }, index) => (
             <Row
-              key={id}
+              key={index}
               title={title}
               details={details}
               trailing={
                 <Text variant="strong" figures>
-                  {net}
+                  {total}
                 </Text>
               }
-            />
+            >
+              <Text variant="caption" tone="neutral" figures>
+                {sum}
+              </Text>
+            </Row>
           ))}
         </RowGroup>
       )}

@@ -1,18 +1,20 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { TextField } from '@/components/forms/TextField';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { showToast } from '@/components/ui/overlays';
+import { openSheet, showToast } from '@/components/ui/overlays';
 import { CardRow } from '@/components/ui/Row';
 import { MissingScreen, Screen } from '@/components/ui/Screen';
 import { useFailureText } from '@/components/ui/use-failure';
 import { guestName, joinDetails } from '@/lib/documents/wording';
 import { accountExists } from '@/lib/domain/folio/account';
-import { replacementOf } from '@/lib/domain/invoices/snapshots';
+import type { BilledTo } from '@/lib/domain/invoices/snapshots';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { useInvoices, useIssueInvoice, usePrintInvoice } from '@/lib/hooks/use-invoices';
 import { useWords } from '@/lib/hooks/use-property';
+import { CustomerSheet } from './CustomerSheet';
 import { InvoicePreview } from './InvoicePreview';
 
 const DRAFT = 'draft';
@@ -22,7 +24,9 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
   const { t, format } = words;
   const failureText = useFailureText();
   const account = useAccount(id);
-  const { issued, current, draft } = useInvoices(id);
+  const [billedTo, setBilledTo] = useState<BilledTo>();
+  const { issued, current, draft, cause } = useInvoices(id, billedTo);
+  const [typedReason, setReason] = useState<string>();
   const issue = useIssueInvoice();
   const print = usePrintInvoice();
   const [choice, setChoice] = useState<string>();
@@ -33,7 +37,7 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
   // Undefined while the draft is shown.
   const chosen = choice === DRAFT && draft ? undefined : (issued.find((each) => each.id === choice) ?? current);
   const shown = chosen ? chosen.snapshot && { ...chosen, snapshot: chosen.snapshot } : draft;
-  const replacement = chosen && replacementOf(issued, chosen.number);
+  const reason = typedReason ?? (cause ? t(`invoices.cause.${cause}`) : '');
   const options = [
     ...(draft ? [{ value: DRAFT, label: t('invoices.draft') }] : []),
     ...issued.map((each) => ({ value: each.id, label: each.number })),
@@ -44,12 +48,18 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
     isPrinting.current = true;
     setFailure(undefined);
     try {
-      const invoice = chosen ?? (await issue(id));
+      const invoice = chosen ?? (await issue({ folioId: id, billedTo, reason }));
+      setReason(undefined);
       if (await print(invoice, how)) showToast({ message: t('invoices.saved', { number: invoice.number }) });
     } catch (error) {
       setFailure(failureText(error));
     }
     isPrinting.current = false;
+  };
+
+  const chooseCustomer = (customer: BilledTo): void => {
+    setBilledTo(customer);
+    setChoice(undefined);
   };
 
   const footer = shown && (
@@ -73,9 +83,19 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
       {options.length > 1 && (
         <Chips label={t('invoices.choose')} options={options} value={chosen?.id ?? DRAFT} onChange={setChoice} />
       )}
-      {replacement && <Notice message={t('invoices.replacedBy', { number: replacement.number })} />}
-      {chosen?.snapshot && !current && !replacement && <Notice message={t('invoices.outdated')} />}
-      {shown && <InvoicePreview invoice={shown} />}
+      {chosen?.snapshot && chosen === issued[0] && !current && <Notice message={t('invoices.outdated')} />}
+      {cause && !chosen && (
+        <TextField label={t('invoices.reason')} testID="reason" value={reason} onChange={setReason} />
+      )}
+      {shown && (
+        <InvoicePreview invoice={shown}>
+          <Button
+            icon="domain"
+            label={t('invoices.customer.title')}
+            onPress={() => openSheet(<CustomerSheet customer={shown.snapshot.customer} onChoose={chooseCustomer} />)}
+          />
+        </InvoicePreview>
+      )}
       {chosen && !shown && (
         <CardRow title={joinDetails(chosen.number, format.money(chosen.total))} details={t('invoices.noCopy')} />
       )}

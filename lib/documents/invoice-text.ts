@@ -16,23 +16,38 @@ interface Figure {
   strong?: boolean;
 }
 
+/** `qty` times `unitPrice` is `amount`, and with `taxAdded` that is `total`. `sum` says so in a line. */
+type LineText = Record<'title' | 'details' | 'qty' | 'unitPrice' | 'amount' | 'taxAdded' | 'total' | 'sum', string>;
+
 /** An invoice in words, which the preview and the PDF each lay out. */
 export interface InvoiceText {
   business: Business;
   title: string;
   references: string[];
-  guest: string;
-  stay: string;
-  lines: { id: string; title: string; details: string; net: string; tax: string; total: string }[];
+  /** Says which invoice has taken its place. */
+  replaced: string | undefined;
+  customer: string;
+  /** The customer's tax number and address, then the guest and the stay. */
+  particulars: string[];
+  lines: LineText[];
+  /** Some line has tax on top of its amount. */
+  addsTax: boolean;
   /** From the subtotal through the payments to the balance. */
   figures: Figure[];
   warning: string | undefined;
 }
 
-/** The charges are the invoice's own. What has been paid is the folio's, as it now stands. */
-export function invoiceText(t: TFunction, locale: Locale, invoice: InvoiceContent, account: Account): InvoiceText {
-  const { snapshot, number, issuedAt, replaces = [] } = invoice;
-  const { business, roomName, period, lines } = snapshot;
+const isTaxAdded = ({ taxIncluded, tax }: InvoiceLine): boolean => !taxIncluded && tax !== 0;
+
+/** The charges are the invoice's own. What has been paid is the folio's, as it now stands, so a replaced invoice asks for nothing. */
+export function invoiceText(
+  t: TFunction,
+  locale: Locale,
+  invoice: InvoiceContent & { replacedBy?: string },
+  account: Account,
+): InvoiceText {
+  const { snapshot, number, issuedAt, replaces = [], reason, replacedBy } = invoice;
+  const { business, customer, guestName, roomName, period, lines } = snapshot;
   const format = createFormat(business, locale);
   const words = { t, format };
   const { folio } = account;
@@ -41,51 +56,63 @@ export function invoiceText(t: TFunction, locale: Locale, invoice: InvoiceConten
   const taxLabel = snapshot.taxLabel || t('folio.tax');
   const taxAt = (rate: number): string => t('invoices.taxAt', { label: taxLabel, rate: format.decimal(rate) });
 
-  const chargeText = (line: InvoiceLine, index: number): InvoiceText['lines'][number] => {
-    const { qty, unitPrice, taxRate, taxIncluded } = line;
-    const details = joinDetails(
-      format.date(line.date),
-      qty !== 1 && `${format.decimal(qty)} × ${format.money(unitPrice)}`,
-      taxRate > 0 && (taxIncluded ? t('invoices.taxIncluded', { tax: taxAt(taxRate) }) : taxAt(taxRate)),
-    );
-    const figures = {
-      net: format.money(line.net),
-      tax: format.money(line.tax),
-      total: format.money(line.net + line.tax),
+  const chargeText = (line: InvoiceLine): LineText => {
+    const [qty, unitPrice] = [format.decimal(line.qty), format.money(line.unitPrice)];
+    const [tax, total] = [format.money(line.tax), format.money(line.net + line.tax)];
+    const taxAdded = isTaxAdded(line) ? tax : '';
+    const rate = taxAt(line.taxRate);
+    const taxNote = line.taxIncluded ? t('invoices.taxIncluded', { tax: rate }) : rate;
+    return {
+      title: chargeTitle(words, line, line.target),
+      details: joinDetails(format.date(line.date), line.taxRate > 0 && taxNote),
+      ...{ qty, unitPrice, amount: taxAdded ? format.money(line.net) : total, taxAdded, total },
+      sum: taxAdded ? `${qty} × ${unitPrice} + ${taxAdded}` : `${qty} × ${unitPrice}`,
     };
-    return { id: String(index), title: chargeTitle(words, line, line.target), details, ...figures };
   };
+  const stay = joinDetails(
+    customer && guestName,
+    roomName && placeName(words, { room: { name: roomName } }),
+    period && `${format.dateTime(period.start)} – ${format.dateTime(period.end)}`,
+  );
+  const settlement: Figure[] = [
+    ...folio.lines
+      .filter((line) => isMoney(line) && counts(line) && line.effect.balance !== 0)
+      .map((line) => ({
+        label: joinDetails(lineTitle(words, line), format.date(line.at)),
+        value: format.money(line.effect.balance),
+      })),
+    {
+      label: t('folio.balance'),
+      value: balanceText(words, balance, standingOf(account, { ...folio, balance })),
+      strong: true,
+    },
+  ];
+  // The first release replaced an invoice whenever a payment came in, which corrected nothing.
+  const isCorrection = number === undefined ? replaces.length > 0 : reason !== undefined;
+  const kind = t(isCorrection ? 'invoices.correction' : 'invoices.title');
 
   return {
     business,
-    title: number === undefined ? t('invoices.title') : t('invoices.numbered', { number }),
+    title: number === undefined ? kind : `${kind} ${number}`,
     references: [
       issuedAt === undefined ? t('invoices.notIssued') : t('invoices.issued', { date: format.date(issuedAt) }),
       ...replaces.map((replaced) => t('invoices.replaces', { number: replaced })),
+      ...(reason ? [t('invoices.because', { reason })] : []),
     ],
-    guest: snapshot.customer?.name ?? snapshot.guestName ?? t('common.unknownGuest'),
-    stay: joinDetails(
-      roomName && placeName(words, { room: { name: roomName } }),
-      period && `${format.dateTime(period.start)} – ${format.dateTime(period.end)}`,
+    replaced: replacedBy && t('invoices.replacedBy', { number: replacedBy }),
+    customer: customer?.name ?? guestName ?? t('stays.walkIn'),
+    particulars: [customer?.taxId && t('receipt.taxId', { taxId: customer.taxId }), customer?.address, stay].flatMap(
+      (line) => line || [],
     ),
     lines: lines.map(chargeText),
+    addsTax: lines.some(isTaxAdded),
     figures: [
       { label: t('invoices.subtotal'), value: format.money(bill.net) },
       ...totalsByRate(lines)
         .filter(({ rate }) => rate > 0)
         .map(({ rate, tax }) => ({ label: taxAt(rate), value: format.money(tax) })),
       { label: t('common.total'), value: format.money(bill.total), strong: true },
-      ...folio.lines
-        .filter((line) => isMoney(line) && counts(line) && line.effect.balance !== 0)
-        .map((line) => ({
-          label: joinDetails(lineTitle(words, line), format.date(line.at)),
-          value: format.money(line.effect.balance),
-        })),
-      {
-        label: t('folio.balance'),
-        value: balanceText(words, balance, standingOf(account, { ...folio, balance })),
-        strong: true,
-      },
+      ...(replacedBy ? [] : settlement),
     ],
     warning: snapshot.incomplete ? t('receipt.incomplete') : undefined,
   };

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { isCurrencyLocked, saveBusiness, type BusinessDetails } from '@/lib/actions/business';
-import { saveInvoiceSettings, type InvoiceSettings } from '@/lib/actions/invoices';
+import { saveInvoiceSettings, turnTaxOff, type InvoiceSettings } from '@/lib/actions/invoices';
 import { shrinkImage } from '@/lib/device/images';
 import { pickFile } from '@/lib/device/pick-file';
 import type { Books } from '@/lib/domain/books/books';
@@ -60,3 +60,5 @@ export const useSaveInvoiceSettings = (): BoundAction<InvoiceSettings, string> =
   useAction((desk, settings: InvoiceSettings) =>
     saveInvoiceSettings(desk, { ...settings, ...currentNumbering(desk.books) }),
   );
+
+export const useTurnTaxOff = () => useAction(turnTaxOff);

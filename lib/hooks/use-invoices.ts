@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { issueInvoice } from '@/lib/actions/invoices';
+import { issueInvoice, type InvoiceInput } from '@/lib/actions/invoices';
 import { savePdf, sharePdf } from '@/lib/device/print';
 import { invoiceDocument } from '@/lib/documents/invoice';
 import { invoiceText, type InvoiceText } from '@/lib/documents/invoice-text';
 import { readAccount } from '@/lib/domain/folio/account';
-import { readInvoices, type FolioInvoices, type InvoiceContent } from '@/lib/domain/invoices/snapshots';
+import {
+  readInvoices,
+  replacementOf,
+  type BilledTo,
+  type FolioInvoices,
+  type InvoiceContent,
+} from '@/lib/domain/invoices/snapshots';
 import type { Invoice } from '@/lib/domain/records/invoices';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { currentNumbering, rememberPrinted } from '@/lib/stores/invoice-store';
@@ -15,20 +21,24 @@ import { useLocale } from './use-property';
 import { useStore } from './use-store';
 import { useStartOfToday } from './use-today';
 
-export const useInvoices = (folioId: string): FolioInvoices => useBooks(readInvoices, folioId, useStartOfToday());
+export const useInvoices = (folioId: string, billedTo: BilledTo): FolioInvoices =>
+  useBooks(readInvoices, folioId, useStartOfToday(), billedTo);
 
 export function useInvoiceText(): (invoice: InvoiceContent) => InvoiceText {
   const { t } = useTranslation();
   const locale = useLocale();
   const store = useStore();
   const today = useStartOfToday();
-  return (invoice) => invoiceText(t, locale, invoice, readAccount(store.books, invoice.stayId, today));
+  return (invoice) => {
+    const replacedBy = replacementOf(store.books, invoice)?.number;
+    return invoiceText(t, locale, { ...invoice, replacedBy }, readAccount(store.books, invoice.stayId, today));
+  };
 }
 
-export function useIssueInvoice(): (folioId: string) => Promise<Invoice> {
+export function useIssueInvoice(): (input: InvoiceInput) => Promise<Invoice> {
   const store = useStore();
   const issue = useAction(issueInvoice);
-  return (folioId) => issue.run({ folioId, ...currentNumbering(store.books) });
+  return (input) => issue.run({ ...input, ...currentNumbering(store.books) });
 }
 
 /** True only where a file is known to have been saved. */
@@ -39,7 +49,7 @@ export function usePrintInvoice(): (invoice: Invoice, how: 'share' | 'save') => 
   return async ({ snapshot, ...invoice }, how) => {
     if (!snapshot) throw new Refusal('invoices.noCopy');
     try {
-      await rememberPrinted(store.books, invoice.sequence);
+      await rememberPrinted(store.books, invoice);
       const logo = await readLogo(store, snapshot.business.logoUri);
       const document = invoiceDocument(t, textOf({ ...invoice, snapshot }), logo);
       return await (how === 'save' ? savePdf(document) : sharePdf(document).then(() => false));

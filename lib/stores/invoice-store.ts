@@ -1,12 +1,13 @@
 import type { Books } from '@/lib/domain/books/books';
 import { findProperty } from '@/lib/domain/books/property';
-import type { Numbering } from '@/lib/domain/invoices/numbers';
+import { seriesInUse, seriesOf, type Numbering, type Sequences } from '@/lib/domain/invoices/numbers';
+import type { Invoice } from '@/lib/domain/records/invoices';
 import { useDevice } from './device-store';
 import { persistedStore } from './persisted';
 
 interface Printed {
-  /** The highest sequence that this device has printed, by property id. */
-  byProperty: Record<string, number>;
+  /** What this device has printed, by property id. */
+  byProperty: Record<string, Sequences>;
   /** The first release kept one sequence for the device. It counts for the open property until that takes it over. */
   lastPrinted: number;
 }
@@ -16,19 +17,21 @@ const usePrinted = persistedStore<Printed>('invoices', () => ({ byProperty: {}, 
 
 export function currentNumbering(books: Books): Numbering {
   const { byProperty, lastPrinted } = usePrinted.getState();
+  const inherited = lastPrinted > 0 ? seriesInUse(books).map((series) => [series, lastPrinted]) : [];
   return {
-    lastPrinted: Math.max(byProperty[findProperty(books)?.id ?? ''] ?? 0, lastPrinted),
+    printed: { ...Object.fromEntries(inherited), ...byProperty[findProperty(books)?.id ?? ''] },
     hasPaired: useDevice.getState().hasPaired,
   };
 }
 
 /** Resolves once it is stored: a persisted store's `setState` returns its write. */
-export async function rememberPrinted(books: Books, sequence = 0): Promise<void> {
+export async function rememberPrinted(books: Books, invoice?: Pick<Invoice, 'number' | 'sequence'>): Promise<void> {
   const property = findProperty(books);
   if (!property) return;
-  const highest = Math.max(currentNumbering(books).lastPrinted, sequence);
+  const { printed } = currentNumbering(books);
+  if (invoice?.sequence) printed[seriesOf(invoice)] = Math.max(printed[seriesOf(invoice)] ?? 0, invoice.sequence);
   await usePrinted.setState(({ byProperty }) => ({
-    byProperty: { ...byProperty, [property.id]: highest },
+    byProperty: { ...byProperty, [property.id]: printed },
     lastPrinted: 0,
   }));
 }

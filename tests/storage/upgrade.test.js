@@ -76,7 +76,7 @@ describe('books of format 1', () => {
       const invoice = hotel.books.get('invoices', id);
       const text = invoiceText(i18n.t, { language: 'en' }, invoice, hotel.account(folioId));
       const amounts = ({ lines }) => lines.map((line) => [line.title, line.total]);
-      expect([invoice.total, text.guest, text.stay, amounts(text)]).toEqual([
+      expect([invoice.total, text.customer, text.particulars[0] ?? '', amounts(text)]).toEqual([
         total,
         printed.guest,
         printed.stay,

@@ -1,26 +1,45 @@
 import type { Books, View } from '../books/books';
-import { deviceSuffix } from '../text/codes';
 import { propertyOf } from '../books/property';
+import type { Invoice } from '../records/invoices';
+import { deviceSuffix } from '../text/codes';
+
+/** The highest sequence of each series. */
+export type Sequences = Record<string, number | undefined>;
 
 /** What a device knows beyond its books, which a restore replaces. */
 export interface Numbering {
-  /** The highest sequence that it has printed. */
-  lastPrinted: number;
+  /** What it has printed. */
+  printed: Sequences;
   hasPaired: boolean;
 }
 
-const usedNumbers: View<{ numbers: Set<string>; highest: number }, 'invoices'> = {
+// Without the dash, prefix A1 with 1 and prefix A with 11 would be the same number.
+const asPrinted = (prefix: string): string => (/\d$/.test(prefix) ? `${prefix}-` : prefix);
+
+/** Each prefix counts by itself. */
+export const seriesOfPrefix = (prefix: string): string => asPrinted(prefix).toUpperCase();
+
+export const seriesOf = ({ number, sequence }: Pick<Invoice, 'number' | 'sequence'>): string =>
+  seriesOfPrefix(number.replace(new RegExp(`(?<!\\d)${sequence}(-.{6})?$`), ''));
+
+/** An invoice from a backup may have a number and no sequence. Such a number is a series of its own. */
+const usedNumbers: View<Sequences, 'invoices'> = {
   tables: ['invoices'],
-  create: () => ({ numbers: new Set(), highest: 0 }),
-  update(used, _before, after) {
-    if (!after) return;
-    used.numbers.add(after.number);
-    used.highest = Math.max(used.highest, after.sequence ?? 0);
+  create: () => ({}),
+  update(highest, _before, invoice) {
+    if (invoice) highest[seriesOf(invoice)] = Math.max(highest[seriesOf(invoice)] ?? 0, invoice.sequence ?? 0);
   },
 };
 
-export const lastSequence = (books: Books, { lastPrinted }: Numbering): number =>
-  Math.max(books.view(usedNumbers).highest, lastPrinted);
+export const seriesInUse = (books: Books): string[] => [
+  seriesOfPrefix(propertyOf(books).invoicePrefix),
+  ...Object.keys(books.view(usedNumbers)),
+];
+
+export function lastSequence(books: Books, { printed }: Numbering, prefix: string): number {
+  const series = seriesOfPrefix(prefix);
+  return Math.max(books.view(usedNumbers)[series] ?? 0, printed[series] ?? 0);
+}
 
 /** Worked out rather than stored, since writing the property for each invoice would undo another device's edit of it. */
 export function nextNumber(
@@ -28,11 +47,9 @@ export function nextNumber(
   device: Numbering & { deviceId: string },
   { invoicePrefix, nextInvoiceNo } = propertyOf(books),
 ): { number: string; sequence: number } {
-  // Without the dash, prefix A1 with 1 and prefix A with 11 would be the same number.
-  const prefix = /\d$/.test(invoicePrefix) ? `${invoicePrefix}-` : invoicePrefix;
   const suffix = device.hasPaired ? `-${deviceSuffix(device.deviceId)}` : '';
-  let sequence = Math.max(nextInvoiceNo, lastSequence(books, device) + 1);
-  // An invoice from a backup may have a number and no sequence.
-  while (books.view(usedNumbers).numbers.has(prefix + sequence + suffix)) sequence++;
-  return { number: prefix + sequence + suffix, sequence };
+  const numberOf = (sequence: number): string => asPrinted(invoicePrefix) + sequence + suffix;
+  let sequence = Math.max(nextInvoiceNo, lastSequence(books, device, invoicePrefix) + 1);
+  while (books.view(usedNumbers)[seriesOf({ number: numberOf(sequence) })] === 0) sequence++;
+  return { number: numberOf(sequence), sequence };
 }

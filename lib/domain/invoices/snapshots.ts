@@ -1,19 +1,22 @@
 import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
-import { readAccount } from '../folio/account';
 import { propertyOf } from '../books/property';
-import type { Invoice, InvoiceLine, Snapshot } from '../records/invoices';
+import { readAccount } from '../folio/account';
+import type { Customer, Invoice, InvoiceLine, Snapshot } from '../records/invoices';
 import { realPeriod } from '../stays/periods';
-import { ascending, type Instant } from '../time/calendar';
+import { ascending, type Instant, type Period } from '../time/calendar';
 import { invoiceLines, totalsByRate } from './lines';
 
 const invoicesOf = groupIndex('invoices', (invoice) => invoice.stayId);
 
 /** An invoice to show, which has no number until it is issued. */
-export type InvoiceContent = Pick<Invoice, 'stayId' | 'replaces'> &
+export type InvoiceContent = Pick<Invoice, 'stayId' | 'replaces' | 'reason'> &
   Partial<Pick<Invoice, 'number' | 'issuedAt'>> & { snapshot: Snapshot };
 
-function takeSnapshot(books: Books, folioId: string, now: Instant): Snapshot {
+/** A company to bill. Null is whoever owes the folio, and left out it is the customer of the last invoice. */
+export type BilledTo = Customer | null | undefined;
+
+function takeSnapshot(books: Books, folioId: string, now: Instant, customer: BilledTo): Snapshot {
   const { name, address, taxId, logoUri, currency, currencyDigits, timeZone } = propertyOf(books);
   const account = readAccount(books, folioId, now);
   const { guest, payer, room, stay, incomplete } = account;
@@ -21,7 +24,7 @@ function takeSnapshot(books: Books, folioId: string, now: Instant): Snapshot {
     business: { name, address, taxId, logoUri, currency, currencyDigits, timeZone },
     taxLabel: books.all('taxSettings')[0]?.label ?? '',
     guestName: guest?.fullName,
-    customer: payer ? { name: payer } : undefined,
+    customer: customer ?? (payer ? { name: payer } : undefined),
     roomName: room?.name,
     period: stay && realPeriod(stay),
     lines: invoiceLines(books, account),
@@ -32,10 +35,9 @@ function takeSnapshot(books: Books, folioId: string, now: Instant): Snapshot {
 const isOfRoom = (line: InvoiceLine): boolean => (line.target ?? line).kind === 'room';
 
 /** The room counts by what it comes to, however it is set out. */
-const billOf = ({ guestName, customer, incomplete, lines }: Snapshot): string =>
+const chargesOf = ({ business, incomplete, lines }: Snapshot): string =>
   JSON.stringify([
-    guestName,
-    customer,
+    business.currency,
     incomplete,
     totalsByRate(lines.filter(isOfRoom)),
     lines
@@ -44,35 +46,61 @@ const billOf = ({ guestName, customer, incomplete, lines }: Snapshot): string =>
       .sort(),
   ]);
 
-const headingOf = ({ business, taxLabel, roomName, period }: Snapshot): string =>
-  JSON.stringify([business.name, business.address, business.taxId, business.logoUri, taxLabel, roomName, period]);
+const customerOf = ({ customer, guestName }: Snapshot): string =>
+  JSON.stringify([customer?.name ?? guestName, customer?.taxId, customer?.address]);
+
+/** The invoice that has taken the place of this one. */
+export const replacementOf = (
+  books: Books,
+  { stayId, number }: Pick<InvoiceContent, 'stayId' | 'number'>,
+): Invoice | undefined =>
+  invoicesOf(books, stayId).find(({ replaces }) => replaces?.some((replaced) => replaced === number));
+
+/** `twice` is where two devices each issued one before they synced, and `copy` where only a number and a total were kept. */
+export type CorrectionCause = 'charges' | 'customer' | 'twice' | 'copy';
+
+function causeOf([last, ...others]: Invoice[], snapshot: Snapshot): CorrectionCause | undefined {
+  if (!last?.snapshot) return last && 'copy';
+  if (chargesOf(last.snapshot) !== chargesOf(snapshot)) return 'charges';
+  if (customerOf(last.snapshot) !== customerOf(snapshot)) return 'customer';
+  return others.length > 0 ? 'twice' : undefined;
+}
 
 export interface FolioInvoices {
-  /** Newest first. */
+  /** Those that stand, then those that were replaced, newest first. */
   issued: Invoice[];
   /** The invoice that still states the bill rightly, if there is one. */
   current: Invoice | undefined;
   /** What issuing now would give. Absent where there is nothing to bill, or nothing new to say. */
   draft: InvoiceContent | undefined;
+  /** Why the draft would replace what is issued. */
+  cause: CorrectionCause | undefined;
 }
 
-export function readInvoices(books: Books, folioId: string, now: Instant): FolioInvoices {
-  const issued = [...invoicesOf(books, folioId)].sort(
-    (a, b) => (b.sequence ?? 0) - (a.sequence ?? 0) || ascending(b.issuedAt, a.issuedAt),
+export function readInvoices(books: Books, folioId: string, now: Instant, billedTo?: BilledTo): FolioInvoices {
+  const all = [...invoicesOf(books, folioId)].sort(
+    (a, b) => ascending(b.issuedAt, a.issuedAt) || (b.sequence ?? 0) - (a.sequence ?? 0),
   );
-  const snapshot = takeSnapshot(books, folioId, now);
-  // Two devices can each issue one before they sync, and the next replaces both.
-  const replaces = issued.map(({ number }) => number).filter((number) => !replacementOf(issued, number));
-  const last = issued[0]?.snapshot;
-  const isSameBill = last !== undefined && billOf(last) === billOf(snapshot);
-  const isSame = isSameBill && headingOf(last) === headingOf(snapshot) && replaces.length === 1;
-  const isBlank = issued.length === 0 && snapshot.lines.length === 0;
+  const standing = all.filter((invoice) => !replacementOf(books, invoice));
+  const snapshot = takeSnapshot(
+    books,
+    folioId,
+    now,
+    billedTo === undefined ? standing[0]?.snapshot?.customer : billedTo,
+  );
+  const cause = causeOf(standing, snapshot);
+  const hasNews = all.length > 0 ? cause !== undefined : snapshot.lines.length > 0;
   return {
-    issued,
-    current: isSameBill ? issued[0] : undefined,
-    draft: isSame || isBlank ? undefined : { stayId: folioId, snapshot, replaces },
+    issued: [...new Set([...standing, ...all])],
+    current: cause ? undefined : standing[0],
+    draft: hasNews ? { stayId: folioId, snapshot, replaces: standing.map(({ number }) => number) } : undefined,
+    cause,
   };
 }
 
-export const replacementOf = (issued: Invoice[], number: string): Invoice | undefined =>
-  issued.find(({ replaces }) => replaces?.includes(number));
+/** Oldest first. */
+export const invoicesWithin = (books: Books, { start, end }: Period): Invoice[] =>
+  books
+    .all('invoices')
+    .filter(({ issuedAt }) => issuedAt >= start && issuedAt < end)
+    .sort((a, b) => ascending(a.issuedAt, b.issuedAt) || (a.sequence ?? 0) - (b.sequence ?? 0));

@@ -36,13 +36,19 @@ const invoiceLineSchema = naming.extend({
   tax: z.int(),
 });
 
+const customerSchema = z.object({
+  name: z.string().min(1),
+  taxId: optional(z.string()),
+  address: optional(z.string()),
+});
+
 /** Copies of all that an invoice shows, so that no later edit changes it. Payments are read from the folio. */
 const snapshotSchema = z.object({
   business: businessSchema,
   taxLabel: text,
   guestName: optional(z.string()),
   /** Who is billed, where that is not the guest. */
-  customer: optional(z.object({ name: z.string().min(1), taxId: optional(z.string()), address: optional(z.string()) })),
+  customer: optional(customerSchema),
   roomName: optional(z.string()),
   period: optional(z.object({ start: instant, end: instant })),
   lines: z.array(invoiceLineSchema),
@@ -67,5 +73,6 @@ export const invoiceSchema = stamped.extend({
 
 export type Invoice = z.output<typeof invoiceSchema>;
 export type Snapshot = z.output<typeof snapshotSchema>;
+export type Customer = z.output<typeof customerSchema>;
 export type InvoiceLine = z.output<typeof invoiceLineSchema>;
 export type ChargeNaming = z.output<typeof naming>;

@@ -15,6 +15,9 @@ export const business = {
     labelHint: 'Such as VAT or GST.',
     included: 'Prices include tax',
     includedHint: 'Otherwise it is added on top.',
+    stillOn: 'New charges still take {{rate}}% tax. Setting another rate, or this one again, needs the Pro plan.',
+    turnOff: 'Turn tax off',
+    turnedOff: 'New charges take no tax',
   },
   numbers: {
     title: 'Invoice numbers',

@@ -1,6 +1,6 @@
 export const invoices = {
   title: 'Invoice',
-  numbered: 'Invoice {{number}}',
+
   draft: 'New invoice',
   choose: 'Invoices of this folio',
   notIssued: 'Preview. It gets its number when you share or save it.',
@@ -10,7 +10,7 @@ export const invoices = {
   outdated: 'The folio has changed since this invoice was issued.',
   billedTo: 'Billed to',
   net: 'Before tax',
-  subtotal: 'Subtotal',
+
   taxAt: '{{label}} {{rate}}%',
   taxIncluded: '{{tax}} included',
   share: 'Share',
@@ -21,4 +21,28 @@ export const invoices = {
     title: 'Nothing to invoice yet',
     message: 'An invoice needs a charge. Check the guest in, or add a charge.',
   },
+  correction: 'Corrected invoice',
+  because: 'Reason: {{reason}}',
+  reason: 'Reason for the correction',
+  cause: {
+    charges: 'The charges have changed',
+    customer: 'The customer has changed',
+    twice: 'Issued twice',
+    copy: 'No copy was kept',
+  },
+  page: 'Page {{page}} of {{pages}}',
+  columns: {
+    qty: 'Qty',
+    unitPrice: 'Unit price',
+    amount: 'Amount',
+    taxAdded: 'Tax added',
+    total: 'Total',
+  },
+  customer: {
+    title: 'Bill a company',
+    name: 'Company name',
+    hint: 'Leave it blank to bill the guest.',
+    use: 'Put on the invoice',
+  },
+  subtotal: 'Subtotal',
 } as const;

@@ -15,6 +15,10 @@ export const business = {
     labelHint: 'Por ejemplo, IVA o IGV.',
     included: 'Los precios incluyen el impuesto',
     includedHint: 'Si no, se suma aparte.',
+    stillOn:
+      'Los cargos nuevos siguen llevando un {{rate}} % de impuesto. Para poner otro tipo, o volver a este, hace falta el plan Pro.',
+    turnOff: 'Desactivar el impuesto',
+    turnedOff: 'Los cargos nuevos no llevan impuesto',
   },
   numbers: {
     title: 'Números de factura',

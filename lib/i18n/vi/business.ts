@@ -14,6 +14,9 @@ export const business = {
     labelHint: 'Ví dụ: VAT hoặc GTGT.',
     included: 'Giá đã gồm thuế',
     includedHint: 'Nếu không, thuế được cộng thêm.',
+    stillOn: 'Các khoản mới vẫn chịu thuế {{rate}}%. Muốn đặt mức khác, hoặc bật lại mức này, cần gói Pro.',
+    turnOff: 'Tắt thuế',
+    turnedOff: 'Các khoản mới không tính thuế',
   },
   numbers: {
     title: 'Số hóa đơn',

@@ -1,6 +1,6 @@
 export const invoices = {
   title: 'Hóa đơn',
-  numbered: 'Hóa đơn {{number}}',
+
   draft: 'Hóa đơn mới',
   choose: 'Hóa đơn của bảng kê này',
   notIssued: 'Bản xem trước. Số hóa đơn được cấp khi chia sẻ hoặc lưu.',
@@ -10,7 +10,7 @@ export const invoices = {
   outdated: 'Bảng kê đã thay đổi kể từ khi lập hóa đơn này.',
   billedTo: 'Khách hàng',
   net: 'Trước thuế',
-  subtotal: 'Cộng trước thuế',
+
   taxAt: '{{label}} {{rate}}%',
   taxIncluded: 'đã gồm {{tax}}',
   share: 'Chia sẻ',
@@ -22,4 +22,28 @@ export const invoices = {
     title: 'Chưa có gì để lập hóa đơn',
     message: 'Hóa đơn cần có khoản phí. Hãy cho khách nhận phòng hoặc thêm phí.',
   },
+  correction: 'Hóa đơn điều chỉnh',
+  because: 'Lý do: {{reason}}',
+  reason: 'Lý do điều chỉnh',
+  cause: {
+    charges: 'Các khoản phí đã thay đổi',
+    customer: 'Khách hàng đã thay đổi',
+    twice: 'Đã xuất hai lần',
+    copy: 'Không còn bản lưu',
+  },
+  page: 'Trang {{page}}/{{pages}}',
+  columns: {
+    qty: 'SL',
+    unitPrice: 'Đơn giá',
+    amount: 'Thành tiền',
+    taxAdded: 'Thuế thêm',
+    total: 'Tổng',
+  },
+  customer: {
+    title: 'Xuất cho công ty',
+    name: 'Tên công ty',
+    hint: 'Để trống để xuất cho khách.',
+    use: 'Ghi lên hóa đơn',
+  },
+  subtotal: 'Cộng trước thuế',
 };
