@@ -52,8 +52,8 @@ test('a backup brings back every record and picture, into a new epoch', async ()
 });
 
 test.each([
-  ['newer', changed((file) => (file.version = 2))],
-  ['newer', '{"version": 2, "createdAt": "2030'],
+  ['newer', changed((file) => (file.version = 3))],
+  ['newer', '{"version": 3, "createdAt": "2030'],
   ['cutOff', fixture.slice(0, fixture.length >> 1)],
   ['cutOff', JSON.stringify(JSON.parse(fixture), null, 2).replace(/\}[^}]*\}$/, '}')],
   ['cutOff', fixture.slice(0, fixture.indexOf(',\n"pictures"'))],

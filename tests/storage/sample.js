@@ -10,9 +10,9 @@ let ids = 0;
 const env = { now: () => new Date('2027-03-02T10:00:00.000Z'), newId: () => `id-${++ids}` };
 
 const property = { id: 'inn', name: 'Nhà nghỉ Sông Hàn', currency: 'VND', currencyDigits: 0, timeZone: 'Asia/Bangkok' };
-const room = { id: 'room', name: '1', capacity: 2, rateNight: 350000, housekeeping: 'clean' };
+const room = { id: 'room', name: '1', capacity: 2, rateNight: 350000 };
 const guest = (id, more) => ({ id, fullName: `Đỗ Thị ${id} 🌸`, ...more });
-const stay = (id, guestId, status = 'checked_in') => ({
+const stay = (id, guestId, status = 'reserved') => ({
   id,
   roomId: 'room',
   guestId,
@@ -20,9 +20,11 @@ const stay = (id, guestId, status = 'checked_in') => ({
   rate: 350000,
   plannedStart: AT,
   plannedEnd: '2027-03-03T04:00:00.000Z',
+  firstNight: '2027-03-01',
+  units: 2,
   status,
 });
-const charge = (id, stayId) => ({ id, stayId, kind: 'room', qty: 2, unitPrice: 350000, taxRate: 0, date: AT });
+const charge = (id, stayId) => ({ id, stayId, kind: 'extra', qty: 2, unitPrice: 350000, taxRate: 0, date: AT });
 const payment = (id, stayId, amount = 100000) => ({ id, stayId, kind: 'payment', method: 'cash', amount, at: AT });
 
 /** A check-in that touches four tables. */

@@ -96,7 +96,7 @@ test('a folder that lists as empty is not taken for a fresh install', async () =
 
 test('a store of a newer format is left alone', async () => {
   await foldedStore();
-  edit('manifest.json', () => withChecksum('{"format":2}'));
+  edit('manifest.json', () => withChecksum('{"format":3}'));
   await expect(open()).rejects.toMatchObject({ key: 'data.open.newer' });
 });
 
