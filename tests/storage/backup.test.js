@@ -1,4 +1,6 @@
 const { readFileSync } = require('node:fs');
+const { isMarked } = require('@/lib/domain/books/marks');
+const { withHousekeeping } = require('@/lib/domain/books/rooms');
 const { readBackup } = require('@/lib/storage/backup-read');
 const { openStore } = require('@/lib/storage/store');
 const { createMemoryDisk } = require('../fakes/memory-disk');
@@ -6,7 +8,8 @@ const storeFixture = require('../fixtures/format-1-store.json');
 const { asFile, backupText, checkIn, env, idsOf, recordsOf } = require('./sample');
 
 const fixture = readFileSync(require.resolve('../fixtures/format-1.backup'), 'utf8');
-const { tables } = JSON.parse(fixture);
+// Format 1 counted a stay's moves for its sync. No record of format 2 does.
+const { tables } = JSON.parse(fixture, (key, value) => (/^moves?$/.test(key) ? undefined : value));
 
 const DEEP = '['.repeat(100_000) + ']'.repeat(100_000);
 
@@ -23,10 +26,22 @@ function changed(change) {
   return JSON.stringify(file);
 }
 
+/** Format 1's rows, with what format 2 keeps in other places put back. */
+function asFormat1(books) {
+  const records = recordsOf(books);
+  const marked = (row) => ({ ...row, deleted: isMarked(books, 'deleted', row.id) });
+  return {
+    ...records,
+    rooms: records.rooms.map((room) => withHousekeeping(books, room)),
+    channels: records.channels.map(marked),
+    expenses: records.expenses.map(marked),
+  };
+}
+
 describe('format 1, which every later version must open', () => {
   test('the store', async () => {
     const store = await openStore(createMemoryDisk(storeFixture), env);
-    expect(recordsOf(store.books)).toMatchObject(tables);
+    expect(asFormat1(store.books)).toMatchObject(tables);
     expect(await store.pictures.read('logo')).toBe(JSON.parse(fixture).pictures[0].data);
   });
 
@@ -38,7 +53,7 @@ describe('format 1, which every later version must open', () => {
     ['pasted between other lines', `Here is the file:\n${fixture}\nSent from my phone`],
     ['on one line', JSON.stringify(JSON.parse(fixture))],
   ])('the backup %s', async (_, text) => {
-    expect(recordsOf((await restore(text)).books)).toMatchObject(tables);
+    expect(asFormat1((await restore(text)).books)).toMatchObject(tables);
   });
 });
 

@@ -74,7 +74,7 @@ describe('books of format 1', () => {
     const hotel = await openOld();
     for (const { id, folioId, total, printed } of FIGURES.invoices) {
       const invoice = hotel.books.get('invoices', id);
-      const text = invoiceText(i18n.t, { language: 'en' }, invoice, hotel.account(folioId));
+      const text = invoiceText(i18n.t, 'en-US', invoice, hotel.account(folioId));
       const amounts = ({ lines }) => lines.map((line) => [line.title, line.total]);
       expect([invoice.total, text.customer, text.particulars[0] ?? '', amounts(text)]).toEqual([
         total,
@@ -104,6 +104,55 @@ describe('books of format 1', () => {
       isKilled = done > survived;
       expect((await openOld(disk)).snapshot()).toEqual(whole);
     }
+  });
+});
+
+describe('a stay from format 1 goes on under the new rules', () => {
+  const idOf = (name) => FIGURES.folios.find((folio) => folio.name === name).id;
+
+  // The tax is now 10% on top. Each case: the balance at the upgrade, then after each change of the end.
+  test.each([
+    // 5 nights at 50.00 with 21% included, 100.00 paid.
+    ['in-house-nightly', 15000, { '06-14 11:00': 26000, '06-13 11:00': 20500, '06-11 11:00': 10000 }],
+    // 6 nights at 80.00 with 21% included, and 25% off that format 1 stored as an amount.
+    ['in-house-nightly-percent-off', 36000, { '06-14 11:00': 44800, '06-11 11:00': 24000 }],
+    // 3 nights voided, then 2 at 80.00.
+    ['in-house-nightly-room-line-voided-extended', 17600, { '06-13 11:00': 26400, '06-11 11:00': 8800 }],
+    // 3 hours at 10.00 from noon.
+    ['in-house-hourly', 3300, { '06-10 17:00': 5500, '06-10 14:00': 2200 }],
+    // 6 months at 600.00, all billed, 2 paid. A seventh is not due yet.
+    ['in-house-monthly', 264000, { '11-11 11:00': 264000, '07-14 11:00': 66000 }],
+  ])('%s is extended, shortened and checked out', async (name, opening, balances) => {
+    const hotel = await openOld();
+    hotel.staffId = hotel.books.all('staff').find(({ role }) => role === 'manager').id;
+    const id = idOf(name);
+    expect(hotel.balance(id)).toBe(opening);
+    for (const [end, balance] of Object.entries(balances)) {
+      hotel.wait({ seconds: 1 });
+      await hotel.changeDates(id, { end: `2027-${end}` });
+      expect([end, hotel.balance(id)]).toEqual([end, balance]);
+    }
+    const last = Object.values(balances).at(-1);
+    hotel.setClock(hotel.stay(id).plannedEnd);
+    await hotel.pay(id, last);
+    await hotel.checkOut(id);
+    await hotel.reopen();
+    expect(hotel.account(id)).toMatchObject({ standing: 'settled', stay: { status: 'checked_out' }, concerns: [] });
+  });
+
+  test('a reservation is extended, checked in with its extra and its deposit, and left early', async () => {
+    const hotel = await openOld();
+    hotel.staffId = hotel.books.all('staff').find(({ role }) => role === 'manager').id;
+    await hotel.checkOut(idOf('in-house-nightly'));
+    const id = idOf('reserved-with-deposit-and-extra');
+    await hotel.changeDates(id, { end: '2027-06-24 11:00' });
+    expect(hotel.account(id)).toMatchObject({ standing: 'held', folio: { balance: -5000 } });
+    hotel.setClock('2027-06-20 14:00');
+    await hotel.checkIn(id);
+    expect(hotel.balance(id)).toBe(4 * 5500 + 2750 - 5000);
+    hotel.setClock('2027-06-22 11:00');
+    await hotel.checkOut(id, { basis: 'used' });
+    expect(hotel.balance(id)).toBe(2 * 5500 + 2750 - 5000);
   });
 });
 

@@ -51,7 +51,7 @@ export const oldVoidOf = ({ voids, superseded }: OldFolio, id: string | undefine
 
 /** A discount fell with the charge that it reduced, and with the refund that it came with. */
 export const oldChargeCounts = (folio: OldFolio, { id, targetId, refundId }: Old<'charges'>): boolean =>
-  !folio.superseded.has(id) && ![id, targetId, refundId].some((each) => oldVoidOf(folio, each));
+  ![id, targetId, refundId].some((each) => (each && folio.superseded.has(each)) || oldVoidOf(folio, each));
 
 /** A reservation's extras count here, though they are no longer owed before the guest arrives. */
 export function keepsEveryBalance(before: OldTables, after: Tables): boolean {

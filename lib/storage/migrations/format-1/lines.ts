@@ -3,7 +3,7 @@ import type { Span } from '@/lib/domain/records/fields';
 import type { Charge, Payment, Void } from '@/lib/domain/records/ledger';
 import type { Shift } from '@/lib/domain/records/staff';
 import { drawerOf } from '@/lib/domain/staff/shifts';
-import { ascending, dayOf } from '@/lib/domain/time/calendar';
+import { ascending, dayOf, toInstant, type Instant } from '@/lib/domain/time/calendar';
 import { oldVoidOf, type OldFolio } from './balances';
 import type { Old } from './schemas';
 
@@ -11,6 +11,17 @@ interface Context {
   stay: Old<'stays'> | undefined;
   spans: Map<string, Span>;
   rentals: Map<string | undefined, Old<'bikeRentals'>>;
+}
+
+const MIRROR_MS = Date.UTC(2020, 0);
+
+/**
+ * Two desks gave one id to the same line of a stay or a rental, and format 1 kept the first. Sync now keeps the last
+ * write, so such a line's stamp is mirrored into the past, where the first is the latest.
+ */
+function firstWins({ sourceId, updatedAt }: Old<'charges' | 'voids'>): Instant {
+  const since = Date.parse(updatedAt) - MIRROR_MS;
+  return sourceId && since > 0 ? toInstant(Math.max(0, MIRROR_MS - since)) : updatedAt;
 }
 
 /** Fields that format 2 lacks are left on the rows, for its schemas to drop. */
@@ -21,6 +32,7 @@ export function carryLines(folio: OldFolio, { stay, spans, rentals }: Context): 
     const span = entry.reason ? spans.get(entry.targetId) : undefined;
     return {
       ...entry,
+      updatedAt: firstWins(entry),
       cause: entry.reason ? 'mistake' : 'undone',
       reason: entry.reason || undefined,
       carried: carried(entry),
@@ -40,6 +52,7 @@ export function carryLines(folio: OldFolio, { stay, spans, rentals }: Context): 
     const rental = rentals.get(charge.sourceId);
     return {
       ...charge,
+      updatedAt: firstWins(charge),
       groupId: refundId,
       carried: carried(charge),
       span: unitsReturned ? { from: 0, to: Math.ceil(unitsReturned) } : spans.get(id),
