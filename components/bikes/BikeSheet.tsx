@@ -7,6 +7,7 @@ import { MoneyField, TextField } from '@/components/forms/TextField';
 import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { closeSheet, showToast } from '@/components/ui/overlays';
+import { useIsManager } from '@/lib/hooks/use-access';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useBike, useSaveBike } from '@/lib/hooks/use-bikes';
 import { useWords } from '@/lib/hooks/use-property';
@@ -16,6 +17,7 @@ export function BikeSheet({ bikeId }: { bikeId?: string }): ReactElement {
   const rules = useRules();
   const id = useRecordId(bikeId);
   const bike = useBike(bikeId);
+  const isManager = useIsManager();
   const saveBike = useSaveBike();
   const form = useActionForm({
     schema: z.object({
@@ -47,7 +49,7 @@ export function BikeSheet({ bikeId }: { bikeId?: string }): ReactElement {
         <TextField label={t('bikes.plate')} autoCapitalize="characters" {...form.bind('plate')} />
         <TextField label={t('bikes.model')} autoCapitalize="words" {...form.bind('model')} />
       </FieldPair>
-      <MoneyField label={t('bikes.dailyRate')} testID="amount" {...form.bind('dailyRate')} />
+      {isManager && <MoneyField label={t('bikes.dailyRate')} testID="amount" {...form.bind('dailyRate')} />}
       <CheckField
         label={t('bikes.inMaintenance')}
         hint={t('bikes.inMaintenanceHint')}

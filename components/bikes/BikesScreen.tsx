@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AccountRow, openFolio } from '@/components/folio/AccountRow';
+import { AccountRow } from '@/components/folio/AccountRow';
 import { Caption } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,39 +10,30 @@ import { CardRow } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
 import { ActionSheet, type SheetAction } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { joinDetails, type Words } from '@/lib/documents/wording';
+import { joinDetails } from '@/lib/documents/wording';
 import type { Bike, BikeRental } from '@/lib/domain/records/bikes';
-import { useBike, useFleet } from '@/lib/hooks/use-bikes';
+import { useFleet, usePlate } from '@/lib/hooks/use-bikes';
 import { useNow } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 import type { Tone } from '@/lib/theme/colors';
 import { bikeDetails } from './bike-details';
 import { BikeSheet } from './BikeSheet';
-import { ReturnSheet } from './ReturnSheet';
+import { openRentalMenu, rentalActions } from './RentalMenu';
 
 const STATUS_TONES: Record<Bike['status'], Tone> = { available: 'green', rented: 'blue', maintenance: 'amber' };
 
-const rentalActions = ({ t }: Words, rental: BikeRental): SheetAction[] => [
-  {
-    icon: 'keyboard-return',
-    tone: 'brand',
-    title: t('bikes.return.open'),
-    onPress: () => openSheet(<ReturnSheet rental={rental} />),
-  },
-  { icon: 'receipt-text-outline', title: t('bikes.return.folio'), onPress: () => openFolio(rental.id) },
-];
-
-function RentalRow({ rental }: { rental: BikeRental }): ReactElement {
-  const words = useWords();
-  const { t, format } = words;
+function RentalRow({ rental, isBooked }: { rental: BikeRental; isBooked?: boolean }): ReactElement {
+  const { t, format } = useWords();
   const now = useNow();
-  const plate = useBike(rental.bikeId)?.plate ?? t('bikes.unknown');
-  const { plannedEnd } = rental;
+  const { start, plannedEnd } = rental;
+  const when = isBooked
+    ? t('bikes.starts', { when: format.moment(start) })
+    : plannedEnd && t('bikes.dueBack', { when: format.moment(plannedEnd) });
   return (
     <AccountRow
       folioId={rental.id}
-      details={joinDetails(plate, plannedEnd && t('bikes.dueBack', { when: format.moment(plannedEnd) }))}
-      onPress={() => openSheet(<ActionSheet icon="motorbike" title={plate} actions={rentalActions(words, rental)} />)}
+      details={joinDetails(usePlate(rental), when)}
+      onPress={() => openRentalMenu(rental)}
     >
       {plannedEnd !== undefined && plannedEnd < now && (
         <Text variant="label" tone="red">
@@ -59,13 +50,13 @@ function BikeRow({ bike, rental }: { bike: Bike; rental: BikeRental | undefined 
   const { id, plate, status } = bike;
   const details = bikeDetails(words, bike);
   const actions: (SheetAction | false)[] = [
-    status === 'available' && {
+    ...rentalActions(words, rental),
+    status !== 'maintenance' && {
       icon: 'key-outline',
       tone: 'brand',
-      title: t('bikes.rent.open'),
+      title: t(rental ? 'bikes.rent.later' : 'bikes.rent.open'),
       onPress: () => router.push({ pathname: '/bikes/rent', params: { bikeId: id } }),
     },
-    ...(rental ? rentalActions(words, rental) : []),
     { icon: 'pencil-outline', title: t('bikes.edit'), onPress: () => openSheet(<BikeSheet bikeId={id} />) },
   ];
   return (
@@ -83,9 +74,9 @@ function BikeRow({ bike, rental }: { bike: Bike; rental: BikeRental | undefined 
 
 export function BikesScreen(): ReactElement {
   const { t } = useWords();
-  const { bikes, out, unsettledIds } = useFleet();
+  const { bikes, out, booked, unsettledIds } = useFleet();
   const rentalsOf = ({ id }: Bike): BikeRental[] => out.filter(({ bikeId }) => bikeId === id);
-  const add = { label: t('bikes.add'), onPress: () => openSheet(<BikeSheet />) };
+  const add = { label: t('bikes.add'), managerOnly: true, onPress: () => openSheet(<BikeSheet />) };
   return (
     <ListScreen
       title={t('bikes.title')}
@@ -96,7 +87,7 @@ export function BikesScreen(): ReactElement {
       }
       renderItem={(bike) => <BikeRow bike={bike} rental={rentalsOf(bike)[0]} />}
     >
-      {out.length + unsettledIds.length > 0 && (
+      {out.length + booked.length + unsettledIds.length > 0 && (
         <>
           {bikes
             .filter((bike) => rentalsOf(bike).length > 1)
@@ -106,6 +97,10 @@ export function BikesScreen(): ReactElement {
           {out.length > 0 && <Caption>{t('bikes.groups.out')}</Caption>}
           {out.map((rental) => (
             <RentalRow key={rental.id} rental={rental} />
+          ))}
+          {booked.length > 0 && <Caption>{t('bikes.groups.booked')}</Caption>}
+          {booked.map((rental) => (
+            <RentalRow key={rental.id} rental={rental} isBooked />
           ))}
           {unsettledIds.length > 0 && <Caption>{t('bikes.groups.unsettled')}</Caption>}
           {unsettledIds.map((id) => (

@@ -34,12 +34,15 @@ export function AccountRow({ folioId, byPlace, children, ...row }: AccountRowPro
   return (
     <CardRow
       initials={initialsOf(name)}
-      icon={byPlace ? LINE_EMBLEMS[account.rental ? 'bike' : 'room'].icon : undefined}
+      icon={
+        byPlace ? LINE_EMBLEMS[account.rental ? 'bike' : account.isOpening ? 'opening_debt' : 'room'].icon : undefined
+      }
       title={byPlace ? place : name}
       details={joinDetails(
         !byPlace && place,
         periodText(words, account),
         account.stay && t(`stays.status.${account.stay.status}`),
+        account.rental?.cancelled && t('stays.status.cancelled'),
       )}
       trailing={<Balance balance={account.folio.balance} standing={account.standing} />}
       onPress={() => openFolio(folioId)}
@@ -47,6 +50,11 @@ export function AccountRow({ folioId, byPlace, children, ...row }: AccountRowPro
       {...row}
     >
       {children}
+      {account.folio.security > 0 && (byPlace ?? account.rental) && (
+        <Text variant="caption" tone="blue">
+          {t('folio.security.held', { amount: words.format.money(account.folio.security) })}
+        </Text>
+      )}
       {needsReview(account) && (
         <Text variant="label" tone="red">
           {t('folio.needsReview')}

@@ -1,20 +1,21 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { ChoiceField } from '@/components/forms/ChoiceField';
+import { Collapsed } from '@/components/forms/Collapsed';
 import { Field, FieldPair } from '@/components/forms/Field';
 import { MoneyField, NumberField, TextField } from '@/components/forms/TextField';
-import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Layout';
-import { closeSheet } from '@/components/ui/overlays';
 import { outcomeSentence } from '@/lib/documents/line-wording';
 import { joinDetails } from '@/lib/documents/wording';
+import type { Charge } from '@/lib/domain/records/ledger';
+import { useHasFeature } from '@/lib/hooks/use-access';
 import { useRecordId } from '@/lib/hooks/use-action';
-import { useAccount, useAddCharge, useRecentCharges } from '@/lib/hooks/use-folios';
+import { useAccount, useAddCharge, useRecentCharges, useUsualTax } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { FolioSheet } from './FolioSheet';
-import { useSavedToast } from './use-saved-toast';
+import { useMoneyForm } from './use-money-form';
 
 const KINDS = ['extra', 'service'] as const;
 
@@ -25,48 +26,50 @@ export function ChargeSheet({ folioId }: { folioId: string }): ReactElement {
   const account = useAccount(folioId);
   const recent = useRecentCharges();
   const line = { id: useRecordId(), folioId };
-  const addCharge = useAddCharge();
-  const announce = useSavedToast();
+  const usual = useUsualTax();
+  const hasTaxes = useHasFeature('taxSettings');
+  const usualRate = format.decimal(usual.taxRate);
+  const [hasOwnTax, setHasOwnTax] = useState(false);
 
-  const form = useActionForm({
-    schema: z.object({
-      kind: rules.choice(KINDS),
-      description: rules.optionalText,
-      qty: rules.quantity,
-      unitPrice: rules.money,
-    }),
-    defaults: { kind: 'extra', description: '', qty: '1', unitPrice: '' },
-    async save(values) {
-      const posted = await addCharge.run({ ...values, ...line });
-      closeSheet();
-      announce(posted, { message: (amount) => t('folio.charge.done', { amount }) });
-    },
+  const { form, result, frame } = useMoneyForm({
+    action: useAddCharge(),
+    schema: z
+      .object({
+        kind: rules.choice(KINDS),
+        description: rules.optionalText,
+        qty: rules.quantity,
+        unitPrice: rules.money,
+        taxRate: rules.percent,
+        taxIncluded: z.boolean(),
+      })
+      .transform((charge) => ({ ...charge, ...line })),
+    defaults: { kind: 'extra', description: '', qty: '1', unitPrice: '', ...usual, taxRate: usualRate },
+    done: (amount) => t('folio.charge.done', { amount }),
   });
 
-  const { result } = addCharge.preview(form.read && { ...form.read, ...line });
+  function repeat({ kind, description, unitPrice, taxRate, taxIncluded }: Charge): void {
+    const tax = { taxRate: format.decimal(taxRate), taxIncluded: taxRate > 0 ? taxIncluded : usual.taxIncluded };
+    form.fill({ kind: kind === 'service' ? kind : 'extra', description, unitPrice: format.typed(unitPrice), ...tax });
+    if (taxRate !== usual.taxRate || tax.taxIncluded !== usual.taxIncluded) setHasOwnTax(true);
+  }
+
   return (
     <FolioSheet
       icon="basket-plus-outline"
       title={t('folio.charge.open')}
       account={account}
-      form={form}
+      {...frame}
       sentence={result && outcomeSentence(words, result)}
       saveLabel={result && t('folio.charge.save', { amount: format.money(result.amount ?? 0) })}
     >
       {recent.length > 0 && (
         <Field label={t('folio.charge.recent')}>
           <Inline wrap gap="xs">
-            {recent.map(({ id, kind, description, unitPrice }) => (
+            {recent.map((charge) => (
               <Chip
-                key={id}
-                label={joinDetails(description, format.money(unitPrice))}
-                onPress={() =>
-                  form.fill({
-                    kind: kind === 'service' ? kind : 'extra',
-                    description,
-                    unitPrice: format.typed(unitPrice),
-                  })
-                }
+                key={charge.id}
+                label={joinDetails(charge.description, format.money(charge.unitPrice))}
+                onPress={() => repeat(charge)}
               />
             ))}
           </Inline>
@@ -82,6 +85,15 @@ export function ChargeSheet({ folioId }: { folioId: string }): ReactElement {
         options={KINDS.map((value) => ({ value, label: t(`folio.kind.${value}`) }))}
         {...form.bind('kind')}
       />
+      {(hasTaxes || usual.taxRate > 0 || hasOwnTax) && (
+        <Collapsed label={t('folio.charge.ownTax')} open={hasOwnTax}>
+          <NumberField
+            label={t('folio.charge.taxRate')}
+            hint={t(form.values.taxIncluded ? 'folio.charge.taxIncluded' : 'folio.charge.taxOnTop')}
+            {...form.bind('taxRate')}
+          />
+        </Collapsed>
+      )}
     </FolioSheet>
   );
 }

@@ -1,64 +1,62 @@
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { ChoiceField } from '@/components/forms/ChoiceField';
-import { MoneyField, NumberField, TextField } from '@/components/forms/TextField';
-import { useActionForm } from '@/components/forms/use-action-form';
+import { MoneyField, NumberField } from '@/components/forms/TextField';
 import { useRules } from '@/components/forms/use-rules';
-import { closeSheet } from '@/components/ui/overlays';
-import type { DiscountInput } from '@/lib/actions/charges';
-import { lineTitle, outcomeSentence } from '@/lib/documents/line-wording';
+import { lineTitle, standingSentence } from '@/lib/documents/line-wording';
+import { joinSentences } from '@/lib/documents/money-sentences';
+import { WHOLE_ROOM } from '@/lib/domain/folio/discounts';
 import type { BillingLine } from '@/lib/domain/folio/lines';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useAccount, useAddDiscount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { FolioSheet } from './FolioSheet';
 import { LINE_EMBLEMS } from './looks';
-import { useSavedToast } from './use-saved-toast';
+import { ReasonField } from './MoneyFields';
+import { useMoneyForm } from './use-money-form';
 
 const MODES = ['amount', 'percent'] as const;
 
-export function DiscountSheet({ charge }: { charge: BillingLine }): ReactElement {
+/** Without a charge, it is on the whole stay's room. */
+export function DiscountSheet({ folioId, charge }: { folioId: string; charge?: BillingLine }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
-  const account = useAccount(charge.folioId);
+  const account = useAccount(folioId);
   const id = useRecordId();
-  const addDiscount = useAddDiscount();
-  const announce = useSavedToast();
   const [mode, setMode] = useState<(typeof MODES)[number]>('amount');
+  const isWholeRoom = !charge || (charge.type === 'room' && !charge.month);
 
-  const form = useActionForm({
+  const { form, result, frame } = useMoneyForm({
+    action: useAddDiscount(),
     schema: z
-      .object({ amount: mode === 'amount' ? rules.positiveMoney : rules.percent, description: rules.optionalText })
-      .transform(({ amount, description }): DiscountInput => {
-        const saving = mode === 'amount' ? { amount } : { percent: amount };
-        return { id, folioId: account.id, chargeId: charge.id, saving, reason: description };
-      }),
-    defaults: { amount: '', description: '' },
-    async save(input) {
-      const posted = await addDiscount.run(input);
-      closeSheet();
-      announce(posted, { message: (amount) => t('folio.discount.done', { amount }) });
-    },
+      .object({ amount: mode === 'amount' ? rules.positiveMoney : rules.percent, reason: rules.optionalText })
+      .transform(({ amount, reason }) => ({
+        ...{ id, folioId, reason, chargeId: charge?.id ?? WHOLE_ROOM },
+        saving: mode === 'amount' ? { amount } : { percent: amount },
+      })),
+    defaults: { amount: '', reason: '' },
+    done: (amount) => t('folio.discount.done', { amount }),
   });
 
-  const { result } = addDiscount.preview(form.read);
-  const saving = {
-    ...form.bind('amount'),
-    testID: 'amount',
-  };
+  const saving = { ...form.bind('amount'), testID: 'amount' };
   return (
     <FolioSheet
       {...LINE_EMBLEMS.discount}
-      title={t('folio.label.discountOn', { charge: lineTitle(words, charge) })}
+      {...frame}
+      title={
+        isWholeRoom ? t('folio.label.roomDiscount') : t('folio.label.discountOn', { charge: lineTitle(words, charge) })
+      }
       account={account}
-      form={form}
-      sentence={result && outcomeSentence(words, result)}
+      sentence={
+        result &&
+        joinSentences(isWholeRoom && t(`folio.discount.follows.${mode}`), standingSentence(words, result.account))
+      }
       saveLabel={result && t('folio.discount.save', { amount: format.money(result.amount ?? 0) })}
     >
       <ChoiceField
         label={t('folio.discount.as')}
-        options={MODES.map((value) => ({ value, label: t(`folio.discount.modes.${value}`) }))}
+        options={MODES.map((value) => ({ value, label: t(`folio.discount.modes.${value}`), testID: `as-${value}` }))}
         value={mode}
         onChange={setMode}
       />
@@ -67,7 +65,7 @@ export function DiscountSheet({ charge }: { charge: BillingLine }): ReactElement
       ) : (
         <NumberField label={`${t('folio.discount.saves')} (%)`} {...saving} />
       )}
-      <TextField label={t('folio.discount.reason')} {...form.bind('description')} />
+      <ReasonField {...form.bind('reason')} />
     </FolioSheet>
   );
 }

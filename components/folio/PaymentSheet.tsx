@@ -1,93 +1,140 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
+import { CheckField } from '@/components/forms/ChoiceField';
 import { Collapsed } from '@/components/forms/Collapsed';
-import { DateField } from '@/components/forms/DateField';
-import { MoneyField, TextField } from '@/components/forms/TextField';
-import { useActionForm } from '@/components/forms/use-action-form';
+import { MoneyField } from '@/components/forms/TextField';
 import { useRules } from '@/components/forms/use-rules';
 import { Button } from '@/components/ui/Button';
-import { closeSheet } from '@/components/ui/overlays';
-import { outcomeSentence } from '@/lib/documents/line-wording';
+import { Column } from '@/components/ui/Layout';
+import { FigureRow } from '@/components/ui/Row';
+import type { Paid } from '@/lib/actions/payments';
+import { folioName } from '@/lib/documents/line-wording';
+import { paymentSentence } from '@/lib/documents/money-sentences';
 import { guestName } from '@/lib/documents/wording';
 import { holdsDeposit } from '@/lib/domain/folio/account';
-import { amountDue } from '@/lib/domain/folio/folio';
-import { overpayment } from '@/lib/domain/folio/payment-rules';
+import { overpayment, totalDue, usualOverpayment } from '@/lib/domain/folio/payment-rules';
+import { nextRent } from '@/lib/domain/folio/rent';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
-import { dayOf } from '@/lib/domain/time/calendar';
 import { useRecordId } from '@/lib/hooks/use-action';
-import { useAccount, useRecordPayment, useUsualMethod } from '@/lib/hooks/use-folios';
-import { currentInstant } from '@/lib/hooks/use-now';
+import { useAccount, useAccountReader, useOtherAccounts } from '@/lib/hooks/use-folios';
+import { useRecordPayment, useUsualMethod } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { leaveSheetForFolio } from './AccountRow';
+import { FolioChooser, OpenFolioChooser } from './FolioChooser';
 import { FolioSheet } from './FolioSheet';
 import { LINE_EMBLEMS } from './looks';
-import { MethodField, OVERPAYMENT_CHOICES, OverpaymentField } from './MoneyFields';
-import { useSavedToast } from './use-saved-toast';
+import { MethodField, NoteAndDay, OVERPAYMENT_CHOICES, OverpaymentField } from './MoneyFields';
+import { useMoneyForm } from './use-money-form';
 
 interface PaymentSheetProps {
   folioId: string;
+  /** Starts with all of the guest's debts ticked. */
+  paysAll?: boolean;
   /** For lists whose rows open this sheet, and so have no other way to the folio. */
   linksToFolio?: boolean;
 }
 
+function Split({ parts }: Pick<Paid, 'parts'>): ReactElement {
+  const words = useWords();
+  return (
+    <Column gap="xs" testID="payment-split">
+      {parts.map(({ account, amount }) => (
+        <FigureRow key={account.id} label={folioName(words, account)} value={words.format.money(amount)} />
+      ))}
+    </Column>
+  );
+}
+
 /** The one way to take a deposit or a payment, opened from anywhere. */
-export function PaymentSheet({ folioId, linksToFolio }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({ folioId, paysAll, linksToFolio }: PaymentSheetProps): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
-  const usualMethod = useUsualMethod();
   const account = useAccount(folioId);
-  const line = { id: useRecordId(), folioId };
-  const recordPayment = useRecordPayment();
-  const announce = useSavedToast();
+  const readAccount = useAccountReader();
+  const ownDebts = useOtherAccounts(folioId).filter((other) => totalDue([other]) > 0);
+  const ownIds = ownDebts.map(({ id }) => id);
+  const id = useRecordId();
+  const dueWith = (ids: string[]): number => totalDue([account, ...ids.map(readAccount)]);
+  const suggestion = (ids: string[]): string => format.typed(dueWith(ids) || nextRent(account.folio));
 
-  const form = useActionForm({
-    schema: z.object({
-      amount: rules.positiveMoney,
-      method: rules.choice(PAYMENT_METHODS),
-      overpayment: rules.choice(OVERPAYMENT_CHOICES).optional(),
-      note: rules.optionalNote,
-      day: rules.day.optional(),
-    }),
+  const { form, result, frame } = useMoneyForm({
+    action: useRecordPayment(),
+    schema: z
+      .object({
+        amount: rules.positiveMoney,
+        method: rules.choice(PAYMENT_METHODS),
+        overpayment: rules.choice(OVERPAYMENT_CHOICES).optional(),
+        ticked: z.array(z.string()).optional(),
+        payerKeepsRest: z.boolean(),
+        note: rules.optionalNote,
+        day: rules.day.optional(),
+      })
+      .transform(({ ticked, ...money }) => {
+        // No change can be given on it, so what is over goes to the guest's other debts unless the desk says otherwise.
+        const runsOver = money.method !== 'cash' && overpayment([account], money.amount) > 0;
+        return { ...money, id, folioId, alsoFolioIds: ticked ?? (runsOver ? ownIds : []) };
+      }),
     defaults: {
-      amount: format.typed(amountDue(account.folio) || undefined),
-      method: usualMethod,
+      amount: suggestion(paysAll ? ownIds : []),
+      method: useUsualMethod(),
       overpayment: undefined,
+      ticked: paysAll ? ownIds : undefined,
+      payerKeepsRest: false,
       note: '',
-      // Today until it is changed, also if the sheet is open over midnight.
       day: undefined,
     },
-    async save(values) {
-      const posted = await recordPayment.run({ ...values, ...line });
-      closeSheet();
-      announce(posted, { message: (amount) => t('folio.payment.done', { amount, guest: guestName(words, account) }) });
-    },
+    done: (amount) => t('folio.payment.done', { amount, guest: guestName(words, account) }),
   });
 
-  const { read } = form;
-  const { result } = recordPayment.preview(read && { ...read, ...line });
+  const { read, values } = form;
+  const chosenIds = read?.alsoFolioIds ?? values.ticked ?? [];
+  const chooser = {
+    chosenIds,
+    onToggle(toggled: string, isChosen: boolean): void {
+      const ticked = isChosen ? [...chosenIds, toggled] : chosenIds.filter((each) => each !== toggled);
+      form.fill({ ticked, ...(values.amount === suggestion(chosenIds) && { amount: suggestion(ticked) }) });
+    },
+  };
+  const due = dueWith(chosenIds);
+  const over = read && due > 0 ? read.amount - due : 0;
   const recorded = result ? (result.amount ?? 0) : read?.amount;
-  const day = form.bind('day');
   return (
     <FolioSheet
       {...LINE_EMBLEMS[holdsDeposit(account) ? 'deposit' : 'payment']}
+      {...frame}
       title={t(holdsDeposit(account) ? 'folio.payment.openDeposit' : 'folio.payment.open')}
       account={account}
-      form={form}
-      sentence={result && outcomeSentence(words, result)}
+      sentence={result && read && paymentSentence(words, result, read.method)}
       saveLabel={recorded === undefined ? undefined : t('folio.payment.save', { amount: format.money(recorded) })}
     >
       <MoneyField label={t('common.amount')} testID="amount" onSubmitEditing={form.submit} {...form.bind('amount')} />
-      <OverpaymentField excess={overpayment([account], read?.amount ?? 0)} {...form.bind('overpayment')} />
-      <MethodField {...form.bind('method')} />
-      <Collapsed label={t('folio.noteAndDate')}>
-        <TextField label={t('common.note')} {...form.bind('note')} />
-        <DateField
-          label={t('folio.payment.paidOn')}
-          {...day}
-          value={day.value ?? dayOf(currentInstant(), format.zone)}
+      <OverpaymentField
+        excess={over}
+        {...form.bind('overpayment')}
+        value={values.overpayment ?? usualOverpayment(account, over)}
+        fill={form.fill}
+      />
+      {account.payer !== undefined && over < 0 && (
+        <CheckField
+          label={t('folio.payer.keeps', { payer: account.payer, amount: format.money(-over) })}
+          hint={t('folio.payer.keepsHint')}
+          {...form.bind('payerKeepsRest')}
         />
-      </Collapsed>
+      )}
+      <MethodField {...form.bind('method')} />
+      {ownDebts.length > 0 && <FolioChooser label={t('folio.payment.ownDebts')} accounts={ownDebts} {...chooser} />}
+      <Column gap="xs">
+        <Collapsed label={t('folio.payment.otherRooms')}>
+          <OpenFolioChooser
+            label={t('folio.payment.otherRooms')}
+            offers={(other) => other.id !== folioId && !ownIds.includes(other.id) && totalDue([other]) > 0}
+            {...chooser}
+          />
+        </Collapsed>
+        {result && result.parts.length > 1 && <Split parts={result.parts} />}
+        <NoteAndDay note={form.bind('note')} day={form.bind('day')} />
+      </Column>
       {linksToFolio && <Button label={t('payments.openFolio')} onPress={() => leaveSheetForFolio(folioId)} />}
     </FolioSheet>
   );

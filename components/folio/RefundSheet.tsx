@@ -1,69 +1,84 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { CheckField } from '@/components/forms/ChoiceField';
+import { ChoiceField } from '@/components/forms/ChoiceField';
 import { Collapsed } from '@/components/forms/Collapsed';
-import { MoneyField, TextField } from '@/components/forms/TextField';
-import { useActionForm } from '@/components/forms/use-action-form';
+import { MoneyField } from '@/components/forms/TextField';
 import { useRules } from '@/components/forms/use-rules';
-import { closeSheet } from '@/components/ui/overlays';
-import { outcomeSentence } from '@/lib/documents/line-wording';
-import { BILLED_ROOM } from '@/lib/domain/folio/discounts';
-import { debtAddedByRefund, refundable, suggestedRefund, waysBack } from '@/lib/domain/folio/refunds';
+import type { RefundInput } from '@/lib/actions/refunds';
+import { lineTitle, standingSentence } from '@/lib/documents/line-wording';
+import { joinSentences, refundSentence } from '@/lib/documents/money-sentences';
+import { joinDetails } from '@/lib/documents/wording';
+import { holdsDeposit } from '@/lib/domain/folio/account';
+import type { ChargeLine } from '@/lib/domain/folio/lines';
+import { debtAddedByRefund, refundable, refundNeedsPurpose } from '@/lib/domain/folio/refunds';
+import { suggestedRefund, waysBack } from '@/lib/domain/folio/refunds';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
 import { useRecordId } from '@/lib/hooks/use-action';
-import { useAccount, useRecordRefund } from '@/lib/hooks/use-folios';
+import { useAccount, useRecordRefund, useReducibles } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { FolioSheet } from './FolioSheet';
 import { LINE_EMBLEMS } from './looks';
-import { MethodField } from './MoneyFields';
-import { useSavedToast } from './use-saved-toast';
+import { ReasonField, WayBackField } from './MoneyFields';
+import { useMoneyForm } from './use-money-form';
 
-export function RefundSheet({ folioId }: { folioId: string }): ReactElement {
+const PAY_AGAIN = 'payAgain';
+
+/** An older charge is refunded from its own line. */
+const LATEST_CHARGES = 6;
+
+export function RefundSheet({ folioId, charge }: { folioId: string; charge?: ChargeLine }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
   const account = useAccount(folioId);
   const { folio } = account;
-  const line = { id: useRecordId(), folioId };
-  const recordRefund = useRecordRefund();
-  const announce = useSavedToast();
+  const id = useRecordId();
+  const purposes = useReducibles(folioId).filter(
+    (each, index, all) => !each.charge || each.id === charge?.id || index >= all.length - LATEST_CHARGES,
+  );
 
-  const form = useActionForm({
+  const { form, result, frame } = useMoneyForm({
+    action: useRecordRefund(),
     schema: z
       .object({
         amount: rules.positiveMoney,
-        method: rules.choice(PAYMENT_METHODS),
-        reduceBill: z.boolean(),
-        note: rules.optionalNote,
+        method: rules.choice(PAYMENT_METHODS).optional(),
+        purpose: z.string().optional(),
+        reason: rules.optionalText,
       })
-      .transform(({ reduceBill, note, ...money }) => ({
-        ...money,
-        reason: note,
-        purpose: reduceBill ? { chargeId: BILLED_ROOM } : ('payAgain' as const),
+      .transform(({ purpose, ...money }): RefundInput => ({
+        ...{ ...money, id, folioId },
+        purpose: purpose === PAY_AGAIN || purpose === undefined ? purpose : { chargeId: purpose },
       })),
     defaults: {
-      amount: format.typed(suggestedRefund(folio) || undefined),
-      method: waysBack(folio, 'refundable', 1)[0]?.method ?? 'cash',
-      reduceBill: false,
-      note: '',
+      amount: format.typed(
+        (charge ? Math.min(charge.left.total, refundable(folio)) : suggestedRefund(folio)) || undefined,
+      ),
+      method: undefined,
+      purpose: charge?.id,
+      reason: '',
     },
-    async save(values) {
-      const posted = await recordRefund.run({ ...values, ...line });
-      closeSheet();
-      announce(posted, { message: (amount) => t('folio.refund.done', { amount }) });
-    },
+    done: (amount) => t('folio.refund.done', { amount }),
   });
 
-  const { read } = form;
-  const { result } = recordRefund.preview(read && { ...read, ...line });
-  const owedAgain = read && result ? debtAddedByRefund(folio, read.amount) : 0;
+  const { read, values } = form;
+  const amount = Math.min(read?.amount ?? 0, refundable(folio));
+  const beyondCredit = holdsDeposit(account) ? 0 : debtAddedByRefund(folio, amount);
+  const reduced = result ? folio.billed - result.account.folio.billed : 0;
   return (
     <FolioSheet
       {...LINE_EMBLEMS.refund}
+      {...frame}
       title={t('folio.refund.open')}
       account={account}
-      form={form}
-      sentence={result && outcomeSentence(words, result)}
+      sentence={
+        result &&
+        joinSentences(
+          refundSentence(words, result.ways),
+          reduced > 0 && t('folio.refund.reduces', { amount: format.figure(reduced) }),
+          standingSentence(words, result.account),
+        )
+      }
       saveLabel={read && t('folio.refund.save', { amount: format.money(read.amount) })}
     >
       <MoneyField
@@ -72,16 +87,26 @@ export function RefundSheet({ folioId }: { folioId: string }): ReactElement {
         testID="amount"
         {...form.bind('amount')}
       />
-      <MethodField {...form.bind('method')} />
-      {owedAgain > 0 && (
-        <CheckField
-          label={t('folio.refund.reduce', { amount: format.money(owedAgain) })}
-          hint={t('folio.refund.reduceHint')}
-          {...form.bind('reduceBill')}
+      {beyondCredit > 0 && (
+        <ChoiceField
+          label={t('folio.refund.purpose')}
+          options={[
+            ...purposes.map((each) => ({
+              value: each.id,
+              label: joinDetails(
+                each.charge ? lineTitle(words, each.charge) : t('folio.kind.room'),
+                format.money(each.left),
+              ),
+            })),
+            { value: PAY_AGAIN, label: t('folio.refund.payAgain') },
+          ]}
+          {...form.bind('purpose')}
+          value={values.purpose ?? (refundNeedsPurpose(account, amount) ? undefined : PAY_AGAIN)}
         />
       )}
-      <Collapsed label={t('folio.addNote')}>
-        <TextField label={t('common.note')} {...form.bind('note')} />
+      <WayBackField ways={waysBack(folio, 'refundable', amount || 1)} {...form.bind('method')} />
+      <Collapsed label={t('folio.addNote')} open={beyondCredit > 0}>
+        <ReasonField {...form.bind('reason')} />
       </Collapsed>
     </FolioSheet>
   );

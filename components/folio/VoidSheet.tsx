@@ -1,61 +1,55 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { TextField } from '@/components/forms/TextField';
-import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
-import { Chips } from '@/components/ui/Chip';
-import { closeSheet, showToast } from '@/components/ui/overlays';
 import { FigureRow } from '@/components/ui/Row';
 import { useFailureText } from '@/components/ui/use-failure';
-import { lineTitle, outcomeSentence } from '@/lib/documents/line-wording';
+import { lineTitle, standingSentence } from '@/lib/documents/line-wording';
+import { joinSentences } from '@/lib/documents/money-sentences';
 import { sizeOf, type FolioLine } from '@/lib/domain/folio/lines';
-import { useAccount, useVoidLine } from '@/lib/hooks/use-folios';
+import { sumOf } from '@/lib/domain/money/arithmetic';
+import { useAccount, useReceiptParts, useVoidLine } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { FolioSheet } from './FolioSheet';
-
-const COMMON_REASONS = ['amount', 'guest', 'twice'] as const;
+import { MistakeField } from './MoneyFields';
+import { useMoneyForm } from './use-money-form';
 
 export function VoidSheet({ line }: { line: FolioLine }): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const rules = useRules();
   const failureText = useFailureText();
-  const account = useAccount(line.folioId);
-  const voidLine = useVoidLine();
-  const target = { folioId: account.id, lineId: line.id };
-
-  const form = useActionForm({
-    schema: z.object({ reason: rules.optionalText }),
+  const { folioId } = line;
+  const parts = useReceiptParts(folioId, line.id);
+  const { form, result, refusal, frame } = useMoneyForm({
+    action: useVoidLine(),
+    schema: z
+      .object({ reason: useRules().optionalText })
+      .transform(({ reason }) => ({ folioId, lineId: line.id, reason })),
     defaults: { reason: '' },
-    async save({ reason }) {
-      await voidLine.run({ ...target, reason });
-      closeSheet();
-      showToast({ message: t('folio.void.done') });
-    },
+    done: () => t('folio.void.done'),
   });
 
-  // The result does not depend on the reason, so it shows before one is given.
-  const { result, refusal } = voidLine.preview({ ...target, reason: line.id });
-  const reasons = COMMON_REASONS.map((key) => t(`folio.void.reasons.${key}`)).map((label) => ({ label, value: label }));
-  const amount = format.money(sizeOf(line));
+  const isSplit = parts.length > 1;
+  const amount = format.money(isSplit ? sumOf(parts, sizeOf) : sizeOf(line));
   return (
     <FolioSheet
       icon="cancel"
       tone="red"
+      {...frame}
       title={t('folio.void.open')}
-      account={account}
-      form={form}
-      sentence={result ? outcomeSentence(words, result) : failureText(refusal)}
+      account={useAccount(folioId)}
+      sentence={
+        result
+          ? joinSentences(isSplit && t('folio.void.allParts'), standingSentence(words, result.account))
+          : refusal && failureText(refusal)
+      }
       saveTone="red"
       saveLabel={t('folio.void.save', { amount })}
     >
       <FigureRow strong label={lineTitle(words, line)} value={amount} />
-      <TextField
-        label={t('folio.void.reason')}
+      <MistakeField
         hint={t(line.type === 'payment' ? 'folio.void.paymentHint' : 'folio.void.hint')}
         {...form.bind('reason')}
       />
-      <Chips label={t('folio.void.common')} options={reasons} {...form.bind('reason')} />
     </FolioSheet>
   );
 }

@@ -1,10 +1,9 @@
 import { showToast, type Toast } from '@/components/ui/overlays';
 import { useAttempt } from '@/components/ui/use-failure';
 import type { Posted } from '@/lib/actions/posting';
-import { postedLine } from '@/lib/documents/line-wording';
 import { UNDO_WINDOW_MS, useUndoEntry } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
-import { useShareReceipt } from '@/lib/hooks/use-receipts';
+import { useFindPayment, useShareReceipt } from '@/lib/hooks/use-receipts';
 
 interface Announcement {
   /** The message, given the amount of the line that was posted. */
@@ -19,18 +18,19 @@ export function useSavedToast(): (posted: Posted, announcement: Announcement) =>
   const attempt = useAttempt();
   const undoEntry = useUndoEntry();
   const shareReceipt = useShareReceipt();
+  const findPayment = useFindPayment();
 
   return (posted, announcement) => {
     const { undoId } = posted;
-    const line = postedLine(posted);
+    const payment = findPayment(posted.lineId);
     const { message, undo = undoId && (() => undoEntry.run({ undoId })) } = announcement;
     const actions: Toast['actions'] = [];
     if (undo) {
       const undoAndSay = (): Promise<void> => undo().then(() => showToast({ message: t('common.undone') }));
       actions.push({ label: t('common.undo'), onPress: () => attempt(undoAndSay) });
     }
-    if (line?.type === 'payment') {
-      actions.push({ label: t('receipt.open'), onPress: () => attempt(() => shareReceipt(line.record)) });
+    if (payment) {
+      actions.push({ label: t('receipt.open'), onPress: () => attempt(() => shareReceipt(payment)) });
     }
     const durationMs = actions.length > 0 ? UNDO_WINDOW_MS : undefined;
     showToast({ message: message(format.money(posted.amount ?? 0)), actions, durationMs });

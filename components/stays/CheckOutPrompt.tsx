@@ -1,104 +1,115 @@
-import { useState, type ReactElement } from 'react';
-import { z } from 'zod';
+import type { ReactElement } from 'react';
 import { FolioWarnings } from '@/components/folio/Balance';
-import { FolioTotals } from '@/components/folio/FolioTotals';
-import { MethodField, OVERPAYMENT_CHOICES, OverpaymentField } from '@/components/folio/MoneyFields';
-import { ChoiceField } from '@/components/forms/ChoiceField';
-import { FormOutcome } from '@/components/forms/FormFrame';
+import { STANDING_TONES } from '@/components/folio/looks';
+import {
+  MethodField,
+  OverpaymentField,
+  ReasonField,
+  SecurityField,
+  WayBackField,
+} from '@/components/folio/MoneyFields';
+import { CheckField } from '@/components/forms/ChoiceField';
+import { SaveBar } from '@/components/forms/FormFrame';
 import { MoneyField } from '@/components/forms/TextField';
-import { useActionForm } from '@/components/forms/use-action-form';
-import { useRules } from '@/components/forms/use-rules';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Notice } from '@/components/ui/Notice';
-import { closeDialog } from '@/components/ui/overlays';
-import type { CheckOutInput } from '@/lib/actions/check-out';
-import { outcomeSentence } from '@/lib/documents/line-wording';
-import { guestName } from '@/lib/documents/wording';
-import { overpayment } from '@/lib/domain/folio/payment-rules';
+import { Inline } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import type { CheckedOut } from '@/lib/actions/check-out';
+import type { CheckOutTerms } from '@/lib/actions/check-out-terms';
+import { standingSentence } from '@/lib/documents/line-wording';
+import { joinSentences, recordSentence, refundSentence, securitySentence } from '@/lib/documents/money-sentences';
+import { guestName, type Words } from '@/lib/documents/wording';
+import type { Account } from '@/lib/domain/folio/account';
+import { amountDue } from '@/lib/domain/folio/folio';
 import { waysBack } from '@/lib/domain/folio/refunds';
-import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
-import type { Stay } from '@/lib/domain/records/stays';
-import type { CheckOutTerms, PriceBasis } from '@/lib/actions/check-out-terms';
-import { useAccount, useUsualMethod } from '@/lib/hooks/use-folios';
+import { sumOf } from '@/lib/domain/money/arithmetic';
+import type { PaymentMethod } from '@/lib/domain/records/ledger';
+import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
-import { useCheckOut, useCheckOutTerms } from '@/lib/hooks/use-stays';
-
-interface CheckOutPromptProps {
-  stay: Stay;
-  /** Checks out, and says so. */
-  commit(input: CheckOutInput): Promise<void>;
-}
+import { useCheckOutTerms } from '@/lib/hooks/use-stays';
+import { DepartureField, OpenRentals, PayerParts, PriceChoice } from './CheckOutParts';
+import { useCheckOutForm, type CheckOutForm, type CheckOutProps } from './use-check-out-form';
 
 /** Settles the time used, the money and the check-out in one dialog and one commit. */
-export function CheckOutPrompt(props: CheckOutPromptProps): ReactElement | undefined {
+export function CheckOutPrompt(props: CheckOutProps): ReactElement | undefined {
   // From the live folio, since a sync can change it while the prompt is open.
-  const terms = useCheckOutTerms()({ stayId: useAccount(props.stay.id).id }).result;
-  return terms && <Prompt {...props} terms={terms} />;
+  const termsNow = useCheckOutTerms()({ stayId: useAccount(props.stay.id).id }).result;
+  return termsNow && <Prompt {...props} termsNow={termsNow} />;
 }
 
-function Prompt({ stay, commit, terms }: CheckOutPromptProps & { terms: CheckOutTerms }): ReactElement {
+function sentenceOf(words: Words, result: CheckedOut, method: PaymentMethod): string {
+  const { t, format } = words;
+  const { amount, creditUsed, refunded, letGo } = result;
+  return joinSentences(
+    creditUsed > 0 && t('checkOut.usesCredit', { amount: format.figure(creditUsed) }),
+    securitySentence(words, result.security),
+    refundSentence(words, refunded) || (!!amount && recordSentence(words, { amount, method })),
+    letGo > 0 && t('checkOut.letsGo', { amount: format.figure(letGo) }),
+    standingSentence(words, result.account),
+  );
+}
+
+function mainLabel({ t, format }: Words, { direction, result, form }: CheckOutForm): string {
+  const amount = result ? result.amount : form.read?.amount;
+  const returned = sumOf(result?.security.returned ?? [], (way) => way.amount);
+  if (direction && amount) return t(`checkOut.${direction}.settle`, { amount: format.money(amount) });
+  if (returned > 0) return t('checkOut.returnSecurity', { amount: format.money(returned) });
+  if (result?.letGo) return t('checkOut.letGoOnly', { amount: format.money(result.letGo) });
+  return t(direction ? `checkOut.${direction}.blank` : 'checkOut.open');
+}
+
+function Bill({ account: { folio, standing } }: { account: Account }): ReactElement {
+  const { t, format } = useWords();
+  return (
+    <Inline spread wrap testID="folio-total">
+      <Text variant="strong">{t(`folio.standing.${standing}`)}</Text>
+      <Text variant="figure" tone={STANDING_TONES[standing]} figures>
+        {format.money(Math.abs(folio.balance))}
+      </Text>
+    </Inline>
+  );
+}
+
+function MoneyNow({ form, direction, account, rest, suggested }: CheckOutForm): ReactElement | null {
+  const { t, format } = useWords();
+  if (!direction) return null;
+  const { read, values } = form;
+  const amount = read?.amount ?? 0;
+  const unpaid = read ? rest - amount : 0;
+  return (
+    <>
+      <MoneyField
+        label={t(`checkOut.${direction}.amount`)}
+        testID="amount"
+        {...form.bind('amount')}
+        value={values.amount ?? suggested.amount}
+      />
+      {direction === 'refund' ? (
+        <WayBackField narrow ways={waysBack(account.folio, 'refundable', amount || 1)} {...form.bind('method')} />
+      ) : (
+        <>
+          <OverpaymentField excess={-unpaid} {...form.bind('overpayment')} fill={form.fill} />
+          {read?.amount !== 0 && (
+            <MethodField narrow {...form.bind('method')} value={values.method ?? suggested.method} />
+          )}
+          {unpaid > 0 && (
+            <CheckField label={t('checkOut.letGo', { amount: format.money(unpaid) })} {...form.bind('letGo')} />
+          )}
+          {unpaid > 0 && values.letGo && <ReasonField {...form.bind('reason')} />}
+        </>
+      )}
+    </>
+  );
+}
+
+function Prompt(props: CheckOutProps & { termsNow: CheckOutTerms }): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const rules = useRules();
-  const usualMethod = useUsualMethod();
-  const checkOut = useCheckOut();
-  const [chosen, setChosen] = useState<PriceBasis>();
-  const basis = chosen ?? terms.suggested;
-  const { account } = terms[basis ?? 'booked'] ?? terms.booked;
-  const bikesOut = terms.openRentals.filter(({ rental }) => !rental?.end);
-  const { balance } = account.folio;
-  const direction = !basis || balance === 0 ? undefined : balance > 0 ? 'payment' : 'refund';
-
-  // Until the desk types its own, the amount and the method follow the balance.
-  const suggested = {
-    amount: format.typed(Math.abs(balance)),
-    method: direction === 'refund' ? (waysBack(account.folio, 'refundable', 1)[0]?.method ?? 'cash') : usualMethod,
-  };
-  const asItStands: CheckOutInput = { stayId: stay.id, basis, shownBalance: balance };
-  const finish = async (input: CheckOutInput): Promise<void> => {
-    await commit(input);
-    closeDialog();
-  };
-  const form = useActionForm({
-    schema: z.object({
-      amount: z.string().default(suggested.amount).pipe(rules.positiveMoney),
-      method: rules.choice(PAYMENT_METHODS).default(suggested.method),
-      overpayment: rules.choice(OVERPAYMENT_CHOICES).optional(),
-    }),
-    defaults: { amount: undefined, method: undefined, overpayment: undefined },
-    save: (money) => finish(withMoney(money)),
-  });
-  const withMoney = (money: CheckOutInput['payment']): CheckOutInput =>
-    direction ? { ...asItStands, [direction]: money } : asItStands;
-
-  const { read, values } = form;
-  const { result } = checkOut.preview(direction && read && withMoney(read));
-  const amount = result ? (result.amount ?? 0) : read?.amount;
-  const leaveAsItStands = (): void => form.attempt(() => finish(asItStands));
-
-  const actions = direction ? (
-    <>
-      <Button
-        kind="filled"
-        testID="confirm"
-        label={
-          amount === undefined
-            ? t(`checkOut.${direction}.blank`)
-            : t(`checkOut.${direction}.settle`, { amount: format.money(amount) })
-        }
-        onPress={form.submit}
-      />
-      <Button
-        testID="check-out-unsettled"
-        label={t(`checkOut.${direction}.leave`, { amount: format.money(Math.abs(balance)) })}
-        onPress={leaveAsItStands}
-      />
-    </>
-  ) : (
-    <Button kind="filled" testID="confirm" label={t('checkOut.open')} onPress={leaveAsItStands} />
-  );
-
+  const state = useCheckOutForm(props);
+  const { form, terms, choices, choose, basis, account, rest, direction, result, needsManager } = state;
+  const due = amountDue(account.folio);
+  const credit = Math.min(due, terms.creditElsewhere);
   return (
     <Dialog
       testID="check-out-prompt"
@@ -106,44 +117,47 @@ function Prompt({ stay, commit, terms }: CheckOutPromptProps & { terms: CheckOut
       cancelLabel={t('checkOut.goBack')}
       actions={
         <>
-          <FormOutcome form={form} sentence={result && outcomeSentence(words, result)} />
-          {actions}
+          <SaveBar
+            form={form}
+            testID="confirm"
+            needsManager={needsManager}
+            sentence={result && sentenceOf(words, result, form.values.method ?? state.suggested.method)}
+            saveLabel={mainLabel(words, state)}
+          />
+          {direction && (
+            <Button
+              testID="check-out-unsettled"
+              label={t(`checkOut.${direction}.leave`, { amount: format.money(Math.abs(rest)) })}
+              onPress={state.leaveUnsettled}
+            />
+          )}
         </>
       }
     >
       <FolioWarnings account={account} />
-      {bikesOut.length > 0 && <Notice icon="motorbike" message={t('checkOut.bikeOut', { count: bikesOut.length })} />}
-      {(terms.timing ?? terms.night) && (
-        <ChoiceField
-          label={t(terms.suggested ? 'checkOut.early' : 'checkOut.late')}
-          options={terms.bases.map((value) => ({
-            value,
-            testID: `price-${value}`,
-            label: t(`checkOut.basis.${value}`, {
-              units: t(`stays.units.${stay.rateType}`, { count: (terms[value] ?? terms.booked).units }),
-              amount: format.money((terms[value] ?? terms.booked).roomTotal),
-            }),
-          }))}
-          value={basis}
-          onChange={(value) => {
-            setChosen(value);
-            form.fill({ amount: undefined, overpayment: undefined });
-          }}
-        />
-      )}
-      {basis && <FolioTotals account={account} />}
-      {direction && (
+      <OpenRentals rentals={terms.openRentals} />
+      <PriceChoice stay={props.stay} {...state} />
+      {basis && (
         <>
-          <MoneyField
-            label={t(`checkOut.${direction}.amount`)}
-            testID="amount"
-            {...form.bind('amount')}
-            value={values.amount ?? suggested.amount}
+          <Bill account={account} />
+          <PayerParts parts={(terms[basis] ?? terms.booked).payerParts} />
+          {credit > 0 && (
+            <CheckField
+              label={t('checkOut.useCredit', { amount: format.money(credit) })}
+              value={choices.useCredit}
+              onChange={(useCredit) => choose({ useCredit })}
+            />
+          )}
+          <SecurityField
+            held={account.folio.security}
+            due={choices.useCredit ? due - credit : due}
+            value={choices.security}
+            onChange={(security) => choose({ security })}
           />
-          <OverpaymentField excess={overpayment([account], read?.amount ?? 0)} {...form.bind('overpayment')} />
-          <MethodField narrow {...form.bind('method')} value={values.method ?? suggested.method} />
+          <MoneyNow {...state} />
         </>
       )}
+      <DepartureField {...state} />
     </Dialog>
   );
 }

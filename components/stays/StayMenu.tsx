@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ReturnSheet } from '@/components/bikes/ReturnSheet';
+import { rentalActions } from '@/components/bikes/RentalMenu';
+import { useMoneyActions } from '@/components/folio/use-money-actions';
 import { openSheet } from '@/components/ui/overlays';
 import { ActionSheet } from '@/components/ui/Sheet';
 import { guestName, placeName } from '@/lib/documents/wording';
@@ -19,6 +20,7 @@ export function StayMenu({ account }: { account: Account }): ReactElement {
   const { t } = words;
   const moves = useStayMoves();
   const isManager = useIsManager();
+  const moneyActions = useMoneyActions(account);
   const { id, stay, rental, guest } = account;
   const status = stay?.status;
   const cancel = (as: 'cancelled' | 'no_show') => () => openSheet(<CancelSheet stayId={id} status={as} />);
@@ -28,13 +30,7 @@ export function StayMenu({ account }: { account: Account }): ReactElement {
       title={guestName(words, account)}
       subtitle={placeName(words, account)}
       actions={[
-        rental &&
-          !rental.end && {
-            icon: 'motorbike',
-            tone: 'blue',
-            title: t('bikes.return.open'),
-            onPress: () => openSheet(<ReturnSheet rental={rental} />),
-          },
+        ...rentalActions(words, rental),
         stay &&
           isActive(stay) && {
             icon: 'calendar-edit',
@@ -50,6 +46,7 @@ export function StayMenu({ account }: { account: Account }): ReactElement {
             title: t('stays.moveRoom.title'),
             onPress: () => openSheet(<MoveRoomSheet stay={stay} />),
           },
+        ...moneyActions,
         {
           icon: 'file-document-outline',
           tone: 'brand',

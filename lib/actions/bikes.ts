@@ -1,15 +1,15 @@
-import { bikeStatus, inHouseStays, rentalDays } from '@/lib/domain/bikes/fleet';
+import { hasStarted, inHouseStays, rentalDays, rentalDuring } from '@/lib/domain/bikes/fleet';
 import type { Account } from '@/lib/domain/folio/account';
 import { amountOf, claimKey } from '@/lib/domain/folio/claims';
 import { checkAboveZero, checkLineSize } from '@/lib/domain/folio/payment-rules';
 import { readRental } from '@/lib/domain/folio/rentals';
 import { currentTax } from '@/lib/domain/books/property';
-import type { Bike } from '@/lib/domain/records/bikes';
+import type { Bike, BikeRental } from '@/lib/domain/records/bikes';
 import type { PaymentMethod } from '@/lib/domain/records/ledger';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { foldText, tidyLine } from '@/lib/domain/text/text';
 import type { Instant, Period } from '@/lib/domain/time/calendar';
-import type { Desk } from './desk';
+import { checkApproved, checkManager, type Desk } from './desk';
 import { guestIdOf, type GuestChoice } from './guests';
 import { newGroup, postCharge, postPayment, type Posted } from './posting';
 import { settleSecurity, type Released, type SecurityChoice } from './security';
@@ -18,7 +18,9 @@ type BikeInput = Pick<Bike, 'id' | 'plate' | 'model' | 'dailyRate'> & { inMainte
 
 const plateKey = (plate: string): string => foldText(plate).replace(/[\s.-]/g, '');
 
+/** Desk staff can send a bike to maintenance. Its rate is a manager's. */
 export function saveBike(desk: Desk, { inMaintenance, ...input }: BikeInput): Bike {
+  if (desk.books.get('bikes', input.id)?.dailyRate !== input.dailyRate) checkManager(desk);
   const plate = tidyLine(input.plate);
   if (!plate) throw new Refusal('input.required', { field: 'plate' });
   if (desk.books.all('bikes').some((other) => other.id !== input.id && plateKey(other.plate) === plateKey(plate))) {
@@ -44,13 +46,37 @@ function stayOfGuest({ books }: Desk, guestId: string, preferred: string | undef
   return stayIds.find((each) => each === preferred) ?? stayIds[0];
 }
 
+export type RentalTerms = Pick<RentalInput, 'id' | 'bikeId' | 'start' | 'end' | 'dailyRate'>;
+
+export function checkBikeFree({ books, now }: Desk, terms: RentalTerms): void {
+  const other = rentalDuring(books, terms, now);
+  if (other)
+    throw new Refusal(hasStarted(other, now) ? 'bikes.refused.rented' : 'bikes.refused.booked', { field: 'bikeId' });
+}
+
+/** `agreed` is the rental that these terms change. */
+export function checkRentalTerms(desk: Desk, terms: RentalTerms, agreed?: BikeRental): void {
+  const bike = desk.need('bikes', terms.bikeId);
+  const isSameBike = agreed?.bikeId === bike.id;
+  if (terms.end <= terms.start) throw new Refusal('stays.refused.endBeforeStart', { field: 'end' });
+  checkBikeFree(desk, terms);
+  if (bike.status === 'maintenance' && !isSameBike) throw new Refusal('bikes.refused.maintenance', { field: 'bikeId' });
+  checkLineSize({ qty: rentalDays(terms), unitPrice: terms.dailyRate });
+  const least = Math.min(bike.dailyRate, isSameBike ? agreed.dailyRate : Infinity);
+  if (terms.dailyRate < least) checkApproved(desk, 'bikes.refused.belowRate', { amount: least });
+}
+
+/** One that is out or booked. */
+export function needOpenRental(desk: Desk, id: string): BikeRental {
+  const rental = readRental(desk.books, id) ?? desk.need('bikeRentals', id);
+  if (rental.end) throw new Refusal(rental.cancelled ? 'bikes.refused.cancelled' : 'bikes.refused.returned');
+  return rental;
+}
+
 export function rentBike(desk: Desk, input: RentalInput): Posted {
   const { id, bikeId, start, end, dailyRate, deposit } = input;
   if (desk.books.get('bikeRentals', id)) return { account: desk.account(id) };
-  const status = bikeStatus(desk.books, desk.need('bikes', bikeId));
-  if (status !== 'available') throw new Refusal(`bikes.refused.${status}`, { field: 'bikeId' });
-  if (end <= start) throw new Refusal('stays.refused.endBeforeStart', { field: 'end' });
-  checkLineSize({ qty: rentalDays(input), unitPrice: dailyRate });
+  checkRentalTerms(desk, input);
   if (deposit) checkAboveZero(deposit.amount, 'deposit');
 
   const guestId = guestIdOf(desk, input.guest);
@@ -78,24 +104,29 @@ interface ReturnInput {
   security?: SecurityChoice;
 }
 
-export interface Returned {
+export interface RentalEnded {
+  /** The rental's own folio, which holds its deposit. */
+  account: Account;
+  security: Released;
+  /** The entries about the deposit, if there are any, to print a receipt for. */
+  lineId: string;
+  /** What `reopenRental` takes back. */
+  undoIds: string[];
+}
+
+export interface Returned extends RentalEnded {
   days: number;
   /** With tax. */
   total: number;
   /** The folio that took the charge. */
   billedTo: Account;
-  /** The rental's own folio, which holds its deposit. */
-  account: Account;
-  security: Released;
 }
 
 export function returnBike(desk: Desk, { rentalId, end, description, security = 'keep' }: ReturnInput): Returned {
-  const rental = desk.need('bikeRentals', rentalId);
-  if (readRental(desk.books, rentalId)?.end) throw new Refusal('bikes.refused.returned');
+  const rental = needOpenRental(desk, rentalId);
+  if (!hasStarted(rental, desk.now)) throw new Refusal('bikes.refused.notStarted');
   if (end > desk.now) throw new Refusal('bikes.refused.futureReturn', { field: 'end' });
-  // A rental whose start is still to come has no valid end, and must be returnable all the same.
-  if (end < rental.start && rental.start <= desk.now)
-    throw new Refusal('stays.refused.endBeforeStart', { field: 'end' });
+  if (end < rental.start) throw new Refusal('stays.refused.endBeforeStart', { field: 'end' });
   desk.put('bikeRentals', { ...rental, end });
 
   const folioId = stayOfGuest(desk, rental.guestId, rental.stayId) ?? rentalId;
@@ -104,12 +135,15 @@ export function returnBike(desk: Desk, { rentalId, end, description, security = 
     ...{ kind: 'bike', description, qty: days, unitPrice: rental.dailyRate, ...currentTax(desk.books) },
     ...{ returnedAt: end, claim: { key: claimKey('return', rentalId) } },
   });
-  const released = settleSecurity(desk, newGroup(desk), rentalId, security, folioId);
+  const release = newGroup(desk);
+  const released = settleSecurity(desk, release, rentalId, security, folioId);
   return {
     days,
     total: amountOf(charge),
     billedTo: desk.account(folioId),
     account: desk.account(rentalId),
     security: released,
+    lineId: release.id,
+    undoIds: [release.id, charge.id],
   };
 }

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { propertyOf } from '@/lib/domain/books/property';
 import { needsReview, type Account } from '@/lib/domain/folio/account';
-import { creditToUse, otherAccounts } from '@/lib/domain/folio/related';
+import { creditToUse, otherAccounts, payerAccounts } from '@/lib/domain/folio/related';
 import { sumOf } from '@/lib/domain/money/arithmetic';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { payerFolioOf, runsOf, totalOfRuns } from '@/lib/domain/stays/room-price';
@@ -54,6 +54,8 @@ interface CheckOutOption {
   roomTotal: number;
   /** The guest's folio as it would stand. */
   account: Account;
+  /** The folios of those who would still owe some of the room. */
+  payerParts: Account[];
 }
 
 export interface CheckOutTerms {
@@ -84,7 +86,9 @@ const SLIP_MS = 10 * millisecondsInMinute;
 function optionOf(desk: Desk, { departure, basis }: { departure: Departure; basis: PriceBasis }): CheckOutOption {
   postDeparture(desk, newGroup(desk), departure, basis);
   const { terms } = needHistory(desk, departure.stayId);
-  return { units: terms.stay.units, roomTotal: totalOfRuns(runsOf(terms)), account: desk.account(departure.stayId) };
+  const account = desk.account(departure.stayId);
+  const payerParts = payerAccounts(desk.books, account, desk.now).filter(({ standing }) => standing === 'due');
+  return { units: terms.stay.units, roomTotal: totalOfRuns(runsOf(terms)), account, payerParts };
 }
 
 /** What checking out would come to. It tries each price, and writes nothing. */

@@ -1,11 +1,12 @@
-import type { Account } from '@/lib/domain/folio/account';
-import { findLine } from '@/lib/domain/folio/folio';
+import type { Account, FolioOwner } from '@/lib/domain/folio/account';
+import { findLine, type Folio } from '@/lib/domain/folio/folio';
 import type { FolioLine, RoomLine } from '@/lib/domain/folio/lines';
+import { monthsCovered } from '@/lib/domain/folio/rent';
 import { namingOf } from '@/lib/domain/invoices/lines';
 import type { ChargeNaming } from '@/lib/domain/records/invoices';
 import { DAYS_IN_MONTH } from '@/lib/domain/stays/periods';
 import { dayOf, shiftDay, startOfDay, type Instant } from '@/lib/domain/time/calendar';
-import { joinDetails, type Words } from './wording';
+import { guestName, joinDetails, placeName, type Words } from './wording';
 
 /** Months of rent by their dates, from the first day of one to the last day of another: 10 Jun – 9 Jul. */
 export function monthsText({ format }: Words, first: Instant, last = first): string {
@@ -59,6 +60,35 @@ export function lineTitle(words: Words, line: FolioLine): string {
   );
 }
 
+/** On a tenant's payment: the rent that it went to. */
+export function monthsPaidText(words: Words, { stay, folio }: Account, line: FolioLine): string | undefined {
+  const months = stay?.rateType === 'month' && line.effect.refundable > 0 ? monthsCovered(folio, line) : [];
+  return months[0] && words.t('folio.rent.paidFor', { month: monthsText(words, months[0], months.at(-1)) });
+}
+
+/** The labelled figures that add up to a balance. Charges and payments are always among them. */
+export function balanceParts({ t, format }: Words, folio: Folio): [label: string, value: string][] {
+  const parts = [
+    ['folio.opening', folio.opening],
+    ['folio.totals.net', folio.net, 'always'],
+    ['folio.tax', folio.tax],
+    ['folio.totals.received', -folio.received, 'always'],
+    ['folio.totals.refunded', folio.refunded],
+    [folio.moved > 0 ? 'folio.kind.credit_in' : 'folio.kind.credit_out', -folio.moved],
+    ['folio.kind.payer_kept', -folio.keptByPayers],
+    ['folio.kind.write_off', -folio.writtenOff],
+  ] as const;
+  return parts
+    .filter(([, amount, always]) => always ?? amount !== 0)
+    .map(([key, amount]) => [t(key), format.money(amount)]);
+}
+
+export const folioName = (words: Words, owner: FolioOwner): string =>
+  joinDetails(placeName(words, owner), guestName(words, owner));
+
+export const standingSentence = ({ t, format }: Words, { folio, standing }: Account): string =>
+  t(`folio.result.${standing}`, { amount: format.figure(Math.abs(folio.balance)) });
+
 /** A folio after an action, and what the action posted. */
 interface Outcome {
   account: Account;
@@ -69,9 +99,9 @@ interface Outcome {
 export const postedLine = ({ account, lineId }: Outcome): FolioLine | undefined => findLine(account.folio, lineId);
 
 /** What saving will do, such as "Record 90.00 cash. Nothing left to pay." */
-export function outcomeSentence({ t, format }: Words, outcome: Outcome): string {
-  const { folio, standing } = outcome.account;
-  const result = t(`folio.result.${standing}`, { amount: format.figure(Math.abs(folio.balance)) });
+export function outcomeSentence(words: Words, outcome: Outcome): string {
+  const { t, format } = words;
+  const result = standingSentence(words, outcome.account);
   const line = postedLine(outcome);
   if (line?.type !== 'payment') return result;
   const { amount = line.record.amount } = outcome;

@@ -1,22 +1,84 @@
+import { settleCancelled } from '@/lib/actions/cancelling';
 import { addCharge, addDiscount } from '@/lib/actions/charges';
+import { correctLine } from '@/lib/actions/corrections';
+import { addOpeningBalance, applyCredit, writeOff } from '@/lib/actions/credit';
 import { recordPayment } from '@/lib/actions/payments';
 import { recordRefund } from '@/lib/actions/refunds';
+import { releaseSecurity, takeSecurity } from '@/lib/actions/security';
 import { undoEntry } from '@/lib/actions/undo';
-import { voidLine } from '@/lib/actions/voids';
-import { readAccount, type Account } from '@/lib/domain/folio/account';
+import { restoreLine, voidLine } from '@/lib/actions/voids';
+import type { Books } from '@/lib/domain/books/books';
+import { currentTax } from '@/lib/domain/books/property';
+import { readAccount, roomRunsOf, type Account } from '@/lib/domain/folio/account';
 import { openBalances, type OpenBalances } from '@/lib/domain/folio/balances';
-import { takingsWithin, type Takings } from '@/lib/domain/folio/ledger';
+import { reducibles, type Reducible } from '@/lib/domain/folio/discounts';
+import { receiptLines } from '@/lib/domain/folio/groups';
+import { ledgerOf, takingsWithin, type Takings } from '@/lib/domain/folio/ledger';
+import type { PaymentLine } from '@/lib/domain/folio/lines';
 import { usualMethod } from '@/lib/domain/folio/payment-rules';
 import { recentCharges } from '@/lib/domain/folio/recent-charges';
+import {
+  creditElsewhere,
+  creditToUse,
+  leftToPay,
+  openAccounts,
+  otherAccounts,
+  payerAccounts,
+} from '@/lib/domain/folio/related';
+import type { TaxTerms } from '@/lib/domain/money/arithmetic';
 import type { Charge, PaymentMethod } from '@/lib/domain/records/ledger';
-import type { Period } from '@/lib/domain/time/calendar';
+import { totalOfRuns } from '@/lib/domain/stays/room-price';
+import type { Instant, Period } from '@/lib/domain/time/calendar';
 import { useAction } from './use-action';
 import { useBooks, useSelected } from './use-books';
+import { useStore } from './use-store';
 import { useStartOfToday } from './use-today';
 
 export { UNDO_WINDOW_MS } from '@/lib/actions/undo';
 
 export const useAccount = (id: string): Account => useBooks(readAccount, id, useStartOfToday());
+
+/** For folios that a form names as it is filled in. */
+export function useAccountReader(): (id: string) => Account {
+  const store = useStore();
+  const now = useStartOfToday();
+  return (id) => readAccount(store.books, id, now);
+}
+
+/** A hook that reads something about one folio. */
+function folioHook<Value>(read: (books: Books, account: Account, now: Instant) => Value): (id: string) => Value {
+  const reader = (books: Books, id: string, now: Instant): Value => read(books, readAccount(books, id, now), now);
+  return function useFolioFact(id) {
+    return useBooks(reader, id, useStartOfToday());
+  };
+}
+
+export const useReducibles = folioHook<Reducible[]>(reducibles);
+export const useLeftToPay = folioHook(leftToPay);
+export const usePayerAccounts = folioHook(payerAccounts);
+export const useHasRoomToDiscount = folioHook((books, account) => totalOfRuns(roomRunsOf(books, account)) > 0);
+
+/** Something is left to pay here, and some other folio has credit. */
+export const useIsCreditOnOffer = folioHook(
+  (books, account, now) =>
+    leftToPay(books, account) > 0 && openAccounts(books, now).some((other) => creditToUse(other) > 0),
+);
+
+export const useOtherAccounts = (id: string): Account[] => useBooks(otherAccounts, id, useStartOfToday());
+
+export const useCreditElsewhere = (id: string): number => useBooks(creditElsewhere, id, useStartOfToday());
+
+export const useOpenAccounts = (): Account[] => useBooks(openAccounts, useStartOfToday());
+
+function readReceiptParts(books: Books, folioId: string, lineId: string): PaymentLine[] {
+  const line = ledgerOf(books, folioId).lines.find(({ id }) => id === lineId);
+  return line?.type === 'payment' ? receiptLines(books, line) : [];
+}
+
+export const useReceiptParts = (folioId: string, lineId: string): PaymentLine[] =>
+  useBooks(readReceiptParts, folioId, lineId);
+
+export const useUsualTax = (): TaxTerms => useBooks(currentTax);
 
 export const useOpenBalances = (): OpenBalances => useBooks(openBalances, useStartOfToday());
 
@@ -34,4 +96,12 @@ export const useRecordRefund = () => useAction(recordRefund);
 export const useAddCharge = () => useAction(addCharge);
 export const useAddDiscount = () => useAction(addDiscount);
 export const useVoidLine = () => useAction(voidLine);
+export const useRestoreLine = () => useAction(restoreLine);
+export const useCorrectLine = () => useAction(correctLine);
+export const useTakeSecurity = () => useAction(takeSecurity);
+export const useReleaseSecurity = () => useAction(releaseSecurity);
+export const useApplyCredit = () => useAction(applyCredit);
+export const useWriteOff = () => useAction(writeOff);
+export const useAddOpeningBalance = () => useAction(addOpeningBalance);
+export const useSettleCancelled = () => useAction(settleCancelled);
 export const useUndoEntry = () => useAction(undoEntry);

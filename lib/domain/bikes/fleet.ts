@@ -9,40 +9,60 @@ import type { Guest, Room } from '../records/lodging';
 import type { Stay } from '../records/stays';
 import { allActiveStays } from '../stays/history';
 import { naturalKey } from '../text/text';
-import { ascending, type Period } from '../time/calendar';
+import { ascending, later, type Instant, type Period } from '../time/calendar';
 
 const rentalsByState = groupIndex('bikeRentals', (rental) => (rental.end ? undefined : 'open'));
 
-/** Oldest first. After a sync, two can name one bike. */
+/** Out or booked, oldest first. After a sync, two can name one bike. */
 export const openRentals = (books: Books): BikeRental[] =>
   rentalsByState(books, 'open')
     .filter(({ id }) => !readRental(books, id)?.end)
     .sort((a, b) => ascending(a.start, b.start));
+
+export const hasStarted = ({ start }: BikeRental, now: Instant): boolean => start <= now;
+
+/** The rental that has a bike for some of a period. One that is out keeps it until it is back, however late. */
+export function rentalDuring(
+  books: Books,
+  wanted: Period & Pick<BikeRental, 'id' | 'bikeId'>,
+  now: Instant,
+): BikeRental | undefined {
+  return openRentals(books).find((other) => {
+    if (other.id === wanted.id || other.bikeId !== wanted.bikeId) return false;
+    const areBothOut = hasStarted(other, now) && wanted.start <= now;
+    return areBothOut || (other.start < wanted.end && wanted.start < later(other.plannedEnd ?? now, now));
+  });
+}
 
 /** Each started 24 hours, and at least one. */
 export const rentalDays = ({ start, end }: Period): number =>
   Math.max(1, Math.ceil((Date.parse(end) - Date.parse(start)) / millisecondsInDay));
 
 /** It follows from the rentals, so that no edit of the bike on another device can make it wrong. */
-export function bikeStatus(books: Books, bike: Bike): Bike['status'] {
-  if (openRentals(books).some(({ bikeId }) => bikeId === bike.id)) return 'rented';
+function bikeStatus(bike: Bike, out: BikeRental[]): Bike['status'] {
+  if (out.some(({ bikeId }) => bikeId === bike.id)) return 'rented';
   return bike.status === 'maintenance' ? 'maintenance' : 'available';
 }
 
 export interface Fleet {
   bikes: Bike[];
   out: BikeRental[];
+  /** Those that start later. */
+  booked: BikeRental[];
   /** Returned, with money still due or still to hand back. */
   unsettledIds: string[];
 }
 
-export function readFleet(books: Books): Fleet {
+export function readFleet(books: Books, now: Instant): Fleet {
+  const rentals = openRentals(books);
+  const out = rentals.filter((rental) => hasStarted(rental, now));
   return {
     bikes: books
       .all('bikes')
-      .map((bike) => ({ ...bike, status: bikeStatus(books, bike) }))
+      .map((bike) => ({ ...bike, status: bikeStatus(bike, out) }))
       .sort((a, b) => ascending(naturalKey(a.plate), naturalKey(b.plate))),
-    out: openRentals(books),
+    out,
+    booked: rentals.filter((rental) => !hasStarted(rental, now)),
     unsettledIds: ledgers
       .open(books)
       .filter(({ id }) => readRental(books, id)?.end)

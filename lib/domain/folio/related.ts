@@ -1,7 +1,8 @@
 import type { Books } from '../books/books';
-import { foldText } from '../text/text';
+import { sumOf } from '../money/arithmetic';
+import { foldText, naturalKey } from '../text/text';
 import { ascending, type Instant } from '../time/calendar';
-import { readAccount, roomRunsOf, type Account, type FolioOwner } from './account';
+import { expectedTotal, readAccount, roomRunsOf, type Account, type FolioOwner } from './account';
 import { amountInCredit } from './folio';
 import { ledgerOf, ledgers, payerFoliosOf, type Ledger } from './ledger';
 
@@ -22,12 +23,29 @@ export function openAccountsOf(books: Books, debtor: Debtor, now: Instant): Acco
     .sort(oldestFirst);
 }
 
+/** Every folio that is under way or not settled: the guests in the house first, by room. */
+export function openAccounts(books: Books, now: Instant): Account[] {
+  const keyOf = ({ stay, room }: Account): string =>
+    `${stay?.status === 'checked_in' ? 0 : 1} ${naturalKey(room?.name ?? '')}`;
+  return ledgers
+    .open(books)
+    .map(({ id }) => readAccount(books, id, now))
+    .sort((a, b) => ascending(keyOf(a), keyOf(b)));
+}
+
 /** The other open folios of whoever owes this one. */
 export const otherAccounts = (books: Books, folioId: string, now: Instant): Account[] =>
   openAccountsOf(books, ledgerOf(books, folioId), now).filter(({ id }) => id !== folioId);
 
 /** A deposit for a stay to come, or rent paid ahead, is spoken for. */
 export const creditToUse = ({ standing, folio }: Account): number => (standing === 'held' ? 0 : amountInCredit(folio));
+
+export const creditElsewhere = (books: Books, folioId: string, now: Instant): number =>
+  sumOf(otherAccounts(books, folioId, now), creditToUse);
+
+/** What is due, and what is agreed but not billed yet. */
+export const leftToPay = (books: Books, account: Account): number =>
+  Math.max(0, account.folio.balance + expectedTotal(books, account) - account.folio.billed);
 
 /** The folios of those who owe part of a stay's room, or have money on it. */
 export function payerAccounts(books: Books, { id }: Pick<FolioOwner, 'id'>, now: Instant): Account[] {

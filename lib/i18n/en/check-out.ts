@@ -8,8 +8,7 @@ export const checkOut = {
     used: 'Used: {{units}}, {{amount}}',
     night: 'As a night: {{amount}}',
   },
-  bikeOut_one: 'This guest still has a bike out.',
-  bikeOut_other: 'This guest still has {{count}} bikes out.',
+
   payment: {
     amount: 'Payment now',
     settle: 'Take {{amount}} and check out',
@@ -29,4 +28,25 @@ export const checkOut = {
     chooseSecurity: '{{amount}} is held as security. Say what becomes of it.',
     refundOverCredit: 'The guest has {{amount}} in credit, so that is the most that can go back here.',
   },
+  chargeFor: 'Charge for:',
+  bike: {
+    out: 'Bike {{plate}} is still out.',
+    booked: 'Bike {{plate}} is still booked.',
+    back: 'The rental of {{plate}} is not settled.',
+    deposit: 'Its deposit of {{amount}} is held.',
+  },
+  payerOwes: '{{payer}} owes {{amount}} for the room.',
+  whoPays: 'Who pays for the added time?',
+  paying: {
+    guest: 'The guest',
+    payer: 'Whoever pays for the room',
+  },
+  useCredit: 'Use {{amount}} of credit from another folio',
+  usesCredit: 'Use {{amount}} of credit.',
+  letGo: 'Let {{amount}} go as a discount',
+  letsGo: 'Take {{amount}} off the bill.',
+  letGoOnly: 'Let {{amount}} go and check out',
+  returnSecurity: 'Return {{amount}} and check out',
+  setDeparture: 'The guest left earlier',
+  leftAt: 'Left',
 } as const;

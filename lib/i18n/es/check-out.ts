@@ -8,8 +8,7 @@ export const checkOut = {
     used: 'Usado: {{units}}, {{amount}}',
     night: 'Como noche: {{amount}}',
   },
-  bikeOut_one: 'Este huésped aún tiene una moto alquilada.',
-  bikeOut_other: 'Este huésped aún tiene {{count}} motos alquiladas.',
+
   payment: {
     amount: 'Pago ahora',
     settle: 'Cobrar {{amount}} y dar salida',
@@ -29,4 +28,25 @@ export const checkOut = {
     chooseSecurity: 'Hay {{amount}} de fianza. Indica qué hacer con ella.',
     refundOverCredit: 'El huésped tiene {{amount}} a favor, y es lo máximo que se puede devolver aquí.',
   },
+  chargeFor: 'Cobrar por:',
+  bike: {
+    out: 'La moto {{plate}} sigue alquilada.',
+    booked: 'La moto {{plate}} sigue reservada.',
+    back: 'El alquiler de {{plate}} no está liquidado.',
+    deposit: 'Hay {{amount}} de fianza.',
+  },
+  payerOwes: '{{payer}} debe {{amount}} por la habitación.',
+  whoPays: '¿Quién paga el tiempo añadido?',
+  paying: {
+    guest: 'El huésped',
+    payer: 'Quien paga la habitación',
+  },
+  useCredit: 'Usar {{amount}} a favor de otra cuenta',
+  usesCredit: 'Usar {{amount}} a favor.',
+  letGo: 'Perdonar {{amount}} como descuento',
+  letsGo: 'Descontar {{amount}}.',
+  letGoOnly: 'Perdonar {{amount}} y dar salida',
+  returnSecurity: 'Devolver {{amount}} y dar salida',
+  setDeparture: 'El huésped se fue antes',
+  leftAt: 'Salida',
 };

@@ -8,7 +8,7 @@ export const checkOut = {
     used: 'Đã ở: {{units}}, {{amount}}',
     night: 'Tính theo đêm: {{amount}}',
   },
-  bikeOut_other: 'Khách còn {{count}} xe chưa trả.',
+
   payment: {
     amount: 'Thu ngay',
     settle: 'Thu {{amount}} và trả phòng',
@@ -28,4 +28,25 @@ export const checkOut = {
     chooseSecurity: 'Đang giữ {{amount}} tiền bảo đảm. Hãy chọn cách xử lý.',
     refundOverCredit: 'Khách còn dư {{amount}}, nên ở đây chỉ hoàn được tối đa chừng đó.',
   },
+  chargeFor: 'Tính theo:',
+  bike: {
+    out: 'Xe {{plate}} chưa được trả.',
+    booked: 'Xe {{plate}} vẫn đang được đặt.',
+    back: 'Lượt thuê xe {{plate}} chưa tất toán.',
+    deposit: 'Đang giữ {{amount}} tiền cọc xe.',
+  },
+  payerOwes: '{{payer}} nợ {{amount}} tiền phòng.',
+  whoPays: 'Ai trả cho thời gian ở thêm?',
+  paying: {
+    guest: 'Khách',
+    payer: 'Bên trả tiền phòng',
+  },
+  useCredit: 'Dùng {{amount}} tiền dư ở bảng kê khác',
+  usesCredit: 'Dùng {{amount}} tiền dư.',
+  letGo: 'Bỏ qua {{amount}}, tính là giảm giá',
+  letsGo: 'Giảm {{amount}} trên bảng kê.',
+  letGoOnly: 'Bỏ qua {{amount}} và trả phòng',
+  returnSecurity: 'Trả lại {{amount}} và trả phòng',
+  setDeparture: 'Khách đã đi trước đó',
+  leftAt: 'Đi lúc',
 };

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { openRentalMenu } from '@/components/bikes/RentalMenu';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { Collapsed } from '@/components/forms/Collapsed';
+import { DateTimeField } from '@/components/forms/DateField';
+import { Notice } from '@/components/ui/Notice';
+import { closeDialog } from '@/components/ui/overlays';
+import { Text } from '@/components/ui/Text';
+import { joinSentences } from '@/lib/documents/money-sentences';
+import { balanceText, guestName } from '@/lib/documents/wording';
+import { hasStarted } from '@/lib/domain/bikes/fleet';
+import type { Account } from '@/lib/domain/folio/account';
+import type { BikeRental } from '@/lib/domain/records/bikes';
+import type { Stay } from '@/lib/domain/records/stays';
+import { toWallTime } from '@/lib/domain/time/calendar';
+import { usePlate } from '@/lib/hooks/use-bikes';
+import { currentInstant } from '@/lib/hooks/use-now';
+import { useWords } from '@/lib/hooks/use-property';
+import type { CheckOutForm } from './use-check-out-form';
+
+function OpenRental({ account: { folio, standing }, rental }: { account: Account; rental: BikeRental }): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const state = rental.end ? 'back' : hasStarted(rental, currentInstant()) ? 'out' : 'booked';
+  return (
+    <Notice
+      icon="motorbike"
+      testID="open-rental"
+      message={joinSentences(
+        t(`checkOut.bike.${state}`, { plate: usePlate(rental) }),
+        folio.security > 0 && t('checkOut.bike.deposit', { amount: format.money(folio.security) }),
+        folio.balance !== 0 && `${balanceText(words, folio.balance, standing)}.`,
+      )}
+      onPress={() => {
+        closeDialog();
+        openRentalMenu(rental);
+      }}
+    />
+  );
+}
+
+export function OpenRentals({ rentals }: { rentals: Account[] }): ReactElement {
+  return (
+    <>
+      {rentals.map(
+        (account) => account.rental && <OpenRental key={account.id} account={account} rental={account.rental} />,
+      )}
+    </>
+  );
+}
+
+export function PayerParts({ parts }: { parts: Account[] }): ReactElement {
+  const words = useWords();
+  return (
+    <>
+      {parts.map((part) => (
+        <Text key={part.id} variant="caption" tone="neutral">
+          {words.t('checkOut.payerOwes', {
+            payer: guestName(words, part),
+            amount: words.format.money(part.folio.balance),
+          })}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+const PAYING = ['guest', 'payer'] as const;
+
+export function PriceChoice({
+  stay,
+  terms,
+  basis,
+  choices,
+  choose,
+}: CheckOutForm & { stay: Stay }): ReactElement | null {
+  const { t, format } = useWords();
+  if (!terms.timing && !terms.night) return null;
+  return (
+    <>
+      <ChoiceField
+        label={t(`checkOut.${terms.timing ?? 'chargeFor'}`)}
+        options={terms.bases.map((value) => {
+          const { units, roomTotal } = terms[value] ?? terms.booked;
+          const time = t(`stays.units.${stay.rateType}`, { count: units });
+          const label = t(`checkOut.basis.${value}`, { units: time, amount: format.money(roomTotal) });
+          return { value, label, testID: `price-${value}` };
+        })}
+        value={basis}
+        onChange={(chosen) => choose({ basis: chosen })}
+      />
+      {terms.hasPayer && terms.timing === 'late' && basis && basis !== 'booked' && (
+        <ChoiceField
+          label={t('checkOut.whoPays')}
+          options={PAYING.map((value) => ({ value, label: t(`checkOut.paying.${value}`) }))}
+          value={choices.addedTo ?? 'guest'}
+          onChange={(addedTo) => choose({ addedTo })}
+        />
+      )}
+    </>
+  );
+}
+
+export function DepartureField({ choices, choose, departureError }: CheckOutForm): ReactElement {
+  const { t, format } = useWords();
+  return (
+    <Collapsed label={t('checkOut.setDeparture')}>
+      <DateTimeField
+        label={t('checkOut.leftAt')}
+        value={choices.leftAt ?? toWallTime(currentInstant(), format.zone)}
+        error={departureError}
+        onChange={(leftAt) => choose({ leftAt })}
+      />
+    </Collapsed>
+  );
+}
