@@ -1,9 +1,13 @@
 import { sharePdf } from '@/lib/device/print';
+import { shareText } from '@/lib/device/share-text';
 import { receiptDocument } from '@/lib/documents/receipt';
-import { readAccount } from '@/lib/domain/folio/account';
+import { statementText } from '@/lib/documents/statement';
 import { propertyOf } from '@/lib/domain/books/property';
 import { entriesOf } from '@/lib/domain/folio/groups';
+import { readReceipt } from '@/lib/domain/folio/receipts';
+import { guestAccounts, guestBalance } from '@/lib/domain/guests/balance';
 import type { Payment } from '@/lib/domain/records/ledger';
+import type { Guest } from '@/lib/domain/records/lodging';
 import { readLogo } from './use-business';
 import { currentInstant } from './use-now';
 import { useWords } from './use-property';
@@ -26,7 +30,17 @@ export function useShareReceipt(): (payment: Payment) => Promise<void> {
   return async (payment) => {
     const business = propertyOf(store.books);
     const logo = await readLogo(store, business.logoUri);
-    const account = readAccount(store.books, payment.stayId, currentInstant());
-    await sharePdf(receiptDocument(words, { business, logo, account, payment, now: currentInstant() }));
+    const parts = readReceipt(store.books, payment, currentInstant());
+    await sharePdf(receiptDocument(words, { business, logo, payment, parts }));
+  };
+}
+
+export function useShareStatement(): (guest: Guest) => Promise<void> {
+  const store = useStore();
+  const words = useWords();
+  return async ({ id, fullName }) => {
+    const [{ books }, now] = [store, currentInstant()];
+    const figures = { accounts: guestAccounts(books, id, now), totals: guestBalance(books, id, now) };
+    await shareText(statementText(words, { business: propertyOf(books).name, guest: fullName, now, ...figures }));
   };
 }

@@ -1,4 +1,5 @@
 const { rentBike, saveBike } = require('@/lib/actions/bikes');
+const { cancelRental, changeRental, reopenRental } = require('@/lib/actions/rental-changes');
 const { readFleet } = require('@/lib/domain/bikes/fleet');
 const { openHotel } = require('../support/hotel');
 
@@ -25,7 +26,7 @@ async function rent({ deposit, ...fields } = {}) {
 }
 
 const giveBack = (rentalId, end = hotel.now) => hotel.returnBike(rentalId, { end });
-const status = () => readFleet(hotel.books).bikes[0].status;
+const status = () => readFleet(hotel.books, hotel.now).bikes[0].status;
 const refused = async (attempt) => (await hotel.refusal(attempt)).key;
 
 test.each([
@@ -47,10 +48,10 @@ test('without a stay, the deposit is held as security until it is set against th
   hotel.wait({ days: 2 });
   await giveBack(rental);
   expect(hotel.folio(rental)).toMatchObject({ security: 5000, balance: 3300 });
-  expect(readFleet(hotel.books).unsettledIds).toEqual([rental]);
+  expect(readFleet(hotel.books, hotel.now).unsettledIds).toEqual([rental]);
   await hotel.releaseSecurity(rental, { apply: 3300, giveBack: 1700 });
   expect(hotel.folio(rental).lines.at(-1).record).toMatchObject({ method: 'card', amount: 1700 });
-  expect(readFleet(hotel.books).unsettledIds).toEqual([]);
+  expect(readFleet(hotel.books, hotel.now).unsettledIds).toEqual([]);
 });
 
 describe('rented by a guest who is checked in', () => {
@@ -113,8 +114,45 @@ test('a return entered late is charged to the time that the bike came back', asy
   expect((await giveBack(rental, hotel.at('2027-06-11 09:00'))).days).toBe(1);
 });
 
-test('a rental that has not started can be returned', async () => {
-  expect((await giveBack(await rent({ start: hotel.at('2027-06-11 09:00') }))).days).toBe(1);
+test('a rental that starts tomorrow is not out, cannot be charged, and keeps only its own time', async () => {
+  const rental = await rent({ start: hotel.at('2027-06-11 09:00') });
+  expect(readFleet(hotel.books, hotel.now)).toMatchObject({ out: [], booked: [{ id: rental }] });
+  expect([status(), await refused(() => giveBack(rental))]).toEqual(['available', 'bikes.refused.notStarted']);
+  expect(await refused(rent)).toBe('bikes.refused.booked');
+  await giveBack(await rent({ end: hotel.at('2027-06-11 09:00') }));
+  hotel.wait({ days: 1 });
+  expect(status()).toBe('rented');
+});
+
+test('cancelling charges nothing and returns the deposit, and a cancellation or a return can be undone', async () => {
+  const rentalId = await rent({ deposit: 5000 });
+  for (const end of [
+    () => hotel.do(cancelRental, { rentalId }),
+    () => hotel.returnBike(rentalId, { security: 'apply' }),
+  ]) {
+    const { undoIds, account } = await end();
+    expect([status(), account.folio.security, account.folio.balance]).toEqual(['available', 0, 0]);
+    await hotel.do(reopenRental, { rentalId, undoIds });
+    expect(status()).toBe('rented');
+    expect(hotel.folio(rentalId)).toMatchObject({ security: 5000, billed: 0, revenue: 0 });
+  }
+});
+
+test('desk staff can extend a rental, but need a manager for a rate or to give away time', async () => {
+  const terms = { bikeId: 'wave', start: hotel.now, end: hotel.at('2027-06-15 14:00'), dailyRate: 1500 };
+  const id = await rent();
+  await hotel.addStaff('manager');
+  hotel.staffId = await hotel.addStaff('desk');
+  hotel.wait({ days: 1 });
+  await hotel.do(saveBike, { ...WAVE, inMaintenance: true });
+  expect((await hotel.do(changeRental, { ...terms, id })).plannedEnd).toBe(terms.end);
+  for (const [action, input, key] of [
+    [saveBike, { ...WAVE, dailyRate: 100 }, 'common.refused.managerOnly'],
+    [changeRental, { ...terms, id, dailyRate: 1400 }, 'bikes.refused.belowRate'],
+    [changeRental, { ...terms, id, start: hotel.now }, 'bikes.refused.alreadyOut'],
+    [cancelRental, { rentalId: id }, 'bikes.refused.alreadyOut'],
+  ])
+    expect(await refused(() => hotel.do(action, input))).toBe(key);
 });
 
 test('an end before the start and a plate in use are refused', async () => {

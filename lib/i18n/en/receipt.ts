@@ -10,6 +10,14 @@ export const receipt = {
   },
   reference: 'Reference {{reference}}',
   taxId: 'Tax ID {{taxId}}',
-  remaining: 'Balance on {{when}}',
+
   incomplete: 'A line of this bill could not be read, so the balance is provisional.',
+  balanceAfter: 'Balance after this',
+  securityAfter: 'Security held after this',
+  statement: {
+    open: 'Share statement',
+    hint: 'What was charged, paid and is still due, as text',
+    title: 'Statement for {{guest}}',
+    latest: 'The latest {{shown}} of {{total}} lines:',
+  },
 } as const;

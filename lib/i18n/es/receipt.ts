@@ -10,6 +10,14 @@ export const receipt = {
   },
   reference: 'Referencia {{reference}}',
   taxId: 'Id. fiscal {{taxId}}',
-  remaining: 'Saldo a {{when}}',
+
   incomplete: 'No se pudo leer una línea de esta cuenta, así que el saldo es provisional.',
+  balanceAfter: 'Saldo tras este movimiento',
+  securityAfter: 'Fianza tras este movimiento',
+  statement: {
+    open: 'Compartir extracto',
+    hint: 'Lo cargado, lo pagado y lo pendiente, como texto',
+    title: 'Extracto de {{guest}}',
+    latest: 'Las últimas {{shown}} de {{total}} líneas:',
+  },
 };

@@ -10,6 +10,14 @@ export const receipt = {
   },
   reference: 'Mã tham chiếu {{reference}}',
   taxId: 'Mã số thuế {{taxId}}',
-  remaining: 'Số dư lúc {{when}}',
+
   incomplete: 'Không đọc được một dòng của bảng kê nên số dư chỉ là tạm tính.',
+  balanceAfter: 'Số dư sau khoản này',
+  securityAfter: 'Tiền bảo đảm còn giữ',
+  statement: {
+    open: 'Chia sẻ sao kê',
+    hint: 'Các khoản đã tính, đã trả và còn nợ, dạng văn bản',
+    title: 'Sao kê của {{guest}}',
+    latest: '{{shown}} dòng mới nhất trong {{total}} dòng:',
+  },
 };

@@ -1,0 +1,84 @@
+const { test, expect } = require('./support/fixtures');
+
+const ANA = { room: '101', guest: 'Ana Silva', walkIn: true };
+
+test('an hourly guest who stayed the night is offered its price, and pays and leaves in four taps', async ({
+  desk,
+}) => {
+  await desk.open();
+  await desk.book({ ...ANA, rate: 'Hourly', units: 2 });
+  await desk.setClock('2027-06-10T23:30:00Z');
+  await desk.board();
+  await desk.tile('101').getByRole('button').first().click();
+  await desk.id('current-check-out').click();
+  await expect(desk.id('price-used')).toHaveText('Used: 9 hours, $90.00');
+  await desk.id('price-night').click();
+  await expect(desk.id('confirm')).toHaveText('Take $50.00 and check out');
+  await desk.id('confirm').click();
+  await expect(desk.toast).toContainText('Ana Silva checked out');
+});
+
+test('a check-out entered late is billed to the real departure, and the rest can be let go', async ({ desk }) => {
+  await desk.open();
+  await desk.book({ ...ANA, units: 2 });
+  await desk.setClock('2027-06-14T09:00:00Z');
+  await desk.id('check-out').click();
+  await expect(desk.id('price-used')).toHaveText('Used: 4 nights, $200.00');
+  await desk.button('The guest left earlier').click();
+  await desk.field('Left: date').fill('2027-06-09');
+  await expect(desk.error).toHaveText('The departure must be after the arrival.');
+  await desk.field('Left: date').fill('2027-06-12');
+  await expect(desk.id('price-used')).toHaveCount(0);
+  await desk.id('amount').fill('95');
+  await desk.page.getByRole('checkbox', { name: 'Let $5.00 go as a discount' }).click();
+  await expect(desk.sentence).toHaveText('Record 95.00 cash. Take 5.00 off the bill. Nothing left to pay.');
+  await desk.id('confirm').click();
+  await expect(desk.balance).toHaveText('$0.00 Settled');
+  await expect(desk.text(/– 12 Jun, 09:00/).first()).toBeVisible();
+});
+
+test('the fullest prompt leaves nothing behind, and keeps its main button in view on a small phone', async ({
+  desk,
+  page,
+}) => {
+  await desk.open();
+  await desk.book({ ...ANA, room: '102', deposit: '80' });
+  await desk.board();
+  await desk.fillBooking({ ...ANA, guest: 'Ana Sil', units: 2 });
+  await desk
+    .button(/Ana Silva/)
+    .first()
+    .click();
+  await desk.save();
+  const stay = page.url();
+  await desk.id('stay-menu').click();
+  await desk.id('take-security').click();
+  await desk.id('amount').fill('40');
+  await desk.save();
+  await page.goto('/bikes');
+  await desk.button('Add bike').first().click();
+  await desk.field('Plate').fill('59-X1');
+  await desk.id('amount').fill('15');
+  await desk.save();
+  await desk.id('bike').click();
+  await desk.button('Rent out').click();
+  await desk.pick('Checked-in guest', 'Ana');
+  await desk.id('deposit').fill('200');
+  await desk.save();
+
+  await page.setViewportSize({ width: 360, height: 640 });
+  await desk.setClock('2027-06-13T09:00:00Z');
+  await page.goto(stay);
+  await desk.id('check-out').click();
+  await expect(desk.id('open-rental')).toHaveText('Bike 59-X1 is still out. Its deposit of $200.00 is held.');
+  await desk.id('price-used').click();
+  await expect(desk.sentence).toHaveText(
+    'Use 30.00 of credit. 40.00 of security goes to the bill. Record 80.00 cash. Nothing left to pay.',
+  );
+  await expect(desk.id('confirm')).toBeInViewport({ ratio: 1 });
+  await page.screenshot({ path: '/tmp/scratch/money/full.png' });
+  await desk.id('confirm').click();
+  await expect(desk.balance).toHaveText('$0.00 Settled');
+  await desk.board();
+  await expect(desk.tileBalance('102')).toContainText('Settled');
+});
