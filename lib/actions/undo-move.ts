@@ -41,8 +41,8 @@ export function undoMove(desk: Desk, { stayId, status }: StayRef & Pick<Stay, 's
   const stay = stayThatIs(desk, stayId, status);
   const back = COMES_FROM[status];
   if (!back) throw wrongStatus(stay);
-  const { steps } = stepsOf(needHistory(desk, stayId));
-  const own = stepsOfMove(steps, status);
+  const { terms, ...history } = needHistory(desk, stayId);
+  const own = stepsOfMove(stepsOf(history).steps, status);
   /** The stay before the move changed this, unless it has been changed again since. */
   const before = (kind: 'period' | 'firstHours'): Stay | undefined => {
     const changed = own.filter(({ change }) => change.kind === kind);
@@ -69,9 +69,14 @@ export function undoMove(desk: Desk, { stayId, status }: StayRef & Pick<Stay, 's
     own.map(({ change }) => change),
   );
 
+  // What was let go on the room is billed again today, so that the day of the check-out stays as it was.
+  for (const { id, slot } of terms.discounts) {
+    if (own.some(({ change }) => change.id === id))
+      postChange(desk, group, stayId, { kind: 'discount', discount: { slot } });
+  }
   const letGo = own
     .flatMap(({ change }) => entriesOf(books, groupOf(change)))
-    .filter((entry) => 'kind' in entry && entry.kind === 'discount');
+    .filter((entry) => 'qty' in entry && entry.kind === 'discount');
   const fees =
     back === 'reserved'
       ? [stay, ...payerFoliosOf(books, stayId)]

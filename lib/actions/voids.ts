@@ -1,7 +1,7 @@
 import { standingVoids, voidOf } from '@/lib/domain/books/voids';
 import { readAccount } from '@/lib/domain/folio/account';
 import { areRivals, claimKey, claimsOn, firstInstead } from '@/lib/domain/folio/claims';
-import { lineOf } from '@/lib/domain/folio/folio';
+import { findLine, lineOf } from '@/lib/domain/folio/folio';
 import { entriesOf, type Entry } from '@/lib/domain/folio/groups';
 import { isVoidable, sizeOf, type FolioLine } from '@/lib/domain/folio/lines';
 import { groupOf } from '@/lib/domain/records/fields';
@@ -18,7 +18,7 @@ export interface LineRef {
   lineId: string;
 }
 
-type Target = Pick<Void, 'id' | 'stayId'> & { frees?: Void['spans'] };
+type Target = Pick<Void, 'id' | 'stayId'> & { frees?: Pick<Void, 'spans' | 'changeId'> };
 type Why = Pick<Void, 'cause' | 'reason'>;
 
 const isLine = (entry: Target | Entry): entry is LineRow => 'kind' in entry && !('order' in entry);
@@ -32,10 +32,10 @@ export function postVoids(desk: Desk, group: Group, targets: (Target | Entry)[],
       line.claim ? claimsOn(books, line.claim.key).filter((row) => firstInstead(books, row)?.id === line.id) : [],
     );
   for (const target of [...targets, ...repeats]) {
-    const spans = 'frees' in target ? target.frees : undefined;
+    const frees = 'frees' in target ? target.frees : undefined;
     const standing = voidOf(books, target);
     if (!standing || standing.carried)
-      desk.put('voids', { ...group.next(), ...why, stayId: target.stayId, targetId: target.id, spans, at });
+      desk.put('voids', { ...group.next(), ...why, ...frees, stayId: target.stayId, targetId: target.id, at });
   }
 }
 
@@ -58,14 +58,14 @@ function targetsOf({ books }: Desk, line: FolioLine): (Target | Entry)[] {
   const { stayId } = line.record;
   if (line.type === 'room') {
     const { discount, spans } = line;
-    if (!discount) return [{ id: line.id, stayId, frees: spans }];
+    if (!discount) return [{ id: line.id, stayId, frees: { spans, changeId: line.record.id } }];
     const givings = changesOf(books, stayId).filter(
       (change) => change.kind === 'discount' && change.discount.slot === discount.slot,
     );
     return [{ id: discount.id, stayId }, ...givings];
   }
   if (line.type === 'charge')
-    return [line.record.span ? { id: line.id, stayId, frees: [line.record.span] } : line.record];
+    return [line.record.span ? { id: line.id, stayId, frees: { spans: [line.record.span] } } : line.record];
   return entriesOf(books, groupOf(line.record));
 }
 
@@ -90,6 +90,13 @@ function successorsOf({ books }: Desk, { targetId }: Void): LineRow[] {
   return [...rivals, ...claimsOn(books, claimKey('correction', targetId))].filter((row) => !voidOf(books, row));
 }
 
+/** The line is back, and draws on credit that has been refunded or spent in the meantime. */
+function overdrawsCredit(desk: Desk, { stayId, targetId }: Void): boolean {
+  const { folio } = desk.account(stayId);
+  const kind = findLine(folio, targetId)?.kind;
+  return (kind === 'credit_out' || kind === 'fee') && folio.balance > 0;
+}
+
 /** Taking back a correction voids the line that it posted. */
 export function takeBack(desk: Desk, group: Group, voids: Void[]): void {
   const successors = voids.flatMap((entry) => successorsOf(desk, entry).map((line) => ({ entry, line })));
@@ -98,6 +105,7 @@ export function takeBack(desk: Desk, group: Group, voids: Void[]): void {
   keepingWhole(desk, [...voids, ...replacements], () =>
     postVoids(desk, group, [...replacements, ...voids], { cause: 'undone' }),
   );
+  if (voids.some((entry) => overdrawsCredit(desk, entry))) throw new Refusal('folio.refused.usedSince');
 }
 
 /** Takes back the void that struck a line, on whichever desks it was made. */

@@ -31,7 +31,7 @@ function deriveLedger(books: Books, id: string): Ledger {
   const own = record ? undefined : history;
   const lines = arrange([
     ...(history ? roomLines(history).filter(({ folioId }) => folioId === id) : []),
-    ...storedLines(books, id, own?.voids ?? standingVoids(books, id), own),
+    ...storedLines(books, id, own?.voids ?? standingVoids(books, id), history),
   ]);
   const concerns = concernsOf(books, lines, own?.conflicts ?? []);
   const { balance, security } = sumEffects(lines.filter(counts));

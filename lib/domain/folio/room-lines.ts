@@ -124,7 +124,7 @@ function linesOf(steps: Step[]): RoomLine[] {
         id,
         first
           ? {
-              ...first,
+              ...(line.spans.length > 0 ? line : first),
               discount,
               price: plus(first.price, line.price),
               units: first.units + line.units,

@@ -81,8 +81,9 @@ export const voidSchema = entry.extend({
   cause: z.enum(['mistake', 'corrected', 'undone']),
   reason: optional(z.string().min(1)),
   at: instant,
-  /** On the void of a room line: the time that it makes free. */
+  /** On the void of a room line: the time that it makes free, and the change that billed it, unless the line is stored. */
   spans: optional(z.array(span)),
+  changeId: optional(id),
   /** As on a charge. */
   carried: flag,
 });

@@ -44,6 +44,7 @@ export const bookingSchema = z.preprocess(
   stamped.extend({ ...stayFields.shape, createdBy: optional(id), createdAt: optional(instant) }),
 );
 
+/** With neither a percentage nor shares, it takes its slot's discount away again. */
 const roomDiscountSchema = z.object({
   /** Which of the stay's discounts it is. Two desks that each give the next one fill the same slot. */
   slot: z.int(),

@@ -7,6 +7,7 @@ import type { Period } from '../time/calendar';
 import { changesOf, knowledgeOf } from './changes';
 import { mergeChanges, type Conflict } from './merge';
 import { replay, termsAsBooked, type Step, type Terms } from './terms';
+import { timeFreed } from './waivers';
 
 export interface StayHistory extends Derived {
   booking: Booking;
@@ -37,10 +38,18 @@ export function stepsOf({ booking, changes, voids }: Pick<StayHistory, 'booking'
   const { applied, conflicts } = knows ? mergeChanges(standing, knows) : { applied: standing, conflicts: [] };
   const steps = replay(booking, applied);
   if (voids.length === 0) return { steps, conflicts };
-  const waived = voids.flatMap(({ spans }) => spans ?? []);
-  const voided = (terms: Terms): Terms => ({ ...terms, waived, discounts: terms.discounts.filter(stands) });
+  const freed = voids.filter(({ spans }) => spans).map((entry) => timeFreed(entry, steps));
+  const voided = (terms: Terms, index: number): Terms => ({
+    ...terms,
+    waived: freed.flatMap((spans) => spans[index] ?? []),
+    discounts: terms.discounts.filter(stands),
+  });
   return {
-    steps: steps.map(({ change, before, after }) => ({ change, before: voided(before), after: voided(after) })),
+    steps: steps.map(({ change, before, after }, index) => ({
+      change,
+      before: voided(before, index),
+      after: voided(after, index + 1),
+    })),
     conflicts,
   };
 }

@@ -33,10 +33,12 @@ export interface Run extends Stretch {
 
 const NO_TAX: TaxTerms & { line?: number } = { taxRate: 0, taxIncluded: false };
 
-function stretchesOf({ stay, agreed, taxes, payers, waived, monthsBegun = Infinity }: Terms): Stretch[] {
+function stretchesOf({ stay, agreed, taxes, payers, discounts, waived, monthsBegun = Infinity }: Terms): Stretch[] {
   const whole = spanOfPeriod({ ...stay, units: Math.min(stay.units, monthsBegun) });
   const flatEnd = whole.from + (agreed.firstHours?.hours ?? 0);
-  const edges = [flatEnd, ...stay.monthStarts.keys()];
+  // An amount off stays with the time that it was spread over, so other time never shares a stretch with that.
+  const breaks = discounts.flatMap(({ shares = [] }) => shares.flatMap(({ from, to }) => [from, to]));
+  const edges = [flatEnd, ...breaks, ...stay.monthStarts.keys()];
   for (const layers of [agreed.rates, taxes, payers, waived]) for (const { from, to } of layers) edges.push(from, to);
   const starts = [...new Set([whole.from, ...edges.filter((edge) => edge >= flatEnd && edge < whole.to)])].sort(
     (a, b) => a - b,
@@ -53,7 +55,7 @@ function stretchesOf({ stay, agreed, taxes, payers, waived, monthsBegun = Infini
     const { taxRate, taxIncluded, line } = valueAt(taxes, from) ?? NO_TAX;
     const kind = [isFlat, unitPrice, folioId, taxRate, taxIncluded, line, stay.rateType === 'month' && from].join();
     const last = stretches.at(-1);
-    if (last && kind === previous) last.to = to;
+    if (last && kind === previous && !breaks.includes(from)) last.to = to;
     else stretches.push({ from, to, isFlat, unitPrice, folioId, taxRate, taxIncluded });
     previous = kind;
   });

@@ -2,7 +2,7 @@ import type { TaxTerms } from '../money/arithmetic';
 import type { Span } from '../records/fields';
 import type { FirstHours } from '../records/lodging';
 import type { Booking, ChangeOf, RoomDiscount, Stay, StayChange, StayPeriod } from '../records/stays';
-import { ALL_TIME, overlapOf, valueAt, type Layer } from './spans';
+import { ALL_TIME, lengthOf, overlapOf, valueAt, type Layer } from './spans';
 
 export interface Tariff {
   rates: Layer<number>[];
@@ -28,7 +28,7 @@ export interface Terms {
   discounts: GivenDiscount[];
   /** Time whose line was voided. */
   waived: Span[];
-  /** Once a tenant has left, no further month falls due. */
+  /** Once a tenant has left, no further month falls due, whatever another desk had added. */
   monthsBegun?: number;
 }
 
@@ -43,12 +43,15 @@ export function termsAsBooked(booking: Booking): Terms {
   return { stay, agreed: tariff, listed: tariff, taxes: [], payers: [], discounts: [], waived: [] };
 }
 
-/** Time that is on the bill keeps its tax, and all other time takes this one. */
+/** As much of these as the guest has been billed for. */
+export const timeOnBill = <Time extends Span>({ stay }: Terms, spans: Time[]): Time[] =>
+  hasArrived(stay) ? spans.map((span) => ({ ...span, ...overlapOf(span, spanOfPeriod(stay)) })).filter(lengthOf) : [];
+
+/** Time that is on the bill keeps its tax, or stays free. All other time will be billed afresh, with this tax. */
 export function withTax(terms: Terms, tax: TaxTerms | undefined): Terms {
   if (!tax) return terms;
-  const { stay, taxes } = terms;
-  const kept = hasArrived(stay) ? taxes.map((layer) => ({ ...layer, ...overlapOf(layer, spanOfPeriod(stay)) })) : [];
-  return { ...terms, taxes: [{ ...ALL_TIME, value: tax }, ...kept] };
+  const taxes = [{ ...ALL_TIME, value: tax }, ...timeOnBill(terms, terms.taxes)];
+  return { ...terms, taxes, waived: timeOnBill(terms, terms.waived) };
 }
 
 function withStay(terms: Terms, fields: Partial<Stay>): Terms {
@@ -105,7 +108,7 @@ export function applyChange(terms: Terms, change: StayChange): Terms {
     case 'departure':
       return terms.stay.actualOut ? withStay(terms, { actualOut: change.realAt }) : terms;
     case 'period':
-      return withStay(withTax(terms, change.tax), change.period);
+      return withStay({ ...withTax(terms, change.tax), monthsBegun: undefined }, change.period);
     case 'room':
       return afterRoomMove(terms, change);
     case 'price': {
