@@ -1,6 +1,7 @@
 const { rentBike, returnBike } = require('@/lib/actions/bikes');
 const { reserve } = require('@/lib/actions/bookings');
-const { cancelStay } = require('@/lib/actions/cancelling');
+const { saveBusiness } = require('@/lib/actions/business');
+const { cancelStay, settleCancelled } = require('@/lib/actions/cancelling');
 const { addCharge, addDiscount } = require('@/lib/actions/charges');
 const { checkIn, checkInTerms } = require('@/lib/actions/check-in');
 const { checkOut } = require('@/lib/actions/check-out');
@@ -13,14 +14,15 @@ const { recordPayment } = require('@/lib/actions/payments');
 const { recordRefund } = require('@/lib/actions/refunds');
 const { saveRoom } = require('@/lib/actions/rooms');
 const { releaseSecurity, takeSecurity } = require('@/lib/actions/security');
-const { changeDates } = require('@/lib/actions/stay-dates');
+const { changeDates, correctTimes } = require('@/lib/actions/stay-dates');
 const { moveRoom } = require('@/lib/actions/stay-details');
 const { changePrice, setPayer } = require('@/lib/actions/stay-prices');
 const { undoEntry } = require('@/lib/actions/undo');
 const { undoMove } = require('@/lib/actions/undo-move');
 const { restoreLine, voidLine } = require('@/lib/actions/voids');
+const { propertyOf } = require('@/lib/domain/books/property');
 const { readRoom } = require('@/lib/domain/books/rooms');
-const { readAccount } = require('@/lib/domain/folio/account');
+const { expectedTotal, readAccount } = require('@/lib/domain/folio/account');
 const { WHOLE_ROOM } = require('@/lib/domain/folio/discounts');
 const { TABLE_NAMES } = require('@/lib/domain/records/tables');
 const { Refusal } = require('@/lib/domain/refusals/refusal');
@@ -110,6 +112,9 @@ class Hotel {
 
   balance = (folioId) => this.folio(folioId).balance;
 
+  /** What the folio will come to, with the time and the months that are not billed yet. */
+  total = (folioId) => expectedTotal(this.books, this.account(folioId));
+
   roomLines = (folioId) => this.folio(folioId).lines.filter(({ type }) => type === 'room');
 
   stay = (stayId) => readStay(this.books, stayId);
@@ -124,6 +129,11 @@ class Hotel {
 
   setTax = (defaultRate, { included = false } = {}) =>
     this.put('taxSettings', { id: 'tax', defaultRate, pricesIncludeTax: included, label: 'Tax' });
+
+  async setZone(timeZone) {
+    await this.do(saveBusiness, { ...propertyOf(this.books), timeZone });
+    this.timeZone = timeZone;
+  }
 
   addStaff = (role, name = role) => this.put('staff', { name, role, pinHash: 'unused', active: true });
 
@@ -180,6 +190,11 @@ class Hotel {
     return this.do(changeDates, { ...dates, stayId, start: this.at(start), end: this.at(end) });
   }
 
+  correctTimes(stayId, { arrivedAt, leftAt, ...choices }) {
+    const times = { arrivedAt: arrivedAt && this.at(arrivedAt), leftAt: leftAt && this.at(leftAt) };
+    return this.do(correctTimes, { stayId, ...times, ...choices });
+  }
+
   async post(action, folioId, input) {
     return (await this.do(action, { id: this.newId(), folioId, ...input })).lineId;
   }
@@ -201,6 +216,8 @@ class Hotel {
   releaseSecurity = (folioId, fields) => this.post(releaseSecurity, folioId, { apply: 0, giveBack: 0, ...fields });
 
   applyCredit = (folioId, amount, fields) => this.post(applyCredit, folioId, { amount, ...fields });
+
+  settleCancelled = (folioId, keep) => this.do(settleCancelled, { id: this.newId(), folioId, keep });
 
   writeOff = (folioId, amount, reason = 'Never paid') => this.post(writeOff, folioId, { amount, reason });
 
