@@ -19,17 +19,19 @@ export interface TileFacts {
   standing?: Standing;
 }
 
-function detailOf(words: Words, { room, featured, reservations: [next] }: RoomStatus): string {
+function detailOf(words: Words, { room, featured, reservations, missed }: RoomStatus): string {
   const { t, format } = words;
   const stay = featured?.stay;
+  const next = stay ?? reservations.find((reservation) => !missed.includes(reservation));
   if (stay?.status === 'checked_in') return t('rooms.board.until', { when: format.brief(stay.plannedEnd) });
   if (next) return t(stay ? 'rooms.board.arrives' : 'rooms.board.next', { when: format.brief(next.plannedStart) });
   return roomRates(words, room)[0] ?? '';
 }
 
-function alertOf({ t }: Words, { overdue, doubleBooked, featured }: RoomStatus): string | undefined {
+function alertOf({ t }: Words, { overdue, doubleBooked, featured, missed }: RoomStatus): string | undefined {
   if (featured && needsReview(featured)) return t('folio.needsReview');
   if (overdue) return t('stays.overdue');
+  if (missed.some(({ id }) => id === featured?.id)) return t('board.notArrived');
   return doubleBooked ? t('rooms.board.doubleBooked') : undefined;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
+import { CheckField } from '@/components/forms/ChoiceField';
 import { DateField } from '@/components/forms/DateField';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormSheet } from '@/components/forms/FormFrame';
@@ -8,26 +9,38 @@ import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { Chips } from '@/components/ui/Chip';
 import { closeSheet, showToast } from '@/components/ui/overlays';
+import { categoryName } from '@/lib/documents/expense-wording';
 import type { Expense } from '@/lib/domain/records/expenses';
 import { dayOf, type Day } from '@/lib/domain/time/calendar';
+import { useIsManager } from '@/lib/hooks/use-access';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useDeleteExpense, useSaveExpense } from '@/lib/hooks/use-expenses';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 
 export function ExpenseSheet({ expense, onSaved }: { expense?: Expense; onSaved(date: Day): void }): ReactElement {
-  const { t, format } = useWords();
+  const words = useWords();
+  const { t, format } = words;
+  const isManager = useIsManager();
   const rules = useRules();
   const id = useRecordId(expense?.id);
   const saveExpense = useSaveExpense();
   const deleteExpense = useDeleteExpense();
   const form = useActionForm({
-    schema: z.object({ amount: rules.positiveMoney, category: rules.text, date: rules.day, note: rules.optionalNote }),
+    schema: z.object({
+      amount: rules.positiveMoney,
+      category: rules.text,
+      date: rules.day,
+      note: rules.optionalNote,
+      fromDrawer: z.boolean(),
+    }),
     defaults: {
       amount: format.typed(expense?.amount),
-      category: expense?.category ?? '',
+      category: expense?.category ? categoryName(words, expense.category) : '',
       date: expense?.date ?? dayOf(currentInstant(), format.zone),
       note: expense?.note ?? '',
+      // The drawer is all that desk staff have to pay from.
+      fromDrawer: expense ? expense.fromDrawer === true : !isManager,
     },
     async save({ note = '', ...fields }) {
       await saveExpense.run({ id, note, ...fields });
@@ -52,6 +65,7 @@ export function ExpenseSheet({ expense, onSaved }: { expense?: Expense; onSaved(
         options={usual.map((label) => ({ label, value: label }))}
         {...form.bind('category')}
       />
+      <CheckField label={t('expenses.fromDrawer')} hint={t('expenses.fromDrawerHint')} {...form.bind('fromDrawer')} />
       <DateField label={t('common.date')} {...form.bind('date')} />
       <TextField label={t('common.note')} multiline {...form.bind('note')} />
       {expense && (

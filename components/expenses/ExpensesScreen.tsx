@@ -1,14 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { MonthStepper } from '@/components/ui/MonthStepper';
 import { openSheet } from '@/components/ui/overlays';
 import { CardRow } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
-import { Stepper } from '@/components/ui/Stepper';
+import { StatStrip } from '@/components/ui/StatStrip';
 import { Text } from '@/components/ui/Text';
+import { categoryName } from '@/lib/documents/expense-wording';
 import { joinDetails } from '@/lib/documents/wording';
+import { sumOf } from '@/lib/domain/money/arithmetic';
 import type { Expense } from '@/lib/domain/records/expenses';
 import { monthRange } from '@/lib/domain/time/range';
-import { dayOf, shiftMonth } from '@/lib/domain/time/calendar';
+import { dayOf } from '@/lib/domain/time/calendar';
 import { useIsManager } from '@/lib/hooks/use-access';
 import { useExpenses } from '@/lib/hooks/use-expenses';
 import { currentInstant } from '@/lib/hooks/use-now';
@@ -16,16 +19,18 @@ import { useWords } from '@/lib/hooks/use-property';
 import { ExpenseSheet } from './ExpenseSheet';
 
 export function ExpensesScreen(): ReactElement {
-  const { t, format } = useWords();
+  const words = useWords();
+  const { t, format } = words;
   const isManager = useIsManager();
   const [dayInMonth, showMonthOf] = useState(() => dayOf(currentInstant(), format.zone));
+  const expenses = useExpenses(monthRange(dayInMonth));
   const open = (expense?: Expense): void => openSheet(<ExpenseSheet expense={expense} onSaved={showMonthOf} />);
   const add = { label: t('expenses.add'), onPress: open };
   return (
     <ListScreen
       title={t('expenses.title')}
       add={{ ...add, testID: 'add-expense' }}
-      items={useExpenses(monthRange(dayInMonth))}
+      items={expenses}
       empty={
         <EmptyState
           icon="receipt-text-outline"
@@ -38,8 +43,8 @@ export function ExpensesScreen(): ReactElement {
         <CardRow
           icon="receipt-text-outline"
           tone="brand"
-          title={expense.category || t('expenses.uncategorised')}
-          details={joinDetails(format.day(expense.date), expense.note)}
+          title={categoryName(words, expense.category)}
+          details={joinDetails(format.day(expense.date), expense.fromDrawer && t('expenses.fromDrawer'), expense.note)}
           trailing={
             <Text variant="strong" figures>
               {format.money(expense.amount)}
@@ -50,11 +55,11 @@ export function ExpensesScreen(): ReactElement {
         />
       )}
     >
-      <Stepper
-        label={format.day(dayInMonth, 'LLLL yyyy')}
-        previousLabel={t('payments.previousMonth')}
-        nextLabel={t('payments.nextMonth')}
-        onStep={(step) => showMonthOf(shiftMonth(dayInMonth, step))}
+      <MonthStepper day={dayInMonth} onChange={showMonthOf} />
+      <StatStrip
+        label={t(isManager ? 'expenses.monthTotal' : 'expenses.ownTotal')}
+        value={format.money(sumOf(expenses, ({ amount }) => amount))}
+        testID="expenses-total"
       />
     </ListScreen>
   );

@@ -71,7 +71,10 @@ export function MoneyField({ label, ...props }: TextFieldProps): ReactElement {
   return <NumberField label={`${label} (${format.style.sign})`} {...props} />;
 }
 
-export function SearchField({ label, ...binding }: Binding<string> & { label?: string }): ReactElement {
+export function SearchField({
+  label,
+  ...binding
+}: Binding<string> & { label?: string; autoFocus?: boolean }): ReactElement {
   const { t } = useTranslation();
   const text = label ?? t('common.search');
   return <Input label={text} placeholder={text} inputMode="search" autoCapitalize="none" {...binding} />;

@@ -8,11 +8,14 @@ import { lineTitle } from '@/lib/documents/line-wording';
 import { joinDetails } from '@/lib/documents/wording';
 import type { FolioBalance } from '@/lib/domain/folio/balances';
 import type { MoneyLine } from '@/lib/domain/folio/lines';
-import { dayOf, daysBetween, type Day } from '@/lib/domain/time/calendar';
+import { dayOf, daysBetween } from '@/lib/domain/time/calendar';
+import { useToday } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
+import { EntryRow } from './EntryRow';
 
-export function DebtRow({ debt: { id, owedSince }, today }: { debt: FolioBalance; today: Day }): ReactElement {
+export function DebtRow({ debt: { id, owedSince } }: { debt: Pick<FolioBalance, 'id' | 'owedSince'> }): ReactElement {
   const { t, format } = useWords();
+  const today = useToday(format.zone);
   const days = owedSince ? daysBetween(dayOf(owedSince, format.zone), today) : 0;
   return (
     <AccountRow folioId={id} tone="amber" onPress={() => openSheet(<PaymentSheet folioId={id} linksToFolio />)}>
@@ -26,18 +29,29 @@ export function DebtRow({ debt: { id, owedSince }, today }: { debt: FolioBalance
 export function HistoryRow({ payment }: { payment: MoneyLine }): ReactElement {
   const words = useWords();
   const { format } = words;
-  const { id, folioId, kind, at } = payment;
+  const { id, folioId, kind, at, effect } = payment;
+  const amount = effect.money || effect.revenue;
   return (
-    <AccountRow
-      folioId={folioId}
+    <EntryRow
       {...LINE_EMBLEMS[kind]}
+      folioId={folioId}
+      what={joinDetails(lineTitle(words, payment), format.moment(at), payment.record.note)}
+      amount={format.money(amount)}
+      amountTone={amount < 0 ? 'red' : undefined}
       testID={`payment-${id}`}
-      details={joinDetails(lineTitle(words, payment), format.moment(at))}
-      trailing={
-        <Text variant="strong" figures tone={kind === 'refund' ? 'red' : undefined}>
-          {format.money(payment.effect.revenue)}
-        </Text>
-      }
+    />
+  );
+}
+
+export function SecurityRow({ held }: { held: FolioBalance }): ReactElement {
+  const { t, format } = useWords();
+  return (
+    <EntryRow
+      {...LINE_EMBLEMS.security}
+      folioId={held.id}
+      what={t('folio.kind.security')}
+      amount={format.money(held.balance)}
+      amountTone="blue"
     />
   );
 }

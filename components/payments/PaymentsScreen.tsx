@@ -1,95 +1,97 @@
-import { useState, type ReactElement } from 'react';
-import { AccountRow } from '@/components/folio/AccountRow';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { SearchField } from '@/components/forms/TextField';
+import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { ListScreen } from '@/components/ui/Screen';
-import { StatStrip } from '@/components/ui/StatStrip';
-import { Stepper } from '@/components/ui/Stepper';
-import type { FolioBalance } from '@/lib/domain/folio/balances';
-import type { MoneyLine } from '@/lib/domain/folio/lines';
-import { firstOfMonth, lastOfMonth, periodOfDays, shiftMonth } from '@/lib/domain/time/calendar';
-import { useOpenBalances, useTakings } from '@/lib/hooks/use-folios';
-import { useToday } from '@/lib/hooks/use-now';
+import { useAttempt } from '@/components/ui/use-failure';
+import { shiftMonth, startOfDay } from '@/lib/domain/time/calendar';
+import { useDayView, useMoneySearch } from '@/lib/hooks/use-day-book';
 import { useWords } from '@/lib/hooks/use-property';
-import { DebtRow, HistoryRow } from './PaymentRows';
+import { DayStrip } from './DayStrip';
+import { FILTERS, foundList, paymentLists, type Filter } from './payment-lists';
+import { PeriodStepper, useChosenPeriod } from './PeriodStepper';
 
-const FILTERS = ['due', 'credit', 'history'] as const;
-type Filter = (typeof FILTERS)[number];
+/** How far back a search looks until it is asked for more, since older payments are not in memory. */
+const MONTHS_SEARCHED = 2;
 
 export function PaymentsScreen(): ReactElement {
-  const { t, format } = useWords();
-  const today = useToday(format.zone);
-  const [monthsBack, setMonthsBack] = useState(0);
+  const words = useWords();
+  const { t, format } = words;
+  const attempt = useAttempt();
+  const period = useChosenPeriod();
+  const view = useDayView(period.range);
   const [filter, setFilter] = useState<Filter>('due');
-  const month = shiftMonth(firstOfMonth(today), -monthsBack);
-  const takings = useTakings(periodOfDays(month, lastOfMonth(month), format.zone));
-  const { due, credit, held, incomplete } = useOpenBalances();
-  const lists: Record<Filter, (FolioBalance | MoneyLine)[]> = {
-    due: due.folios,
-    credit: [...credit.folios, ...held.folios],
-    history: [...takings.lines].reverse(),
-  };
-  const monthName = format.day(month, 'LLLL yyyy');
-
-  const renderItem = (item: FolioBalance | MoneyLine): ReactElement => {
-    if ('effect' in item) return <HistoryRow payment={item} />;
-    return item.balance > 0 ? <DebtRow debt={item} today={today} /> : <AccountRow folioId={item.id} tone="blue" />;
-  };
+  const [search, setSearch] = useState<{ query: string; isWhole?: boolean }>();
+  const since = shiftMonth(period.range.first, -MONTHS_SEARCHED);
+  const found = useMoneySearch(
+    useDeferredValue(search?.query ?? ''),
+    search?.isWhole ? '' : startOfDay(since, format.zone),
+  );
+  const lists = paymentLists(words, view);
+  const empty = found ? 'search' : filter;
 
   return (
     <ListScreen
       kind="tab"
       title={t('payments.title')}
       subtitle={t('payments.subtitle')}
-      items={lists[filter]}
-      renderItem={renderItem}
+      actions={[
+        search
+          ? { icon: 'close', label: t('payments.endSearch'), onPress: () => setSearch(undefined) }
+          : { icon: 'magnify', label: t('common.search'), testID: 'search', onPress: () => setSearch({ query: '' }) },
+        {
+          icon: 'share-variant',
+          label: t('invoices.share'),
+          testID: 'share-day',
+          onPress: () => attempt(() => view.share(period.name)),
+        },
+      ]}
+      items={found ? foundList(words, found) : lists[filter]}
+      renderItem={({ draw }) => draw()}
       empty={
         <EmptyState
-          icon="check-circle-outline"
-          title={t(`payments.empty.${filter}.title`)}
-          message={t(`payments.empty.${filter}.message`)}
+          icon={found ? 'magnify' : 'check-circle-outline'}
+          title={t(`payments.empty.${empty}.title`)}
+          message={t(`payments.empty.${empty}.message`)}
         />
       }
     >
-      <Stepper
-        label={monthName}
-        previousLabel={t('payments.previousMonth')}
-        nextLabel={t('payments.nextMonth')}
-        atEnd={monthsBack === 0}
-        onStep={(step) => setMonthsBack(monthsBack - step)}
-      />
-      <StatStrip
-        label={t('payments.received', { month: monthName })}
-        value={format.money(takings.total)}
-        testID="total-received"
-        cells={[
-          {
-            label: t('payments.outstanding'),
-            value: format.money(due.total),
-            tone: 'amber',
-            testID: 'total-outstanding',
-          },
-          { label: t('payments.held'), value: format.money(held.total), tone: 'blue', testID: 'total-held' },
-          ...(credit.total > 0
-            ? [
-                {
-                  label: t('payments.credits'),
-                  value: format.money(credit.total),
-                  tone: 'blue' as const,
-                  testID: 'total-credit',
-                },
-              ]
-            : []),
-        ]}
-      />
-      {incomplete && <Notice tone="red" message={t('payments.incomplete')} testID="totals-incomplete" />}
-      <Chips
-        label={t('payments.title')}
-        options={FILTERS.map((value) => ({ value, label: t(`payments.filter.${value}`), count: lists[value].length }))}
-        value={filter}
-        onChange={setFilter}
-      />
+      {search ? (
+        <SearchField
+          autoFocus
+          label={t('payments.search')}
+          value={search.query}
+          onChange={(query) => setSearch({ ...search, query })}
+        />
+      ) : (
+        <>
+          <PeriodStepper {...period} />
+          <DayStrip {...view} />
+        </>
+      )}
+      {view.position.incomplete && <Notice tone="red" message={t('payments.incomplete')} testID="totals-incomplete" />}
+      {found && !search?.isWhole && (
+        <Button
+          kind="plain"
+          label={t('payments.searchOlder', { day: format.day(since) })}
+          onPress={() => setSearch({ query: '', ...search, isWhole: true })}
+        />
+      )}
+      {!found && (
+        <Chips
+          label={t('payments.title')}
+          options={FILTERS.map((value) => ({
+            value,
+            label: t(`payments.filter.${value}`),
+            count: lists[value].filter(({ isCaption }) => !isCaption).length,
+            testID: value === 'changes' ? 'day-changes' : undefined,
+          }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
     </ListScreen>
   );
 }

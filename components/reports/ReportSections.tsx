@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Caption, Card } from '@/components/ui/Card';
 import { PlanOffer } from '@/components/ui/Gate';
@@ -9,17 +9,22 @@ import { FigureRow } from '@/components/ui/Row';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
+import type { ReportExport } from '@/lib/documents/csv/report-csv';
+import { categoryName } from '@/lib/documents/expense-wording';
 import { guestName, joinDetails, placeName } from '@/lib/documents/wording';
 import type { DayRange } from '@/lib/domain/time/range';
 import type { ReportSection } from '@/lib/domain/reports/report';
 import { useHasFeature } from '@/lib/hooks/use-access';
+import { useToday } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 import { useExportReport, useOwnerLookup, useReport } from '@/lib/hooks/use-reports';
+import { LateChanges } from './LateChanges';
 import { RevenueChart } from './RevenueChart';
 import { Subtotals } from './Subtotals';
 
 const ICONS: Record<ReportSection, IconName> = {
   revenue: 'chart-bar',
+  billed: 'file-document-outline',
   methods: 'credit-card-outline',
   outstanding: 'account-clock-outline',
   expenses: 'receipt-text-outline',
@@ -34,10 +39,21 @@ interface SectionProps {
   children: ReactNode;
 }
 
-function Section({ section, range, total, totalLabel, children }: SectionProps): ReactElement {
-  const { t, format } = useWords();
+function ExportButton({ label, ...input }: { label: string; section: ReportExport; range: DayRange }): ReactElement {
   const attempt = useAttempt();
   const exportReport = useExportReport();
+  return (
+    <Button
+      icon="tray-arrow-down"
+      label={label}
+      onPress={() => attempt(() => exportReport(input))}
+      testID={`export-${input.section}`}
+    />
+  );
+}
+
+function Section({ section, range, total, totalLabel, children }: SectionProps): ReactElement {
+  const { t, format } = useWords();
   return (
     <Card title={t(`reports.sections.${section}`)} icon={ICONS[section]} testID={`report-${section}`}>
       {children}
@@ -47,12 +63,8 @@ function Section({ section, range, total, totalLabel, children }: SectionProps):
         value={format.money(total)}
         testID={`report-total-${section}`}
       />
-      <Button
-        icon="tray-arrow-down"
-        label={t('reports.export')}
-        onPress={() => attempt(() => exportReport({ range, section }))}
-        testID={`export-${section}`}
-      />
+      <ExportButton label={t('reports.export')} {...{ section, range }} />
+      {section === 'billed' && <ExportButton label={t('reports.exportInvoices')} section="invoices" range={range} />}
     </Card>
   );
 }
@@ -63,6 +75,7 @@ export function ReportSections({ range }: { range: DayRange }): ReactNode {
   const words = useWords();
   const { t, format } = words;
   const report = useReport(range);
+  const today = useToday(format.zone);
   const ownerOf = useOwnerLookup();
   const hasCommissions = useHasFeature('commissions');
   if (!report) return null;
@@ -81,10 +94,21 @@ export function ReportSections({ range }: { range: DayRange }): ReactNode {
         label={t('reports.received')}
         value={format.money(revenue.total)}
         cells={[
-          { label: t('reports.billed'), value: format.money(report.billed), testID: 'report-billed' },
+          { label: t('reports.sections.billed'), value: format.money(report.billed), testID: 'total-billed' },
           { label: t('reports.sections.expenses'), value: format.money(expenses.total) },
+          report.writtenOff !== 0 && {
+            label: t('reports.writtenOff'),
+            value: format.money(report.writtenOff),
+            testID: 'total-written-off',
+          },
+          report.keptByPayers !== 0 && {
+            label: t('reports.keptByPayers'),
+            value: format.money(report.keptByPayers),
+            testID: 'total-kept',
+          },
         ]}
       />
+      {report.amendments.length > 0 && <LateChanges amendments={report.amendments} />}
       <Section section="revenue" range={range} total={revenue.total}>
         {revenue.lines.length > 0 ? (
           <RevenueChart {...report.trend} />
@@ -95,11 +119,24 @@ export function ReportSections({ range }: { range: DayRange }): ReactNode {
       <Section section="methods" range={range} total={revenue.total}>
         <Subtotals items={report.methods} labelOf={({ method }) => t(`folio.methods.${method}`)} amountOf={totalOf} />
       </Section>
+      <Section section="billed" range={range} total={report.billed}>
+        {report.taxes.map(({ rate, net, tax }) => (
+          <Fragment key={rate}>
+            <FigureRow
+              label={rate > 0 ? t('reports.netAt', { rate: format.decimal(rate) }) : t('reports.untaxed')}
+              value={format.money(net)}
+            />
+            {rate > 0 && (
+              <FigureRow label={t('reports.taxAt', { rate: format.decimal(rate) })} value={format.money(tax)} />
+            )}
+          </Fragment>
+        ))}
+      </Section>
       <Section
         section="outstanding"
         range={range}
         total={outstanding.total}
-        totalLabel={t('reports.owedOn', { day: format.day(range.last) })}
+        totalLabel={range.last < today ? t('reports.owedOn', { day: format.day(range.last) }) : t('reports.owedNow')}
       >
         <Subtotals
           items={outstanding.folios}
@@ -111,7 +148,7 @@ export function ReportSections({ range }: { range: DayRange }): ReactNode {
       <Section section="expenses" range={range} total={expenses.total}>
         <Subtotals
           items={expenses.groups}
-          labelOf={({ name }) => name || t('expenses.uncategorised')}
+          labelOf={({ name }) => categoryName(words, name)}
           amountOf={totalOf}
           empty={t('reports.empty.expenses')}
         />

@@ -25,7 +25,10 @@ export function RevenueChart({ unit, bars }: Trend): ReactElement {
         total * sign > 0 ? `M${slot + (1 - BAR_WIDTH) / 2} ${zero}v${-total * scale}h${BAR_WIDTH}V${zero}z` : '',
       )
       .join('');
-  const summary = t(`reports.chart.${unit}`, { amount: format.money(highest.total), when: nameOf(highest) });
+  const summary =
+    top > 0
+      ? t(`reports.chart.${unit}`, { amount: format.money(top), when: nameOf(highest) })
+      : t('reports.chart.refunds');
   const ends = bars.filter((_, slot) => slot === 0 || slot === bars.length - 1);
 
   return (

@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { openSheet } from '@/components/ui/overlays';
-import { FigureRow } from '@/components/ui/Row';
+import { CardRow, FigureRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/lib/documents/wording';
 import type { Shift } from '@/lib/domain/records/staff';
@@ -46,34 +47,26 @@ function OpenShiftCard({ shift, isHere }: ShiftProps): ReactElement {
   );
 }
 
-function HandoverCard({ shift, isHere }: ShiftProps): ReactElement {
+export function HandoverFacts({ shift }: { shift: Shift }): ReactElement {
   const { t, format } = useWords();
   const { staffId, closedBy = staffId, openedAt, closedAt = openedAt, closingCash, expectedCash, note } = shift;
   const difference =
     closingCash !== undefined && expectedCash !== undefined && cashDifference(closingCash, expectedCash);
   return (
-    <Card
-      icon="swap-horizontal"
-      title={t(isHere ? 'staff.shift.handover' : 'staff.shift.handoverElsewhere')}
-      testID="handover"
-    >
+    <Column gap="sm" testID="handover">
       {!!note && <Text>{note}</Text>}
-      <Column gap="sm">
-        <WhoAndWhen label={t('staff.shift.openedBy')} staffId={staffId} at={openedAt} />
-        <WhoAndWhen label={t('staff.shift.closedBy')} staffId={closedBy} at={closedAt} />
-        {expectedCash !== undefined && (
-          <FigureRow label={t('staff.shift.expected')} value={format.money(expectedCash)} />
-        )}
-        {closingCash !== undefined && <FigureRow label={t('staff.shift.counted')} value={format.money(closingCash)} />}
-        {difference && (
-          <FigureRow
-            label={t('staff.shift.difference')}
-            value={t(`staff.shift.${difference.kind}`, { amount: format.money(difference.size) })}
-            tone={difference.tone}
-          />
-        )}
-      </Column>
-    </Card>
+      <WhoAndWhen label={t('staff.shift.openedBy')} staffId={staffId} at={openedAt} />
+      <WhoAndWhen label={t('staff.shift.closedBy')} staffId={closedBy} at={closedAt} />
+      {expectedCash !== undefined && <FigureRow label={t('staff.shift.expected')} value={format.money(expectedCash)} />}
+      {closingCash !== undefined && <FigureRow label={t('staff.shift.counted')} value={format.money(closingCash)} />}
+      {difference && (
+        <FigureRow
+          label={t('staff.shift.difference')}
+          value={t(`staff.shift.${difference.kind}`, { amount: format.money(difference.size) })}
+          tone={difference.tone}
+        />
+      )}
+    </Column>
   );
 }
 
@@ -92,8 +85,23 @@ export function ShiftCards({ canOpen }: { canOpen: boolean }): ReactElement {
         <OpenShiftCard key={shift.id} shift={shift} isHere={isHere(shift)} />
       ))}
       {handovers.map((shift) => (
-        <HandoverCard key={shift.id} shift={shift} isHere={isHere(shift)} />
+        <Card
+          key={shift.id}
+          icon="swap-horizontal"
+          title={t(isHere(shift) ? 'staff.shift.handover' : 'staff.shift.handoverElsewhere')}
+        >
+          <HandoverFacts shift={shift} />
+        </Card>
       ))}
+      {handovers.length > 0 && (
+        <CardRow
+          managerOnly
+          icon="history"
+          tone="brand"
+          title={t('staff.shift.past')}
+          onPress={() => router.push('/staff/shifts')}
+        />
+      )}
     </>
   );
 }

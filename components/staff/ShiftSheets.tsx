@@ -42,7 +42,7 @@ export function OpenShiftSheet(): ReactElement {
 export function CloseShiftSheet({ shift }: { shift: Shift }): ReactElement {
   const { t, format } = useWords();
   const rules = useRules();
-  const { received, refunded, backDated, expected } = useShiftCash(shift);
+  const { received, refunded, paidOut, backDated, expected } = useShiftCash(shift);
   const closeShift = useCloseShift();
   const form = useActionForm({
     schema: z.object({ cash: rules.money, note: rules.optionalNote }),
@@ -66,6 +66,7 @@ export function CloseShiftSheet({ shift }: { shift: Shift }): ReactElement {
         <FigureRow label={t('staff.shift.openingCash')} value={format.money(shift.openingCash)} />
         <FigureRow label={t('staff.shift.received')} value={format.money(received)} />
         <FigureRow label={t('staff.shift.refunded')} value={format.money(0 - refunded)} />
+        {paidOut > 0 && <FigureRow label={t('expenses.fromDrawer')} value={format.money(-paidOut)} />}
         <FigureRow strong label={t('staff.shift.expected')} value={format.money(expected)} testID="cash-expected" />
       </Column>
       {backDated > 0 && (

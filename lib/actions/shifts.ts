@@ -1,7 +1,7 @@
 import { checkFeature } from '@/lib/domain/plans/plans';
 import type { Shift } from '@/lib/domain/records/staff';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { drawerOf, shiftCash, shiftOn } from '@/lib/domain/staff/shifts';
+import { drawerOf, lastHandoverOn, shiftCash, shiftOn } from '@/lib/domain/staff/shifts';
 import { checkManager, type Desk } from './desk';
 
 export function openShift(desk: Desk, { id, cash }: { id: string; cash: number }): Shift {
@@ -16,6 +16,7 @@ export function openShift(desk: Desk, { id, cash }: { id: string; cash: number }
     id,
     staffId: staff.id,
     drawerId: deviceId,
+    number: (lastHandoverOn(books, deviceId)?.number ?? 0) + 1,
     openedAt: desk.now,
     openingCash: cash,
     note: '',
@@ -31,7 +32,7 @@ export function closeShift(desk: Desk, { id, cash, note = '' }: { id: string; ca
   return desk.put('shifts', {
     ...shift,
     drawerId: drawerId || undefined,
-    closedAt: desk.now > shift.openedAt ? desk.now : shift.openedAt,
+    closedAt: desk.now,
     closedBy: desk.staffId,
     closingCash: cash,
     expectedCash: shiftCash(desk.books, shift).expected,

@@ -3,6 +3,7 @@ import '@/lib/i18n';
 import './backup-store';
 import './device-store';
 import './entitlement-store';
+import './handover-store';
 import './invoice-store';
 import './pin-store';
 import './preferences-store';

@@ -1,6 +1,7 @@
 const { deleteChannel, saveChannel } = require('@/lib/actions/channels');
 const { deleteExpense, saveExpense } = require('@/lib/actions/expenses');
 const { activeChannels } = require('@/lib/domain/channels/channels');
+const { expensesSeenBy } = require('@/lib/domain/expenses/expenses');
 const { PlanNeeded } = require('@/lib/domain/plans/plans');
 const { QUICK_RANGES, monthRange, rangeRefusal } = require('@/lib/domain/time/range');
 const { buildReport } = require('@/lib/domain/reports/report');
@@ -46,13 +47,28 @@ describe('revenue and debts', () => {
     await hotel.void(stay, mistake);
     await hotel.void(stay, await hotel.pay(stay, 999));
     await hotel.pay(stay, 4000, { method: 'card' });
-    await hotel.refund(stay, 300);
+    await hotel.refund(stay, 300, { method: 'cash' });
     const { revenue, billed, methods, outstanding } = month(6);
     expect([revenue.total, billed, outstanding.total]).toEqual([5700, 12500, 6800]);
     expect(methods.slice(0, 2)).toEqual([
       { method: 'cash', received: 2000, refunded: 300, total: 1700 },
       { method: 'card', received: 4000, refunded: 0, total: 4000 },
     ]);
+  });
+
+  test('charges billed are split by tax rate, discounts taken off', async () => {
+    await hotel.setTax(10);
+    const stay = await hotel.walkIn();
+    await hotel.discountRoom(stay, { amount: 2200 });
+    await hotel.setTax(5, { included: true });
+    await hotel.charge(stay, 2100);
+    expect(month(6)).toMatchObject({
+      billed: 10900,
+      taxes: [
+        { rate: 5, net: 2000, tax: 100 },
+        { rate: 10, net: 8000, tax: 800 },
+      ],
+    });
   });
 
   test('a long range is charted by the month, cut at its ends', async () => {
@@ -86,9 +102,7 @@ describe('commissions', () => {
     await hotel.charge(stay, 4000);
     await hotel.walkIn();
     expect(month(6).commissions).toMatchObject({ total: 1500, groups: [{ name: 'Agoda', total: 1500 }] });
-    await hotel.discount(stay, hotel.folio(stay).lines.find(({ record }) => record.kind === 'room').id, {
-      amount: 2200,
-    });
+    await hotel.discountRoom(stay, { amount: 2200 });
     expect(month(6).commissions.items).toMatchObject([{ roomRevenue: 8000, amount: 1200 }]);
   });
 
@@ -105,7 +119,7 @@ describe('commissions', () => {
 
   test('a restored stay without a percentage takes that of its channel', async () => {
     const [stay, { id: channelId }] = [await hotel.walkIn(), await channel()];
-    await hotel.put('stays', { ...hotel.stay(stay), channelId });
+    await hotel.put('stays', { ...hotel.books.get('stays', stay), channelId });
     expect(month(6).commissions.total).toBe(1500);
   });
 
@@ -138,14 +152,15 @@ describe('commissions', () => {
 });
 
 describe('expenses', () => {
-  test('they are summed by category, whatever its case, on the days of the property', async () => {
-    hotel = await openHotel({ timeZone: 'Asia/Ho_Chi_Minh' });
+  test('they are summed by category, whatever its case or language, on the days of the property', async () => {
+    hotel = await openHotel({ timeZone: 'Asia/Ho_Chi_Minh', now: '2027-07-02 09:00' });
     await spend({ date: '2027-06-30', category: ' gas ', amount: 20 });
     await spend({ date: '2027-07-01', amount: 9 });
-    await spend({ category: 'Rent', amount: 5000 });
+    await spend({ category: 'Rent', amount: 3000 });
+    await spend({ category: 'Alquiler', amount: 2000 });
     await hotel.put('expenses', { date: '2027-05-31T17:30:00.000Z', category: 'Gas', amount: 300, note: '' });
     expect(month(6).expenses.groups).toEqual([
-      { name: 'Rent', total: 5000 },
+      { name: 'rent', total: 5000 },
       { name: 'Gas', total: 320 },
     ]);
     expect(month(5).expenses.total).toBe(0);
@@ -162,8 +177,32 @@ describe('expenses', () => {
     expect([month(5).expenses.total, month(6).expenses.total]).toEqual([100, 0]);
     await hotel.do(deleteExpense, id);
     await hotel.reopen();
-    expect([hotel.books.get('expenses', id).deleted, month(5).expenses.total]).toEqual([true, 0]);
+    expect(month(5).expenses.total).toBe(0);
     expect((await hotel.refusal(() => spend({ id }))).key).toBe('common.refused.notFound');
+  });
+
+  test('desk staff see their own only', async () => {
+    const [clerk, manager] = [await hotel.addStaff('desk'), await hotel.addStaff('manager')];
+    for (const [staffId, category] of [
+      [manager, 'Wages'],
+      [clerk, 'Gas'],
+    ]) {
+      hotel.staffId = staffId;
+      hotel.wait({ minutes: 1 });
+      await spend({ category });
+    }
+    const seen = (staffId) =>
+      expensesSeenBy(hotel.books, monthRange('2027-06-01'), staffId).map(({ category }) => category);
+    expect([seen(clerk), seen(manager), seen(undefined)]).toEqual([['Gas'], ['Gas', 'Wages'], []]);
+  });
+
+  test.each([
+    ['2072-06-10', 'expenses.ask.future'],
+    ['2025-06-10', 'expenses.ask.old'],
+  ])('one dated %s is questioned', async (date, key) => {
+    expect((await hotel.refusal(() => spend({ date }))).key).toBe(key);
+    hotel.confirmed = [key];
+    expect((await spend({ date })).date).toBe(date);
   });
 
   test.each([
@@ -182,6 +221,14 @@ describe('dates', () => {
     ['2018-01-01', '2028-01-01', 'reports.refused.tooLong'],
   ])('%s to %s gives %s', (first, last, key) => {
     expect(rangeRefusal({ first, last })?.key).toBe(key);
+  });
+
+  test.each([
+    ['2027-01-01', '2027-01-01', '2027-03-31'],
+    ['2027-05-31', '2027-04-01', '2027-06-30'],
+    ['2027-12-31', '2027-10-01', '2027-12-31'],
+  ])('the quarter of %s is %s to %s', (today, first, last) => {
+    expect(QUICK_RANGES.thisQuarter(today)).toEqual({ first, last });
   });
 
   test('last month is whole, from any day', () => {

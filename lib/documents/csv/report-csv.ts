@@ -2,20 +2,25 @@ import type { OutgoingFile } from '@/lib/device/save-file-types';
 import type { Books } from '@/lib/domain/books/books';
 import { ownerOf, type FolioOwner } from '@/lib/domain/folio/account';
 import { propertyOf } from '@/lib/domain/books/property';
+import { totalOfLines } from '@/lib/domain/invoices/lines';
+import { invoicesWithin, replacementOf } from '@/lib/domain/invoices/snapshots';
 import type { DayRange } from '@/lib/domain/time/range';
 import { buildReport, type ReportSection } from '@/lib/domain/reports/report';
 import { sourceOf } from '@/lib/domain/reports/revenue';
 import { realPeriod } from '@/lib/domain/stays/periods';
-import type { Instant } from '@/lib/domain/time/calendar';
+import { periodOfDays, type Instant } from '@/lib/domain/time/calendar';
+import { categoryName } from '../expense-wording';
 import type { Words } from '../wording';
 import { csvFile, tableOf, wallClock, type Column } from './csv-file';
 import { ownerColumns } from './owner-columns';
+
+export type ReportExport = ReportSection | 'invoices';
 
 export function reportCsv(
   words: Words,
   books: Books,
   range: DayRange,
-  section: ReportSection,
+  section: ReportExport,
   now: Instant,
 ): OutgoingFile {
   const { t } = words;
@@ -26,9 +31,12 @@ export function reportCsv(
   const kinds = t('folio.kind', { returnObjects: true });
   const methods = t('folio.methods', { returnObjects: true });
 
-  const money = <Item>(heading: string, amountOf: (item: Item) => number): Column<Item> => [
+  const money = <Item>(heading: string, amountOf: (item: Item) => number | undefined): Column<Item> => [
     `${heading} (${currency})`,
-    (item) => amountOf(item) / 10 ** currencyDigits,
+    (item) => {
+      const amount = amountOf(item);
+      return amount && amount / 10 ** currencyDigits;
+    },
   ];
   const withOwners = <Item>(items: Item[], folioOf: (item: Item) => string): { item: Item; owner: FolioOwner }[] =>
     items.map((item) => ({ item, owner: ownerOf(books, folioOf(item)) }));
@@ -46,6 +54,24 @@ export function reportCsv(
           money(t('common.amount'), ({ item }) => item.effect.revenue),
         ],
       ),
+    billed: () =>
+      tableOf(report.taxes, [
+        [t('business.tax.rate'), ({ rate }) => rate],
+        money(t('invoices.net'), ({ net }) => net),
+        money(t('folio.tax'), ({ tax }) => tax),
+        money(t('common.amount'), ({ net, tax }) => net + tax),
+      ]),
+    invoices: () =>
+      tableOf(invoicesWithin(books, periodOfDays(range.first, range.last, timeZone)), [
+        [t('reports.columns.number'), ({ number }) => number],
+        [t('common.date'), ({ issuedAt }) => clock(issuedAt)],
+        [t('reports.columns.customer'), ({ snapshot }) => snapshot?.customer?.name ?? snapshot?.guestName],
+        [t('business.taxId'), ({ snapshot }) => snapshot?.customer?.taxId],
+        money(t('invoices.net'), ({ snapshot }) => snapshot && totalOfLines(snapshot.lines).net),
+        money(t('folio.tax'), ({ snapshot }) => snapshot && totalOfLines(snapshot.lines).tax),
+        money(t('common.total'), ({ total }) => total),
+        [t('reports.columns.replacedBy'), (invoice) => replacementOf(books, invoice)?.number],
+      ]),
     methods: () =>
       tableOf(report.methods, [
         [t('folio.method'), ({ method }) => methods[method]],
@@ -65,7 +91,7 @@ export function reportCsv(
     expenses: () =>
       tableOf(report.expenses.items, [
         [t('common.date'), ({ date }) => date],
-        [t('expenses.category'), ({ category }) => category],
+        [t('expenses.category'), ({ category }) => categoryName(words, category)],
         [t('common.note'), ({ note }) => note],
         money(t('common.amount'), ({ amount }) => amount),
       ]),

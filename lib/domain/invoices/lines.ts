@@ -74,10 +74,14 @@ export function totalOfLines(lines: InvoiceLine[]): Priced {
   return { net, tax, total: net + tax };
 }
 
+export interface RateTotal {
+  rate: number;
+  net: number;
+  tax: number;
+}
+
 /** Net and tax at each rate, lowest rate first. */
-export function totalsByRate(
-  lines: Pick<InvoiceLine, 'taxRate' | 'net' | 'tax'>[],
-): { rate: number; net: number; tax: number }[] {
+export function totalsByRate(lines: Pick<InvoiceLine, 'taxRate' | 'net' | 'tax'>[]): RateTotal[] {
   return [...new Set(lines.map(({ taxRate }) => taxRate))]
     .sort((a, b) => a - b)
     .map((rate) => {

@@ -4,7 +4,7 @@ import { propertyOf } from '../books/property';
 import { readAccount } from '../folio/account';
 import type { Customer, Invoice, InvoiceLine, Snapshot } from '../records/invoices';
 import { realPeriod } from '../stays/periods';
-import { ascending, type Instant, type Period } from '../time/calendar';
+import { ascending, isWithin, type Instant, type Period } from '../time/calendar';
 import { invoiceLines, totalsByRate } from './lines';
 
 const invoicesOf = groupIndex('invoices', (invoice) => invoice.stayId);
@@ -99,8 +99,8 @@ export function readInvoices(books: Books, folioId: string, now: Instant, billed
 }
 
 /** Oldest first. */
-export const invoicesWithin = (books: Books, { start, end }: Period): Invoice[] =>
+export const invoicesWithin = (books: Books, period: Period): Invoice[] =>
   books
     .all('invoices')
-    .filter(({ issuedAt }) => issuedAt >= start && issuedAt < end)
+    .filter(({ issuedAt }) => isWithin(issuedAt, period))
     .sort((a, b) => ascending(a.issuedAt, b.issuedAt) || (a.sequence ?? 0) - (b.sequence ?? 0));

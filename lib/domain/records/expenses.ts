@@ -6,8 +6,9 @@ export const expenseSchema = stamped.extend({
   category: text,
   amount,
   note: text,
-  /** Who recorded it. */
+  /** Who recorded it, and who last changed it. */
   staffId: optional(id),
+  editedBy: optional(id),
   /** Paid in cash from the drawer, during the shift that `shiftId` names if one was open. */
   fromDrawer: flag,
   shiftId: optional(id),

@@ -16,6 +16,8 @@ export const shiftSchema = stamped.extend({
   staffId: id,
   /** The device that the shift was opened on. Each device has a cash drawer of its own. */
   drawerId: optional(id),
+  /** Counts the shifts of its drawer. */
+  number: optional(z.int()),
   openedAt: instant,
   closedAt: optional(instant),
   closedBy: optional(id),

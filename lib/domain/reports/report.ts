@@ -1,13 +1,17 @@
 import type { Books } from '../books/books';
+import { usualCategory } from '../expenses/categories';
 import { expensesWithin } from '../expenses/expenses';
 import { totalsIncomplete } from '../folio/account';
 import { debtsAsOf, type BalanceGroup } from '../folio/balances';
 import { sumEffects } from '../folio/effects';
 import { linesWithin, takingsOf, type Takings } from '../folio/ledger';
+import { isBilling } from '../folio/lines';
+import { totalsByRate, type RateTotal } from '../invoices/lines';
 import { sumOf } from '../money/arithmetic';
 import { propertyOf } from '../books/property';
 import type { Expense } from '../records/expenses';
 import { periodOfDays, type Instant } from '../time/calendar';
+import { amendmentsSince, type Amendment } from './amendments';
 import { commissionsOn, type Commission } from './commissions';
 import { checkRange, type DayRange } from '../time/range';
 import { revenueTrend, totalsByMethod, type MethodTotal, type Trend } from './revenue';
@@ -28,6 +32,7 @@ interface Costs<Item> {
 export interface Report {
   revenue: Takings;
   billed: number;
+  taxes: RateTotal[];
   /** Debts that were closed without money. */
   writtenOff: number;
   keptByPayers: number;
@@ -36,11 +41,13 @@ export interface Report {
   outstanding: BalanceGroup;
   expenses: Costs<Expense>;
   commissions: Costs<Commission>;
+  /** What has changed these figures since the range ended. */
+  amendments: Amendment[];
   /** A row that these figures may depend on was set aside. */
   incomplete: boolean;
 }
 
-export type ReportSection = 'revenue' | 'methods' | 'outstanding' | 'expenses' | 'commissions';
+export type ReportSection = 'revenue' | 'billed' | 'methods' | 'outstanding' | 'expenses' | 'commissions';
 
 const COST_TABLES = ['expenses', 'stays', 'channels'];
 
@@ -66,13 +73,15 @@ export function buildReport(books: Books, range: DayRange, now: Instant): Report
   return {
     revenue,
     billed,
+    taxes: totalsByRate(lines.filter(isBilling).map(({ taxRate, effect: { net, tax } }) => ({ taxRate, net, tax }))),
     writtenOff,
     keptByPayers,
     trend: revenueTrend(revenue.lines, range, timeZone),
     methods: totalsByMethod(revenue.lines),
     outstanding: debtsAsOf(books, period.end, now),
-    expenses: costsBy(expensesWithin(books, range), ({ category }) => category),
+    expenses: costsBy(expensesWithin(books, range), ({ category }) => usualCategory(category) ?? category),
     commissions: costsBy(commissionsOn(books, lines, period, now), ({ channel }) => channel?.name ?? ''),
+    amendments: amendmentsSince(books, range, period),
     incomplete: totalsIncomplete(books) || books.all('quarantine').some(({ table }) => COST_TABLES.includes(table)),
   };
 }

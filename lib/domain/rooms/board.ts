@@ -10,6 +10,7 @@ import { allActiveStays } from '../stays/history';
 import { activeStays, hasClashingBookings, isOverdue } from '../stays/occupancy';
 import { naturalKey } from '../text/text';
 import { ascending, dayOf, shiftDay, startOfDay, type Instant } from '../time/calendar';
+import { isMissed } from './desk-lists';
 
 export const ROOM_STATES = ['occupied', 'reserved', 'vacant', 'dirty', 'out_of_order'] as const;
 export type RoomState = (typeof ROOM_STATES)[number];
@@ -20,6 +21,8 @@ export interface RoomStatus {
   /** More than one only after two devices each checked a guest in. */
   occupants: Account[];
   reservations: Stay[];
+  /** Those of them whose day has passed. */
+  missed: Stay[];
   /** The guest whom the tile shows: the one who is in, or else the one expected by today. */
   featured: Account | undefined;
   overdue: boolean;
@@ -50,12 +53,17 @@ export function roomStatus(books: Books, room: Room, now: Instant, tomorrow = st
   const checkedIn = stays.filter((stay) => stay.status === 'checked_in');
   const reservations = stays.filter((stay) => stay.status === 'reserved');
   const occupants = checkedIn.map((stay) => readAccount(books, stay.id, now));
-  const expected = reservations.find((stay) => stay.plannedStart < tomorrow);
+  const missed = reservations.filter((stay) => isMissed(stay, now, propertyOf(books).timeZone));
+  // A guest who is late keeps the room, but hides nobody who is due today.
+  const expected =
+    reservations.find((stay) => stay.plannedStart < tomorrow && !missed.includes(stay)) ??
+    missed.find(({ plannedEnd }) => plannedEnd > now);
   return {
     room,
     state: stateOf(room, occupants.length > 0, expected !== undefined),
     occupants,
     reservations,
+    missed,
     featured: occupants[0] ?? (expected && readAccount(books, expected.id, now)),
     overdue: checkedIn.some((stay) => isOverdue(stay, now)),
     doubleBooked: occupants.length < 2 && hasClashingBookings(stays.filter((stay) => stay.plannedEnd > now)),

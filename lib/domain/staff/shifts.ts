@@ -2,12 +2,13 @@ import type { Books, View } from '../books/books';
 import { groupIndex } from '../books/group-index';
 import { isMarked } from '../books/marks';
 import { ledgerOf } from '../folio/ledger';
-import { counts, type PaymentLine } from '../folio/lines';
+import { counts, type FolioLine, type PaymentLine } from '../folio/lines';
 import { sumOf } from '../money/arithmetic';
 import { propertyOf } from '../books/property';
+import type { Expense } from '../records/expenses';
 import type { Payment } from '../records/ledger';
 import type { Shift } from '../records/staff';
-import { ascending, dayOf, type Instant } from '../time/calendar';
+import { ascending, dayOf, isWithin, type Instant, type Period } from '../time/calendar';
 
 export const drawerOf = (shift: Shift): string => shift.drawerId ?? shift.deviceId;
 
@@ -15,15 +16,22 @@ const shiftsByState = groupIndex('shifts', (shift) => (shift.closedAt ? undefine
 
 export const openShifts = (books: Books): Shift[] => [...shiftsByState(books, 'open')];
 
+/** By their numbers, so that a shift closed on a wrong clock hides no later one. */
+const inTurn = (a: Shift, b: Shift): number =>
+  (a.number ?? 0) - (b.number ?? 0) || ascending(a.closedAt ?? '', b.closedAt ?? '');
+
 const lastClosedByDrawer: View<Map<string, Shift>, 'shifts'> = {
   tables: ['shifts'],
   create: () => new Map(),
   update(last, _, shift) {
     if (!shift?.closedAt) return;
     const known = last.get(drawerOf(shift));
-    if (known?.id === shift.id || (known?.closedAt ?? '') <= shift.closedAt) last.set(drawerOf(shift), shift);
+    if (!known || known.id === shift.id || inTurn(known, shift) <= 0) last.set(drawerOf(shift), shift);
   },
 };
+
+export const lastHandoverOn = (books: Books, drawerId: string): Shift | undefined =>
+  books.view(lastClosedByDrawer).get(drawerId);
 
 /** This drawer's last handover, after another drawer's if that is newer. */
 export function lastHandovers(books: Books, drawerId: string): Shift[] {
@@ -47,13 +55,25 @@ export function inShift(
   return { shiftId: shift?.id, beforeShift: isBefore || undefined };
 }
 
-export interface ShiftCash {
+export interface Cash {
   /** Deposits, payments and security deposits. */
   received: number;
   /** Refunds, and security that was returned. */
   refunded: number;
   /** Expenses paid from the drawer. */
   paidOut: number;
+  net: number;
+}
+
+/** What some lines and expenses do to a drawer. */
+export function cashOf(lines: FolioLine[], expenses: Expense[]): Cash {
+  const received = sumOf(lines, ({ effect }) => Math.max(0, effect.drawer));
+  const refunded = sumOf(lines, ({ effect }) => Math.max(0, -effect.drawer));
+  const paidOut = sumOf(expenses, ({ amount }) => amount);
+  return { received, refunded, paidOut, net: received - refunded - paidOut };
+}
+
+export interface ShiftCash extends Cash {
   /** Entered in this shift, but dated before the day that it opened. */
   backDated: number;
   expected: number;
@@ -68,17 +88,23 @@ export function shiftCash(books: Books, shift: Shift): ShiftCash {
   const lines = [...folioIds]
     .flatMap((id) => ledgerOf(books, id).lines)
     .filter((line): line is PaymentLine => line.type === 'payment' && line.record.shiftId === shift.id && counts(line));
-  const own = lines.filter(({ record }) => !record.beforeShift);
-  const received = sumOf(own, ({ effect }) => Math.max(0, effect.drawer));
-  const net = sumOf(own, ({ effect }) => effect.drawer);
-  const paidOut = sumOf(expensesOfShift(books, shift.id), ({ id, amount }) =>
-    isMarked(books, 'deleted', id) ? 0 : amount,
+  const cash = cashOf(
+    lines.filter(({ record }) => !record.beforeShift),
+    expensesOfShift(books, shift.id).filter(({ id }) => !isMarked(books, 'deleted', id)),
   );
-  return {
-    received,
-    refunded: received - net,
-    paidOut,
-    backDated: sumOf(lines, ({ effect }) => effect.drawer) - net,
-    expected: shift.openingCash + net - paidOut,
-  };
+  const backDated = sumOf(lines, ({ record, effect }) => (record.beforeShift ? effect.drawer : 0));
+  return { ...cash, backDated, expected: shift.openingCash + cash.net };
 }
+
+/** What this device's drawer should hold, while a shift is open on it. */
+export function expectedInDrawer(books: Books, deviceId: string): number | undefined {
+  const shift = shiftOn(books, deviceId);
+  return shift && shiftCash(books, shift).expected;
+}
+
+/** Those that were closed in a period, on any drawer, newest first. */
+export const shiftsClosedWithin = (books: Books, period: Period): Shift[] =>
+  books
+    .all('shifts')
+    .filter(({ closedAt }) => closedAt !== undefined && isWithin(closedAt, period))
+    .sort((a, b) => ascending(b.closedAt ?? '', a.closedAt ?? '') || inTurn(b, a));

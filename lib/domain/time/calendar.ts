@@ -65,6 +65,8 @@ export function periodOfDays(first: Day, last: Day, zone: string): Period {
   return { start: startOfDay(first, zone), end: startOfDay(shiftDay(last, 1), zone) };
 }
 
+export const isWithin = (moment: Instant, { start, end }: Period): boolean => moment >= start && moment < end;
+
 /** Sorts instants, days and other ASCII keys, far faster than localeCompare. */
 export const ascending = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 

@@ -9,11 +9,18 @@ export interface DayRange {
 
 const MAX_YEARS = 10;
 
+export const dayRange = (day: Day): DayRange => ({ first: day, last: day });
+
 export const monthRange = (day: Day): DayRange => ({ first: firstOfMonth(day), last: lastOfMonth(day) });
 
 export const QUICK_RANGES = {
+  today: dayRange,
   thisMonth: monthRange,
   lastMonth: (today) => monthRange(shiftMonth(today, -1)),
+  thisQuarter(today) {
+    const first = shiftMonth(firstOfMonth(today), -((Number(today.slice(5, 7)) - 1) % 3));
+    return { first, last: lastOfMonth(shiftMonth(first, 2)) };
+  },
   thisYear: (today) => ({ first: `${today.slice(0, 4)}-01-01`, last: `${today.slice(0, 4)}-12-31` }),
 } satisfies Record<string, (today: Day) => DayRange>;
 

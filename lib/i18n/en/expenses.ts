@@ -15,4 +15,12 @@ export const expenses = {
     done: 'Expense deleted',
   },
   empty: { title: 'No expenses this month', message: 'Record what the property spends, and it shows in Reports.' },
+  fromDrawer: 'Paid from the drawer',
+  fromDrawerHint: 'It comes off the cash expected.',
+  monthTotal: 'Spent this month',
+  ownTotal: 'Recorded by you this month',
+  ask: {
+    future: 'This expense is dated in the future, in {{year}}.',
+    old: 'This expense is dated over a year ago, in {{year}}.',
+  },
 } as const;

@@ -1,4 +1,5 @@
 import { bikes } from './bikes';
+import { board } from './board';
 import { business } from './business';
 import { calendar } from './calendar';
 import { channels } from './channels';
@@ -27,6 +28,7 @@ import { sync } from './sync';
 
 export const en = {
   bikes,
+  board,
   business,
   calendar,
   channels,

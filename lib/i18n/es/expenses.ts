@@ -21,4 +21,12 @@ export const expenses = {
     done: 'Gasto eliminado',
   },
   empty: { title: 'No hay gastos este mes', message: 'Registra lo que gasta el alojamiento y aparecerá en Informes.' },
+  fromDrawer: 'Pagado de la caja',
+  fromDrawerHint: 'Se resta del efectivo esperado.',
+  monthTotal: 'Gastado en el mes',
+  ownTotal: 'Anotado por ti en el mes',
+  ask: {
+    future: 'Este gasto tiene una fecha futura, en {{year}}.',
+    old: 'Este gasto tiene fecha de hace más de un año, en {{year}}.',
+  },
 };

@@ -66,8 +66,8 @@ export const staff = {
     closedBy: 'Cerrado por',
     counted: 'Efectivo contado',
     openingCash: 'Efectivo inicial',
-    received: 'Depósitos y pagos en efectivo',
-    refunded: 'Reembolsos en efectivo',
+    received: 'Efectivo cobrado',
+    refunded: 'Efectivo devuelto',
     expected: 'Efectivo esperado',
     backDated:
       'Se registraron {{amount}} de días anteriores a este turno. No se suman porque ya están en el efectivo inicial.',
@@ -77,6 +77,9 @@ export const staff = {
     short: 'Faltan {{amount}}',
     result: { exact: 'La caja cuadra.', over: 'En la caja sobran {{amount}}.', short: 'En la caja faltan {{amount}}.' },
     note: 'Nota de relevo',
+    past: 'Turnos anteriores',
+    nonePast: 'No se cerró ningún turno este mes',
+    seen: 'Lo he leído',
   },
   refused: {
     wrong: { pin: 'Ese PIN no es correcto.', code: 'Ese código de recuperación no es correcto.' },

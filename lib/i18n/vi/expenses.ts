@@ -21,4 +21,12 @@ export const expenses = {
     done: 'Đã xóa khoản chi',
   },
   empty: { title: 'Tháng này chưa có khoản chi', message: 'Ghi lại các khoản chi của cơ sở để xem trong Báo cáo.' },
+  fromDrawer: 'Chi từ két',
+  fromDrawerHint: 'Khoản này được trừ khỏi tiền mặt dự kiến.',
+  monthTotal: 'Đã chi trong tháng',
+  ownTotal: 'Bạn đã ghi trong tháng',
+  ask: {
+    future: 'Khoản chi này ghi ngày trong tương lai, năm {{year}}.',
+    old: 'Khoản chi này ghi ngày cách đây hơn một năm, năm {{year}}.',
+  },
 };

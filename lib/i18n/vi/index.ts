@@ -1,5 +1,6 @@
 // Model-translated from the English.
 import { bikes } from './bikes';
+import { board } from './board';
 import { business } from './business';
 import { calendar } from './calendar';
 import { channels } from './channels';
@@ -28,6 +29,7 @@ import { sync } from './sync';
 
 export const vi = {
   bikes,
+  board,
   business,
   calendar,
   channels,

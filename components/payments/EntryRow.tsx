@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { openFolio } from '@/components/folio/AccountRow';
+import { CardRow, type RowProps } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { guestName, joinDetails, placeName } from '@/lib/documents/wording';
+import { useWords } from '@/lib/hooks/use-property';
+import { useOwner } from '@/lib/hooks/use-reports';
+import type { Tone } from '@/lib/theme/colors';
+
+interface EntryRowProps extends Omit<RowProps, 'title'> {
+  /** Absent for an expense. */
+  folioId: string | undefined;
+  what: string;
+  amount: string;
+  amountTone?: Tone;
+}
+
+/** Something on a folio, away from it: whose it is, what it is and its amount. A tap opens the folio. */
+export function EntryRow({ folioId, what, amount, amountTone, ...row }: EntryRowProps): ReactElement {
+  const words = useWords();
+  const owner = useOwner(folioId ?? '');
+  const heading = folioId
+    ? {
+        title: guestName(words, owner),
+        details: joinDetails(placeName(words, owner), what),
+        onPress: () => openFolio(folioId),
+      }
+    : { title: what };
+  return (
+    <CardRow
+      {...heading}
+      {...row}
+      trailing={
+        <Text variant="strong" figures tone={amountTone}>
+          {amount}
+        </Text>
+      }
+    />
+  );
+}

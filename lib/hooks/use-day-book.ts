@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import { shareText } from '@/lib/device/share-text';
+import { dayText } from '@/lib/documents/day-text';
+import type { FolioBalance } from '@/lib/domain/folio/balances';
+import type { MoneyLine } from '@/lib/domain/folio/lines';
+import { readDayBook, type DayBook } from '@/lib/domain/reports/day-book';
+import { readPosition, type Position } from '@/lib/domain/reports/debts';
+import { indexMoney, searchMoney } from '@/lib/domain/reports/money-search';
+import type { Instant } from '@/lib/domain/time/calendar';
+import type { DayRange } from '@/lib/domain/time/range';
+import { useBooks, useBooksIf } from './use-books';
+import { useProperty, useWords } from './use-property';
+import { useOwnerLookup } from './use-reports';
+import { useExpectedInDrawer } from './use-shifts';
+import { useStartOfToday } from './use-today';
+
+export interface DayView {
+  book: DayBook;
+  position: Position;
+  /** What the open shift's drawer should hold. */
+  drawer: number | undefined;
+  share(periodName: string): Promise<void>;
+}
+
+export function useDayView(range: DayRange): DayView {
+  const [words, property, ownerOf, today] = [useWords(), useProperty(), useOwnerLookup(), useStartOfToday()];
+  const facts = {
+    book: useBooks(readDayBook, range, today),
+    position: useBooks(readPosition, today),
+    drawer: useExpectedInDrawer(),
+  };
+  return {
+    ...facts,
+    share: (periodName) =>
+      shareText(dayText(words, { ...facts, ownerOf, heading: `${property?.name}, ${periodName}` })),
+  };
+}
+
+/** Undefined while nothing is typed. */
+export function useMoneySearch(
+  query: string,
+  since: Instant,
+): { debts: FolioBalance[]; payments: MoneyLine[] } | undefined {
+  const { style } = useWords().format;
+  const index = useBooksIf(query.trim() !== '', indexMoney, since, useStartOfToday());
+  return useMemo(
+    () =>
+      index && { debts: searchMoney(index.debts, query, style), payments: searchMoney(index.payments, query, style) },
+    [index, query, style],
+  );
+}
