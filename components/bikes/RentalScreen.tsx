@@ -10,6 +10,7 @@ import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { guestDefaults, guestShape } from '@/components/guests/guest-schema';
 import { GuestFinder } from '@/components/guests/GuestFinder';
+import { useGuestChoice } from '@/components/guests/use-guest-choice';
 import { Card } from '@/components/ui/Card';
 import { goBack } from '@/components/ui/Screen';
 import { guestName, joinDetails, placeName } from '@/lib/documents/wording';
@@ -35,6 +36,7 @@ export function RentalScreen(params: { bikeId?: string }): ReactElement {
   const inHouse = useInHouseStays();
   const required = useRequiredGuestFields();
   const rentBike = useRentBike();
+  const guestChoice = useGuestChoice();
   const quote = useRentalQuote();
   const announce = useSavedToast();
   const [renter, setRenter] = useState<{ guestId?: string; stayId?: string }>({});
@@ -61,7 +63,7 @@ export function RentalScreen(params: { bikeId?: string }): ReactElement {
     async save({ bikeId, start, end, dailyRate, deposit, method, ...newGuest }) {
       const posted = await rentBike.run({
         ...{ id, bikeId, start, end, dailyRate, stayId: renter.stayId },
-        guest: guest ? { id: guest.id } : newGuest,
+        guest: await guestChoice(newGuest, guest),
         deposit: deposit ? { amount: deposit, method } : undefined,
       });
       goBack();

@@ -10,11 +10,16 @@ import type { GuestField } from './guest-schema';
 
 export type BindGuestField = (name: GuestField) => Binding<string>;
 
-/** Everything about a guest but the name. */
-export function GuestFields({ bind }: { bind: BindGuestField }): ReactElement {
+const DETAILS = ['phone', 'idType', 'idNumber', 'nationality', 'birthDate', 'note'] as const;
+
+export const hasDetails = (bind: BindGuestField): boolean => DETAILS.some((name) => bind(name).value);
+
+/** Everything about a guest but the name, or `only` some of it. */
+export function GuestFields({ bind, only }: { bind: BindGuestField; only?: GuestField[] }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const required = useRequiredGuestFields();
+  const required: GuestField[] = useRequiredGuestFields();
+  const shows = (name: GuestField): boolean => only?.includes(name) ?? true;
   const field = (name: GuestField) => ({
     label: t(`guests.field.${name}`),
     hint: required.includes(name) ? t('guests.requiredHint') : undefined,
@@ -23,15 +28,17 @@ export function GuestFields({ bind }: { bind: BindGuestField }): ReactElement {
   const idTypes = [...new Set([...ID_TYPES, bind('idType').value])].filter(Boolean);
   return (
     <>
-      <TextField inputMode="tel" {...field('phone')} />
-      <ChoiceField
-        options={idTypes.map((value) => ({ value, label: idTypeName(words, value) }))}
-        {...field('idType')}
-      />
-      <TextField autoCapitalize="characters" {...field('idNumber')} />
-      <TextField autoCapitalize="words" {...field('nationality')} />
-      <DateField clearable {...field('birthDate')} />
-      <TextField multiline {...field('note')} />
+      {shows('phone') && <TextField inputMode="tel" {...field('phone')} />}
+      {shows('idType') && (
+        <ChoiceField
+          options={idTypes.map((value) => ({ value, label: idTypeName(words, value) }))}
+          {...field('idType')}
+        />
+      )}
+      {shows('idNumber') && <TextField autoCapitalize="characters" {...field('idNumber')} />}
+      {shows('nationality') && <TextField autoCapitalize="words" {...field('nationality')} />}
+      {shows('birthDate') && <DateField clearable {...field('birthDate')} />}
+      {shows('note') && <TextField multiline {...field('note')} />}
     </>
   );
 }

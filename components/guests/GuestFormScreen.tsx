@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -5,15 +6,18 @@ import { FormScreen } from '@/components/forms/FormFrame';
 import { TextField } from '@/components/forms/TextField';
 import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
-import { ScanField } from '@/components/scan/DocumentCards';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { showToast } from '@/components/ui/overlays';
+import { openSheet, showToast } from '@/components/ui/overlays';
 import { goBack } from '@/components/ui/Screen';
 import { useRecordId } from '@/lib/hooks/use-action';
-import { useGuest, useRequiredGuestFields } from '@/lib/hooks/use-guests';
-import { useGuestDocument, useScanReceiver } from '@/lib/hooks/use-scan';
-import { guestDefaults, guestShape, type GuestField } from './guest-schema';
+import { useGuest, useRequiredGuestFields, useSaveChosenGuest, useSaveGuest } from '@/lib/hooks/use-guests';
+import { useSaveWithScan } from '@/lib/hooks/use-scan';
+import { guestDefaults, guestShape } from './guest-schema';
 import { GuestFields } from './GuestFields';
+import { GuestScan } from './GuestScan';
+import { MergeGuestSheet } from './MergeGuestSheet';
+import { useGuestChoice } from './use-guest-choice';
 
 export function GuestFormScreen({ id: existingId }: { id?: string }): ReactElement {
   const { t } = useTranslation();
@@ -21,28 +25,41 @@ export function GuestFormScreen({ id: existingId }: { id?: string }): ReactEleme
   const id = useRecordId(existingId);
   const guest = useGuest(existingId);
   const required = useRequiredGuestFields();
-  const { saveWithScan } = useGuestDocument();
+  const guestChoice = useGuestChoice();
+  const saveWithScan = useSaveWithScan();
+  const [saveGuest, saveChosenGuest] = [useSaveGuest(), useSaveChosenGuest()];
   const form = useActionForm({
     schema: z.object({ ...guestShape(rules, ['fullName', ...required]), scan: z.string() }),
     defaults: { ...guestDefaults(guest), scan: '' },
     async save({ scan, ...fields }) {
-      await saveWithScan({ id, ...fields }, scan);
-      goBack();
-      showToast({ message: t('guests.saved', { name: fields.fullName }) });
+      const choice = guest ? fields : await guestChoice(fields);
+      const isKnown = 'id' in choice;
+      const saved = await (isKnown
+        ? saveWithScan(choice, scan, saveChosenGuest.run)
+        : saveWithScan({ ...fields, id }, scan, saveGuest.run));
+      if (isKnown) router.replace({ pathname: '/guests/[id]', params: { id: saved.id } });
+      else goBack();
+      showToast({ message: t('guests.saved', { name: saved.fullName }) });
     },
-  });
-  useScanReceiver(({ picture, text }) => {
-    // What was typed wins over what was read.
-    const blanks = Object.entries(text).filter(([name, read]) => read && !form.values[name as GuestField]?.trim());
-    form.fill({ ...Object.fromEntries(blanks), scan: picture });
   });
   return (
     <FormScreen title={t(guest ? 'guests.edit' : 'guests.add')} form={form}>
-      <ScanField savedName={guest?.docImageUri} {...form.bind('scan')} />
+      <GuestScan savedName={guest?.docImageUri} scan={form.bind('scan')} bind={form.bind} />
       <Card>
         <TextField label={t('guests.field.fullName')} autoCapitalize="words" {...form.bind('fullName')} />
         <GuestFields bind={form.bind} />
       </Card>
+      {guest && (
+        <Button
+          managerOnly
+          icon="call-merge"
+          label={t('guests.merge.title')}
+          testID="merge-guest"
+          // Merging fills this form's blanks, which saving it afterwards would empty again.
+          disabled={form.isDirty}
+          onPress={() => openSheet(<MergeGuestSheet guest={guest} onMerged={goBack} />)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { CheckField } from '@/components/forms/ChoiceField';
+import { Collapsed } from '@/components/forms/Collapsed';
 import { FieldPair } from '@/components/forms/Field';
 import { FormScreen } from '@/components/forms/FormFrame';
 import { MoneyField, TextField } from '@/components/forms/TextField';
@@ -14,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { roomDetails } from '@/lib/documents/wording';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useWords } from '@/lib/hooks/use-property';
-import { useRoom, useSaveRoom } from '@/lib/hooks/use-rooms';
+import { useNewestRoom, useRoom, useSaveRoom } from '@/lib/hooks/use-rooms';
 
 function RoomForm({ id: existingId }: { id?: string }): ReactElement {
   const words = useWords();
@@ -22,24 +23,35 @@ function RoomForm({ id: existingId }: { id?: string }): ReactElement {
   const rules = useRules();
   const id = useRecordId(existingId);
   const room = useRoom(existingId);
+  const newest = useNewestRoom();
+  const model = room ?? newest;
   const saveRoom = useSaveRoom();
   const form = useActionForm({
-    schema: z.object({
-      name: rules.text,
-      type: rules.optionalText,
-      capacity: rules.wholeNumber(1, 99),
-      rateNight: rules.optionalMoney,
-      rateHour: rules.optionalMoney,
-      rateMonth: rules.optionalMoney,
-      archived: z.boolean(),
-    }),
+    schema: z
+      .object({
+        name: rules.text,
+        type: rules.optionalText,
+        capacity: rules.wholeNumber(1, 99),
+        rateNight: rules.optionalMoney,
+        rateHour: rules.optionalMoney,
+        rateMonth: rules.optionalMoney,
+        firstCount: rules.wholeNumber(1, 23),
+        firstPrice: rules.optionalMoney,
+        archived: z.boolean(),
+      })
+      .transform(({ firstCount, firstPrice, ...fields }) => ({
+        ...fields,
+        firstHours: firstPrice === undefined ? undefined : { hours: firstCount, price: firstPrice },
+      })),
     defaults: {
       name: room?.name ?? '',
-      type: room?.type ?? '',
-      capacity: String(room?.capacity ?? 2),
-      rateNight: format.typed(room?.rateNight),
-      rateHour: format.typed(room?.rateHour),
-      rateMonth: format.typed(room?.rateMonth),
+      type: model?.type ?? '',
+      capacity: String(model?.capacity ?? 2),
+      rateNight: format.typed(model?.rateNight),
+      rateHour: format.typed(model?.rateHour),
+      rateMonth: format.typed(model?.rateMonth),
+      firstCount: String(model?.firstHours?.hours ?? 2),
+      firstPrice: format.typed(model?.firstHours?.price),
       archived: room?.archived ?? false,
     },
     async save(fields) {
@@ -49,6 +61,7 @@ function RoomForm({ id: existingId }: { id?: string }): ReactElement {
     },
   });
   const { result } = saveRoom.preview(form.read && { id, ...form.read });
+  const { rateHour, firstPrice } = form.values;
   return (
     <FormScreen
       title={t(room ? 'rooms.edit' : 'rooms.add')}
@@ -66,6 +79,19 @@ function RoomForm({ id: existingId }: { id?: string }): ReactElement {
         <Text tone="neutral">{t('rooms.ratesHint')}</Text>
         <MoneyField label={t('rooms.rate.night')} {...form.bind('rateNight')} />
         <MoneyField label={t('rooms.rate.hour')} {...form.bind('rateHour')} />
+        {!!(rateHour || firstPrice) && (
+          <Collapsed label={t('rooms.firstHours.add')} open={Boolean(model?.firstHours)}>
+            <FieldPair>
+              <TextField
+                label={t('rooms.firstHours.count')}
+                inputMode="numeric"
+                selectTextOnFocus
+                {...form.bind('firstCount')}
+              />
+              <MoneyField label={t('rooms.firstHours.together')} {...form.bind('firstPrice')} />
+            </FieldPair>
+          </Collapsed>
+        )}
         <MoneyField label={t('rooms.rate.month')} {...form.bind('rateMonth')} />
       </Card>
       {room && (

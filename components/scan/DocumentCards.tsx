@@ -9,7 +9,7 @@ import { confirm } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
 import type { Guest } from '@/lib/domain/records/lodging';
-import { useDocumentPicture, useGuestDocument } from '@/lib/hooks/use-scan';
+import { useDocumentPicture, useRemoveDocument } from '@/lib/hooks/use-scan';
 import { DocumentPicture } from './DocumentPicture';
 
 function SavedPicture({ name }: { name: string }): ReactElement {
@@ -23,7 +23,7 @@ function openScan(): void {
   router.push('/scan');
 }
 
-/** In the guest form. Its value is a scan that is not saved yet, or blank. */
+/** In a form about a guest. Its value is a scan that is not saved yet, or blank. */
 export function ScanField({ savedName, value, onChange }: Binding<string> & { savedName?: string }): ReactElement {
   const { t } = useTranslation();
   const scan = { icon: 'camera-outline', label: t('scan.title'), onPress: openScan, testID: 'scan-document' } as const;
@@ -44,7 +44,7 @@ export function ScanField({ savedName, value, onChange }: Binding<string> & { sa
 export function SavedDocument({ guest }: { guest: Guest }): ReactElement | null {
   const { t } = useTranslation();
   const attempt = useAttempt();
-  const { removeDocument } = useGuestDocument();
+  const removeDocument = useRemoveDocument();
   if (!guest.docImageUri) return null;
   const askToRemove = (): void =>
     confirm({

@@ -3,47 +3,65 @@ import { z } from 'zod';
 import { FolioSheet } from '@/components/folio/FolioSheet';
 import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
-import { closeSheet, showToast } from '@/components/ui/overlays';
-import { outcomeSentence } from '@/lib/documents/line-wording';
+import { Text } from '@/components/ui/Text';
+import { repricingSentence } from '@/lib/documents/stay-wording';
 import type { Stay } from '@/lib/domain/records/stays';
+import { endAfter } from '@/lib/domain/stays/periods';
 import { toWallTime } from '@/lib/domain/time/calendar';
 import { useAccount } from '@/lib/hooks/use-folios';
+import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
-import { useChangeDates } from '@/lib/hooks/use-stays';
+import { useChangeDates } from '@/lib/hooks/use-stay-changes';
+import { ADDED_TO, AddedToField } from './BilledTimeFields';
 import { RoomConflict } from './RoomConflict';
 import { StayDatesFields } from './StayDatesFields';
+import { useChangedToast } from './use-changed-toast';
 
-export function ChangeDatesSheet({ stay }: { stay: Stay }): ReactElement {
+/** With `addsMonth` it opens a month longer than the stay is. */
+export function ChangeDatesSheet({ stay, addsMonth }: { stay: Stay; addsMonth?: boolean }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
   const account = useAccount(stay.id);
   const changeDates = useChangeDates();
+  const finish = useChangedToast();
+  const [start, end] = [toWallTime(stay.plannedStart, format.zone), toWallTime(stay.plannedEnd, format.zone)];
+  const lastDay = addsMonth ? endAfter('month', start, stay.units + 1, format.zone, stay.firstNight).day : end.day;
 
   const form = useActionForm({
-    schema: z.object({ start: rules.instant, end: rules.instant }),
-    defaults: { start: toWallTime(stay.plannedStart, format.zone), end: toWallTime(stay.plannedEnd, format.zone) },
-    async save(period) {
-      await changeDates.run({ stayId: stay.id, ...period });
-      closeSheet();
-      showToast({ message: t('stays.changeDates.done') });
-    },
+    schema: z
+      .object({ start: rules.instant, end: rules.instant, addedTo: rules.choice(ADDED_TO).optional() })
+      .transform((read) => ({ ...read, stayId: stay.id })),
+    defaults: { start, end: { ...end, day: lastDay }, addedTo: undefined },
+    save: async (input) => finish(await changeDates.run(input), t('stays.changeDates.done')),
   });
 
-  const { result, refusal } = changeDates.preview(form.read && { stayId: stay.id, ...form.read });
-  const difference = result ? result.account.folio.billed - account.folio.billed : 0;
-  const effect = difference === 0 ? 'same' : difference > 0 ? 'adds' : 'takesOff';
-  const isIn = stay.status === 'checked_in';
-  const change = t(`stays.changeDates.${effect}`, { amount: format.figure(Math.abs(difference)) });
+  const { read } = form;
+  const { result, refusal } = changeDates.preview(read && { ...read, addedTo: read.addedTo ?? 'guest' });
+  const undecided = changeDates.preview(read && { ...read, addedTo: undefined }).refusal;
+  const nextRent = result?.account.stay?.monthStarts[stay.units];
+  const fallsDue =
+    nextRent && nextRent > currentInstant() && t('stays.changeDates.fallsDue', { day: format.date(nextRent) });
   return (
     <FolioSheet
       icon="calendar-edit"
-      title={t('stays.changeDates.title')}
+      title={t(addsMonth ? 'stays.addMonth' : 'stays.changeDates.title')}
       account={account}
       form={form}
-      sentence={result && isIn ? `${change} ${outcomeSentence(words, result)}` : undefined}
+      sentence={result && (!undecided || read?.addedTo) ? repricingSentence(words, result) : undefined}
     >
-      <StayDatesFields terms={stay} start={form.bind('start')} end={form.bind('end')} fixedStart={isIn} />
+      <StayDatesFields
+        offer={{ id: stay.id, rateType: stay.rateType, rate: stay.rate }}
+        start={form.bind('start')}
+        end={form.bind('end')}
+        fixedStart={stay.status === 'checked_in'}
+      />
+      {!!fallsDue && (
+        <Text tone="neutral" centered>
+          {fallsDue}
+        </Text>
+      )}
+      <AddedToField stayId={stay.id} refusal={undecided} {...form.bind('addedTo')} />
       <RoomConflict refusal={refusal} />
     </FolioSheet>
   );

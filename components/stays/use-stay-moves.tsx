@@ -1,16 +1,19 @@
 import { useSavedToast } from '@/components/folio/use-saved-toast';
 import { confirm } from '@/components/ui/Dialog';
-import { openDialog, showToast } from '@/components/ui/overlays';
+import { openDialog, openSheet, showToast } from '@/components/ui/overlays';
 import { useAttempt } from '@/components/ui/use-failure';
 import type { Posted } from '@/lib/actions/posting';
+import type { CheckInInput } from '@/lib/actions/check-in';
 import type { CheckOutInput } from '@/lib/actions/check-out';
 import { guestName } from '@/lib/documents/wording';
+import { fieldsLacking } from '@/lib/domain/declarations/declarations';
 import type { Stay, StayStatus } from '@/lib/domain/records/stays';
-import { dayOf } from '@/lib/domain/time/calendar';
 import { useIsManager } from '@/lib/hooks/use-access';
-import { currentInstant } from '@/lib/hooks/use-now';
+import { useRequiredGuestFields } from '@/lib/hooks/use-guests';
 import { useWords } from '@/lib/hooks/use-property';
+import { useCheckInTerms } from '@/lib/hooks/use-stay-changes';
 import { useCheckIn, useCheckOut, useCheckOutTerms, useUndoMove } from '@/lib/hooks/use-stays';
+import { CheckInSheet } from './CheckInSheet';
 import { CheckOutPrompt } from './CheckOutPrompt';
 
 type Moved = Exclude<StayStatus, 'reserved'>;
@@ -42,23 +45,22 @@ interface StayMoves {
 
 /** The state moves as the desk makes them: each asks only when there is something to ask. */
 export function useStayMoves(): StayMoves {
-  const { t, format } = useWords();
+  const { t } = useWords();
   const attempt = useAttempt();
   const announce = useMovedToast();
   const readTerms = useCheckOutTerms();
   const [checkIn, checkOut, undoMove] = [useCheckIn(), useCheckOut(), useUndoMove()];
+  const [readArrival, required] = [useCheckInTerms(), useRequiredGuestFields()];
+  const commitCheckIn = (input: CheckInInput): Promise<void> => checkIn.run(input).then(announce);
   const commitCheckOut = (input: CheckOutInput): Promise<void> => checkOut.run(input).then(announce);
 
   return {
-    checkIn({ id: stayId, plannedStart }) {
-      const commit = (): void => attempt(() => checkIn.run({ stayId }).then(announce));
-      if (dayOf(plannedStart, format.zone) <= dayOf(currentInstant(), format.zone)) return commit();
-      confirm({
-        title: t('stays.earlyArrival.title'),
-        message: t('stays.earlyArrival.message', { day: format.date(plannedStart) }),
-        confirmLabel: t('stays.checkIn'),
-        onConfirm: commit,
-      });
+    checkIn(stay) {
+      const input = { stayId: stay.id };
+      const { asks, guest } = readArrival(input).result ?? {};
+      if (asks || fieldsLacking(guest, required).length > 0)
+        openSheet(<CheckInSheet stay={stay} commit={commitCheckIn} />);
+      else attempt(() => commitCheckIn(input));
     },
     checkOut(stay) {
       if (readTerms({ stayId: stay.id }).result?.needsNoPrompt)

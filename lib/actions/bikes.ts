@@ -3,6 +3,7 @@ import type { Account } from '@/lib/domain/folio/account';
 import { amountOf, claimKey } from '@/lib/domain/folio/claims';
 import { checkAboveZero, checkLineSize } from '@/lib/domain/folio/payment-rules';
 import { readRental } from '@/lib/domain/folio/rentals';
+import { keptGuestId } from '@/lib/domain/books/guests';
 import { currentTax } from '@/lib/domain/books/property';
 import type { Bike, BikeRental } from '@/lib/domain/records/bikes';
 import type { PaymentMethod } from '@/lib/domain/records/ledger';
@@ -42,7 +43,9 @@ interface RentalInput extends Period {
 
 /** One of the guest's checked-in stays: the preferred one, if it is among them. */
 function stayOfGuest({ books }: Desk, guestId: string, preferred: string | undefined): string | undefined {
-  const stayIds = inHouseStays(books).flatMap(({ stay }) => (stay.guestId === guestId ? [stay.id] : []));
+  const stayIds = inHouseStays(books).flatMap(({ stay, guest }) =>
+    guest.id === keptGuestId(books, guestId) ? [stay.id] : [],
+  );
   return stayIds.find((each) => each === preferred) ?? stayIds[0];
 }
 

@@ -1,6 +1,9 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { propertyOf } from '@/lib/domain/books/property';
-import { checkAboveZero } from '@/lib/domain/folio/payment-rules';
-import { checkBookable, checkFeature, hasFeature } from '@/lib/domain/plans/plans';
+import { requiredFields } from '@/lib/domain/declarations/declarations';
+import { checkAboveZero, splitPayment, type OverpaymentChoice } from '@/lib/domain/folio/payment-rules';
+import { sumOf } from '@/lib/domain/money/arithmetic';
+import { checkBookable, checkFeature } from '@/lib/domain/plans/plans';
 import type { PaymentMethod } from '@/lib/domain/records/ledger';
 import type { RateType } from '@/lib/domain/records/lodging';
 import { Refusal } from '@/lib/domain/refusals/refusal';
@@ -15,6 +18,7 @@ import { guestIdOf, type GuestChoice } from './guests';
 import { momentOn, needStay, newGroup, postPayment, type Posted } from './posting';
 import { openRoom } from './stay-details';
 import { postPrice, setPayer, type Price } from './stay-prices';
+import { questionRoom, questionYears } from './stay-questions';
 
 /** A price that is left out is the room's own. */
 export interface ReservationInput extends Period, Partial<Omit<Price, 'afterUnits'>> {
@@ -28,7 +32,8 @@ export interface ReservationInput extends Period, Partial<Omit<Price, 'afterUnit
   channelId?: string;
   /** The company or agency that owes the room. */
   payer?: string;
-  deposit?: { amount: number; method: PaymentMethod; day?: Day };
+  /** What a guest who is in hands over beyond the bill is kept as credit, unless `overpayment` says otherwise. */
+  deposit?: { amount: number; method: PaymentMethod; day?: Day; overpayment?: OverpaymentChoice };
   /** The guest is here, and came at `start`. */
   checkInNow?: boolean;
   /** `start` only stands for the moment of saving. Hours move along with it. */
@@ -39,16 +44,16 @@ export interface ReservationInput extends Period, Partial<Omit<Price, 'afterUnit
 
 function datesOf({ now }: Desk, { start, end, rateType, startsWhenSaved }: ReservationInput): Period {
   if (!startsWhenSaved) return { start, end };
+  // On the minute, like every time that is typed, or an end typed later would fall seconds short of its hour.
+  const minute = startOfMinute(now).getTime();
   return {
-    start: now,
-    end: rateType === 'hour' ? toInstant(Date.parse(now) + Date.parse(end) - Date.parse(start)) : end,
+    start: toInstant(minute),
+    end: rateType === 'hour' ? toInstant(minute + Date.parse(end) - Date.parse(start)) : end,
   };
 }
 
 function mayBeNameless({ books, tier }: Desk, { rateType, checkInNow }: ReservationInput): boolean {
-  const mustDeclare =
-    hasFeature(tier, 'declarations') && Boolean(books.all('declarationSettings')[0]?.requiredFields.length);
-  return rateType === 'hour' && checkInNow === true && !mustDeclare;
+  return rateType === 'hour' && checkInNow === true && requiredFields(books, tier).length === 0;
 }
 
 export function reserve(desk: Desk, input: ReservationInput): Posted {
@@ -74,14 +79,19 @@ export function reserve(desk: Desk, input: ReservationInput): Posted {
     createdAt: desk.now,
   });
   if (!checkInNow) checkRoomFree(desk.books, needStay(desk, id), desk.now);
+  questionYears(desk, needStay(desk, id));
   const agreed = { rate: input.rate ?? rate, firstHours: firstHours && (input.firstHours ?? firstHours), reason };
   asConcession(desk, id, reason, () => postPrice(desk, newGroup(desk), id, agreed));
   if (input.payer?.trim()) setPayer(desk, { stayId: id, payer: input.payer });
-  if (checkInNow) checkIn(desk, { stayId: id, arrivedAt: earlier(dates.start, desk.now) });
+  if (checkInNow)
+    checkIn(desk, { stayId: id, arrivedAt: input.startsWhenSaved ? desk.now : earlier(dates.start, desk.now) });
+  questionRoom(desk, needStay(desk, id));
   if (!deposit) return { account: desk.account(id) };
 
-  const { amount, method, day } = deposit;
-  checkAboveZero(amount, 'deposit');
+  const { method, day, overpayment = 'credit' } = deposit;
+  checkAboveZero(deposit.amount, 'deposit');
+  const account = desk.account(id);
+  const amount = sumOf(splitPayment(account, [account], { ...deposit, overpayment }), ([, part]) => part);
   const at = momentOn(desk, { stay: needStay(desk, id) }, day, 'depositDay');
   const kind = checkInNow && at === desk.now ? 'payment' : 'deposit';
   const lineId = postPayment(desk, newGroup(desk), id, { kind, amount, method, at }).id;

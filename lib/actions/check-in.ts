@@ -1,10 +1,13 @@
+import { readGuest } from '@/lib/domain/books/guests';
 import { currentTax, propertyOf } from '@/lib/domain/books/property';
+import type { Guest } from '@/lib/domain/records/lodging';
 import type { Stay, StayPeriod, StayStatus } from '@/lib/domain/records/stays';
 import { wrongStatus } from '@/lib/domain/stays/occupancy';
 import { quotedRuns, totalOfRuns } from '@/lib/domain/stays/room-price';
 import { arrivalChoices, type ArrivalBasis } from '@/lib/domain/stays/time-billed';
 import type { Instant } from '@/lib/domain/time/calendar';
 import type { Desk } from './desk';
+import { saveChosenGuest, type GuestDetails } from './guests';
 import { checkRoomUsable } from './housekeeping';
 import { needHistory, needStay, newGroup, postChange, type Posted, type StayRef } from './posting';
 import { checkRealTime, postPeriod, type AddedTo } from './stay-dates';
@@ -22,11 +25,14 @@ export interface CheckInInput extends StayRef {
   basis?: ArrivalBasis;
   earlyArrival?: boolean;
   addedTo?: AddedTo;
+  /** What the declaration needs and the guest's record lacked. */
+  details?: GuestDetails;
 }
 
 export interface CheckInTerms {
   /** The desk is to be asked. */
   asks: boolean;
+  guest: Guest | undefined;
   /** The first keeps the booked price. */
   options: { basis: ArrivalBasis; period: StayPeriod; roomTotal: number }[];
 }
@@ -38,16 +44,17 @@ export function checkInTerms(desk: Desk, { stayId, arrivedAt = desk.now, earlyAr
     const roomTotal = totalOfRuns(quotedRuns(desk.books, { ...terms, stay: { ...terms.stay, ...period } }));
     return { basis, period, roomTotal };
   });
-  return { asks, options };
+  return { asks, options, guest: readGuest(desk.books, terms.stay.guestId) };
 }
 
 export function checkIn(
   desk: Desk,
-  { stayId, arrivedAt = desk.now, basis = 'booked', earlyArrival, addedTo }: CheckInInput,
+  { stayId, arrivedAt = desk.now, basis = 'booked', earlyArrival, addedTo, details }: CheckInInput,
 ): Posted {
   const stay = stayThatIs(desk, stayId, 'reserved');
   checkRealTime(desk, stay, arrivedAt, 'arrivedAt');
   const { periods } = arrivalChoices(stay, arrivedAt, propertyOf(desk.books).timeZone, earlyArrival);
+  if (details && stay.guestId) saveChosenGuest(desk, { ...details, id: stay.guestId });
   const group = newGroup(desk);
   postPeriod(desk, group, stayId, periods[basis] ?? periods.booked, addedTo);
   postChange(desk, group, stayId, {

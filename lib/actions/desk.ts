@@ -54,8 +54,8 @@ export function ask(desk: Desk, ...question: ConstructorParameters<typeof Questi
   if (!desk.confirmed?.includes(question[0])) throw new Question(...question);
 }
 
-export function mark(desk: Desk, kind: Mark['kind'], targetId: string, stayId?: string): void {
-  desk.put('marks', { id: markId(kind, targetId), kind, targetId, stayId, at: desk.now, staffId: desk.staffId });
+export function mark(desk: Desk, kind: Mark['kind'], targetId: string, about?: Pick<Mark, 'stayId' | 'intoId'>): void {
+  desk.put('marks', { id: markId(kind, targetId), kind, targetId, ...about, at: desk.now, staffId: desk.staffId });
 }
 
 // Later than the version it replaces even on a slow clock, or sync would bring that version back.

@@ -34,7 +34,7 @@ export interface Paid extends Posted {
 function inPayingOrder(desk: Desk, { folioId, alsoFolioIds = [] }: PaymentInput): Account[] {
   const accounts = [...new Set([folioId, ...alsoFolioIds])].map((id) => desk.account(id));
   const isOwn = ({ id }: Account): boolean =>
-    id === folioId || isSameDebtor(ledgerOf(desk.books, folioId), ledgerOf(desk.books, id));
+    id === folioId || isSameDebtor(desk.books, ledgerOf(desk.books, folioId), ledgerOf(desk.books, id));
   return [...accounts.filter(isOwn).sort(oldestFirst), ...accounts.filter((account) => !isOwn(account))];
 }
 

@@ -120,7 +120,7 @@ export function postOnce(
   return { account: desk.account(folioId), lineId: id, undoId: id, amount };
 }
 
-const DAYS_IN_YEAR = 366;
+export const DAYS_IN_YEAR = 366;
 
 /** A date over a year from a stay is likely a slip in the year. */
 export function questionFarDate(

@@ -1,3 +1,4 @@
+import { keptGuestId } from '@/lib/domain/books/guests';
 import { propertyOf } from '@/lib/domain/books/property';
 import { checkBookable, checkFeature } from '@/lib/domain/plans/plans';
 import { percent } from '@/lib/domain/records/fields';
@@ -12,6 +13,7 @@ import { checkRoomUsable, leaveDirty } from './housekeeping';
 import { needStay, newGroup, postChange, type Posted, type StayRef } from './posting';
 import { activeStay } from './stay-dates';
 import { postPrice } from './stay-prices';
+import { questionCrowding, questionRoom } from './stay-questions';
 
 export function openRoom(desk: Desk, roomId: string): RoomRecord {
   const room = desk.need('rooms', roomId);
@@ -36,6 +38,7 @@ export function moveRoom(desk: Desk, { stayId, roomId, price }: MoveInput): Post
   const group = newGroup(desk);
   postChange(desk, group, stayId, { kind: 'room', roomId, since: isIn ? desk.now : undefined });
   checkRoomUsable(desk, needStay(desk, stayId));
+  questionRoom(desk, needStay(desk, stayId));
   if (isIn) leaveDirty(desk, before.roomId, group.id);
 
   const other = priceAfterMove(before, desk.books.get('rooms', before.roomId), room);
@@ -53,6 +56,26 @@ export function changeGuest(desk: Desk, { stayId, guest }: StayRef & { guest: Gu
   const isNew = needStay(desk, stayId).guestId !== guestId;
   const undoId = isNew ? postChange(desk, newGroup(desk), stayId, { kind: 'guest', guestId }).id : undefined;
   return { account: desk.account(stayId), undoId };
+}
+
+export interface PartyInput extends StayRef {
+  /** Raised to the number of people named, where that is more. */
+  adults: number;
+  /** All of the stay's guests but the one whose folio it is. */
+  companions: GuestChoice[];
+}
+
+export function changeParty(desk: Desk, { stayId, adults: counted, companions }: PartyInput): Posted {
+  const stay = needStay(desk, stayId);
+  const companionIds = [...new Set(companions.map((guest) => guestIdOf(desk, guest)))];
+  if (stay.guestId && companionIds.includes(keptGuestId(desk.books, stay.guestId)))
+    throw new Refusal('stays.refused.ownCompanion');
+  const adults = Math.max(counted, companionIds.length + 1);
+  if (adults === stay.adults && companionIds.join() === stay.companionIds.join())
+    return { account: desk.account(stayId) };
+  const { id } = postChange(desk, newGroup(desk), stayId, { kind: 'party', adults, companionIds });
+  if (adults > stay.adults) questionCrowding(desk, needStay(desk, stayId));
+  return { account: desk.account(stayId), undoId: id };
 }
 
 export interface ChannelInput extends StayRef {

@@ -5,11 +5,11 @@ import type { Stay } from '@/lib/domain/records/stays';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { wrongStatus } from '@/lib/domain/stays/occupancy';
 import { isSameFirstHours } from '@/lib/domain/stays/rates';
-import { runsOf } from '@/lib/domain/stays/room-price';
+import { quotedRuns, runsOf, totalOfRuns } from '@/lib/domain/stays/room-price';
 import { spanOfPeriod } from '@/lib/domain/stays/terms';
 import { foldText, tidyLine } from '@/lib/domain/text/text';
 import { asConcession } from './concessions';
-import type { Desk } from './desk';
+import type { Action, Desk } from './desk';
 import { needHistory, needStay, newGroup, postChange, type Group, type Posted, type StayRef } from './posting';
 import { sharedId } from './shared-id';
 
@@ -61,7 +61,27 @@ export function setPayer(desk: Desk, { stayId, payer = '' }: StayRef & { payer?:
   const folioId = name ? sharedId('payer', stayId, foldText(name)) : undefined;
   if (folioId && desk.books.get('folios', folioId)?.payer !== name)
     desk.put('folios', { id: folioId, stayId, payer: name });
+  const { payers } = needHistory(desk, stayId).terms;
+  if (!folioId && payers.every(({ value }) => !value)) return { account: desk.account(stayId) };
   const group = newGroup(desk);
   postChange(desk, group, stayId, { kind: 'payer', span, folioId });
   return { account: desk.account(stayId), undoId: group.id };
+}
+
+export interface Repriced extends Posted {
+  /** The room for the whole stay, whoever pays it and whenever it falls due. */
+  roomTotal: number;
+  /** Below zero where the change took something off. */
+  added: number;
+}
+
+/** The same action, which also says what it did to the price of the room. */
+export function withRoomTotal<Input extends StayRef>(action: Action<Input, Posted>): Action<Input, Repriced> {
+  return (desk, input) => {
+    const total = (): number => totalOfRuns(quotedRuns(desk.books, needHistory(desk, input.stayId).terms));
+    const before = total();
+    const posted = action(desk, input);
+    const roomTotal = total();
+    return { ...posted, roomTotal, added: roomTotal - before };
+  };
 }

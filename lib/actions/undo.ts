@@ -40,6 +40,6 @@ export function undoEntry(desk: Desk, { undoId }: { undoId: string }): Posted {
 
 /** Someone has looked at what two desks did unaware of each other, and it is right as it stands. */
 export function markSeen(desk: Desk, { folioId, concernId }: { folioId: string; concernId: string }): Posted {
-  mark(desk, 'seen', concernId, folioId);
+  mark(desk, 'seen', concernId, { stayId: folioId });
   return { account: desk.account(folioId) };
 }

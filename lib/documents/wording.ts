@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { FolioOwner, Standing } from '@/lib/domain/folio/account';
-import type { RateType, RoomRecord } from '@/lib/domain/records/lodging';
+import type { FirstHours, RateType, RoomRecord } from '@/lib/domain/records/lodging';
 import { realPeriod } from '@/lib/domain/stays/periods';
-import { offeredRateTypes, rateOf } from '@/lib/domain/stays/rates';
+import { firstHoursOf, offeredRateTypes, rateOf } from '@/lib/domain/stays/rates';
 import type { Format } from './format';
 
 /** What it takes to put records into the user's language. */
@@ -32,11 +32,18 @@ export function placeName(
   return roomName(t, room.name);
 }
 
-export const rateText = ({ t, format }: Words, rateType: RateType, rate: number): string =>
-  t(`rooms.per.${rateType}`, { amount: format.money(rate) });
+export const firstHoursText = ({ t, format }: Words, { hours, price }: FirstHours): string =>
+  t('rooms.firstHours.price', { count: hours, amount: format.money(price) });
+
+export function rateText(words: Words, rateType: RateType, rate: number, firstHours?: FirstHours): string {
+  const each = words.t(`rooms.per.${rateType}`, { amount: words.format.money(rate) });
+  return firstHours ? words.t('rooms.firstHours.then', { first: firstHoursText(words, firstHours), each }) : each;
+}
 
 export const roomRates = (words: Words, room: RoomRecord): string[] =>
-  offeredRateTypes(room).map((rateType) => rateText(words, rateType, rateOf(room, rateType) ?? 0));
+  offeredRateTypes(room).map((rateType) =>
+    rateText(words, rateType, rateOf(room, rateType) ?? 0, firstHoursOf(room, rateType)),
+  );
 
 export const roomDetails = (words: Words, room: RoomRecord): string =>
   joinDetails(room.type, words.t('rooms.sleeps', { count: room.capacity }), ...roomRates(words, room));

@@ -1,14 +1,14 @@
 import { tierAt } from '@/lib/domain/plans/entitlement';
-import { hasFeature, type Feature } from '@/lib/domain/plans/plans';
+import { hasFeature, type Feature, type Tier } from '@/lib/domain/plans/plans';
 import { isManager } from '@/lib/domain/staff/roles';
 import { useEntitlement } from '@/lib/stores/entitlement-store';
 import { screenOwner, useSignedInStaff } from '@/lib/stores/staff-store';
 import { useSelected } from './use-books';
 import { currentInstant } from './use-now';
 
-export function useHasFeature(feature: Feature): boolean {
-  return useEntitlement(({ entitlement }) => hasFeature(tierAt(entitlement, currentInstant()), feature));
-}
+export const useTier = (): Tier => useEntitlement(({ entitlement }) => tierAt(entitlement, currentInstant()));
+
+export const useHasFeature = (feature: Feature): boolean => hasFeature(useTier(), feature);
 
 export function useIsManager(): boolean {
   const staffId = useSignedInStaff(screenOwner);

@@ -1,12 +1,15 @@
-import { saveGuest } from '@/lib/actions/guests';
+import { mergeGuests, saveChosenGuest, saveGuest } from '@/lib/actions/guests';
 import { readGuest } from '@/lib/domain/books/guests';
+import { requiredFields, type DeclarationField } from '@/lib/domain/declarations/declarations';
 import type { Account } from '@/lib/domain/folio/account';
-import { guestAccounts, guestBalance, type GuestBalance } from '@/lib/domain/guests/balance';
-import { searchGuests } from '@/lib/domain/guests/search';
+import { guestAccounts, guestBalance, writtenOffFor, type GuestBalance } from '@/lib/domain/guests/balance';
+import { guestsLike, searchGuests } from '@/lib/domain/guests/search';
 import type { Guest } from '@/lib/domain/records/lodging';
-import { useHasFeature } from './use-access';
+import { discardUnused } from '@/lib/storage/pictures';
+import { useTier } from './use-access';
 import { useAction } from './use-action';
-import { useBooks, useSelected } from './use-books';
+import { useBooks } from './use-books';
+import { useStore } from './use-store';
 import { useStartOfToday } from './use-today';
 
 export const useGuest = (id: string | undefined): Guest | undefined => useBooks(readGuest, id);
@@ -18,9 +21,23 @@ export const useGuestBalance = (id: string): GuestBalance => useBooks(guestBalan
 export const useGuestAccounts = (id: string): Account[] => useBooks(guestAccounts, id, useStartOfToday());
 
 /** The fields that the guest-stay declaration needs, on a plan that has declarations. */
-export function useRequiredGuestFields(): string[] {
-  const settings = useSelected((books) => books.all('declarationSettings')[0]);
-  return (useHasFeature('declarations') && settings?.requiredFields) || [];
+export const useRequiredGuestFields = (): DeclarationField[] => useBooks(requiredFields, useTier());
+
+export const useWrittenOff = (id: string): number => useBooks(writtenOffFor, id, useStartOfToday());
+
+export function useGuestsLike(): (typed: Parameters<typeof guestsLike>[1]) => Guest[] {
+  const store = useStore();
+  return (typed) => guestsLike(store.books, typed);
+}
+
+export function useMergeGuests(): (kept: Guest, other: Guest) => Promise<void> {
+  const store = useStore();
+  const { run } = useAction(mergeGuests);
+  return async (kept, other) => {
+    await run({ keptId: kept.id, otherId: other.id });
+    await discardUnused(store, [other.docImageUri]);
+  };
 }
 
 export const useSaveGuest = () => useAction(saveGuest);
+export const useSaveChosenGuest = () => useAction(saveChosenGuest);

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
-import { replaceDocument, type GuestFields } from '@/lib/actions/guests';
+import { replaceDocument, type GuestChoice } from '@/lib/actions/guests';
 import { askForCamera, isCameraAllowed } from '@/lib/device/camera';
 import { shrinkImage, type Crop } from '@/lib/device/images';
 import { textReader, type DocumentText } from '@/lib/device/text-reader';
+import type { Guest } from '@/lib/domain/records/lodging';
 import { useSaveGuest } from './use-guests';
 import { useStore } from './use-store';
 
@@ -60,21 +61,20 @@ export function useDocumentPicture(name: string): string | null | undefined {
   return useQuery({ queryKey: ['document', name], queryFn, gcTime: 0 }).data;
 }
 
-type NamedGuest = GuestFields & { id: string };
-
-interface GuestDocument {
-  /** Without a scan, the guest keeps the picture that they have. */
-  saveWithScan(guest: NamedGuest, scan: string): Promise<unknown>;
-  removeDocument(guest: NamedGuest): Promise<void>;
+/** Runs a save that names a guest, with their scan as its picture. Without one, they keep the picture that they have. */
+export function useSaveWithScan() {
+  const store = useStore();
+  return <Choice extends GuestChoice, Result>(guest: Choice, scan: string, save: (guest: Choice) => Promise<Result>) =>
+    scan
+      ? replaceDocument(store, 'id' in guest ? guest.id : undefined, scan, (docImageUri) =>
+          save({ ...guest, docImageUri }),
+        )
+      : save(guest);
 }
 
-export function useGuestDocument(): GuestDocument {
+export function useRemoveDocument(): (guest: Guest) => Promise<unknown> {
   const store = useStore();
   const { run } = useSaveGuest();
-  const replace = (guest: NamedGuest, picture?: string): Promise<void> =>
-    replaceDocument(store, guest.id, picture, (docImageUri) => run({ ...guest, docImageUri }));
-  return {
-    saveWithScan: (guest, scan) => (scan ? replace(guest, scan) : run(guest)),
-    removeDocument: ({ id, fullName }) => replace({ id, fullName }),
-  };
+  return ({ id, fullName }) =>
+    replaceDocument(store, id, undefined, (docImageUri) => run({ id, fullName, docImageUri }));
 }

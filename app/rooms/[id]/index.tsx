@@ -1,4 +1,4 @@
-import { RoomScreen } from '@/components/rooms/RoomScreen';
+import { RoomScreen } from '@/components/board/RoomScreen';
 import { withParams } from '@/components/shell/with-params';
 
 export default withParams(RoomScreen);

@@ -14,7 +14,7 @@ export function declarationCsv(words: Words, books: Books, range: DayRange, now:
   const clock = wallClock(format.zone);
   const rows = buildDeclaration(books, range, now).rows.map((row) => ({
     ...row,
-    owner: { ...ownerOf(books, row.stay.id), room: readRoom(books, row.roomId) },
+    owner: { ...ownerOf(books, row.stay.id), guest: row.guest, room: readRoom(books, row.roomId) },
   }));
   const guestColumns = DECLARATION_FIELDS.map((field): Column<(typeof rows)[number]> => [
     t(`guests.field.${field}`),

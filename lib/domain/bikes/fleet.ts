@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Books } from '../books/books';
+import { readGuest } from '../books/guests';
 import { groupIndex } from '../books/group-index';
 import { readRoom } from '../books/rooms';
 import { ledgers } from '../folio/ledger';
@@ -79,7 +80,7 @@ export interface InHouseStay {
 
 export function inHouseStays(books: Books): InHouseStay[] {
   return allActiveStays(books).flatMap((stay) => {
-    const guest = books.get('guests', stay.guestId);
+    const guest = readGuest(books, stay.guestId);
     return guest && stay.status === 'checked_in' ? [{ stay, guest, room: readRoom(books, stay.roomId) }] : [];
   });
 }

@@ -1,6 +1,7 @@
 import type { Books } from '../books/books';
 import { isMarked } from '../books/marks';
 import type { Payment } from '../records/ledger';
+import type { LineRow } from '../records/tables';
 import type { Conflict } from '../stays/merge';
 import { amountOf, firstInstead } from './claims';
 import { effectOf } from './effects';
@@ -10,7 +11,7 @@ import { counts, type FolioLine, type PaymentLine } from './lines';
 export type Concern = { id: string } & (
   | ({ kind: 'conflict' } & Conflict)
   | { kind: 'doublePayment'; line: PaymentLine; twin: PaymentLine }
-  | { kind: 'repeat'; line: FolioLine }
+  | { kind: 'repeat'; line: FolioLine; first: LineRow }
 );
 
 /** Equal for payments that could be one and the same. */
@@ -38,7 +39,7 @@ function differingRepeats(books: Books, lines: FolioLine[]): Concern[] {
     const [own, other] = [line.record, first].map((row) =>
       [amountOf(row), ...[row.stayId, 'otherFolioId' in row ? row.otherFolioId : undefined].sort()].join(),
     );
-    return own === other ? [] : [{ kind: 'repeat', id: line.id, line }];
+    return own === other ? [] : [{ kind: 'repeat', id: line.id, line, first }];
   });
 }
 

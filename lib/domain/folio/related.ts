@@ -1,4 +1,5 @@
 import type { Books } from '../books/books';
+import { keptGuestId } from '../books/guests';
 import { sumOf } from '../money/arithmetic';
 import { foldText, naturalKey } from '../text/text';
 import { ascending, type Instant } from '../time/calendar';
@@ -8,8 +9,10 @@ import { ledgerOf, ledgers, payerFoliosOf, type Ledger } from './ledger';
 
 type Debtor = Partial<Pick<Ledger, 'guestId' | 'payer'>>;
 
-export const isSameDebtor = (a: Debtor, b: Debtor): boolean =>
-  a.payer && b.payer ? foldText(a.payer) === foldText(b.payer) : a.guestId !== undefined && a.guestId === b.guestId;
+export function isSameDebtor(books: Books, a: Debtor, b: Debtor): boolean {
+  if (a.payer && b.payer) return foldText(a.payer) === foldText(b.payer);
+  return Boolean(a.guestId && b.guestId && keptGuestId(books, a.guestId) === keptGuestId(books, b.guestId));
+}
 
 export const oldestFirst = (a: Account, b: Account): number =>
   ascending(a.folio.owedSince ?? '', b.folio.owedSince ?? '') || ascending(a.id, b.id);
@@ -18,7 +21,7 @@ export const oldestFirst = (a: Account, b: Account): number =>
 export function openAccountsOf(books: Books, debtor: Debtor, now: Instant): Account[] {
   return ledgers
     .open(books)
-    .filter((ledger) => isSameDebtor(debtor, ledger))
+    .filter((ledger) => isSameDebtor(books, debtor, ledger))
     .map(({ id }) => readAccount(books, id, now))
     .sort(oldestFirst);
 }

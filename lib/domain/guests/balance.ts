@@ -1,8 +1,9 @@
 import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
+import { idsOfGuest } from '../books/guests';
 import { readAccount, type Account, type Standing } from '../folio/account';
 import { ledgerOf } from '../folio/ledger';
-import { openAccountsOf } from '../folio/related';
+import { isSameDebtor, openAccountsOf } from '../folio/related';
 import { sumOf } from '../money/arithmetic';
 import { ascending, type Instant } from '../time/calendar';
 
@@ -13,12 +14,16 @@ const openingsOf = groupIndex('folios', (folio) => folio.guestId);
 
 /** Every folio that is or was the guest's to pay, newest first. */
 export function guestAccounts(books: Books, guestId: string, now: Instant): Account[] {
-  const owned = [...bookingsOf(books, guestId), ...rentalsOf(books, guestId), ...openingsOf(books, guestId)];
-  const ids = new Set([...owned.map(({ id }) => id), ...namingsOf(books, guestId).map(({ stayId }) => stayId)]);
+  const ids = new Set(
+    idsOfGuest(books, guestId).flatMap((each) => [
+      ...[...bookingsOf(books, each), ...rentalsOf(books, each), ...openingsOf(books, each)].map(({ id }) => id),
+      ...namingsOf(books, each).map(({ stayId }) => stayId),
+    ]),
+  );
   const startOf = ({ stay, rental, folio }: Account): string =>
     stay?.plannedStart ?? rental?.start ?? folio.lines[0]?.at ?? '';
   return [...ids]
-    .filter((id) => ledgerOf(books, id).guestId === guestId)
+    .filter((id) => isSameDebtor(books, ledgerOf(books, id), { guestId }))
     .map((id) => readAccount(books, id, now))
     .sort((a, b) => ascending(startOf(b), startOf(a)));
 }

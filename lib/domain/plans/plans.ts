@@ -49,10 +49,14 @@ export function checkRoomAllowance(books: Books, tier: Tier): void {
 }
 
 /** On the free plan, only the five oldest active rooms take new bookings. */
-export function checkBookable(books: Books, tier: Tier, room: RoomRecord): void {
-  if (hasFeature(tier, 'unlimitedRooms')) return;
+export function isWithinPlan(books: Books, tier: Tier, roomId: string): boolean {
+  if (hasFeature(tier, 'unlimitedRooms')) return true;
   const oldest = activeRooms(books).sort((a, b) => ascending(a.createdAt ?? '', b.createdAt ?? ''));
-  if (!oldest.slice(0, FREE_ROOMS).some(({ id }) => id === room.id)) {
+  return oldest.slice(0, FREE_ROOMS).some(({ id }) => id === roomId);
+}
+
+export function checkBookable(books: Books, tier: Tier, room: RoomRecord): void {
+  if (!isWithinPlan(books, tier, room.id)) {
     throw new PlanNeeded('rooms.refused.pastLimit', { field: 'roomId', values: { count: FREE_ROOMS } });
   }
 }

@@ -1,4 +1,5 @@
 import type { Books } from '../books/books';
+import { readGuest } from '../books/guests';
 import { propertyOf } from '../books/property';
 import type { Room } from '../records/lodging';
 import type { Stay } from '../records/stays';
@@ -73,7 +74,7 @@ export function readTimeline(books: Books, days: Day[], now: Instant): TimelineR
       const previous = spans.at(-1);
       if (first && previous && isSameStays(previous.stays, stays)) previous.length++;
       else {
-        const guestName = books.get('guests', first?.guestId)?.fullName;
+        const guestName = readGuest(books, first?.guestId)?.fullName;
         spans.push({ day, length: 1, stays, guestName, overdue: first !== undefined && isOverdue(first, now) });
       }
     });

@@ -1,4 +1,5 @@
 import type { Books } from '../books/books';
+import { readGuest } from '../books/guests';
 import type { Stay } from '../records/stays';
 import { Refusal } from '../refusals/refusal';
 import { ascending, earlier, later, type Instant, type Period } from '../time/calendar';
@@ -77,5 +78,5 @@ export class RoomTaken extends Refusal {
 export function checkRoomFree(books: Books, stay: Stay, now: Instant, { goingBack = false } = {}): void {
   const other = findConflict(books, stay, now, goingBack);
   if (!other) return;
-  throw new RoomTaken(other.id, books.get('guests', other.guestId)?.fullName, other.status === 'checked_in');
+  throw new RoomTaken(other.id, readGuest(books, other.guestId)?.fullName, other.status === 'checked_in');
 }

@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import type { RateType } from '../records/lodging';
 import type { Stay, StayPeriod } from '../records/stays';
 import { dayOf, fromWallTime, later, toInstant, toWallTime, type Instant } from '../time/calendar';
 import { endAfterMoving, firstNightOf, periodOf, withDates } from './periods';
@@ -14,6 +15,10 @@ export interface ArrivalChoices {
   asks: boolean;
   periods: { booked: StayPeriod } & Partial<Record<ArrivalBasis, StayPeriod>>;
 }
+
+/** Whether a guest booked from this moment would by now be more than a little late. */
+export const startsInPast = (rateType: RateType, start: Instant, now: Instant, zone: string): boolean =>
+  rateType === 'hour' ? Date.parse(now) - Date.parse(start) > HOURLY_LEEWAY_MS : dayOf(start, zone) < dayOf(now, zone);
 
 const lateness = (stay: Stay, arrival: Instant): number => Date.parse(arrival) - Date.parse(stay.plannedStart);
 

@@ -15,7 +15,7 @@ export const guests = {
     note: 'Note',
   },
   idTypes: { passport: 'Passport', id_card: 'ID card', licence: 'Driving licence', other: 'Other' },
-  nameHint: 'Type to find a guest, or to add a new one.',
+  nameHint: 'Find a guest, or add a new one',
   requiredHint: 'Needed for the guest-stay declaration.',
   addDetails: 'Add phone and ID',
   details: 'Details',
@@ -25,4 +25,31 @@ export const guests = {
   stillOwes: '{{name}} still owes {{amount}}.',
   hasCredit: '{{name}} has {{amount}} in credit.',
   empty: { title: 'No guests yet', message: 'Guests are added here, or as you take a booking.' },
+  moreMatches_one: '{{count}} more guest matches. Type more to find them.',
+  moreMatches_other: '{{count}} more guests match. Type more to find them.',
+  writtenOff: '{{name}} left {{amount}} unpaid, which was written off.',
+  futureBirth: 'That date of birth, in {{year}}, has not come yet.',
+  same: {
+    title: 'Is it the same guest?',
+    message_one: 'A guest with this name or phone is already known.',
+    message_other: '{{count}} guests with this name or phone are already known. Tap the right one.',
+    yes: 'Yes, the same guest',
+    no: 'No, add a new guest',
+  },
+  merge: {
+    title: 'Merge with another guest',
+    hint: 'Find the other record of the same person.',
+    question: 'Merge {{other}} into {{name}}?',
+    message:
+      'The stays and balances of both go under this guest, whose blank details are filled from the other. It cannot be undone.',
+    messageWithPicture:
+      'The stays and balances of both go under this guest, whose blank details are filled from the other. The other’s document picture is deleted. It cannot be undone.',
+    confirm: 'Merge',
+    done: 'Merged into {{name}}',
+  },
+  refused: {
+    phoneAsName: 'That is a phone number. Type the guest’s name here, and the number under Phone.',
+    known: 'This name or phone is already known. Save again to say whether it is the same guest.',
+    sameGuest: 'These are one guest already. Choose another.',
+  },
 } as const;

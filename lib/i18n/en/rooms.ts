@@ -41,4 +41,19 @@ export const rooms = {
     hasStays: 'This room has a guest or a reservation. Move or end those first.',
     hourlyRateNeeded: 'A price for the first hours needs an hourly rate for the hours after.',
   },
+  walkIn: 'Walk-in',
+  firstHours: {
+    add: 'Add a price for the first hours',
+    count: 'First hours',
+    together: 'Their price',
+    price_one: '{{amount}} for the first hour',
+    price_other: '{{amount}} for the first {{count}} hours',
+    then: '{{first}}, then {{each}}',
+  },
+  closed: {
+    short: 'Closed on the Free plan',
+    archived: 'This room is archived and takes no bookings. A manager can bring it back under Rooms & Rates.',
+    pastPlan: 'This room takes no new bookings: on the Free plan, only the {{rooms}} oldest rooms do.',
+    outOfOrder: 'This room is out of order. Nobody can be checked in until it is marked clean.',
+  },
 } as const;

@@ -15,7 +15,7 @@ export const guests = {
     note: 'Nota',
   },
   idTypes: { passport: 'Pasaporte', id_card: 'Documento de identidad', licence: 'Permiso de conducir', other: 'Otro' },
-  nameHint: 'Escribe para buscar un huésped o añadir uno nuevo.',
+  nameHint: 'Busca o añade un huésped',
   requiredHint: 'Necesario para la declaración de huéspedes.',
   addDetails: 'Añadir teléfono y documento',
   details: 'Datos',
@@ -25,4 +25,31 @@ export const guests = {
   stillOwes: '{{name}} aún debe {{amount}}.',
   hasCredit: '{{name}} tiene {{amount}} a favor.',
   empty: { title: 'Aún no hay huéspedes', message: 'Los huéspedes se añaden aquí o al hacer una reserva.' },
+  moreMatches_one: 'Coincide {{count}} huésped más. Sigue escribiendo para verlo.',
+  moreMatches_other: 'Coinciden {{count}} huéspedes más. Sigue escribiendo para verlos.',
+  writtenOff: '{{name}} dejó {{amount}} sin pagar, que se dio por perdido.',
+  futureBirth: 'Esa fecha de nacimiento, de {{year}}, aún no ha llegado.',
+  same: {
+    title: '¿Es el mismo huésped?',
+    message_one: 'Ya hay un huésped con este nombre o teléfono.',
+    message_other: 'Ya hay {{count}} huéspedes con este nombre o teléfono. Toca el que sea.',
+    yes: 'Sí, es el mismo',
+    no: 'No, añadir uno nuevo',
+  },
+  merge: {
+    title: 'Unir con otro huésped',
+    hint: 'Busca la otra ficha de la misma persona.',
+    question: '¿Unir a {{other}} con {{name}}?',
+    message:
+      'Las estancias y los saldos de ambos pasan a este huésped, y sus datos en blanco se completan con los del otro. No se puede deshacer.',
+    messageWithPicture:
+      'Las estancias y los saldos de ambos pasan a este huésped, y sus datos en blanco se completan con los del otro. Se borra la foto del documento del otro. No se puede deshacer.',
+    confirm: 'Unir',
+    done: 'Unido con {{name}}',
+  },
+  refused: {
+    phoneAsName: 'Eso es un número de teléfono. Escribe aquí el nombre y el número en Teléfono.',
+    known: 'Este nombre o teléfono ya existe. Guarda de nuevo para indicar si es el mismo huésped.',
+    sameGuest: 'Ya son un solo huésped. Elige otro.',
+  },
 };

@@ -47,4 +47,20 @@ export const rooms = {
     hasStays: 'Esta habitación tiene un huésped o una reserva. Trasládalos o termínalos antes.',
     hourlyRateNeeded: 'Un precio para las primeras horas necesita una tarifa por hora para las siguientes.',
   },
+  walkIn: 'Entrada directa',
+  firstHours: {
+    add: 'Añadir precio de las primeras horas',
+    count: 'Primeras horas',
+    together: 'Su precio',
+    price_one: '{{amount}} la primera hora',
+    price_other: '{{amount}} las primeras {{count}} horas',
+    then: '{{first}}, luego {{each}}',
+  },
+  closed: {
+    short: 'Cerrada en el plan Gratis',
+    archived:
+      'Esta habitación está archivada y no admite reservas. Un gerente puede recuperarla en Habitaciones y tarifas.',
+    pastPlan: 'Esta habitación no admite reservas nuevas: en el plan Gratis solo lo hacen las {{rooms}} más antiguas.',
+    outOfOrder: 'Esta habitación está fuera de servicio. No se puede dar entrada hasta marcarla como limpia.',
+  },
 };

@@ -15,7 +15,7 @@ export const guests = {
     note: 'Ghi chú',
   },
   idTypes: { passport: 'Hộ chiếu', id_card: 'Căn cước', licence: 'Bằng lái xe', other: 'Khác' },
-  nameHint: 'Nhập để tìm khách hoặc thêm khách mới.',
+  nameHint: 'Tìm khách hoặc thêm khách mới',
   requiredHint: 'Cần cho khai báo lưu trú.',
   addDetails: 'Thêm điện thoại và giấy tờ',
   details: 'Thông tin',
@@ -25,4 +25,29 @@ export const guests = {
   stillOwes: '{{name}} còn nợ {{amount}}.',
   hasCredit: '{{name}} còn dư {{amount}}.',
   empty: { title: 'Chưa có khách nào', message: 'Thêm khách tại đây hoặc khi nhận đặt phòng.' },
+  moreMatches_other: 'Còn {{count}} khách khớp. Gõ thêm để tìm.',
+  writtenOff: '{{name}} từng không trả {{amount}}, khoản này đã được xóa nợ.',
+  futureBirth: 'Ngày sinh đó, năm {{year}}, vẫn chưa tới.',
+  same: {
+    title: 'Có phải cùng một khách?',
+    message_other: 'Đã có {{count}} khách trùng tên hoặc số điện thoại này. Chạm vào đúng người.',
+    yes: 'Đúng, cùng một khách',
+    no: 'Không, thêm khách mới',
+  },
+  merge: {
+    title: 'Gộp với khách khác',
+    hint: 'Tìm hồ sơ còn lại của cùng người này.',
+    question: 'Gộp {{other}} vào {{name}}?',
+    message:
+      'Các lượt ở và số dư của cả hai sẽ thuộc về khách này; thông tin còn trống được lấy từ hồ sơ kia. Không thể hoàn tác.',
+    messageWithPicture:
+      'Các lượt ở và số dư của cả hai sẽ thuộc về khách này; thông tin còn trống được lấy từ hồ sơ kia. Ảnh giấy tờ của hồ sơ kia sẽ bị xóa. Không thể hoàn tác.',
+    confirm: 'Gộp',
+    done: 'Đã gộp vào {{name}}',
+  },
+  refused: {
+    phoneAsName: 'Đó là số điện thoại. Hãy nhập tên khách ở đây và nhập số vào ô Điện thoại.',
+    known: 'Tên hoặc số điện thoại này đã có. Hãy lưu lại để chọn có phải cùng một khách không.',
+    sameGuest: 'Hai hồ sơ này đã là một khách. Hãy chọn khách khác.',
+  },
 };

@@ -41,4 +41,18 @@ export const rooms = {
     hasStays: 'Phòng này đang có khách hoặc đã được đặt. Hãy chuyển hoặc kết thúc trước.',
     hourlyRateNeeded: 'Giá cho những giờ đầu cần có giá theo giờ cho các giờ sau.',
   },
+  walkIn: 'Khách vãng lai',
+  firstHours: {
+    add: 'Thêm giá cho những giờ đầu',
+    count: 'Số giờ đầu',
+    together: 'Giá trọn gói',
+    price_other: '{{amount}} cho {{count}} giờ đầu',
+    then: '{{first}}, sau đó {{each}}',
+  },
+  closed: {
+    short: 'Bị khóa ở gói Miễn phí',
+    archived: 'Phòng này đã lưu trữ và không nhận đặt phòng. Quản lý có thể mở lại trong Phòng và giá.',
+    pastPlan: 'Phòng này không nhận đặt phòng mới: ở gói Miễn phí, chỉ {{rooms}} phòng cũ nhất được nhận.',
+    outOfOrder: 'Phòng này đang sửa. Chưa thể nhận phòng cho đến khi đánh dấu đã dọn.',
+  },
 };

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountRow, openFolio } from '@/components/folio/AccountRow';
+import { RoomNotice } from '@/components/rooms/RoomNotice';
 import { StaySummary } from '@/components/stays/StaySummary';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Caption, Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
@@ -12,18 +13,21 @@ import { useAttempt } from '@/components/ui/use-failure';
 import { placeName, roomDetails } from '@/lib/documents/wording';
 import { HOUSEKEEPING_STATES } from '@/lib/domain/records/lodging';
 import { useWords } from '@/lib/hooks/use-property';
-import { useRoomStatus, useSetHousekeeping } from '@/lib/hooks/use-rooms';
+import { useRoomClosure, useRoomStatus, useSetHousekeeping } from '@/lib/hooks/use-rooms';
 
 export function RoomScreen({ id }: { id: string }): ReactElement {
   const words = useWords();
   const { t } = words;
   const status = useRoomStatus(id);
   const setHousekeeping = useSetHousekeeping();
+  const closureOf = useRoomClosure();
   const attempt = useAttempt();
   if (!status) return <MissingScreen />;
 
   const { room, occupants, featured, reservations, doubleBooked } = status;
   const current = occupants.length > 0 || !featured ? occupants : [featured];
+  const takesWalkIn = current.length === 0 && room.housekeeping !== 'out_of_order';
+  const book = (walkIn?: string): void => router.push({ pathname: '/stays/new', params: { roomId: id, walkIn } });
   return (
     <ListScreen
       title={placeName(words, { room })}
@@ -47,13 +51,22 @@ export function RoomScreen({ id }: { id: string }): ReactElement {
           <Button grow label={t('folio.title')} testID="open-folio" onPress={() => openFolio(account.id)} />
         </StaySummary>
       ))}
-      <Button
-        kind={current.length > 0 ? 'outlined' : 'filled'}
-        icon="plus"
-        label={t('stays.new')}
-        testID="book-room"
-        onPress={() => router.push({ pathname: '/stays/new', params: { roomId: id } })}
-      />
+      <RoomNotice room={room} />
+      {!closureOf(room) && (
+        <ButtonRow>
+          {takesWalkIn && (
+            <Button
+              grow
+              kind="filled"
+              icon="walk"
+              label={t('rooms.walkIn')}
+              testID="walk-in"
+              onPress={() => book('yes')}
+            />
+          )}
+          <Button grow icon="plus" label={t('stays.new')} testID="book-room" onPress={() => book()} />
+        </ButtonRow>
+      )}
       <Text variant="caption" tone="neutral" centered>
         {roomDetails(words, { ...room, type: '' })}
       </Text>

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text } from '@/components/ui/Text';
+import type { Guest } from '@/lib/domain/records/lodging';
+import { useGuestSearch } from '@/lib/hooks/use-guests';
+import { useWords } from '@/lib/hooks/use-property';
+import { GuestRow } from './GuestRow';
+
+const MOST_MATCHES = 4;
+
+interface GuestMatchesProps {
+  query: string;
+  exceptId?: string;
+  onChoose(guest: Guest): void;
+}
+
+/** The best few of the guests that a search finds, and how many more there are. */
+export function GuestMatches({ query, exceptId, onChoose }: GuestMatchesProps): ReactElement {
+  const { t } = useWords();
+  const found = useGuestSearch(query).filter(({ id }) => id !== exceptId);
+  return (
+    <>
+      {found.slice(0, MOST_MATCHES).map((match) => (
+        <GuestRow key={match.id} guest={match} testID="guest-match" onPress={() => onChoose(match)} />
+      ))}
+      {found.length > MOST_MATCHES && (
+        <Text variant="caption" tone="neutral">
+          {t('guests.moreMatches', { count: found.length - MOST_MATCHES })}
+        </Text>
+      )}
+    </>
+  );
+}
