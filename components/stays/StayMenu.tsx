@@ -36,7 +36,6 @@ export function StayMenu({ account }: { account: Account }): ReactElement {
             icon: 'calendar-edit',
             tone: 'blue',
             title: t('stays.changeDates.title'),
-            details: t('stays.changeDates.hint'),
             onPress: () => openSheet(<ChangeDatesSheet stay={stay} />),
           },
         stay &&

@@ -8,6 +8,8 @@ import { placeName, rateText } from '@/lib/documents/wording';
 import { accountExists } from '@/lib/domain/folio/account';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
+import { ConcernCards } from './ConcernCards';
+import { StayHistory } from './StayHistory';
 import { StayMenu } from './StayMenu';
 import { StaySummary } from './StaySummary';
 
@@ -21,7 +23,7 @@ export function StayScreen({ id }: { id: string }): ReactElement {
   return (
     <Screen
       title={placeName(words, account)}
-      subtitle={stay && rateText(words, stay.rateType, stay.rate)}
+      subtitle={stay && rateText(words, stay.rateType, stay.rate, stay.firstHours)}
       actions={[
         {
           icon: 'dots-vertical',
@@ -39,7 +41,9 @@ export function StayScreen({ id }: { id: string }): ReactElement {
           onPress={() => openSheet(<RefundSheet folioId={id} />)}
         />
       </StaySummary>
+      <ConcernCards account={account} />
       <FolioCard account={account} />
+      {stay && <StayHistory stay={stay} />}
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import { useNow } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 import { useExpectedTotal } from '@/lib/hooks/use-stays';
 import type { Tone } from '@/lib/theme/colors';
+import { StayFacts } from './StayFacts';
 import { useStayMoves } from './use-stay-moves';
 
 const STATUS_TONES: Record<StayStatus, Tone> = {
@@ -72,6 +73,7 @@ export function StaySummary({ account, idPrefix = '', children }: StaySummaryPro
         <Column gap="xs" grow>
           <Text variant="title">{name}</Text>
           {stay && <StayStatusLine stay={stay} />}
+          {stay && <StayFacts stay={stay} />}
         </Column>
       </Inline>
       <Balance size="large" balance={folio.balance} standing={standing} testID={`${idPrefix}folio-balance`} />

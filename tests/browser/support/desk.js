@@ -103,28 +103,38 @@ function deskAt(page) {
     async addRoom(name, rates = { Nightly: '50' }) {
       await button('Add room').click();
       await field('Room name or number').fill(name);
-      for (const [kind, rate] of Object.entries(rates)) await visible(page.getByLabel(`${kind} rate`)).fill(rate);
+      // A new room starts with the last one's rates.
+      for (const kind of ['Nightly', 'Hourly', 'Monthly'])
+        await visible(page.getByLabel(`${kind} rate`)).fill(rates[kind] ?? '');
       await desk.save();
     },
 
     /** Fills in the reservation form from the board, without saving. */
-    async fillBooking({ room, guest, rate, start, end, units = 1, deposit, method, walkIn }) {
+    async fillBooking({ room, guest, rate, start, end, units = 1, price, deposit, method, walkIn, payer }) {
       await id('new-reservation').click();
-      await field('Guest name').fill(guest);
+      if (guest) await field('Guest name').fill(guest);
       if (room) await desk.pick('Room', room);
       if (rate) await choose(rate);
       if (walkIn) await page.getByRole('checkbox', { name: 'Check in now' }).click();
       if (start) await field('Start: date').fill(start);
       if (end) await field('End: date').fill(end);
       for (let unit = 1; unit < units; unit++) await button('Longer').click();
+      if (price) await id('price').fill(price);
+      if (payer) await button(/^More:/).click();
+      if (payer) await id('payer').fill(payer);
       if (deposit) await id('deposit').fill(deposit);
       if (method) await choose(method);
     },
 
-    /** From the board to the new stay's page. */
+    /** From the board to the new stay's page. A name that is known is that guest's, and money beyond the bill is credit. */
     async book(booking) {
       await desk.fillBooking(booking);
-      await desk.save();
+      const keep = page.getByRole('radio', { name: 'Keep as credit' });
+      if (await keep.count()) await keep.click();
+      await id('save').click();
+      await expect(desk.balance.or(id('same-guest')).first()).toBeVisible();
+      if (await id('same-guest').count()) await id('confirm').click();
+      await expect(id('save')).toHaveCount(0);
       await expect(desk.balance).toBeVisible();
     },
 
