@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FolioSheet } from '@/components/folio/FolioSheet';
+import { ReasonField } from '@/components/folio/MoneyFields';
 import { ChoiceField } from '@/components/forms/ChoiceField';
-import { MoneyField, TextField } from '@/components/forms/TextField';
+import { MoneyField } from '@/components/forms/TextField';
 import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { Stepper } from '@/components/ui/Stepper';
 import { fromUnitText, repricingSentence } from '@/lib/documents/stay-wording';
 import type { Stay } from '@/lib/domain/records/stays';
 import { unitsBehind } from '@/lib/domain/stays/periods';
-import { useIsManager } from '@/lib/hooks/use-access';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
@@ -20,7 +20,6 @@ export function ChangePriceSheet({ stay }: { stay: Stay }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
-  const isManager = useIsManager();
   const account = useAccount(stay.id);
   const changePrice = useChangePrice();
   const finish = useChangedToast();
@@ -91,11 +90,7 @@ export function ChangePriceSheet({ stay }: { stay: Stay }): ReactElement {
           onStep={(step) => startAfter(afterUnits + step)}
         />
       )}
-      <TextField
-        label={t(isManager ? 'stays.price.reasonOptional' : 'stays.price.reason')}
-        testID="reason"
-        {...form.bind('reason')}
-      />
+      <ReasonField {...form.bind('reason')} />
     </FolioSheet>
   );
 }

@@ -53,7 +53,7 @@ export function ReservationMoney({ reservation }: { reservation: Reservation }):
       {isLowered && !isManager && (
         <TextField label={t('stays.price.whyLower')} testID="reason" {...form.bind('reason')} />
       )}
-      <OverpaymentField excess={excess} {...form.bind('overpayment')} />
+      <OverpaymentField excess={excess} {...form.bind('overpayment')} fill={form.fill} />
       {values.deposit.trim() !== '' && (
         <>
           <MethodField narrow {...form.bind('method')} />

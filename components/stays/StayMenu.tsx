@@ -6,12 +6,10 @@ import { openSheet } from '@/components/ui/overlays';
 import { ActionSheet } from '@/components/ui/Sheet';
 import { guestName, placeName } from '@/lib/documents/wording';
 import type { Account } from '@/lib/domain/folio/account';
-import { isActive } from '@/lib/domain/stays/history';
 import { useIsManager } from '@/lib/hooks/use-access';
 import { useWords } from '@/lib/hooks/use-property';
 import { CancelSheet } from './CancelSheet';
-import { ChangeDatesSheet } from './ChangeDatesSheet';
-import { MoveRoomSheet } from './MoveRoomSheet';
+import { useStayChangesMenu } from './use-stay-changes-menu';
 import { useStayMoves } from './use-stay-moves';
 
 /** What is done to a stay less often than taking money. */
@@ -20,6 +18,7 @@ export function StayMenu({ account }: { account: Account }): ReactElement {
   const { t } = words;
   const moves = useStayMoves();
   const isManager = useIsManager();
+  const stayChanges = useStayChangesMenu(account);
   const moneyActions = useMoneyActions(account);
   const { id, stay, rental, guest } = account;
   const status = stay?.status;
@@ -31,20 +30,7 @@ export function StayMenu({ account }: { account: Account }): ReactElement {
       subtitle={placeName(words, account)}
       actions={[
         ...rentalActions(words, rental),
-        stay &&
-          isActive(stay) && {
-            icon: 'calendar-edit',
-            tone: 'blue',
-            title: t('stays.changeDates.title'),
-            onPress: () => openSheet(<ChangeDatesSheet stay={stay} />),
-          },
-        stay &&
-          isActive(stay) && {
-            icon: 'swap-horizontal',
-            tone: 'blue',
-            title: t('stays.moveRoom.title'),
-            onPress: () => openSheet(<MoveRoomSheet stay={stay} />),
-          },
+        ...stayChanges,
         ...moneyActions,
         {
           icon: 'file-document-outline',

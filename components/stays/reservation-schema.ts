@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { OVERPAYMENT_CHOICES } from '@/components/folio/MoneyFields';
 import type { Rules } from '@/components/forms/use-rules';
 import { guestShape } from '@/components/guests/guest-schema';
 import type { Words } from '@/lib/documents/wording';
@@ -37,7 +38,7 @@ export function reservationSchema({ t, format }: Words, rules: Rules, { guest, r
       deposit: rules.optionalMoney,
       depositDay: rules.optionalDay,
       method: rules.choice(PAYMENT_METHODS),
-      overpayment: rules.choice(['change', 'credit']).optional(),
+      overpayment: rules.choice(OVERPAYMENT_CHOICES).optional(),
     })
     .transform((read, context) => {
       const { fullName, phone, idType, idNumber, nationality, birthDate, note, walkInAt, deposit, method } = read;

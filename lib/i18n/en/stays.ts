@@ -154,8 +154,7 @@ export const stays = {
     },
     sooner: 'Sooner',
     later: 'Later',
-    reason: 'Reason',
-    reasonOptional: 'Reason (optional)',
+
     whyLower: 'Reason for the lower price',
     save: {
       night: 'Charge {{amount}} a night',

@@ -154,8 +154,7 @@ export const stays = {
     },
     sooner: 'Antes',
     later: 'Después',
-    reason: 'Motivo',
-    reasonOptional: 'Motivo (opcional)',
+
     whyLower: 'Motivo del precio más bajo',
     save: {
       night: 'Cobrar {{amount}} por noche',

@@ -148,8 +148,7 @@ export const stays = {
     },
     sooner: 'Sớm hơn',
     later: 'Muộn hơn',
-    reason: 'Lý do',
-    reasonOptional: 'Lý do (không bắt buộc)',
+
     whyLower: 'Lý do giảm giá',
     save: {
       night: 'Tính {{amount}} một đêm',
