@@ -1,4 +1,4 @@
-import { currentTax } from '@/lib/domain/books/property';
+import { taxToBill } from '@/lib/domain/books/property';
 import { claimKey, nextClaim } from '@/lib/domain/folio/claims';
 import { amountInCredit } from '@/lib/domain/folio/folio';
 import { waysBack, type MethodAmount } from '@/lib/domain/folio/refunds';
@@ -42,7 +42,7 @@ export function settleCancelled(desk: Desk, input: LineInput & Settlement): Canc
     if (keep > 0) {
       const fee = { kind: 'fee', label: stay.status, description: '', qty: 1, unitPrice: keep } as const;
       const claim = nextClaim(desk.books, claimKey('fee', id));
-      postCharge(desk, group, id, { ...fee, ...currentTax(desk.books), taxIncluded: true, claim });
+      postCharge(desk, group, id, { ...fee, ...taxToBill(desk.books), taxIncluded: true, claim });
     }
     const amount = held - keep;
     outcome.refunded = method && amount > 0 ? [{ method, amount }] : waysBack(folio, 'refundable', amount);

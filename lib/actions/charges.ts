@@ -1,4 +1,4 @@
-import { currentTax } from '@/lib/domain/books/property';
+import { taxToBill } from '@/lib/domain/books/property';
 import type { Account } from '@/lib/domain/folio/account';
 import { amountOf } from '@/lib/domain/folio/claims';
 import { WHOLE_ROOM, amountSaved, findReducible, type Saving } from '@/lib/domain/folio/discounts';
@@ -22,7 +22,7 @@ export interface ChargeInput extends LineInput {
 }
 
 export function addCharge(desk: Desk, input: ChargeInput): Posted {
-  const usual = currentTax(desk.books);
+  const usual = taxToBill(desk.books);
   const { kind, description, qty, unitPrice, taxRate = usual.taxRate, taxIncluded = usual.taxIncluded } = input;
   return postOnce(desk, input, ({ id, stay }, group) => {
     checkAboveZero(qty, 'qty');

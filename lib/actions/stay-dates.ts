@@ -1,4 +1,4 @@
-import { currentTax, propertyOf } from '@/lib/domain/books/property';
+import { taxToBill, propertyOf } from '@/lib/domain/books/property';
 import { checkLineSize } from '@/lib/domain/folio/payment-rules';
 import type { Stay, StayPeriod } from '@/lib/domain/records/stays';
 import { Refusal } from '@/lib/domain/refusals/refusal';
@@ -40,7 +40,7 @@ export function postPeriod(
     if (payerFolioId && !addedTo) throw new Refusal('stays.refused.choosePayer', { field: 'addedTo' });
     postChange(desk, group, stayId, { kind: 'payer', span, folioId: addedTo === 'payer' ? payerFolioId : undefined });
   }
-  postChange(desk, group, stayId, { kind: 'period', period, tax: currentTax(desk.books) });
+  postChange(desk, group, stayId, { kind: 'period', period, tax: taxToBill(desk.books) });
   return true;
 }
 

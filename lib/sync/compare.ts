@@ -1,11 +1,11 @@
 import type { Books } from '@/lib/domain/books/books';
-import type { TableName } from '@/lib/domain/records/tables';
+import { SYNCED_TABLES, type TableName } from '@/lib/domain/records/tables';
+import { gapIn, sumAfter, type Digest } from '@/lib/domain/sync/digest';
 import { checksum } from '@/lib/storage/json';
 import type { Channel } from './channel';
-import { gapIn, sumAfter, type Digest } from './digest';
 import { eachNews, type Inbox } from './inbox';
 import { bucketsSchema } from './messages';
-import { SYNCED_TABLES, type Entry } from './outgoing';
+import type { Entry } from './outgoing';
 import { eachInSlices } from './slices';
 
 const BUCKETS = 256;

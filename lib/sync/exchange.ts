@@ -1,13 +1,14 @@
 import { sumOf } from '@/lib/domain/money/arithmetic';
+import { SYNCED_TABLES } from '@/lib/domain/records/tables';
+import { digestView, gapIn } from '@/lib/domain/sync/digest';
 import { pictureNames } from '@/lib/storage/pictures';
 import type { Pictures } from '@/lib/storage/store-types';
 import type { Channel } from './channel';
 import { digestWith, rowsThatDiffer } from './compare';
-import { digestView, gapIn } from './digest';
 import { createInbox, receiveRows, type Inbox } from './inbox';
 import { merge } from './incoming';
 import { LIMITS, digestSchema, doneSchema, pictureSchema, rowsSchema, wantedSchema } from './messages';
-import { SYNCED_TABLES, changeLogFrom, rowsAfter, type Entry } from './outgoing';
+import { changeLogFrom, rowsAfter, type Entry } from './outgoing';
 import { pack } from './packing';
 import { updatePeer } from './peers';
 import { inSlices } from './slices';

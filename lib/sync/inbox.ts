@@ -1,10 +1,9 @@
 import { createBooks, type Books, type WritableBooks } from '@/lib/domain/books/books';
-import { contentOf, type Row, type TableName } from '@/lib/domain/records/tables';
+import { SYNCED_TABLES, contentOf, type Row, type TableName } from '@/lib/domain/records/tables';
 import { supersedes } from '@/lib/domain/sync/precedence';
 import { UNKNOWN_TABLE, type Damage } from '@/lib/storage/damage';
 import { checkRow, rawText } from '@/lib/storage/salvage';
 import type { Packed } from './messages';
-import { SYNCED_TABLES } from './outgoing';
 import { unpack } from './packing';
 import { eachInSlices } from './slices';
 

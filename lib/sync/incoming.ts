@@ -1,14 +1,13 @@
 import type { Books } from '@/lib/domain/books/books';
 import { sumOf } from '@/lib/domain/money/arithmetic';
 import { findProperty } from '@/lib/domain/books/property';
-import { contentOf, type Tables } from '@/lib/domain/records/tables';
+import { SYNCED_TABLES, contentOf, type Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { isKnownZone } from '@/lib/domain/time/zone';
 import { toQuarantine, type Damage } from '@/lib/storage/damage';
 import { discardUnused } from '@/lib/storage/pictures';
 import { isNews, type Inbox } from './inbox';
 import type { Intro } from './messages';
-import { SYNCED_TABLES } from './outgoing';
 import type { Checkpoint, Station, Tally } from './station';
 
 /** Amounts in two currencies can't share books any more than two properties can. */

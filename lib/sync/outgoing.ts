@@ -1,16 +1,14 @@
 import type { Books, View } from '@/lib/domain/books/books';
-import { TABLE_NAMES, type Row, type TableName } from '@/lib/domain/records/tables';
+import { SYNCED_TABLES, type Row, type TableName } from '@/lib/domain/records/tables';
 
 export type Entry = [table: TableName, row: Row];
-
-/** What a device has set aside stays on it. */
-export const SYNCED_TABLES = TABLE_NAMES.filter((table) => table !== 'quarantine');
 
 type ChangeLog = View<Map<Row, TableName>> & { since: number };
 
 const changeLog = (since: number): ChangeLog => ({
   since,
   tables: SYNCED_TABLES,
+  isPartial: true,
   create: () => new Map(),
   update(log, before, after, table) {
     if (before) log.delete(before);
@@ -18,7 +16,7 @@ const changeLog = (since: number): ChangeLog => ({
   },
 });
 
-// Built by one pass over the books, on the first sync after launch.
+// Built by one pass over the rows in memory, on the first sync after launch.
 const logs = new WeakMap<Books, ChangeLog>();
 
 /** A log that reaches back to a commit, or further. */
@@ -31,6 +29,7 @@ export function changeLogFrom(books: Books, since: number): ChangeLog {
 
 /** The rows written after a commit, but for those of the commit that the peer itself sent. */
 export function rowsAfter(books: Books, since: number, except?: number): Entry[] {
+  books.need({ tables: SYNCED_TABLES, afterSeq: since });
   return Array.from(books.view(changeLogFrom(books, since)), ([row, table]): Entry => [table, row]).filter(
     ([, { seq = 0 }]) => seq > since && seq !== except,
   );

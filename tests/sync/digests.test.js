@@ -1,5 +1,5 @@
 const { createBooks } = require('@/lib/domain/books/books');
-const { digestView } = require('@/lib/sync/digest');
+const { digestView } = require('@/lib/domain/sync/digest');
 const { createDesks, sharedBooks } = require('./desks');
 
 let desks, a, stay;

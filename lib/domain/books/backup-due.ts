@@ -1,6 +1,6 @@
 import { LEDGER_TABLES, TABLE_NAMES } from '../records/tables';
-import type { Instant } from '../time/calendar';
-import type { Books, View } from './books';
+import { toInstant, type Instant } from '../time/calendar';
+import type { Books, TotalsView } from './books';
 import { findProperty } from './property';
 
 const DAY_MS = 24 * 3_600_000;
@@ -12,11 +12,13 @@ export interface LastCopy {
   propertyId?: string;
 }
 
-const newestRecord: View<{ at: Instant }> = {
+export const newestRecord: TotalsView = {
+  name: 'newest',
+  combine: Math.max,
   tables: TABLE_NAMES,
-  create: () => ({ at: '' }),
+  create: () => ({}),
   update(newest, _before, after) {
-    if (after && after.updatedAt > newest.at) newest.at = after.updatedAt;
+    if (after) newest.ms = Math.max(newest.ms ?? 0, Date.parse(after.updatedAt));
   },
 };
 
@@ -30,5 +32,7 @@ export function backupDue(books: Books, last: LastCopy | undefined, now: Instant
   const since = (moment: Instant): number => Date.parse(moment) - Date.parse(last.at);
   // A backup that was made on a clock set far ahead says nothing of how old it is.
   if (since(now) < -DAY_MS) return 'old';
-  return since(now) >= DUE_AFTER_MS && since(books.view(newestRecord).at) >= DUE_AFTER_MS ? 'old' : undefined;
+  return since(now) >= DUE_AFTER_MS && since(toInstant(books.view(newestRecord).ms ?? 0)) >= DUE_AFTER_MS
+    ? 'old'
+    : undefined;
 }

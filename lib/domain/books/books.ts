@@ -1,4 +1,5 @@
 import { TABLE_NAMES, type Changes, type Row, type TableName, type Tables } from '../records/tables';
+import { NO_SHELF, type Shelf, type Totals } from './shelf';
 
 /**
  * Something derived from tables, such as an index. It is built on first use and from then on
@@ -6,16 +7,28 @@ import { TABLE_NAMES, type Changes, type Row, type TableName, type Tables } from
  */
 export interface View<State, Table extends TableName = TableName> {
   tables: readonly Table[];
+  /** It makes do with the rows in memory. Any other view has its tables read whole first, history and all. */
+  isPartial?: boolean;
   create(): State;
   /** `before` is absent for a new row, and `after` for a removed one. */
   update(state: State, before: Row<Table> | undefined, after: Row<Table> | undefined, table: Table): void;
 }
 
-/** Every record of the property, to read. */
+/** Numbers that are kept with each part of the history, so that the whole is known without reading it. */
+export interface TotalsView<Table extends TableName = TableName> extends View<Totals, Table> {
+  /** What they are stored under. It changes whenever their meaning does. */
+  name: string;
+  combine(one: number, other: number): number;
+}
+
+/** Every record of the property, to read. No answer comes from part of them: see `Shelf`. */
 export interface Books {
   get<Table extends TableName>(table: Table, id: string | undefined): Row<Table> | undefined;
   all<Table extends TableName>(table: Table): Row<Table>[];
   count(table: TableName): number;
+  need: Shelf['need'];
+  /** Only the rows in memory. */
+  atHand<Table extends TableName>(table: Table): Row<Table>[];
   /** A view knows saved rows only. */
   view<State, Table extends TableName>(view: View<State, Table>): State;
   /** Builds a little more of a view, and says whether it is complete. */
@@ -26,6 +39,10 @@ export interface Books {
 
 export interface WritableBooks extends Books {
   apply(changes: Changes): void;
+  /** As `get`, among the rows in memory. */
+  held: Books['get'];
+  /** Drops from memory rows that the shelf has. */
+  forget(tables: Tables): void;
 }
 
 function keyById(rows: readonly Row[]): Map<string, Row> {
@@ -42,7 +59,17 @@ interface Derived {
   backlog: (() => void)[];
 }
 
-export function createBooks(tables: Tables = {}): WritableBooks {
+const hasTotals = (view: object): view is TotalsView => 'combine' in view;
+
+function combined({ combine }: TotalsView, parts: Totals[]): Totals {
+  const whole: Totals = {};
+  for (const part of parts) {
+    for (const [key, value = 0] of Object.entries(part)) whole[key] = combine(whole[key] ?? 0, value);
+  }
+  return whole;
+}
+
+export function createBooks(tables: Tables = {}, shelf: Shelf = NO_SHELF): WritableBooks {
   const rows = Object.fromEntries(TABLE_NAMES.map((table) => [table, keyById(tables[table] ?? [])])) as {
     [Table in TableName]: Map<string, Row<Table>>;
   };
@@ -72,14 +99,29 @@ export function createBooks(tables: Tables = {}): WritableBooks {
     return derived;
   }
 
+  const held: Books['get'] = (table, id) => (id === undefined ? undefined : rows[table].get(id));
+  const atHand: Books['atHand'] = (table) => Array.from(rows[table].values());
+
   return {
-    get: (table, id) => (id === undefined ? undefined : rows[table].get(id)),
-    all: (table) => Array.from(rows[table].values()),
-    count: (table) => rows[table].size,
+    held,
+    atHand,
+    need: shelf.need,
+    get(table, id) {
+      const row = held(table, id);
+      if (!row && id !== undefined) shelf.need({ tables: [table], key: id });
+      return row;
+    },
+    all(table) {
+      shelf.need({ tables: [table] });
+      return atHand(table);
+    },
+    count: (table) => rows[table].size + shelf.count(table),
     view<State, Table extends TableName>(view: View<State, Table>): State {
+      if (!view.isPartial && !hasTotals(view)) shelf.need({ tables: view.tables });
       const { state, backlog } = views.get(view) ?? begin(view);
       while (backlog.length > 0) backlog.shift()?.();
-      return state as State;
+      if (!hasTotals(view)) return state as State;
+      return combined(view, [state as Totals, ...shelf.totals(view.name, view.tables)]) as State;
     },
     prepare(view) {
       const { backlog } = views.get(view) ?? begin(view);
@@ -91,6 +133,10 @@ export function createBooks(tables: Tables = {}): WritableBooks {
         for (const row of put[table] ?? []) write(table, row.id, row);
       }
       for (const id of remove?.quarantine ?? []) write('quarantine', id, undefined);
+    },
+    forget(shelved) {
+      for (const table of TABLE_NAMES) for (const { id } of shelved[table] ?? []) rows[table].delete(id);
+      views.clear();
     },
   };
 }

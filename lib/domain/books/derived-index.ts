@@ -6,7 +6,7 @@ import { pendingRows } from './draft';
 /** Something worked out from several rows, such as a stay or a folio. */
 export interface Derived {
   id: string;
-  /** The desk still has work to do on it. */
+  /** The desk still has work to do on it, so it is always in memory. */
   isOpen: boolean;
   /** The first and the last moment that anything in it is dated or was entered. */
   firstAt: Instant;
@@ -39,7 +39,11 @@ interface DerivedIndex<Value> {
   refresh(books: Books, limit?: number): boolean;
 }
 
-export function lifeOf(moments: Iterable<Instant | undefined>): Pick<Derived, 'firstAt' | 'lastAt'> {
+export type Life = Pick<Derived, 'firstAt' | 'lastAt'>;
+
+export const touches = ({ firstAt, lastAt }: Life, { start, end }: Period): boolean => firstAt < end && lastAt >= start;
+
+export function lifeOf(moments: Iterable<Instant | undefined>): Life {
   let firstAt: Instant | undefined;
   let lastAt = '';
   for (const moment of moments) {
@@ -59,6 +63,7 @@ export function derivedIndex<Value extends Derived, Table extends TableName>({
 }: Derivation<Value, Table>): DerivedIndex<Value> {
   const view: View<Cache<Value>, Table> = {
     tables,
+    isPartial: true,
     create: () => ({ changed: new Set(), stale: new Set(), values: new Map(), open: new Map() }),
     update({ changed, stale, values }, before, after, table) {
       const row = after ?? before;
@@ -120,7 +125,9 @@ export function derivedIndex<Value extends Derived, Table extends TableName>({
       return cache.values.get(id);
     },
     open: (books) => select(books, 'open', ({ isOpen }) => isOpen),
-    within: (books, { start, end }) =>
-      select(books, 'values', ({ firstAt, lastAt }) => firstAt < end && lastAt >= start),
+    within(books, period) {
+      books.need({ tables, period });
+      return select(books, 'values', (value) => touches(value, period));
+    },
   };
 }

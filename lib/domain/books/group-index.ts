@@ -1,6 +1,8 @@
 import type { Row, TableName } from '../records/tables';
 import type { Books, View } from './books';
 import { pendingRows, unchanged } from './draft';
+import { KEYS } from './keys';
+import type { Want } from './shelf';
 
 /** Finds a table's rows by a key. The array it returns changes with later commits: copy it to keep it. */
 interface GroupIndex<Table extends TableName> {
@@ -10,13 +12,17 @@ interface GroupIndex<Table extends TableName> {
 
 const NO_ROWS: readonly never[] = [];
 
+type KeyOf<Table extends TableName> = (row: Row<Table>) => string | undefined;
+
 /** A row whose key is undefined is left out of the index. */
-export function groupIndex<Table extends TableName>(
+function indexBy<Table extends TableName>(
   table: Table,
-  keyOf: (row: Row<Table>) => string | undefined,
+  keyOf: KeyOf<Table>,
+  wantOf: (key: string) => Want,
 ): GroupIndex<Table> {
   const view: View<Map<string, Row<Table>[]>, Table> = {
     tables: [table],
+    isPartial: true,
     create: () => new Map(),
     update(groups, before, after) {
       const oldKey = before && keyOf(before);
@@ -32,9 +38,22 @@ export function groupIndex<Table extends TableName>(
     },
   };
   const find = (books: Books, key: string): readonly Row<Table>[] => {
+    books.need(wantOf(key));
     const saved = books.view(view).get(key) ?? NO_ROWS;
     const pending = pendingRows(books, table);
     return pending.length > 0 ? [...unchanged(saved, pending), ...pending.filter((row) => keyOf(row) === key)] : saved;
   };
   return Object.assign(find, { view });
 }
+
+/** By any key, for which all of the table's history has to be read. */
+export const groupIndex = <Table extends TableName>(table: Table, keyOf: KeyOf<Table>): GroupIndex<Table> =>
+  indexBy(table, keyOf, () => ({ tables: [table] }));
+
+/** By one of the keys that history is filed under, so that only the part that holds it is read. */
+export const keyIndex = <Table extends TableName>(table: Table, by: keyof typeof KEYS): GroupIndex<Table> =>
+  indexBy(table, KEYS[by], (key) => ({ tables: [table], key }));
+
+/** For rows that are still open, which history never holds. */
+export const openIndex = <Table extends TableName>(table: Table, keyOf: KeyOf<Table>): GroupIndex<Table> =>
+  indexBy(table, keyOf, () => ({ tables: [] }));

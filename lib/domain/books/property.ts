@@ -13,8 +13,20 @@ export function propertyOf(books: Books): Property {
   return property;
 }
 
+/** The tax settings were set aside, and have not been saved since. */
+export function isTaxLost(books: Books): boolean {
+  const savedAt = books.all('taxSettings')[0]?.updatedAt ?? '';
+  return books.all('quarantine').some(({ table, foundAt }) => table === 'taxSettings' && savedAt < foundAt);
+}
+
 /** The tax that a line posted now takes. */
 export function currentTax(books: Books): TaxTerms {
   const settings = books.all('taxSettings')[0];
   return { taxRate: settings?.defaultRate ?? 0, taxIncluded: settings?.pricesIncludeTax ?? false };
+}
+
+/** As `currentTax`, for an action that bills. */
+export function taxToBill(books: Books): TaxTerms {
+  if (isTaxLost(books)) throw new Refusal('data.review.taxLost');
+  return currentTax(books);
 }

@@ -1,9 +1,9 @@
 import type { Void } from '../records/ledger';
 import { ascending } from '../time/calendar';
 import type { Books } from './books';
-import { groupIndex } from './group-index';
+import { keyIndex } from './group-index';
 
-export const voidsOf = groupIndex('voids', (entry) => entry.stayId);
+export const voidsOf = keyIndex('voids', 'stayId');
 
 /** A folio's voids that have not been taken back, oldest first. */
 export function standingVoids(books: Books, folioId: string): Void[] {

@@ -1,11 +1,9 @@
 import type { Books } from '../books/books';
-import { groupIndex } from '../books/group-index';
 import { readGuest } from '../books/guests';
 import { readRoom } from '../books/rooms';
 import type { BikeRental } from '../records/bikes';
 import type { Guest, Room } from '../records/lodging';
 import type { Stay } from '../records/stays';
-import { LEDGER_TABLES, TABLE_NAMES } from '../records/tables';
 import { hasGap } from '../stays/changes';
 import { readStay, stayHistories } from '../stays/history';
 import { quotedRuns, totalOfRuns, type Run } from '../stays/room-price';
@@ -14,6 +12,7 @@ import type { Concern } from './concerns';
 import { computeFolio, type Folio } from './folio';
 import { ledgerOf } from './ledger';
 import { counts } from './lines';
+import { mayHaveLostRows, wasOnAFolio } from './lost';
 import { readRental } from './rentals';
 import { neverCame } from './stored-lines';
 
@@ -47,18 +46,8 @@ export interface Account extends FolioOwner {
   overDiscounted: boolean;
 }
 
-const UNKNOWN_FOLIO = '';
-const OTHER_TABLES: string[] = TABLE_NAMES.filter((table) => !LEDGER_TABLES.some((ledger) => ledger === table));
-
-// A row whose table cannot be told may have been a folio line too.
-const lostLines = groupIndex('quarantine', ({ table, stayId }) =>
-  OTHER_TABLES.includes(table) ? undefined : (stayId ?? UNKNOWN_FOLIO),
-);
-
-/** Whether any folio line was set aside, so that totals over folios may be wrong. */
-export function totalsIncomplete(books: Books): boolean {
-  return books.all('quarantine').some(({ table }) => !OTHER_TABLES.includes(table));
-}
+/** Whether any folio's row was set aside, so that totals over folios may be wrong. */
+export const totalsIncomplete = (books: Books): boolean => books.all('quarantine').some(wasOnAFolio);
 
 export function ownerOf(books: Books, id: string): FolioOwner {
   const record = books.get('folios', id);
@@ -96,14 +85,16 @@ export function readAccount(books: Books, id: string, now: Instant): Account {
   const { lines, concerns } = ledgerOf(books, id);
   const folio = computeFolio(lines, now);
   const changes = (owner.stay && stayHistories.get(books, owner.stay.id)?.changes) ?? [];
+  const incomplete = mayHaveLostRows(books, id, owner.stay, owner.rental) || hasGap(changes);
   return {
     ...owner,
     folio,
     concerns,
     standing: standingOf(owner, folio),
-    incomplete: lostLines(books, id).length > 0 || hasGap(changes),
-    overRefunded: folio.refundable < 0 || folio.security < 0,
-    overDiscounted: lines.some((line) => line.type === 'charge' && counts(line) && line.left.total < 0),
+    incomplete,
+    // A lost line explains either of these better than a second desk does.
+    overRefunded: !incomplete && (folio.refundable < 0 || folio.security < 0),
+    overDiscounted: !incomplete && lines.some((line) => line.type === 'charge' && counts(line) && line.left.total < 0),
   };
 }
 

@@ -54,7 +54,7 @@ export function openBalances(books: Books, now: Instant): OpenBalances {
 
 /** The debts as they stood just before a moment, oldest first. Each is still open, or has been touched since. */
 export function debtsAsOf(books: Books, moment: Instant, now: Instant): BalanceGroup {
-  const candidates = new Set([...ledgers.open(books), ...ledgers.within(books, { start: moment, end: END_OF_TIME })]);
+  const candidates = new Set([...ledgers.open(books), ...ledgers.within(books, { start: moment, end: moment })]);
   const debts: FolioBalance[] = [];
   for (const { id, lines, firstAt } of candidates) {
     if (firstAt >= moment) continue;

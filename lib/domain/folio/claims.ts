@@ -1,5 +1,5 @@
 import type { Books } from '../books/books';
-import { groupIndex } from '../books/group-index';
+import { keyIndex } from '../books/group-index';
 import { voidOf } from '../books/voids';
 import { priceLine } from '../money/arithmetic';
 import { groupOf, type Span } from '../records/fields';
@@ -15,7 +15,7 @@ export const claimKey = (
   id: string,
 ): string => `${what}:${id}`;
 
-const byKey = LINE_TABLES.map((table) => groupIndex(table, (row) => row.claim?.key));
+const byKey = LINE_TABLES.map((table) => keyIndex(table, 'claim'));
 
 export const claimsOn = (books: Books, key: string): LineRow[] => byKey.flatMap((find) => find(books, key));
 

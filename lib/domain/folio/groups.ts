@@ -1,5 +1,5 @@
 import type { Books } from '../books/books';
-import { groupIndex } from '../books/group-index';
+import { keyIndex } from '../books/group-index';
 import { groupOf } from '../records/fields';
 import { LEDGER_TABLES, type Row } from '../records/tables';
 import { ledgerOf } from './ledger';
@@ -7,7 +7,7 @@ import { counts, type PaymentLine } from './lines';
 
 export type Entry = Row<(typeof LEDGER_TABLES)[number]>;
 
-export const groupIndexes = LEDGER_TABLES.map((table) => ({ table, find: groupIndex(table, (row) => row.groupId) }));
+export const groupIndexes = LEDGER_TABLES.map((table) => ({ table, find: keyIndex(table, 'groupId') }));
 
 /** The entries that stand and fall together. The first of them has the group's id as its own. */
 export const entriesOf = (books: Books, groupId: string): Entry[] =>

@@ -1,6 +1,6 @@
 import type { Books } from '../books/books';
 import { derivedIndex, lifeOf, type Derived } from '../books/derived-index';
-import { groupIndex } from '../books/group-index';
+import { keyIndex } from '../books/group-index';
 import { standingVoids, voidsOf } from '../books/voids';
 import { LEDGER_TABLES } from '../records/tables';
 import { stayHistories } from '../stays/history';
@@ -22,7 +22,7 @@ export interface Ledger extends Derived {
   payer: string | undefined;
 }
 
-export const payerFoliosOf = groupIndex('folios', (folio) => folio.stayId);
+export const payerFoliosOf = keyIndex('folios', 'stayId');
 
 function deriveLedger(books: Books, id: string): Ledger {
   const record = books.get('folios', id);

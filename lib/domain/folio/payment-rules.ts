@@ -1,4 +1,4 @@
-import type { Books, View } from '../books/books';
+import type { Books, TotalsView } from '../books/books';
 import { MAX_AMOUNT, handOut, sumOf } from '../money/arithmetic';
 import { PAYMENT_METHODS, type PaymentMethod } from '../records/ledger';
 import { Refusal } from '../refusals/refusal';
@@ -59,11 +59,13 @@ export function receiptKind(account: Account): 'deposit' | 'payment' {
   return holdsDeposit(account) || isAdvance ? 'deposit' : 'payment';
 }
 
-export const methodCounts: View<Map<PaymentMethod, number>, 'payments'> = {
+export const methodCounts: TotalsView<'payments'> = {
+  name: 'methods',
+  combine: (one, other) => one + other,
   tables: ['payments'],
-  create: () => new Map(),
+  create: () => ({}),
   update(counts, before, payment) {
-    if (payment && !before) counts.set(payment.method, (counts.get(payment.method) ?? 0) + 1);
+    if (payment && !before) counts[payment.method] = (counts[payment.method] ?? 0) + 1;
   },
 };
 
@@ -72,7 +74,7 @@ const CASH_LEAD = 2;
 
 /** The method that this property uses most. */
 export function usualMethod(books: Books): PaymentMethod {
-  const uses = (method: PaymentMethod): number =>
-    (books.view(methodCounts).get(method) ?? 0) + (method === 'cash' ? CASH_LEAD : 0);
+  const counts = books.view(methodCounts);
+  const uses = (method: PaymentMethod): number => (counts[method] ?? 0) + (method === 'cash' ? CASH_LEAD : 0);
   return PAYMENT_METHODS.reduce((usual, method) => (uses(method) > uses(usual) ? method : usual));
 }

@@ -9,6 +9,8 @@ const OFFERED = 6;
 // Oldest first. It may grow to twice the number kept, so that trimming is rare.
 export const latestView: View<Charge[], 'charges'> = {
   tables: ['charges'],
+  // The folios of those that are offered stay in memory.
+  isPartial: true,
   create: () => [],
   update(latest, _before, charge) {
     if (charge?.kind !== 'service' && charge?.kind !== 'extra') return;

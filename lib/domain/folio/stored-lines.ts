@@ -1,5 +1,5 @@
 import type { Books } from '../books/books';
-import { groupIndex } from '../books/group-index';
+import { keyIndex } from '../books/group-index';
 import { minus, priceLine, type Priced } from '../money/arithmetic';
 import type { Charge, Void } from '../records/ledger';
 import type { Stay } from '../records/stays';
@@ -10,9 +10,9 @@ import { dateOf, enteredAtOf, firstInstead } from './claims';
 import { effectOf } from './effects';
 import type { ChargeLine, FolioLine } from './lines';
 
-const chargesOf = groupIndex('charges', (charge) => charge.stayId);
-export const paymentsOf = groupIndex('payments', (payment) => payment.stayId);
-const adjustmentsOf = groupIndex('adjustments', (adjustment) => adjustment.stayId);
+const chargesOf = keyIndex('charges', 'stayId');
+export const paymentsOf = keyIndex('payments', 'stayId');
+const adjustmentsOf = keyIndex('adjustments', 'stayId');
 
 export const lineRowsOf = (books: Books, folioId: string): LineRow[] => [
   ...chargesOf(books, folioId),

@@ -1,4 +1,4 @@
-import type { Books, View } from '../books/books';
+import type { Books, TotalsView } from '../books/books';
 import { propertyOf } from '../books/property';
 import type { Invoice } from '../records/invoices';
 import { deviceSuffix } from '../text/codes';
@@ -23,7 +23,9 @@ export const seriesOf = ({ number, sequence }: Pick<Invoice, 'number' | 'sequenc
   seriesOfPrefix(number.replace(new RegExp(`(?<!\\d)${sequence}(-.{6})?$`), ''));
 
 /** An invoice from a backup may have a number and no sequence. Such a number is a series of its own. */
-const usedNumbers: View<Sequences, 'invoices'> = {
+export const usedNumbers: TotalsView<'invoices'> = {
+  name: 'invoiceSeries',
+  combine: Math.max,
   tables: ['invoices'],
   create: () => ({}),
   update(highest, _before, invoice) {

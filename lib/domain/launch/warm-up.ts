@@ -4,7 +4,7 @@ import { ledgers } from '../folio/ledger';
 import { methodCounts } from '../folio/payment-rules';
 import { latestView } from '../folio/recent-charges';
 import { bookingsOf } from '../guests/balance';
-import { directoryView, searchGuests } from '../guests/search';
+import { directoryView } from '../guests/search';
 
 const FOLIOS_PER_STEP = 50;
 
@@ -21,5 +21,4 @@ const VIEWS: View<unknown>[] = [
 export function* warmUpSteps(books: Books): Generator<void> {
   for (const view of VIEWS) while (!books.prepare(view)) yield;
   while (!ledgers.refresh(books, FOLIOS_PER_STEP)) yield;
-  searchGuests(books, '');
 }

@@ -6,8 +6,18 @@ export const quarantineSchema = stamped.extend({
   rawJson: z.string(),
   error: z.string(),
   foundAt: instant,
-  /** The folio that lost this row, where that can still be read from it. */
+  /** The folio that lost this row, where that is known. */
   stayId: optional(id),
+  /** The id that the row was saved with, where that is known. */
+  rowId: optional(id),
+  /** The room that its stay held, or that it asked for. */
+  roomId: optional(id),
 });
 
 export type QuarantineRecord = z.output<typeof quarantineSchema>;
+
+/** The first value of a field that can still be read from a damaged row, as text. */
+export function fieldIn(rawJson: string, field: string): string | undefined {
+  const match = new RegExp(`"${field}"\\s*:\\s*(?:"([^"\\\\]+)"|([\\d.]+)\\s*[,}])`).exec(rawJson);
+  return match?.[1] ?? match?.[2];
+}

@@ -49,11 +49,17 @@ export const contentOf = (row: object): string => JSON.stringify({ ...row, seq: 
 
 export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
 
+/** What a device has set aside stays on it. */
+export const SYNCED_TABLES = TABLE_NAMES.filter((table) => table !== 'quarantine');
+
 export const LINE_TABLES = ['charges', 'payments', 'adjustments'] as const;
 export type LineRow = Row<(typeof LINE_TABLES)[number]>;
 
 /** The tables whose rows make up folios. Their rows are only ever added. */
 export const LEDGER_TABLES = [...LINE_TABLES, 'voids', 'stayChanges'] as const;
+
+/** Those, and the tables of what a folio belongs to. */
+export const FOLIO_TABLES = [...LEDGER_TABLES, 'stays', 'bikeRentals', 'folios'] as const;
 
 /** Everything that one action writes. */
 export interface Changes {

@@ -6,6 +6,7 @@ import { propertyOf } from '../books/property';
 import { withHousekeeping } from '../books/rooms';
 import type { Room } from '../records/lodging';
 import type { Stay } from '../records/stays';
+import { isRoomInDoubt } from '../stays/doubt';
 import { allActiveStays } from '../stays/history';
 import { activeStays, hasClashingBookings, isOverdue } from '../stays/occupancy';
 import { naturalKey } from '../text/text';
@@ -27,6 +28,8 @@ export interface RoomStatus {
   featured: Account | undefined;
   overdue: boolean;
   doubleBooked: boolean;
+  /** A stay that may hold it was set aside, so it counts as occupied. */
+  inDoubt: boolean;
 }
 
 /** Every room, archived ones too, in the order of their names. */
@@ -58,9 +61,11 @@ export function roomStatus(books: Books, room: Room, now: Instant, tomorrow = st
   const expected =
     reservations.find((stay) => stay.plannedStart < tomorrow && !missed.includes(stay)) ??
     missed.find(({ plannedEnd }) => plannedEnd > now);
+  const inDoubt = isRoomInDoubt(books, room.id);
   return {
     room,
-    state: stateOf(room, occupants.length > 0, expected !== undefined),
+    inDoubt,
+    state: stateOf(room, occupants.length > 0 || inDoubt, expected !== undefined),
     occupants,
     reservations,
     missed,

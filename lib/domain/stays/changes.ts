@@ -1,9 +1,9 @@
 import type { Books } from '../books/books';
-import { groupIndex } from '../books/group-index';
+import { keyIndex } from '../books/group-index';
 import type { StayChange } from '../records/stays';
 import { ascending, type Instant } from '../time/calendar';
 
-const changesByStay = groupIndex('stayChanges', (change) => change.stayId);
+const changesByStay = keyIndex('stayChanges', 'stayId');
 
 /** In the order that every desk applies them in. */
 export const changesOf = (books: Books, stayId: string): StayChange[] =>

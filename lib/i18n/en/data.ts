@@ -78,6 +78,10 @@ export const data = {
       changed: 'The file changed after it was saved, so a value may be wrong.',
       picture: 'A picture cannot be read.',
     },
+    roomInDoubt:
+      'A stay in this room could not be read, so the room may be taken. A manager can clear that under $t(data.review.title).',
+    taxLost:
+      'The tax settings could not be read, so nothing can be billed yet. A manager can save them again, or delete their record under $t(data.review.title) to bill without them.',
   },
   backup: {
     title: 'Backup',
@@ -163,5 +167,8 @@ export const data = {
     twoProperties: 'This file holds more than one property, so it is not a backup from this app.',
     unknownZone: 'This backup uses the time zone “{{zone}}”, which this device does not know.',
     noSafetyCopy: 'The safety copy can no longer be read.',
+  },
+  history: {
+    loading: 'Reading older records',
   },
 } as const;

@@ -78,6 +78,10 @@ export const data = {
       changed: 'El archivo cambió después de guardarse, así que algún valor puede estar mal.',
       picture: 'Una imagen no se puede leer.',
     },
+    roomInDoubt:
+      'No se pudo leer una estancia de esta habitación, así que puede estar ocupada. Un gerente puede resolverlo en $t(data.review.title).',
+    taxLost:
+      'No se pudieron leer los ajustes de impuestos, así que aún no se puede cobrar nada. Un gerente puede guardarlos de nuevo, o borrar su registro en $t(data.review.title) para cobrar sin ellos.',
   },
   backup: {
     title: 'Copia de seguridad',
@@ -164,5 +168,8 @@ export const data = {
     twoProperties: 'Este archivo tiene más de un alojamiento, así que no es una copia de esta app.',
     unknownZone: 'Esta copia usa la zona horaria «{{zone}}», que este dispositivo no conoce.',
     noSafetyCopy: 'La copia de resguardo ya no se puede leer.',
+  },
+  history: {
+    loading: 'Leyendo registros antiguos',
   },
 };

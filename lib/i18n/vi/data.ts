@@ -75,6 +75,10 @@ export const data = {
       changed: 'Tệp bị thay đổi sau khi lưu nên có thể có giá trị sai.',
       picture: 'Có ảnh không đọc được.',
     },
+    roomInDoubt:
+      'Không đọc được một lượt ở của phòng này, nên phòng có thể đang có khách. Quản lý có thể xử lý trong mục $t(data.review.title).',
+    taxLost:
+      'Không đọc được cài đặt thuế, nên chưa thể tính tiền. Quản lý có thể lưu lại cài đặt thuế, hoặc xóa bản ghi đó trong mục $t(data.review.title) để tính tiền mà không dùng đến nó.',
   },
   backup: {
     title: 'Sao lưu',
@@ -153,5 +157,8 @@ export const data = {
     twoProperties: 'Tệp này chứa nhiều cơ sở nên không phải bản sao lưu của ứng dụng.',
     unknownZone: 'Bản sao lưu dùng múi giờ “{{zone}}” mà thiết bị này không nhận biết.',
     noSafetyCopy: 'Không còn đọc được bản dự phòng.',
+  },
+  history: {
+    loading: 'Đang đọc dữ liệu cũ',
   },
 };

@@ -1,6 +1,5 @@
-import type { View } from '@/lib/domain/books/books';
-import { contentOf, type Row } from '@/lib/domain/records/tables';
-import { SYNCED_TABLES } from './outgoing';
+import type { TotalsView } from '../books/books';
+import { SYNCED_TABLES, contentOf, type Row } from '../records/tables';
 
 /**
  * For each table, the sum of its rows' hashes in 32 bits. Order does not matter, so a commit moves it without
@@ -28,7 +27,9 @@ function hashOf(row: Row | undefined): number {
 export const sumAfter = (sum = 0, before: Row | undefined, after: Row | undefined): number =>
   (sum - hashOf(before) + hashOf(after)) | 0;
 
-export const digestView: View<Digest> = {
+export const digestView: TotalsView = {
+  name: 'digest',
+  combine: (one, other) => (one + other) | 0,
   tables: SYNCED_TABLES,
   create: () => ({}),
   update(digest, before, after, table) {
