@@ -66,7 +66,9 @@ export function postPayment(
   return desk.put('payments', {
     ...inShift(books, shiftOn(books, deviceId), at, now),
     ...{ ...draft, ...group.next(), stayId: folioId, at, enteredAt: enteredAt(desk, at) },
-    alikeSeen: paymentsOf(books, folioId).filter((other) => likenessOf(other) === likenessOf(draft)).length,
+    alikeSeen: paymentsOf(books, folioId).filter(
+      (other) => other.amount === draft.amount && likenessOf(other) === likenessOf(draft),
+    ).length,
   });
 }
 

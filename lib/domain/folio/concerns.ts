@@ -4,7 +4,7 @@ import type { Payment } from '../records/ledger';
 import type { LineRow } from '../records/tables';
 import type { Conflict } from '../stays/merge';
 import { amountOf, firstInstead } from './claims';
-import { effectOf } from './effects';
+import { effectOf, type Effect } from './effects';
 import { counts, type FolioLine, type PaymentLine } from './lines';
 
 /** Something that two desks did unaware of each other, which the folio shows until someone has looked. */
@@ -15,20 +15,21 @@ export type Concern = { id: string } & (
 );
 
 /** Equal for payments that could be one and the same. */
-export function likenessOf(payment: Pick<Payment, 'kind' | 'amount'>): string {
-  const { money, security } = effectOf(payment);
-  return `${money} ${security}`;
-}
+const likeness = ({ money, security }: Effect): string => `${money} ${security}`;
+
+export const likenessOf = (payment: Pick<Payment, 'kind' | 'amount'>): string => likeness(effectOf(payment));
 
 function doublePayments(lines: FolioLine[]): Concern[] {
   const firsts = new Map<string, PaymentLine>();
-  return lines.flatMap((line): Concern[] => {
-    if (line.type !== 'payment' || !counts(line) || line.record.alikeSeen === undefined) return [];
-    const key = `${likenessOf(line.record)} ${line.record.alikeSeen}`;
+  const concerns: Concern[] = [];
+  for (const line of lines) {
+    if (line.type !== 'payment' || !counts(line) || line.record.alikeSeen === undefined) continue;
+    const key = `${likeness(line.effect)} ${line.record.alikeSeen}`;
     const twin = firsts.get(key);
-    if (!twin) firsts.set(key, line);
-    return twin ? [{ kind: 'doublePayment', id: `${twin.id} ${line.id}`, line, twin }] : [];
-  });
+    if (twin) concerns.push({ kind: 'doublePayment', id: `${twin.id} ${line.id}`, line, twin });
+    else firsts.set(key, line);
+  }
+  return concerns;
 }
 
 /** A line that says just what the one in its place says needs no look. */
@@ -47,6 +48,9 @@ export function concernsOf(books: Books, lines: FolioLine[], conflicts: Conflict
   return [
     ...conflicts.map((conflict): Concern => ({ kind: 'conflict', id: conflict.lost.id, ...conflict })),
     ...doublePayments(lines),
-    ...differingRepeats(books, lines),
+    ...differingRepeats(
+      books,
+      lines.filter(({ struck }) => struck),
+    ),
   ].filter(({ id }) => !isMarked(books, 'seen', id));
 }

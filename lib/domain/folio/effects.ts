@@ -104,13 +104,27 @@ export function effectOf({
   tax?: number;
   method?: PaymentMethod;
 }): Effect {
-  const effect = Object.assign(noEffect(), ownEffect(kind, amount, tax));
-  effect.net = effect.billed - effect.tax;
-  effect.revenue = effect.received - effect.refunded;
-  effect.drawer = method === 'cash' ? effect.money : 0;
-  effect.balance =
-    effect.billed + effect.opening - effect.revenue - effect.moved - effect.writtenOff - effect.keptByPayers;
-  return effect;
+  const own = ownEffect(kind, amount, tax);
+  const { billed = 0, received = 0, refunded = 0, security = 0, money = 0, refundable = 0 } = own;
+  const { opening = 0, moved = 0, writtenOff = 0, keptByPayers = 0, tax: ownTax = 0 } = own;
+  const revenue = received - refunded;
+  return {
+    billed,
+    net: billed - ownTax,
+    tax: ownTax,
+    received,
+    refunded,
+    revenue,
+    security,
+    money,
+    drawer: method === 'cash' ? money : 0,
+    opening,
+    moved,
+    writtenOff,
+    keptByPayers,
+    refundable,
+    balance: billed + opening - revenue - moved - writtenOff - keptByPayers,
+  };
 }
 
 /** Field by field, as a loop over their names takes many times as long. */

@@ -66,14 +66,31 @@ export function arrange(unsorted: FolioLine[]): FolioLine[] {
 export const isUpcoming = ({ waitsFor, at }: FolioLine, now: Instant): boolean =>
   waitsFor === 'arrival' || (waitsFor === 'month' && at > now);
 
-/** The one place where a balance is worked out. With `before`, it is the folio as of that moment. */
-export function computeFolio(arranged: FolioLine[], now: Instant, before?: Instant): Folio {
-  const upcoming = arranged.filter((line) => isUpcoming(line, now));
-  const lines = arranged.filter((line) => !isUpcoming(line, now) && (before === undefined || line.at < before));
-  const counted = lines.filter(counts);
+function addUp(arranged: FolioLine[], now: Instant, before?: Instant): Folio {
+  const [lines, upcoming, counted]: [FolioLine[], FolioLine[], FolioLine[]] = [[], [], []];
+  for (const line of arranged) {
+    if (isUpcoming(line, now)) upcoming.push(line);
+    else if (before === undefined || line.at < before) {
+      lines.push(line);
+      if (counts(line)) counted.push(line);
+    }
+  }
   const lastClear = counted.findLastIndex(({ balanceAfter }) => balanceAfter <= 0);
   const toCome = sumOf(upcoming.filter(counts), ({ effect }) => effect.balance);
   return Object.assign(sumEffects(counted), { lines, upcoming, toCome, owedSince: counted[lastClear + 1]?.at });
+}
+
+// A screen asks for one folio many times over, so a long one is added up once for each moment.
+const LONG_FOLIO = 50;
+const sums = new WeakMap<FolioLine[], { now: Instant; folio: Folio }>();
+
+/** The one place where a balance is worked out. With `before`, it is the folio as of that moment. */
+export function computeFolio(arranged: FolioLine[], now: Instant, before?: Instant): Folio {
+  if (before !== undefined || arranged.length < LONG_FOLIO) return addUp(arranged, now, before);
+  const known = sums.get(arranged);
+  const folio = known?.now === now ? known.folio : addUp(arranged, now);
+  sums.set(arranged, { now, folio });
+  return folio;
 }
 
 export const amountDue = (folio: Pick<Folio, 'balance'>): number => Math.max(0, folio.balance);

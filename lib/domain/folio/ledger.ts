@@ -62,9 +62,9 @@ export const ledgers = derivedIndex({
         : undefined,
   linkedTo: (books, id) => [
     ...payerFoliosOf(books, id).map((folio) => folio.id),
-    ...lineRowsOf(books, id).flatMap(({ claim }) =>
-      claim ? claimsOn(books, claim.key).map(({ stayId }) => stayId) : [],
-    ),
+    ...lineRowsOf(books, id)
+      .filter(({ claim }) => claim)
+      .flatMap(({ claim }) => (claim ? claimsOn(books, claim.key).map(({ stayId }) => stayId) : [])),
   ],
   derive: deriveLedger,
 });

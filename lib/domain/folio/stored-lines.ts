@@ -7,7 +7,7 @@ import type { LineRow } from '../records/tables';
 import { isLeftBehind, type StayHistory } from '../stays/history';
 import { later } from '../time/calendar';
 import { dateOf, enteredAtOf, firstInstead } from './claims';
-import { effectOf } from './effects';
+import { effectOf, type Effect } from './effects';
 import type { ChargeLine, FolioLine } from './lines';
 
 const chargesOf = keyIndex('charges', 'stayId');
@@ -56,27 +56,42 @@ export function storedLines(
 ): FolioLine[] {
   const stay = history?.terms.stay;
   const voidByTarget = new Map(voids.map((entry): [string, Void] => [entry.targetId, entry]).reverse());
-  const common = (record: LineRow): Omit<FolioLine, 'type' | 'record' | 'effect'> => {
+  // Every line is made by this one literal, with all of its fields, which a long folio's speed depends on.
+  function lineOf<Type extends FolioLine['type'], Row extends LineRow, Price extends Priced | undefined>(
+    type: Type,
+    record: Row,
+    effect: Effect,
+    price: Price,
+    taxRate: number,
+  ) {
     const voidedBy = voidByTarget.get(record.id);
-    const struck = voidedBy ? 'voided' : firstInstead(books, record) && 'repeat';
-    const { id, kind } = record;
-    return { id, folioId, kind, at: dateOf(record), enteredAt: enteredAtOf(record), struck, voidedBy, balanceAfter: 0 };
-  };
+    const struck: FolioLine['struck'] = voidedBy ? 'voided' : firstInstead(books, record) && 'repeat';
+    return {
+      type,
+      record,
+      effect,
+      folioId,
+      id: record.id,
+      kind: record.kind,
+      at: dateOf(record),
+      enteredAt: enteredAtOf(record),
+      struck,
+      voidedBy,
+      waitsFor: undefined,
+      balanceAfter: 0,
+      price,
+      left: price,
+      taxRate,
+      ofRoom: record.kind === 'room',
+    };
+  }
 
   const charges = new Map<string | undefined, ChargeLine>();
   for (const record of chargesOf(books, folioId)) {
     const { kind, taxRate } = record;
     const price = priceOf(record);
     const effect = effectOf({ kind, amount: price.total, tax: price.tax });
-    const line: ChargeLine = Object.assign(common(record), {
-      type: 'charge' as const,
-      record,
-      price,
-      left: price,
-      effect,
-      taxRate,
-      ofRoom: kind === 'room',
-    });
+    const line: ChargeLine = lineOf('charge', record, effect, price, taxRate);
     if (isDropped(record, history)) line.struck ??= 'dropped';
     if (stay?.status === 'reserved' && !line.ofRoom && !line.struck) line.waitsFor = 'arrival';
     if (record.booked && stay?.actualIn) line.at = later(line.at, stay.actualIn);
@@ -88,11 +103,7 @@ export function storedLines(
   }
   return [
     ...charges.values(),
-    ...paymentsOf(books, folioId).map((record) =>
-      Object.assign(common(record), { type: 'payment' as const, record, effect: effectOf(record) }),
-    ),
-    ...adjustmentsOf(books, folioId).map((record) =>
-      Object.assign(common(record), { type: 'adjustment' as const, record, effect: effectOf(record) }),
-    ),
+    ...paymentsOf(books, folioId).map((record) => lineOf('payment', record, effectOf(record), undefined, 0)),
+    ...adjustmentsOf(books, folioId).map((record) => lineOf('adjustment', record, effectOf(record), undefined, 0)),
   ];
 }
