@@ -3,12 +3,15 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openFolio } from '@/components/folio/AccountRow';
 import { ChooseStaySheet } from '@/components/folio/ChooseStaySheet';
+import { ROOM_LOOKS } from '@/components/rooms/looks';
+import { Icon } from '@/components/ui/Icon';
 import { openSheet } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { joinDetails, placeName, type Words } from '@/lib/documents/wording';
 import type { Stay } from '@/lib/domain/records/stays';
 import { isActive } from '@/lib/domain/stays/history';
+import { initialsOf } from '@/lib/domain/text/text';
 import type { Day } from '@/lib/domain/time/calendar';
 import type { Span, TimelineRow } from '@/lib/domain/rooms/timeline';
 import type { Tone } from '@/lib/theme/colors';
@@ -20,8 +23,12 @@ const styles = StyleSheet.create({
   lane: { flexDirection: 'row', minHeight: 52, borderBottomWidth: 1 },
   name: { alignSelf: 'center', paddingLeft: SPACE.sm },
   cell: { borderLeftWidth: 1, padding: 2 },
+  free: { alignItems: 'center', justifyContent: 'center' },
   bar: { flex: 1, justifyContent: 'center', borderRadius: SPACE.sm, paddingHorizontal: SPACE.xs },
 });
+
+/** A narrower bar has initials. */
+const NARROWEST_NAME = 64;
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: CELL_TEXT_SCALE };
 
@@ -34,7 +41,10 @@ function toneOf({ stays, overdue }: Span): Tone {
 
 function barText({ t }: Words, { stays: [stay, ...others], guestName, overdue }: Span): string[] {
   if (!stay || others.length > 0) return [t('calendar.stays', { count: others.length + 1 })];
-  return [guestName ?? t('common.unknownGuest'), t(overdue ? 'stays.overdue' : `stays.status.${stay.status}`)];
+  return [
+    guestName ?? t(stay.guestId ? 'common.unknownGuest' : 'stays.walkIn'),
+    t(overdue ? 'stays.overdue' : `stays.status.${stay.status}`),
+  ];
 }
 
 function openStays(stays: Stay[], title: string, subtitle: string): void {
@@ -68,17 +78,24 @@ export const RoomLane = memo(function RoomLane({
     const dayName = dayNames.get(day) ?? day;
     const style = [styles.cell, { width: dayWidth * span.length, borderColor: border }];
     if (stays.length === 0) {
+      const isClosed = room.housekeeping === 'out_of_order' && day >= today;
       return (
         <Touchable
           key={column}
-          aria-label={words.t('calendar.free', { room: place, day: dayName })}
+          aria-label={joinDetails(
+            words.t('calendar.free', { room: place, day: dayName }),
+            isClosed && words.t('rooms.state.out_of_order'),
+          )}
           disabled={room.archived}
           onPress={() => router.push({ pathname: '/stays/new', params: { roomId: room.id, day } })}
-          style={[style, day === today && { backgroundColor: page }]}
-        />
+          style={[style, styles.free, day === today && { backgroundColor: page }]}
+        >
+          {isClosed && <Icon name={ROOM_LOOKS.out_of_order.icon} tone={ROOM_LOOKS.out_of_order.tone} />}
+        </Touchable>
       );
     }
     const tone = toneOf(span);
+    const isNarrow = dayWidth * span.length < NARROWEST_NAME;
     const [title, status] = barText(words, span);
     return (
       <Touchable
@@ -88,8 +105,8 @@ export const RoomLane = memo(function RoomLane({
         style={style}
       >
         <View style={[styles.bar, { backgroundColor: tones[tone].tint }]}>
-          <Text variant="label" tone={tone} {...ONE_LINE} numberOfLines={status && span.length > 1 ? 1 : 2}>
-            {title}
+          <Text variant="label" tone={tone} {...ONE_LINE} numberOfLines={status ? 1 : 2} centered={isNarrow}>
+            {status && isNarrow ? initialsOf(title ?? '') : title}
           </Text>
           {status !== undefined && span.length > 1 && (
             <Text variant="caption" tone={tone} {...ONE_LINE}>

@@ -26,7 +26,7 @@ export function AmendmentRow({ amendment }: { amendment: Amendment }): ReactElem
       {...(kind === 'line' && line ? LINE_EMBLEMS[line.kind] : (EMBLEMS[kind] ?? EDITED))}
       folioId={folioId}
       what={joinDetails(amendmentTitle(words, amendment), dated)}
-      amount={amendmentAmount(words, amendment)}
+      amount={amendmentAmount(words, amendment, '\n')}
       testID="amendment"
     >
       <Text variant="caption" tone="neutral">

@@ -14,8 +14,7 @@ export function DayStrip({ book, position, drawer }: DayView): ReactElement {
     <StatStrip
       label={t('payments.received')}
       value={money(book.revenue)}
-      note={joinDetails(...methodsText(words, book))}
-      aside={t('payments.billed', { amount: money(book.billed) })}
+      note={joinDetails(...methodsText(words, book).map((text) => text.replaceAll(' ', '\u00a0')))}
       testID="day-received"
       cells={[
         {
@@ -24,7 +23,9 @@ export function DayStrip({ book, position, drawer }: DayView): ReactElement {
           note: cashText(words, book.cash),
           testID: 'day-cash',
         },
-        drawer !== undefined && { label: t('payments.drawer'), value: money(drawer), testID: 'day-drawer' },
+        drawer === undefined
+          ? { label: t('payments.billed'), value: money(book.billed) }
+          : { label: t('payments.drawer'), value: money(drawer), testID: 'day-drawer' },
       ]}
     >
       <StatCells

@@ -31,7 +31,7 @@ export function EntryRow({ folioId, what, amount, amountTone, ...row }: EntryRow
       {...heading}
       {...row}
       trailing={
-        <Text variant="strong" figures tone={amountTone}>
+        <Text variant="strong" figures tone={amountTone} style={{ textAlign: 'right' }}>
           {amount}
         </Text>
       }

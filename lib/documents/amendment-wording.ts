@@ -7,9 +7,9 @@ export function amendmentTitle(words: Words, { kind, line }: Amendment): string 
   return words.t(`payments.amendment.${kind}`, { line: line ? lineTitle(words, line) : '' });
 }
 
-export function amendmentAmount({ format }: Words, { amount, replacement }: Amendment): string {
+export function amendmentAmount({ format }: Words, { amount, replacement }: Amendment, gap = ' '): string {
   const amounts = new Set([amount, replacement?.amount].filter((each) => each !== undefined));
-  return [...amounts].map(format.money).join(' → ');
+  return [...amounts].map(format.money).join(`${gap}→ `);
 }
 
 /** When, who and why. */

@@ -28,3 +28,15 @@ test('each of a day’s stays can be opened', async ({ desk }) => {
   await desk.button(/Ben Thomas/).click();
   await expect(desk.balance).toContainText('Settled');
 });
+
+test('a room that is out of order is not drawn free, and a one-night bar has initials', async ({ desk }) => {
+  await desk.open();
+  await desk.book({ room: '101', guest: 'Bartholomew Featherstone' });
+  await desk.board();
+  await desk.tile('102').click();
+  await desk.choose('Out of order');
+  await desk.button('Back').click();
+  await desk.tab('calendar');
+  await expect(desk.button('Reserve Room 102 on 10 Jun 2027 · Out of order')).toBeVisible();
+  await expect(desk.button(/^Bartholomew Featherstone/)).toHaveText('BF');
+});

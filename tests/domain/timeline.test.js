@@ -45,10 +45,21 @@ test('an overdue guest fills today, a past stay the nights it took, and undoing 
   expect(picture(hotel, '2027-07-31')).toEqual(['1--..']);
 });
 
+test('a stay that ended this morning leaves tonight free', async () => {
+  const hotel = await openHotel({ now: '2027-06-10 01:30' });
+  const night = await hotel.walkIn({ start: '2027-06-10 01:30', end: '2027-06-10 11:00' });
+  const hours = await hotel.walkIn({ rateType: 'hour', start: '2027-06-10 01:30', end: '2027-06-10 09:30' });
+  expect(picture(hotel)).toEqual(['1....', '.1...']);
+  hotel.setClock('2027-06-10 09:30');
+  for (const stay of [night, hours]) await hotel.checkOut(stay);
+  expect(picture(hotel)).toEqual(['1....', '.....']);
+});
+
 test('an archived room shows only beside its past stays', async () => {
   const hotel = await openHotel();
   const stay = await hotel.walkIn();
   await hotel.checkOut(stay);
+  hotel.wait({ days: 1 });
   await hotel.put('rooms', { ...hotel.books.all('rooms')[0], archived: true });
   expect([picture(hotel), picture(hotel, '2027-06-20')]).toEqual([['.1...'], []]);
 });

@@ -3,7 +3,7 @@ import { readGuest } from '../books/guests';
 import { propertyOf } from '../books/property';
 import type { Room } from '../records/lodging';
 import type { Stay } from '../records/stays';
-import { staysAround } from '../stays/history';
+import { isActive, staysAround } from '../stays/history';
 import { sortedRooms } from './board';
 import { isOverdue, stintsOf } from '../stays/occupancy';
 import { firstNightOf } from '../stays/periods';
@@ -65,11 +65,14 @@ const isSameStays = (a: Stay[], b: Stay[]): boolean =>
 /** `days` follow one another. An archived room shows only where it has a stay. */
 export function readTimeline(books: Books, days: Day[], now: Instant): TimelineRow[] {
   const byRoom = staysByRoom(books, days, now);
+  const today = dayOf(now, propertyOf(books).timeZone);
   const rooms = sortedRooms(books).filter((room) => !room.archived || byRoom.has(room.id));
   return rooms.map((room) => {
     const spans: Span[] = [];
     days.forEach((day, column) => {
-      const stays = byRoom.get(room.id)?.[column]?.sort((a, b) => ascending(a.plannedStart, b.plannedStart)) ?? [];
+      const held = byRoom.get(room.id)?.[column]?.sort((a, b) => ascending(a.plannedStart, b.plannedStart)) ?? [];
+      // Tonight is free once all of today's guests have left.
+      const stays = day === today && !held.some(isActive) ? [] : held;
       const [first] = stays;
       const previous = spans.at(-1);
       if (first && previous && isSameStays(previous.stays, stays)) previous.length++;

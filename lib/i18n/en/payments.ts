@@ -1,6 +1,6 @@
 export const payments = {
   title: 'Payments',
-  subtitle: 'Who owes what, and what came in',
+  subtitle: 'What came in, and who owes',
 
   received: 'Money received',
   outstanding: 'Outstanding',
@@ -35,7 +35,7 @@ export const payments = {
   nextDay: 'Next day',
   byDay: 'Day',
   byMonth: 'Month',
-  billed: '{{amount}} billed',
+  billed: 'Billed',
   cash: 'Net cash',
   cashInOut: 'In {{in}} · Out {{out}}',
   drawer: 'In the drawer now',

@@ -1,12 +1,12 @@
 export const payments = {
   title: 'Pagos',
-  subtitle: 'Quién debe qué y cuánto entró',
+  subtitle: 'Qué entró y quién debe',
 
   received: 'Dinero recibido',
   outstanding: 'Pendiente',
   held: 'Depósitos',
   credits: 'Saldos a favor',
-  filter: { due: 'Pendiente', received: 'Cobros', changes: 'Cambios', held: 'En depósito' },
+  filter: { due: 'Pendiente', received: 'Cobros', changes: 'Cambios', held: 'A cuenta' },
   owedToday: 'Debe desde hoy',
   owedDays_one: 'Debe desde hace {{count}} día',
   owedDays_other: 'Debe desde hace {{count}} días',
@@ -39,7 +39,7 @@ export const payments = {
   nextDay: 'Día siguiente',
   byDay: 'Día',
   byMonth: 'Mes',
-  billed: '{{amount}} facturado',
+  billed: 'Facturado',
   cash: 'Efectivo neto',
   cashInOut: 'Entra {{in}} · Sale {{out}}',
   drawer: 'En caja ahora',

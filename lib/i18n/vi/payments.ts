@@ -1,6 +1,6 @@
 export const payments = {
   title: 'Thanh toán',
-  subtitle: 'Ai còn nợ và đã thu bao nhiêu',
+  subtitle: 'Đã thu gì, ai còn nợ',
 
   received: 'Tiền đã thu',
   outstanding: 'Còn nợ',
@@ -34,7 +34,7 @@ export const payments = {
   nextDay: 'Ngày sau',
   byDay: 'Ngày',
   byMonth: 'Tháng',
-  billed: 'Đã tính {{amount}}',
+  billed: 'Đã tính',
   cash: 'Tiền mặt ròng',
   cashInOut: 'Thu {{in}} · Chi {{out}}',
   drawer: 'Két hiện có',

@@ -21,7 +21,7 @@ async function printedPdf(page) {
   const library = readFileSync(require.resolve('unpdf/pdfjs'), 'utf8');
   const pages = await sheet.evaluate(readPages, { library, base64: bytes.toString('base64') });
   await sheet.close();
-  return { bytes, text: pages.join(' ').replace(/\s+/g, ' ') };
+  return { bytes, pages, text: pages.join(' ').replace(/\s+/g, ' ') };
 }
 
 module.exports = { printedPdf };
