@@ -16,6 +16,8 @@ import { toWallTime } from '@/lib/domain/time/calendar';
 import { usePlate } from '@/lib/hooks/use-bikes';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
+import { usePayerName } from '@/lib/hooks/use-stay-changes';
+import { ADDED_TO } from './BilledTimeFields';
 import type { CheckOutForm } from './use-check-out-form';
 
 function OpenRental({ account: { folio, standing }, rental }: { account: Account; rental: BikeRental }): ReactElement {
@@ -65,8 +67,6 @@ export function PayerParts({ parts }: { parts: Account[] }): ReactElement {
   );
 }
 
-const PAYING = ['guest', 'payer'] as const;
-
 export function PriceChoice({
   stay,
   terms,
@@ -75,6 +75,7 @@ export function PriceChoice({
   choose,
 }: CheckOutForm & { stay: Stay }): ReactElement | null {
   const { t, format } = useWords();
+  const payer = usePayerName(stay.id);
   if (!terms.timing && !terms.night) return null;
   return (
     <>
@@ -89,10 +90,10 @@ export function PriceChoice({
         value={basis}
         onChange={(chosen) => choose({ basis: chosen })}
       />
-      {terms.hasPayer && terms.timing === 'late' && basis && basis !== 'booked' && (
+      {!!payer && terms.timing === 'late' && basis && basis !== 'booked' && (
         <ChoiceField
-          label={t('checkOut.whoPays')}
-          options={PAYING.map((value) => ({ value, label: t(`checkOut.paying.${value}`) }))}
+          label={t('stays.payer.addedTime')}
+          options={ADDED_TO.map((value) => ({ value, label: value === 'payer' ? payer : t('stays.payer.guest') }))}
           value={choices.addedTo ?? 'guest'}
           onChange={(addedTo) => choose({ addedTo })}
         />

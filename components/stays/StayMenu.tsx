@@ -21,7 +21,8 @@ export function StayMenu({ account }: { account: Account }): ReactElement {
   const stayChanges = useStayChangesMenu(account);
   const moneyActions = useMoneyActions(account);
   const { id, stay, rental, guest } = account;
-  const status = stay?.status;
+  // A payer's folio is only a bill. The stay is moved from the guest's own page.
+  const status = account.payer ? undefined : stay?.status;
   const cancel = (as: 'cancelled' | 'no_show') => () => openSheet(<CancelSheet stayId={id} status={as} />);
   return (
     <ActionSheet

@@ -87,10 +87,10 @@ export function StaySummary({ account, idPrefix = '', children }: StaySummaryPro
           testID={`${idPrefix}take-payment`}
           onPress={() => openSheet(<PaymentSheet folioId={account.id} />)}
         />
-        {stay?.status === 'reserved' && (
+        {stay?.status === 'reserved' && !account.payer && (
           <Button grow label={t('stays.checkIn')} testID={`${idPrefix}check-in`} onPress={() => moves.checkIn(stay)} />
         )}
-        {stay?.status === 'checked_in' && (
+        {stay?.status === 'checked_in' && !account.payer && (
           <Button
             grow
             label={t('checkOut.open')}

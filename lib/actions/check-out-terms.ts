@@ -4,7 +4,7 @@ import { needsReview, type Account } from '@/lib/domain/folio/account';
 import { creditToUse, otherAccounts, payerAccounts } from '@/lib/domain/folio/related';
 import { sumOf } from '@/lib/domain/money/arithmetic';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { payerFolioOf, runsOf, totalOfRuns } from '@/lib/domain/stays/room-price';
+import { runsOf, totalOfRuns } from '@/lib/domain/stays/room-price';
 import { timeUsed } from '@/lib/domain/stays/time-billed';
 import { later, type Instant } from '@/lib/domain/time/calendar';
 import { stayThatIs } from './check-in';
@@ -70,8 +70,6 @@ export interface CheckOutTerms {
   bases: PriceBasis[];
   /** Undefined when the guest stayed longer: then the desk must choose. */
   suggested: PriceBasis | undefined;
-  /** Someone else owes the room, so added time is theirs or the guest's. */
-  hasPayer: boolean;
   /** The guest's credit on other folios. */
   creditElsewhere: number;
   /** The guest's rentals whose bike is still out, or whose money is not settled. */
@@ -93,8 +91,7 @@ function optionOf(desk: Desk, { departure, basis }: { departure: Departure; basi
 
 /** What checking out would come to. It tries each price, and writes nothing. */
 export function checkOutTerms(desk: Desk, departure: Departure): CheckOutTerms {
-  const { terms } = needHistory(desk, departure.stayId);
-  const { stay } = terms;
+  const { stay } = needHistory(desk, departure.stayId).terms;
   const option = (basis: PriceBasis): CheckOutOption =>
     rehearse(desk.books, desk, optionOf, { departure, basis }).result;
   const [booked, used] = [option('booked'), option('used')];
@@ -111,7 +108,6 @@ export function checkOutTerms(desk: Desk, departure: Departure): CheckOutTerms {
     ...{ booked, used, night, timing, openRentals },
     bases: ['booked', ...(differs ? ['used' as const] : []), ...(night ? ['night' as const] : [])],
     suggested: timing === 'late' ? undefined : 'booked',
-    hasPayer: payerFolioOf(terms) !== undefined,
     creditElsewhere: sumOf(others, creditToUse),
     needsNoPrompt: !(hasMoney || timing || night || isSlip || needsReview(booked.account) || openRentals.length > 0),
   };

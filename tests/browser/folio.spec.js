@@ -184,6 +184,6 @@ test('a receipt, from the toast or the line, has the business, the amount and th
   await expect(printed).toContainText(/Lotus Guesthouse\s+Payment receipt/);
   await expect(printed).toContainText('<i>Ana</i> & Co');
   await expect(printed).toContainText(/Payment · Card\s+\$30\.00\s+Balance after this\s+\$15\.00 Due/);
-  await desk.lineMenu('Deposit', 'Receipt');
-  await expect(printed).toContainText(/Deposit · Cash\s+\$5\.00\s+Balance after this\s+\$45\.00 Due/);
+  await desk.lineMenu('Cash', 'Receipt');
+  await expect(printed).toContainText(/Payment · Cash\s+\$5\.00\s+Balance after this\s+\$45\.00 Due/);
 });

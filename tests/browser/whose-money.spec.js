@@ -1,4 +1,5 @@
 const { test, expect } = require('./support/fixtures');
+const { addClerk, setUpManager, signIn } = require('./support/staff');
 
 const ANA = { room: '101', guest: 'Ana Silva' };
 
@@ -8,17 +9,6 @@ const printed = (desk) => desk.page.frameLocator('[data-testid="print-frame"]').
 async function fromMenu(desk, testID) {
   await desk.id('stay-menu').click();
   await desk.id(testID).click();
-}
-
-/** Books a guest who has been here before. */
-async function bookAgain(desk, booking) {
-  await desk.board();
-  await desk.fillBooking({ ...booking, guest: 'Ana Sil' });
-  await desk
-    .button(/Ana Silva/)
-    .first()
-    .click();
-  await desk.save();
 }
 
 test('a tenant owes one month at a time, pays ahead, and has the security settled on leaving', async ({
@@ -92,7 +82,8 @@ test('one guest pays for three rooms in two transfers, each with one receipt, an
   await desk.book({ room: '103', guest: 'Ben Silva', walkIn: true });
   await desk.board();
   await desk.book({ ...ANA, walkIn: true });
-  await bookAgain(desk, { room: '102', walkIn: true });
+  await desk.board();
+  await desk.book({ ...ANA, room: '102', walkIn: true });
 
   await desk.id('take-payment').click();
   await desk.id('amount').fill('100');
@@ -126,7 +117,8 @@ test('credit that was kept pays toward the next stay, and the rest is written of
   await desk.id('check-out').click();
   await desk.id('check-out-unsettled').click();
   await expect(desk.prompt).toHaveCount(0);
-  await bookAgain(desk, { room: '102', walkIn: true });
+  await desk.board();
+  await desk.book({ ...ANA, room: '102', walkIn: true });
   await expect(desk.id('credit-offer')).toContainText('$30.00');
   await fromMenu(desk, 'use-credit');
   await desk.id('amount').fill('31');
@@ -259,4 +251,47 @@ test('a charge has a tax rate of its own, and its chip repeats it in three taps'
   await desk.button('Tourist tax · $1.50').click();
   await desk.save();
   await expect(desk.balance).toHaveText('$117.50 Due');
+});
+
+test('an agency owes the room, the guest only the extras, and its payout closes the debt', async ({ desk }) => {
+  await desk.open();
+  await desk.book({ ...ANA, walkIn: true, units: 4, payer: 'Sun Travel' });
+  await desk.addCharge('Minibar', '12');
+  await expect(desk.id('payer-part')).toContainText(/Sun Travel.*\$200\.00 Due/);
+  await desk.id('check-out').click();
+  await expect(desk.prompt).toContainText('Sun Travel owes $200.00 for the room.');
+  await expect(desk.id('confirm')).toHaveText('Take $12.00 and check out');
+  await desk.id('confirm').click();
+  await desk.id('payer-part').click();
+  await desk.id('take-payment').click();
+  await desk.id('amount').fill('170');
+  await desk.choose('Transfer');
+  await tick(desk, 'Sun Travel keeps the other $30.00');
+  await expect(desk.sentence).toHaveText('Record 170.00 by transfer. The payer keeps 30.00. Nothing left to pay.');
+  await desk.save();
+  await expect(desk.balance).toHaveText('$0.00 Settled');
+  await desk.board();
+  await desk.tab('payments');
+  await expect(desk.id('day-received')).toContainText('$182.00');
+});
+
+test('a clerk gives a reason for a discount, and a manager’s PIN for more than a quarter', async ({ desk, page }) => {
+  await desk.open({ plan: 'business' });
+  await desk.book({ ...ANA, walkIn: true, units: 2 });
+  const stay = page.url();
+  await setUpManager(desk);
+  await addClerk(desk);
+  await page.goto(stay);
+  await signIn(desk, 'Mai', '1234');
+  await fromMenu(desk, 'discount-room');
+  await desk.id('amount').fill('30');
+  await desk.id('save').click();
+  await expect(desk.error).toHaveText('Give a reason.');
+  await desk.id('reason').fill('Noisy street');
+  await desk.id('save').click();
+  await expect(desk.id('approval')).toContainText('Taking more than $25.00 off this bill');
+  await desk.id('manager-pin').fill('2580');
+  await desk.id('approve').click();
+  await expect(desk.balance).toHaveText('$70.00 Due');
+  await expect(desk.lines.last()).toContainText(/Noisy street.*Mai · approved by Lan/);
 });

@@ -36,11 +36,7 @@ export const checkOut = {
     deposit: 'Its deposit of {{amount}} is held.',
   },
   payerOwes: '{{payer}} owes {{amount}} for the room.',
-  whoPays: 'Who pays for the added time?',
-  paying: {
-    guest: 'The guest',
-    payer: 'Whoever pays for the room',
-  },
+
   useCredit: 'Use {{amount}} of credit from another folio',
   usesCredit: 'Use {{amount}} of credit.',
   letGo: 'Let {{amount}} go as a discount',

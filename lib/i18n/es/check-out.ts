@@ -36,11 +36,7 @@ export const checkOut = {
     deposit: 'Hay {{amount}} de fianza.',
   },
   payerOwes: '{{payer}} debe {{amount}} por la habitación.',
-  whoPays: '¿Quién paga el tiempo añadido?',
-  paying: {
-    guest: 'El huésped',
-    payer: 'Quien paga la habitación',
-  },
+
   useCredit: 'Usar {{amount}} a favor de otra cuenta',
   usesCredit: 'Usar {{amount}} a favor.',
   letGo: 'Perdonar {{amount}} como descuento',

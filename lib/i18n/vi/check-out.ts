@@ -36,11 +36,7 @@ export const checkOut = {
     deposit: 'Đang giữ {{amount}} tiền cọc xe.',
   },
   payerOwes: '{{payer}} nợ {{amount}} tiền phòng.',
-  whoPays: 'Ai trả cho thời gian ở thêm?',
-  paying: {
-    guest: 'Khách',
-    payer: 'Bên trả tiền phòng',
-  },
+
   useCredit: 'Dùng {{amount}} tiền dư ở bảng kê khác',
   usesCredit: 'Dùng {{amount}} tiền dư.',
   letGo: 'Bỏ qua {{amount}}, tính là giảm giá',
