@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { BackupNotice } from '@/components/data/BackupNotice';
 import { ReviewNotice } from '@/components/data/ReviewNotice';
 import { AccountRow } from '@/components/folio/AccountRow';
+import { FutureNotice } from '@/components/payments/FutureScreen';
 import { AdBanner } from '@/components/plans/AdBanner';
 import { BannerClearance, ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { NoRooms, openNewRoom } from '@/components/rooms/NoRooms';
@@ -56,6 +57,7 @@ export function BoardScreen(): ReactElement {
         <BackupNotice />
         <ReviewNotice />
         <SyncNotices />
+        <FutureNotice />
         <ShiftNotices />
         {list !== 'missed' && <MissedNotice onShowAll={() => setList('missed')} />}
         {hasRooms ? (

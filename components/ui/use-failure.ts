@@ -12,8 +12,9 @@ export function useFailureText(): (error: unknown) => string {
   return (error) => {
     if (!(error instanceof Refusal))
       return t('common.failed', { cause: error instanceof Error ? error.message : String(error) });
-    const { amount, values } = error.details;
-    return t(error.key, { ...values, amount: amount === undefined ? '' : format.money(amount) });
+    const { amount, values, moments = {} } = error.details;
+    const times = Object.fromEntries(Object.entries(moments).map(([name, moment]) => [name, format.dateTime(moment)]));
+    return t(error.key, { ...values, ...times, amount: amount === undefined ? '' : format.money(amount) });
   };
 }
 

@@ -59,8 +59,9 @@ export function mark(desk: Desk, kind: Mark['kind'], targetId: string, about?: P
 }
 
 // Later than the version it replaces even on a slow clock, or sync would bring that version back.
-function stampAfter(previous: Instant | undefined, now: Instant): Instant {
-  return previous !== undefined && previous >= now ? toInstant(Date.parse(previous) + 1) : now;
+function stampAfter(previous: Instant | undefined, now: Instant): Pick<Row, 'updatedAt' | 'writtenAt'> {
+  if (previous === undefined || previous < now) return { updatedAt: now };
+  return { updatedAt: toInstant(Date.parse(previous) + 1), writtenAt: now };
 }
 
 /** Runs an action without writing: what it would return, and what it would change. */
@@ -75,9 +76,9 @@ export function rehearse<Input, Result>(
     ...actor,
     books: draft,
     put<Table extends TableName>(table: Table, fields: Unstamped<Table>) {
-      const { id } = fields as { id: string };
-      const updatedAt = stampAfter(books.get(table, id)?.updatedAt, actor.now);
-      const row = { ...fields, updatedAt, deviceId: actor.deviceId } as unknown as Row<Table>;
+      const { writtenAt: _before, ...own } = fields as Pick<Row, 'id' | 'writtenAt'>;
+      const stamp = stampAfter(books.get(table, own.id)?.updatedAt, actor.now);
+      const row = { ...own, ...stamp, deviceId: actor.deviceId } as unknown as Row<Table>;
       draft.put(table, row);
       return row;
     },

@@ -9,6 +9,7 @@ import { checkSameProperty } from './incoming';
 import { LIMITS, PROTOCOL_VERSION, decode, encode, greetingSchema, introSchema } from './messages';
 import type { Greeting, Intro } from './messages';
 import { addPeer, findPeer, updatePeer } from './peers';
+import { mendStamps } from './restamp';
 import type { Checkpoint, FoundDevice, Station, Tally } from './station';
 
 export function greet(
@@ -75,6 +76,7 @@ export async function meet(station: Station, meeting: Meeting): Promise<Tally> {
   // The lower id always takes its turn first, so devices that call one another at once never wait in a ring.
   const heard = deviceId < station.deviceId ? await meeting.channel.receive(introSchema) : undefined;
   return inTurn(station, async () => {
+    if (!clockAfter(undefined, aheadMs)) await mendStamps(station);
     const tally = await introduceAndExchange(station, meeting, heard);
     await updatePeer(station, deviceId, {
       lastSync: { ...tally, at: station.env.now().toISOString() },

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Books } from '../books/books';
 import { groupIndex } from '../books/group-index';
 import { propertyOf } from '../books/property';
@@ -57,12 +58,17 @@ export const replacementOf = (
   invoicesOf(books, stayId).find(({ replaces }) => replaces?.some((replaced) => replaced === number));
 
 /** `twice` is where two devices each issued one before they synced, and `copy` where only a number and a total were kept. */
-export type CorrectionCause = 'charges' | 'customer' | 'twice' | 'copy';
+export type CorrectionCause = 'charges' | 'customer' | 'date' | 'twice' | 'copy';
 
-function causeOf([last, ...others]: Invoice[], snapshot: Snapshot): CorrectionCause | undefined {
+/** It was issued on a wrong clock. `now` may be as early as the start of the day. */
+export const isDatedAhead = ({ issuedAt }: Invoice, now: Instant): boolean =>
+  Date.parse(issuedAt) - Date.parse(now) > 2 * millisecondsInDay;
+
+function causeOf([last, ...others]: Invoice[], snapshot: Snapshot, now: Instant): CorrectionCause | undefined {
   if (!last?.snapshot) return last && 'copy';
   if (chargesOf(last.snapshot) !== chargesOf(snapshot)) return 'charges';
   if (customerOf(last.snapshot) !== customerOf(snapshot)) return 'customer';
+  if (isDatedAhead(last, now)) return 'date';
   return others.length > 0 ? 'twice' : undefined;
 }
 
@@ -88,7 +94,7 @@ export function readInvoices(books: Books, folioId: string, now: Instant, billed
     now,
     billedTo === undefined ? standing[0]?.snapshot?.customer : billedTo,
   );
-  const cause = causeOf(standing, snapshot);
+  const cause = causeOf(standing, snapshot, now);
   const hasNews = all.length > 0 ? cause !== undefined : snapshot.lines.length > 0;
   return {
     issued: [...new Set([...standing, ...all])],

@@ -38,6 +38,8 @@ export const taxTerms = z.object({ taxRate: percent, taxIncluded: z.boolean() })
 export const stamped = z.object({
   id,
   updatedAt: instant.default(NEVER),
+  /** What the clock said, where `updatedAt` had to be later to follow the version before. */
+  writtenAt: optional(instant),
   deviceId: text,
   /** The commit on this device that last wrote the row. It means nothing on another device. */
   seq: optional(z.int().min(0)),

@@ -42,7 +42,7 @@ export type Tables = { [Table in TableName]?: Row<Table>[] };
 
 /** A row as an action writes it, before saving stamps it. */
 export type Unstamped<Table extends TableName> = WithoutStamps<Row<Table>>;
-type WithoutStamps<Each> = Each extends unknown ? Omit<Each, 'updatedAt' | 'deviceId' | 'seq'> : never;
+type WithoutStamps<Each> = Each extends unknown ? Omit<Each, 'updatedAt' | 'writtenAt' | 'deviceId' | 'seq'> : never;
 
 /** All that a row says, which is the same on every device that holds it. */
 export const contentOf = (row: object): string => JSON.stringify({ ...row, seq: undefined });

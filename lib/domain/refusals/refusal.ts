@@ -5,6 +5,8 @@ interface RefusalDetails {
   field?: string;
   /** An amount in minor units, which the message shows as money in place of {{amount}}. */
   amount?: number;
+  /** Instants, which the message shows on the property's clock. */
+  moments?: Record<string, string>;
   values?: Record<string, string | number>;
 }
 

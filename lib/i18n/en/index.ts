@@ -4,6 +4,7 @@ import { business } from './business';
 import { calendar } from './calendar';
 import { channels } from './channels';
 import { checkOut } from './check-out';
+import { clock } from './clock';
 import { common } from './common';
 import { data } from './data';
 import { declarations } from './declarations';
@@ -33,6 +34,7 @@ export const en = {
   calendar,
   channels,
   checkOut,
+  clock,
   common,
   data,
   declarations,

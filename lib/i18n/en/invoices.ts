@@ -29,6 +29,7 @@ export const invoices = {
     customer: 'The customer has changed',
     twice: 'Issued twice',
     copy: 'No copy was kept',
+    date: 'The date was wrong',
   },
   page: 'Page {{page}} of {{pages}}',
   columns: {

@@ -5,6 +5,7 @@ import { business } from './business';
 import { calendar } from './calendar';
 import { channels } from './channels';
 import { checkOut } from './check-out';
+import { clock } from './clock';
 import { common } from './common';
 import { data } from './data';
 import { declarations } from './declarations';
@@ -34,6 +35,7 @@ export const es = {
   calendar,
   channels,
   checkOut,
+  clock,
   common,
   data,
   declarations,

@@ -30,6 +30,7 @@ export const invoices = {
     customer: 'El cliente ha cambiado',
     twice: 'Emitida dos veces',
     copy: 'No se guardó copia',
+    date: 'La fecha era incorrecta',
   },
   page: 'Página {{page}} de {{pages}}',
   columns: {

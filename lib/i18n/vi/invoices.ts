@@ -30,6 +30,7 @@ export const invoices = {
     customer: 'Khách hàng đã thay đổi',
     twice: 'Đã xuất hai lần',
     copy: 'Không còn bản lưu',
+    date: 'Ngày bị sai',
   },
   page: 'Trang {{page}}/{{pages}}',
   columns: {

@@ -1,0 +1,1 @@
+export { FutureScreen as default } from '@/components/payments/FutureScreen';

@@ -1,0 +1,27 @@
+import { Question } from '@/lib/domain/refusals/refusal';
+import { toInstant, type Instant } from '@/lib/domain/time/calendar';
+import { clockDoubt } from '@/lib/domain/time/clock';
+import { persistedStore } from './persisted';
+import { askUser } from './question-store';
+import { savePeers, usePeers } from './sync-store';
+
+/** What this device's clock said at its last save. */
+const useLastSave = persistedStore<{ at?: Instant }>('last-save', () => ({}));
+
+export const noteSave = (at: Instant): void => void useLastSave.setState({ at });
+
+/** Asks about a clock that has jumped, or that a paired desk disagrees with. A yes is not asked for again. */
+export async function questionClock(now: Instant): Promise<void> {
+  const { at: last = now } = useLastSave.getState();
+  const doubt = clockDoubt(last, now);
+  if (doubt) {
+    await askUser(new Question(`clock.${doubt}`, { moments: { now, last } }));
+    noteSave(now);
+  }
+  const { name, deviceId, clock } = usePeers.getState().peers.find((peer) => peer.clock?.isTold === false) ?? {};
+  if (!name || !clock) return;
+  const theirs = toInstant(Date.parse(now) + clock.aheadMs);
+  await askUser(new Question('clock.disagrees', { values: { name }, moments: { now, theirs } }));
+  const told = { clock: { ...clock, isTold: true } };
+  await savePeers(usePeers.getState().peers.map((peer) => (peer.deviceId === deviceId ? { ...peer, ...told } : peer)));
+}
