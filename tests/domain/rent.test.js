@@ -64,6 +64,14 @@ describe('six months at 600 from 10 June', () => {
     expect([hotel.balance(stay), dueAt('2027-08-09 10:00'), hotel.total(stay)]).toEqual([120000, 180000, 360000]);
   });
 
+  test('are not owed after the check-in is undone, and count afresh from the next', async () => {
+    hotel.setClock('2027-07-12 10:00');
+    await hotel.undoMove(stay);
+    await hotel.checkIn(stay, { basis: 'used' });
+    expect([hotel.report('2027-07-10').billed, hotel.balance(stay)]).toEqual([60000, 60000]);
+    expect([dueAt('2027-08-10 10:00'), dueAt('2027-08-11 10:00')]).toEqual([60000, 120000]);
+  });
+
   test('take a new rent from a later month on, and nothing is due for it yet', async () => {
     await hotel.changePrice(stay, 65000, { afterUnits: 2 });
     expect([hotel.balance(stay), dueAt('2027-08-09 10:00'), hotel.total(stay)]).toEqual([60000, 185000, 380000]);

@@ -121,6 +121,18 @@ describe('a guest who is in for two nights at 50', () => {
     expect(a.room(roomId)).toMatchObject({ rateNight: 7000, housekeeping: 'dirty' });
   });
 
+  test('whose check-in is undone, and who is checked out, keeps their real arrival and shows both', async () => {
+    await a.correctTimes(stay, { arrivedAt: '2027-06-10 09:00' });
+    await sync();
+    expect(
+      await apart(
+        () => a.undoMove(stay),
+        () => b.checkOut(stay),
+      ),
+    ).toEqual([10000, 'conflict']);
+    expect(a.stay(stay)).toMatchObject({ status: 'checked_out', actualIn: a.at('2027-06-10 09:00') });
+  });
+
   test('who pays 100 in cash on both keeps both, marked as possibly one payment', async () => {
     expect(await apart((hotel) => hotel.pay(stay, 10000))).toEqual([-10000, 'doublePayment']);
   });

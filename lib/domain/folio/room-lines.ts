@@ -63,23 +63,28 @@ const isNothing = ({ price, units }: Difference): boolean => price.total === 0 &
 
 const isArrival = ({ before, after }: Step): boolean => !hasArrived(before.stay) && hasArrived(after.stay);
 
+/** When each month falls due, as last agreed before the check-in that the steps begin with was undone. */
+function monthStartsOf(steps: Step[]): Instant[] {
+  const undone = steps.findIndex(({ after }) => !hasArrived(after.stay));
+  return Object.assign(
+    [],
+    ...steps.slice(0, undone < 0 ? undefined : undone).map(({ after }) => after.stay.monthStarts),
+  );
+}
+
 /** Each line is the room's price after a change less its price before, so a repeated change adds none. */
 function linesOf(steps: Step[]): RoomLine[] {
   const stay = steps.at(-1)?.after.stay;
   if (!stay || !steps[0]) return [];
-  const monthStarts: Instant[] = Object.assign(
-    [],
-    steps[0].before.stay.monthStarts,
-    ...steps.map(({ after }) => after.stay.monthStarts),
-  );
   const lastArrival = steps.findLast(isArrival);
   const lines = new Map<string, RoomLine>();
   let parts = partsOf(steps[0].before);
   /** Months that stored lines have billed already, ahead of their first day. */
   let billedAhead = [...parts.values()].map(({ month }) => month);
-  let arrival = '';
+  let [arrival, checkInId] = ['', stay.id];
+  let monthStarts = Object.assign([...steps[0].before.stay.monthStarts], monthStartsOf(steps));
 
-  for (const step of steps) {
+  for (const [index, step] of steps.entries()) {
     const { change: record, after } = step;
     const was = parts;
     parts = partsOf(after);
@@ -88,8 +93,11 @@ function linesOf(steps: Step[]): RoomLine[] {
       billedAhead = months;
       continue;
     }
-    if (isArrival(step))
+    if (isArrival(step)) {
       arrival = (step === lastArrival ? stay.actualIn : undefined) ?? after.stay.actualIn ?? record.at;
+      checkInId = record.id;
+      monthStarts = monthStartsOf(steps.slice(index));
+    }
     const changedAt = isArrival(step) ? arrival : later(arrival, record.at);
     for (const [key, { folioId, taxRate, month: unit, discount }] of new Map([...was, ...parts])) {
       const difference = differenceOf(was.get(key), parts.get(key));
@@ -98,7 +106,7 @@ function linesOf(steps: Step[]): RoomLine[] {
       const dueAt =
         month && month.unit > 0 && month.start > changedAt && !billedAhead.includes(unit) ? month.start : undefined;
       // All that is agreed about a month before it begins is one line.
-      const id = `${dueAt ? stay.id : record.id}/${key}`;
+      const id = `${dueAt ? checkInId : record.id}/${key}`;
       const line: RoomLine = {
         ...{
           type: 'room',

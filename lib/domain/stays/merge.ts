@@ -69,6 +69,7 @@ function carriedConflicts(changes: StayChange[], knows: Knows): Conflict[] {
   if (!kept) return [];
   return changes
     .filter((lost) => lost.kind === 'carried')
+    .filter((lost) => lost.order !== kept.order || lost.deviceId !== kept.deviceId)
     .filter(
       (lost) =>
         lost.entryIds.some((id) => !kept.entryIds.includes(id)) ||
@@ -84,6 +85,12 @@ function statusConflicts(latest: StayChange[]): Conflict[] {
   return latest.flatMap((lost) =>
     kept && statusOf(lost) !== statusOf(kept) && !isCheckIn(lost) ? { kept, lost } : [],
   );
+}
+
+/** A guest who has been checked out did come, when they came, though another desk had undone the check-in. */
+function withoutUnseenUndoing(applied: StayChange[], checkOut: StayChange, knows: Knows): StayChange[] {
+  const undoings = applied.filter((move) => move.kind === 'status' && weightOf(move) === 0 && !knows(checkOut, move));
+  return applied.filter((change) => !undoings.some((move) => groupOf(move) === groupOf(change)));
 }
 
 /** Settles changes that several desks made to one stay. docs/sync.md gives the rules. */
@@ -103,13 +110,14 @@ export function mergeChanges(changes: StayChange[], knows: Knows): Merged {
     );
 
   const carried = changes.findLast(({ kind }) => kind === 'carried');
-  const applied: StayChange[] = [];
+  let applied: StayChange[] = [];
   const conflicts = carriedConflicts(changes, knows);
   let latestMoves: StayChange[] = [];
   for (const change of changes) {
     if (change.kind === 'carried' && change !== carried) continue;
     if (statusOf(change)) {
       latestMoves = [...latestMoves.filter((move) => !knows(change, move)), change];
+      if (statusOf(change) === 'checked_out') applied = withoutUnseenUndoing(applied, change, knows);
       if (latestMoves.every((move) => weightOf(move) <= weightOf(change))) applied.push(change);
       continue;
     }

@@ -16,6 +16,12 @@ export const overlapOf = (a: Span, b: Span): Span => ({ from: Math.max(a.from, b
 export const valueAt = <Value>(layers: Layer<Value>[], unit: number): Value | undefined =>
   layers.findLast((layer) => covers(layer, unit))?.value;
 
+/** Every value that holds for some unit from this one on. */
+export function valuesFrom<Value>(layers: Layer<Value>[], first: number): (Value | undefined)[] {
+  const turns = layers.flatMap(({ from, to }) => [from, to]).filter((unit) => unit > first && unit < Infinity);
+  return [first, ...turns].map((unit) => valueAt(layers, unit));
+}
+
 export function without(spans: Span[], removed: Span[]): Span[] {
   const cut = (left: Span[], { from, to }: Span): Span[] =>
     left
