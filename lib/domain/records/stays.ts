@@ -87,7 +87,7 @@ export const stayChangeSchema = z.discriminatedUnion('kind', [
     kind: z.literal('carried'),
     stay: stayFields,
     billed: z.array(span.extend({ rate: amount, ...taxTerms.shape })),
-    discounts: z.array(roomDiscountSchema.extend({ id })),
+    discounts: z.array(roomDiscountSchema.extend({ id, targetId: id })),
     entryIds: z.array(id),
   }),
 ]);

@@ -4,6 +4,7 @@ import { standingVoids } from '../books/voids';
 import type { Void } from '../records/ledger';
 import type { Booking, Stay, StayChange } from '../records/stays';
 import type { Period } from '../time/calendar';
+import { gaveWay, isLeftBehind, withEveryDiscount } from './carried';
 import { changesOf, knowledgeOf } from './changes';
 import { mergeChanges, type Conflict } from './merge';
 import { replay, termsAsBooked, type Step, type Terms } from './terms';
@@ -22,11 +23,6 @@ export interface StayHistory extends Derived {
 
 export const isActive = ({ status }: Pick<Stay, 'status'>): boolean => status === 'reserved' || status === 'checked_in';
 
-/** Whether an entry is no part of the state that the stay was upgraded in. */
-export function isLeftBehind(changes: StayChange[], { id, carried }: { id: string; carried?: true }): boolean {
-  return carried === true && changes.findLast((change) => change.kind === 'carried')?.entryIds.includes(id) === false;
-}
-
 /** The changes that hold, as if what was voided had never been. */
 export function stepsOf({ booking, changes, voids }: Pick<StayHistory, 'booking' | 'changes' | 'voids'>): {
   steps: Step[];
@@ -36,9 +32,14 @@ export function stepsOf({ booking, changes, voids }: Pick<StayHistory, 'booking'
   const knows = knowledgeOf(changes);
   const standing = changes.filter(stands);
   const { applied, conflicts } = knows ? mergeChanges(standing, knows) : { applied: standing, conflicts: [] };
-  const steps = replay(booking, applied);
+  const steps = replay(
+    booking,
+    applied.map((change) => withEveryDiscount(changes, voids, change)),
+  );
   if (voids.length === 0) return { steps, conflicts };
-  const freed = voids.filter(({ spans }) => spans).map((entry) => timeFreed(entry, steps));
+  const freed = voids
+    .filter(({ spans, targetId }) => spans && !gaveWay(changes, targetId))
+    .map((entry) => timeFreed(entry, steps));
   const voided = (terms: Terms, index: number): Terms => ({
     ...terms,
     waived: freed.flatMap((spans) => spans[index] ?? []),

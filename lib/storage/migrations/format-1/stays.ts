@@ -32,9 +32,12 @@ function placeCharges(stay: Old<'stays'>, folio: OldFolio, unitsBooked: number):
         units: Math.max(0, Math.ceil(charge.qty - sumOf(discounts, ({ unitsReturned = 0 }) => unitsReturned))),
       };
     });
-  // Time that cost nothing was dropped without a line.
-  let excess = sumOf(pieces, ({ units }) => units) - unitsBooked;
-  for (const piece of pieces.filter(({ isFree }) => isFree).reverse()) {
+  // Time that cost nothing was dropped without a line. Time that the check-out added was never booked.
+  const isOverstay = ({ charge }: (typeof pieces)[number], index: number): boolean =>
+    index > 0 && charge.date === stay.actualOut;
+  const booked = pieces.filter((piece, index) => !isOverstay(piece, index));
+  let excess = sumOf(booked, ({ units }) => units) - unitsBooked;
+  for (const piece of booked.filter(({ isFree }) => isFree).reverse()) {
     const dropped = Math.max(0, Math.min(excess, piece.units));
     piece.units -= dropped;
     excess -= dropped;
@@ -86,7 +89,11 @@ export function carryStay(old: Old<'stays'>, folio: OldFolio, zone: string): Car
     .flatMap(({ charge, span }) =>
       folio.charges
         .filter(({ targetId, unitsReturned }) => targetId === charge.id && !unitsReturned)
-        .map((discount) => ({ id: discount.id, shares: [{ ...span, amount: priceLine(discount).total }] })),
+        .map((discount) => ({
+          id: discount.id,
+          targetId: charge.id,
+          shares: [{ ...span, amount: priceLine(discount).total }],
+        })),
     )
     .sort((a, b) => ascending(a.id, b.id))
     .map((discount, index, all) => ({ ...discount, slot: index - all.length }));
@@ -97,10 +104,15 @@ export function carryStay(old: Old<'stays'>, folio: OldFolio, zone: string): Car
   const stay = { ...fields, ...period, units };
   const stamps = { updatedAt, deviceId, seq };
   const order = orderOf(old);
+  // Two desks can hold one version of a stay with different discounts, and sync must keep the change of each.
+  const version = [
+    order.toString(36),
+    ...[deviceId, ...discounts.map((discount) => discount.id)].map((each) => each.slice(-6)),
+  ];
   return {
     booking: { id, ...stamps, ...stay, createdBy },
     change: {
-      ...{ id: `${id}${order.toString(36)}${deviceId.slice(-6)}`, ...stamps, stayId: id, order, after: [] },
+      ...{ id: id + version.join(''), ...stamps, stayId: id, order, after: [] },
       ...{ kind: 'carried', at: updatedAt === NEVER ? old.plannedStart : updatedAt, stay, billed, discounts, entryIds },
     },
     spans: placed.map(({ charge, span }) => [charge.id, span]),
