@@ -1,0 +1,240 @@
+// Each step is given the desk, the model of it and dice. It gives nothing where it has nothing to work on, or else:
+// `act`, which does it; `facts`, what that means by the rules; and `allowed`, unless the rules leave that open.
+const assert = require('node:assert/strict');
+const { rateOf } = require('../model/room');
+const { hasCome } = require('../model/stay');
+const { DAY, HOUR, MINUTE, clockOn, datesOf, dayOf, iso, nightOf, unitsOf } = require('../model/time');
+
+const PRICES = [5000, 8000, 2500, 60000, 1005, 3333, 0];
+
+const isActive = ({ status }) => status === 'reserved' || status === 'checked_in';
+const stayThat = ({ model, dice }, ...statuses) =>
+  dice.pick(model.stays.filter(({ status }) => statuses.includes(status)));
+const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const payersOf = (stay) => [...new Set(unitsOf(stay.dates).flatMap((unit) => stay.payers.get(unit) ?? []))];
+const whoPaysMore = (stay, dice) => (payersOf(stay).length === 1 ? dice.pick(['guest', 'payer']) : 'guest');
+
+function endAfter(rateType, start, firstNight, length, zone) {
+  if (rateType === 'hour') return start + length * HOUR;
+  return clockOn(firstNight + (rateType === 'month' ? length * 30 - (length % 2) * 10 : length), 11, zone);
+}
+
+/** Nights keep their numbers, and so their prices, unless a whole reservation is moved to other days. */
+function redated(stay, changed, zone) {
+  const { start, end, firstNight, first } = { ...stay.dates, ...changed };
+  const staysPut = stay.rateType === 'night' && (hasCome(stay) || dayOf(end, zone) === dayOf(stay.dates.end, zone));
+  const shift = staysPut ? firstNight - stay.dates.firstNight : 0;
+  return datesOf(stay.rateType, { start, end, firstNight, first: first + shift }, zone);
+}
+
+function datesFacts(stay, dates, { tax }, addedTo, move) {
+  if (isSame({ ...dates, midnight: stay.rateType === 'month' ? dates.midnight : stay.dates.midnight }, stay.dates))
+    return [];
+  const units = unitsOf(dates).filter((unit) => !unitsOf(stay.dates).includes(unit));
+  const payer = { stay: stay.id, is: 'payer', units, value: addedTo === 'payer' ? payersOf(stay)[0] : undefined };
+  return [...(stay.payers.size > 0 ? [payer] : []), { stay: stay.id, is: 'dates', value: dates, tax, move }];
+}
+
+/** Only as much of a price as differs is a change. */
+function priceFacts(stay, { rate, firstHours }, afterUnits) {
+  const from = afterUnits > 0 ? stay.dates.first + afterUnits : -Infinity;
+  const turns = [from, ...stay.prices.map((price) => price.from).filter((unit) => unit > from)];
+  return [
+    turns.some((unit) => rateOf(stay, unit) !== rate) && { stay: stay.id, is: 'price', value: rate, from },
+    afterUnits === 0 && !isSame(firstHours, stay.firstHours) && { stay: stay.id, is: 'firstHours', value: firstHours },
+  ];
+}
+
+const listedPrice = (room, rateType) => ({
+  rate: { hour: room.rateHour, night: room.rateNight, month: room.rateMonth }[rateType],
+  firstHours: rateType === 'hour' ? room.firstHours : undefined,
+});
+
+function book({ hotel, model, dice, now }) {
+  const { zone, tax } = model;
+  const rateType = dice.pick(['night', 'night', 'month', 'hour']);
+  const isHere = dice.pick([true, false]);
+  const daysOff = dice.pick(isHere ? [0, 0, 0, -2] : [0, 0, 1, 3]);
+  const start = isHere || rateType === 'hour' ? now + daysOff * DAY : clockOn(dayOf(now, zone) + daysOff, 14, zone);
+  const firstNight = isHere ? nightOf(start, zone) : dayOf(start, zone);
+  const end = endAfter(rateType, start, firstNight, dice.pick([2, 3, 4, 1]), zone);
+  if (end <= now) return undefined;
+  const [id, room, guest] = [hotel.newId(), dice.pick([...model.rooms.values()]), dice.pick(['ana', 'bao'])];
+  const [rate, deposit] = [dice.pick([undefined, undefined, ...PRICES]), dice.pick([undefined, 2000, 30000])];
+  const listed = listedPrice(room, rateType);
+  const dates = datesOf(rateType, { start, end, firstNight }, zone);
+  const fields = { id, roomId: room.id, guest: { id: guest }, rateType, rate, deposit, checkInNow: isHere };
+  return {
+    act: () => hotel.reserve({ ...fields, start: iso(start), end: iso(end) }),
+    allowed: true,
+    facts: () => [
+      { is: 'folio', value: { id, stayId: id } },
+      {
+        stay: id,
+        is: 'booking',
+        value: { ...listed, rate: rate ?? listed.rate, rateType, dates, guest, room: room.id },
+      },
+      isHere && { stay: id, is: 'status', value: 'checked_in', realAt: start, tax },
+      deposit && { folio: id, is: 'payment', amount: deposit },
+    ],
+  };
+}
+
+function changeDates(scene) {
+  const { hotel, model, dice } = scene;
+  const stay = stayThat(scene, 'reserved', 'checked_in');
+  if (!stay) return undefined;
+  const days = hasCome(stay) ? 0 : dice.pick([0, 0, 1, -1]);
+  const start = stay.dates.start + days * DAY;
+  const firstNight = days === 0 ? stay.dates.firstNight : dayOf(start, model.zone);
+  const end = endAfter(stay.rateType, start, firstNight, dice.pick([5, 1, 2, 3, 4]), model.zone);
+  const addedTo = whoPaysMore(stay, dice);
+  return {
+    act: () => hotel.changeDates(stay.id, { start: iso(start), end: iso(end), addedTo }),
+    allowed: end > start,
+    keepsPast: true,
+    facts: () => datesFacts(stay, redated(stay, { start, end, firstNight }, model.zone), model, addedTo),
+  };
+}
+
+function changePrice(scene) {
+  const { hotel, dice } = scene;
+  const stay = stayThat(scene, 'reserved', 'checked_in', 'checked_out');
+  if (!stay) return undefined;
+  const [rate, afterUnits] = [dice.pick(PRICES), dice.pick([0, 0, 1, 2])];
+  const firstHours = stay.firstHours && dice.pick([stay.firstHours, { hours: 3, price: 4000 }]);
+  return {
+    act: () => hotel.changePrice(stay.id, rate, { afterUnits, firstHours }),
+    allowed: afterUnits < stay.dates.count,
+    keepsPast: true,
+    facts: () => priceFacts(stay, { rate, firstHours }, afterUnits),
+  };
+}
+
+function moveRoom(scene) {
+  const { hotel, model, dice, now } = scene;
+  const stay = stayThat(scene, 'reserved', 'checked_in');
+  if (!stay) return undefined;
+  const [room, price] = [dice.pick([...model.rooms.values()]), dice.pick(['agreed', 'room'])];
+  const { rateType, dates } = stay;
+  const nights = dayOf(now, model.zone) - dates.firstNight;
+  const behind = { hour: Math.floor((now - dates.start) / HOUR), night: nights, month: Math.ceil(nights / 30) }[
+    rateType
+  ];
+  const listed = listedPrice(room, rateType);
+  const agreed = { rate: rateOf(stay, unitsOf(dates).at(-1)), firstHours: stay.firstHours };
+  const asks = ![agreed, listedPrice(model.rooms.get(stay.room), rateType)].some((known) => isSame(known, listed));
+  return {
+    act: () => hotel.moveRoom(stay.id, room.id, { price }),
+    allowed: room.id !== stay.room,
+    keepsPast: true,
+    facts: () => [
+      { stay: stay.id, is: 'room', value: room.id },
+      ...(asks && price === 'room' ? priceFacts(stay, listed, hasCome(stay) ? Math.max(0, behind) : 0) : []),
+    ],
+  };
+}
+
+function checkIn(scene) {
+  const { hotel, model, dice, now } = scene;
+  const stay = stayThat(scene, 'reserved');
+  if (!stay) return undefined;
+  const realAt = now - dice.pick([0, 0, 20 * MINUTE, DAY]);
+  const choices = { arrivedAt: iso(realAt), addedTo: whoPaysMore(stay, dice) };
+  const { options } = hotel.checkInTerms(stay.id, choices);
+  const { basis, period, roomTotal } = dice.pick(options);
+  const [start, end] = [period.plannedStart, period.plannedEnd].map(Date.parse);
+  const isAsBooked = start === stay.dates.start && end === stay.dates.end && basis === 'booked';
+  const dates = isAsBooked
+    ? stay.dates
+    : redated(stay, { start, end, firstNight: nightOf(realAt, model.zone) }, model.zone);
+  if (basis === 'used') assert.deepEqual([start, end], [realAt, stay.dates.end]);
+  else assert.equal(dates.count, stay.dates.count, 'The booked price is for another length of time');
+  return {
+    act: () => hotel.checkIn(stay.id, { ...choices, basis }),
+    allowed: true,
+    promised: { stayId: stay.id, roomTotal },
+    facts: () => [
+      ...datesFacts(stay, dates, model, choices.addedTo, 'checked_in'),
+      { stay: stay.id, is: 'status', value: 'checked_in', realAt, tax: model.tax },
+    ],
+  };
+}
+
+/** What leaving at a moment means for the time billed, at each price that check-out can offer. */
+function departureFacts(stay, model, { realAt, arrival, basis, addedTo }) {
+  const { dates, rateType } = stay;
+  const isALittleLate = rateType === 'hour' && arrival > dates.start && arrival - dates.start <= 30 * MINUTE;
+  const start = isALittleLate ? arrival : dates.start;
+  const used = redated(stay, { start, end: Math.max(start, realAt) }, model.zone);
+  const isRebilled = basis === 'booked' ? rateType === 'month' && used.count < dates.count : used.count !== dates.count;
+  const asNights = { hours: used.count, price: model.rooms.get(stay.room).rateNight * Math.ceil(used.count / 24) };
+  const move = 'checked_out';
+  return [
+    ...(isRebilled ? datesFacts(stay, used, model, addedTo, move) : []),
+    basis === 'night' && { stay: stay.id, is: 'firstHours', value: asNights, move },
+    { stay: stay.id, is: 'status', value: move, realAt },
+  ];
+}
+
+function correctTimes(scene) {
+  const { hotel, model, dice, now } = scene;
+  const stay = stayThat(scene, 'checked_in', 'checked_out');
+  if (!stay) return undefined;
+  const { actualIn, actualOut } = hotel.stay(stay.id);
+  const isDeparture = actualOut && dice.pick([true, false]);
+  const slips = { hour: [HOUR, -HOUR], night: [DAY, -DAY], month: [-DAY, DAY, 25 * DAY] }[stay.rateType];
+  const value = Date.parse(isDeparture ? actualOut : actualIn) + dice.pick(slips);
+  const [rebill, addedTo] = [dice.pick([true, false]), whoPaysMore(stay, dice)];
+  const changed = isDeparture ? { end: value } : { start: value, firstNight: nightOf(value, model.zone) };
+  const dates = redated(stay, changed, model.zone);
+  const isInOrder = isDeparture ? iso(value) >= actualIn : !actualOut || iso(value) <= actualOut;
+  return {
+    act: () => hotel.correctTimes(stay.id, { [isDeparture ? 'leftAt' : 'arrivedAt']: iso(value), rebill, addedTo }),
+    allowed: value <= now && isInOrder && (!rebill || dates.end > dates.start),
+    facts: () => [
+      { stay: stay.id, is: isDeparture ? 'departure' : 'arrival', value },
+      ...(rebill ? datesFacts(stay, dates, model, addedTo) : []),
+    ],
+  };
+}
+
+function undoMove(scene) {
+  const { hotel, model } = scene;
+  const stay = stayThat(scene, 'checked_in', 'checked_out', 'cancelled', 'no_show');
+  if (!stay) return undefined;
+  const value = stay.status === 'checked_out' ? 'checked_in' : 'reserved';
+  const asItWas = Object.entries(stay.beforeMove[stay.status] ?? {})
+    .filter(([is, { was, became }]) => isSame(became, stay[is]) && !isSame(was, became))
+    .map(([is, { was }]) => ({ stay: stay.id, is, value: was }));
+  const goesWithIt = (fact) => (value === 'reserved' ? fact.isFee : fact.isLetGo) && fact.folio === stay.id;
+  const isOwn = (fact) => model.folios.find(({ id }) => id === fact.folio).stay === stay;
+  const letGo = [...stay.discounts.values()].filter(({ isLetGo }) => isLetGo);
+  return {
+    act: () => hotel.undoMove(stay.id),
+    allowed: true,
+    // Extras wait again for a guest who has not come, and what is voided leaves its own day.
+    keepsPast: !model.standing.some(
+      (fact) => fact.folio && isOwn(fact) && (goesWithIt(fact) || (value === 'reserved' && fact.is === 'charge')),
+    ),
+    facts: () => [
+      { stay: stay.id, is: 'status', value },
+      ...asItWas,
+      ...letGo.map(({ nth }) => ({ stay: stay.id, is: 'discount', nth })),
+      ...model.standing.filter(goesWithIt).map(({ id }) => ({ strikes: id })),
+    ],
+  };
+}
+
+/** Open bookings keep the days and times that they showed, but for hours that are under way. */
+function rezoneFacts(model, zone) {
+  const moved = model.stays.filter((stay) => isActive(stay) && !(stay.rateType === 'hour' && hasCome(stay)));
+  return moved.map(({ id, dates }) => {
+    const [start, end, midnight] = [dates.start, dates.end, dates.midnight].map((at) => at + model.zone - zone);
+    return { stay: id, is: 'dates', value: { ...dates, start, end, midnight }, tax: model.tax };
+  });
+}
+
+const STAY_STEPS = { book, changeDates, changePrice, moveRoom, checkIn, correctTimes, undoMove };
+
+module.exports = { PRICES, STAY_STEPS, departureFacts, rezoneFacts, stayThat, whoPaysMore };
