@@ -1,4 +1,4 @@
-const alias = { '^@/(.*)$': '<rootDir>/$1' };
+const alias = { '^@/(.*)$': '<rootDir>/$1', '^expo-sqlite$': '<rootDir>/tests/fakes/expo-sqlite.js' };
 const esmOnly = ['@noble', '@scure', 'uuid'];
 const reactNative = ['react-native', '@react-native', 'expo', '@expo', '@gorhom', 'standard-navigation'];
 const transformOnly = (packages) => `/node_modules/(?!${packages.join('|')})`;

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
 import { useOverlays } from '@/components/ui/overlays';
@@ -13,20 +13,28 @@ import { useColors } from '@/lib/theme/paper-theme';
 
 const hasOpenSheet = (): boolean => useOverlays.getState().sheet !== undefined;
 
+/** Apart from the stack, which would otherwise render again on every route. */
+function IdleWork(): null {
+  useWarmUp(hasOpenSheet, usePathname() === '/');
+  return null;
+}
+
 /** Until there is a property, every route shows onboarding. */
 export function AppStack(): ReactElement {
   const { page } = useColors();
   const hasProperty = useProperty() !== undefined;
-  useWarmUp(hasOpenSheet);
   useBackgroundFold();
   useBackupChores();
   usePlanCheck();
   useReminderSchedule();
   useSyncListener(hasProperty);
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
-      screenLayout={({ children }) => (hasProperty ? children : <OnboardingScreen />)}
-    />
+    <>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
+        screenLayout={({ children }) => (hasProperty ? children : <OnboardingScreen />)}
+      />
+      <IdleWork />
+    </>
   );
 }

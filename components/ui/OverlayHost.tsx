@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Suspense, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Layer } from './Layer';
 import { useOverlays } from './overlays';
+import { WhenRead } from './Reading';
 import { ToastBar } from './ToastBar';
 
 /** The new balance is painted first, and its toast a frame later. */
@@ -26,8 +27,12 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           </AfterPaint>
         )}
       </Layer>
-      {sheet && <Layer covered={Boolean(dialog)}>{sheet}</Layer>}
-      {dialog}
+      {sheet && (
+        <Layer covered={Boolean(dialog)}>
+          <WhenRead>{sheet}</WhenRead>
+        </Layer>
+      )}
+      <Suspense>{dialog}</Suspense>
     </>
   );
 }

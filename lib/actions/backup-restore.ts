@@ -51,7 +51,8 @@ export async function planRestore(
 ): Promise<RestorePlan> {
   checkManager({ books: store.books, staffId: actor.staffId });
   checkBackupSize(file, await store.freeBytes());
-  return planFor(await readBackup(file, envOf(actor), onProgress), store.books);
+  const backup = await readBackup(file, envOf(actor), onProgress);
+  return store.read((books) => planFor(backup, books));
 }
 
 /** Without an id, it goes back to the books that were replaced last. */
@@ -60,7 +61,8 @@ export async function planGoingBack(store: Store, { staffId }: Actor, copyId?: n
   const id = copyId ?? (await store.safetyCopies())[0]?.id;
   if (id === undefined) throw new Refusal('data.restore.noSafetyCopy');
   const sound = { createdAt: undefined, damagedRows: 0, picturesMissing: 0, isChanged: false };
-  return planFor({ ...(await store.readSafetyCopy(id)), ...sound }, store.books);
+  const copy = { ...(await store.readSafetyCopy(id)), ...sound };
+  return store.read((books) => planFor(copy, books));
 }
 
 export async function deleteSafetyCopy(store: Store, { staffId }: Actor, copyId: number): Promise<void> {

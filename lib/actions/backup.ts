@@ -34,7 +34,7 @@ export function dataFile<Content extends OutgoingFile['content']>(
 
 /** Asks nobody's leave, so it is only for a destination that a manager has chosen. */
 export async function backupOf(
-  source: Pick<Store, 'books' | 'pictures'>,
+  source: Pick<Store, 'books' | 'read' | 'pictures'>,
   actor: Pick<Actor, 'now'>,
   onProgress?: OnProgress,
 ): Promise<MadeBackup> {

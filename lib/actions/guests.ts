@@ -74,12 +74,12 @@ export function mergeGuests(desk: Desk, { keptId, otherId }: { keptId: string; o
  * Whichever picture ends up unused is deleted: the old one, or the new one if the save fails.
  */
 export async function replaceDocument<Result>(
-  store: Pick<Store, 'books' | 'pictures'>,
+  store: Pick<Store, 'read' | 'pictures'>,
   guestId: string | undefined,
   picture: string | undefined,
   save: (docImageUri: string | undefined) => Promise<Result>,
 ): Promise<Result> {
-  const oldName = store.books.get('guests', guestId)?.docImageUri;
+  const oldName = await store.read((books) => books.get('guests', guestId)?.docImageUri);
   const newName = picture && (await store.pictures.save(picture));
   try {
     return await save(newName);

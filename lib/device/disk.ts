@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { withFlushLog } from './disk-flushing';
+import { openFlushLog } from './disk-log';
 import { DiskFullError, type Disk } from './disk-types';
 
 const SPARE_BYTES = 1_000_000;
@@ -28,7 +30,8 @@ async function put(path: string, text: string, append: boolean): Promise<void> {
   }
 }
 
-const disk: Disk = {
+/** expo-file-system flushes nothing, and only its move is atomic. */
+const files: Disk = {
   async list(path) {
     const folder = folderAt(path);
     return folder.exists ? folder.list().map((entry) => entry.name) : [];
@@ -46,6 +49,7 @@ const disk: Disk = {
     const target = folderAt(to);
     // A move to a folder that exists would land inside it.
     if (target.exists) throw new Error(`${to} already exists`);
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
     await folderAt(from).move(target);
   },
   async remove(path) {
@@ -53,6 +57,8 @@ const disk: Disk = {
   },
 };
 
-export async function openDisk(): Promise<Disk> {
-  return disk;
-}
+/** Finishes whatever changes a crash or a power cut left undone. */
+export const openDisk = async (): Promise<Disk> => withFlushLog(files, await openFlushLog());
+
+/** To read from when the store won't open, which may be for lack of room to finish those changes. */
+export const openDiskAsItIs = async (): Promise<Disk> => files;

@@ -4,23 +4,29 @@ import { Refusal } from '@/lib/domain/refusals/refusal';
 import { DiskFullError, type Disk } from './disk-types';
 
 const DATABASE = 'small-hotel';
+const FILES = 'files';
 /** Long enough for the page that is being reloaded to let go of the lock. */
 const LOCK_WAIT_MS = 2000;
 
 /** A file is a run of pieces, so that an append adds a record and rewrites nothing. */
 type PieceKey = [path: string, index: number];
 
-const withFiles = createStore(DATABASE, 'files');
+const withFiles = createStore(DATABASE, FILES);
 const fileRange = (path: string): IDBKeyRange => IDBKeyRange.bound([path, 0], [path, Infinity]);
 const folderRange = (path: string): IDBKeyRange => IDBKeyRange.bound([`${path}/`], [`${path}/\uffff`]);
 
-async function change(work: (files: IDBObjectStore) => void): Promise<void> {
+let database: IDBDatabase | undefined;
+
+/** A browser flushes a transaction before confirming it only if it is strict, which idb-keyval has no option for. */
+async function change(work: (files: IDBObjectStore) => void, flush = true): Promise<void> {
   try {
-    await withFiles('readwrite', (files) => {
-      work(files);
-      return promisifyRequest(files.transaction);
-    });
+    database ??= await withFiles('readonly', (files) => files.transaction.db);
+    const transaction = database.transaction(FILES, 'readwrite', { durability: flush ? 'strict' : 'relaxed' });
+    work(transaction.objectStore(FILES));
+    await promisifyRequest(transaction);
   } catch (error) {
+    // The browser may have closed it.
+    database = undefined;
     throw error instanceof DOMException && error.name === 'QuotaExceededError' ? new DiskFullError() : error;
   }
 }
@@ -36,8 +42,8 @@ const disk: Disk = {
     const keys = await withFiles('readonly', (files) => promisifyRequest(files.getAllKeys(folderRange(folder))));
     return [...new Set((keys as PieceKey[]).map(([path]) => path.slice(folder.length + 1).replace(/\/.*/, '')))];
   },
-  async digest(_path, text) {
-    const bytes = new TextEncoder().encode(text);
+  async digest(path, text) {
+    const bytes = new TextEncoder().encode(text ?? (await read(path)));
     return hex.encode(new Uint8Array(await crypto.subtle.digest('SHA-1', bytes)));
   },
   size: async (path) => (await read(path))?.length ?? 0,
@@ -45,11 +51,11 @@ const disk: Disk = {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   },
-  write: (path, text) =>
+  write: (path, text, options) =>
     change((files) => {
       files.delete(fileRange(path));
       files.add(text, [path, 0]);
-    }),
+    }, options?.flush),
   append: (path, text) =>
     change((files) => {
       const last = files.openKeyCursor(fileRange(path), 'prev');
@@ -94,3 +100,5 @@ export async function openDisk(): Promise<Disk> {
   await claim;
   return disk;
 }
+
+export const openDiskAsItIs = openDisk;

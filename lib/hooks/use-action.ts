@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useReducer, useState } from 'react';
 import { perform, rehearse, type Action, type Actor } from '@/lib/actions/desk';
 import { signalOutcome } from '@/lib/device/haptics';
 import { newId } from '@/lib/device/random';
@@ -6,6 +6,7 @@ import { tierAt } from '@/lib/domain/plans/entitlement';
 import { Question, Refusal } from '@/lib/domain/refusals/refusal';
 import { workingManagers } from '@/lib/domain/staff/profiles';
 import { ManagerNeeded } from '@/lib/domain/staff/roles';
+import { HistoryNeeded } from '@/lib/storage/history/needed';
 import { askManager } from '@/lib/stores/approval-store';
 import { useDevice } from '@/lib/stores/device-store';
 import { useEntitlement } from '@/lib/stores/entitlement-store';
@@ -35,7 +36,7 @@ export interface Preview<Result> {
 export interface BoundAction<Input, Result> {
   /** Asks its questions, and for a manager's PIN if need be, and resolves once the commit is written. Rejects with nothing changed. */
   run(input: Input): Promise<Result>;
-  /** What `run` would do now, without writing. No input gives an empty preview. */
+  /** What `run` would do now, without writing. It is empty without an input, and while history is being read. */
   preview(input: Input | undefined): Preview<Result>;
 }
 
@@ -48,12 +49,18 @@ const answered = (granted: Grants, { key }: Question): Grants => ({
 
 export function useAction<Input, Result>(action: Action<Input, Result>): BoundAction<Input, Result> {
   const store = useStore();
+  const [, renderAgain] = useReducer((renders: number) => renders + 1, 0);
 
   /** Each question is taken as answered with yes, and a manager's PIN as given. */
   function preview(input: Input, granted: Grants = {}): Preview<Result> {
     try {
       return { result: rehearse(store.books, { ...currentActor(), ...granted }, action, input).result };
     } catch (error) {
+      if (error instanceof HistoryNeeded) {
+        // Suspending would take the form out of sight in the middle of typing.
+        error.then(renderAgain, renderAgain);
+        return {};
+      }
       if (error instanceof Question) return preview(input, answered(granted, error));
       if (!(error instanceof Refusal)) throw error;
       if (!(error instanceof ManagerNeeded) || 'approvedBy' in granted) return { refusal: error };

@@ -1,5 +1,5 @@
 import { PinNeeded, makeBackup, rescueBackup } from '@/lib/actions/backup';
-import { openDisk } from '@/lib/device/disk';
+import { openDiskAsItIs } from '@/lib/device/disk';
 import { saveFile, shareFile } from '@/lib/device/save-file';
 import { backupDue, isCopyOf } from '@/lib/domain/books/backup-due';
 import { findProperty } from '@/lib/domain/books/property';
@@ -44,7 +44,7 @@ export async function backUpFromFiles(proof?: ManagerPin): Promise<Delivered | {
   const actor = { ...currentActor(), approvedBy: proof?.manager.id };
   const remembered = useRememberedManagers.getState().managers;
   try {
-    const file = await rescueBackup(await openDisk(), actor, remembered, await trackProgress());
+    const file = await rescueBackup(await openDiskAsItIs(), actor, remembered, await trackProgress());
     return (await saveFile(file)) ? file.content : undefined;
   } catch (error) {
     if (error instanceof PinNeeded) return { managers: error.managers };

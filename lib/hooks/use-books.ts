@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { NavigationContext, NavigationRouteContext } from 'expo-router/react-navigation';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { Books } from '@/lib/domain/books/books';
@@ -48,14 +48,18 @@ function numberOf(reader: object): number | undefined {
 
 /**
  * Something worked out from the books, in the render itself and once per commit, so there is no loading state.
+ * Where that needs history from the disk, the component is suspended until it has been read.
  * Its key is the reader and its arguments, which are plain data, so no figure can go stale. Define the reader outside
  * the component, or it is worked out again on every render.
  */
 export function useBooks<Args extends unknown[], Value>(read: Reader<Args, Value>, ...args: Args): Value {
   const store = useStore();
   const queryKey = [numberOf(read), args, useRevision()];
-  const compute = (): { value: Value } => ({ value: read(store.books, ...args) });
-  return useQuery({ queryKey, queryFn: compute, initialData: compute, gcTime: 0 }).data.value;
+  // Not left to `initialData`, which an effect may call too, where nothing can suspend.
+  const initialData = useQueryClient().getQueryData<{ value: Value }>(queryKey) ?? {
+    value: read(store.books, ...args),
+  };
+  return useQuery({ queryKey, queryFn: () => initialData, initialData, gcTime: 0 }).data.value;
 }
 
 const readNothing = (): undefined => undefined;

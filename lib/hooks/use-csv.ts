@@ -12,5 +12,6 @@ export function useCsvExport<Input>(
 ): (input: Input) => Promise<void> {
   const store = useStore();
   const words = useWords();
-  return async (input) => shareFile(rehearse(store.books, currentActor(), action, { ...input, words }).result);
+  return async (input) =>
+    shareFile(await store.read((books) => rehearse(books, currentActor(), action, { ...input, words }).result));
 }

@@ -33,12 +33,13 @@ export async function allowNotifications(): Promise<void> {
 
 /** Gives the function that brings the system's pending notifications in line with the books. */
 function scheduleKeeper(store: Store): () => Promise<Delivery> {
-  let wanted = JSON.stringify(notificationsFor(store.books));
+  let wanted: string | undefined;
   let scheduled: string | undefined;
   return async () => {
+    wanted ??= JSON.stringify(await store.read(notificationsFor));
     let access = await notificationAccess();
     if (access === 'unsupported') return access;
-    const notifications = notificationsFor(store.books);
+    const notifications = await store.read(notificationsFor);
     const before = wanted;
     wanted = JSON.stringify(notifications);
     // The moment to ask is when the desk has just made something to be reminded of.

@@ -67,13 +67,15 @@ async function* textOf(snapshot: Snapshot, pictures: AsyncIterable<object>, crea
 
 /** The books as they are now, ready to be written. Refuses at once if they are too large for a backup. */
 export async function prepareBackup(
-  { books, pictures }: Pick<Store, 'books' | 'pictures'>,
+  { read, pictures }: Pick<Store, 'read' | 'pictures'>,
   createdAt: Date,
   onProgress?: OnProgress,
 ): Promise<BackupContent> {
-  // Taken before the first pause, so that a commit made meanwhile is wholly left out.
-  const snapshot = rowsToBackUp(books);
-  const names = pictureNames(books);
+  // Taken at one moment, so that a commit made meanwhile is wholly in it or wholly left out.
+  const { snapshot, names } = await read((books) => {
+    books.need({ tables: TABLE_NAMES });
+    return { snapshot: rowsToBackUp(books), names: pictureNames(books) };
+  });
 
   let size = sumOf(snapshot, ([, rows]) => estimateBytes(rows));
   for (const name of names) {

@@ -1,5 +1,5 @@
 import type { Books } from '@/lib/domain/books/books';
-import type { QuarantineRecord } from '@/lib/domain/records/quarantine';
+import { fieldIn, type QuarantineRecord } from '@/lib/domain/records/quarantine';
 import { TABLE_NAMES, type TableName } from '@/lib/domain/records/tables';
 import type { StoreEnv } from './store-types';
 
@@ -15,6 +15,8 @@ export interface Damage {
   reason: DamageReason;
   /** The fields at fault. */
   detail?: string;
+  /** What the row was saved as, where that is known from outside it. */
+  saved?: Pick<QuarantineRecord, 'rowId' | 'stayId' | 'roomId'>;
 }
 
 export function isTableName(name: unknown): name is TableName {
@@ -32,7 +34,7 @@ function folioOf(raw: string, books: Pick<Books, 'get'>): string | undefined {
 
 export function toQuarantine(damage: Damage[], books: Pick<Books, 'get'>, env: StoreEnv): QuarantineRecord[] {
   const foundAt = env.now().toISOString();
-  return damage.map(({ table, raw, reason, detail }) => ({
+  return damage.map(({ table, raw, reason, detail, saved }) => ({
     id: env.newId(),
     updatedAt: foundAt,
     deviceId: '',
@@ -40,7 +42,7 @@ export function toQuarantine(damage: Damage[], books: Pick<Books, 'get'>, env: S
     rawJson: raw,
     error: detail ? `${reason}: ${detail}` : reason,
     foundAt,
-    stayId: folioOf(raw, books),
+    ...(saved ?? { stayId: table === 'stays' ? fieldIn(raw, 'id') : folioOf(raw, books) }),
   }));
 }
 

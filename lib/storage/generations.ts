@@ -1,13 +1,17 @@
-import type { Disk } from '@/lib/device/disk-types';
-import type { Books } from '@/lib/domain/books/books';
-import { TABLE_NAMES, type TableName } from '@/lib/domain/records/tables';
+import type { Disk, WriteOptions } from '@/lib/device/disk-types';
+import { createBooks, type Books } from '@/lib/domain/books/books';
+import { TABLE_NAMES, type Row } from '@/lib/domain/records/tables';
+import type { History } from './history/history';
+import { planShards, rowsOutside } from './history/plan';
+import { HISTORY, writeShard, type Filed, type Shard } from './history/shards';
 import { arrayOfLines, withChecksum } from './json';
-import { manifestText, type Manifest } from './manifest';
+import { manifestText, parseManifest, type Manifest } from './manifest';
 import { FORMAT } from './migrations/formats';
-import type { OnProgress } from './store-types';
+import { partOf } from './progress';
+import type { OnProgress, StoreEnv } from './store-types';
+import { writeFolder, writeTableFiles } from './table-file';
 
 const ROOT = 'books';
-const SCRATCH = `${ROOT}/scratch`;
 
 /** One numbered folder of tables with its journal. */
 export interface Generation {
@@ -17,12 +21,12 @@ export interface Generation {
 }
 
 export const folderOf = ({ number, origin }: Generation): string => `${ROOT}/${number}-${origin}`;
-export const tablePath = (folder: string, table: TableName): string => `${folder}/${table}.json`;
+export const summariesPath = (folder: string): string => `${folder}/history.json`;
 export const journalPath = (folder: string): string => `${folder}/journal.jsonl`;
 export const manifestPath = (folder: string): string => `${folder}/manifest.json`;
-export const sparePropertyPath = (folder: string): string => `${folder}/property-spare.json`;
+export const sparePath = (folder: string): string => `${folder}/property-spare.json`;
 
-type Head = Omit<Manifest, 'format' | 'tables'>;
+type Head = Omit<Manifest, 'format' | 'tables' | 'history'>;
 
 /** For when the manifest is damaged: a file's name says the format too, from the second on. */
 export async function formatByName(disk: Disk, folder: string): Promise<number> {
@@ -47,33 +51,48 @@ export function replacedGenerations(current: Generation, all: Generation[]): Gen
   return all.filter(({ origin }, index) => origin < current.origin && origin !== all[index - 1]?.origin);
 }
 
-/** Moves it out of the way first, so that half of one is never found. */
-export async function removeGeneration(disk: Disk, generation: Generation): Promise<void> {
-  await disk.remove(SCRATCH);
-  await disk.moveFolder(folderOf(generation), SCRATCH);
-  await disk.remove(SCRATCH);
+/** No amount can be read without the property's currency, or billed without its tax, so those rows are kept twice. */
+export const SPARE_TABLES = ['property', 'taxSettings'] as const;
+
+export function writeSpares(disk: Disk, folder: string, books: Books, options?: WriteOptions): Promise<void> {
+  const rows = SPARE_TABLES.flatMap((table): Row[] => books.all(table));
+  return disk.write(sparePath(folder), withChecksum(JSON.stringify(rows)), options);
 }
 
-/** No amount can be read without the property's currency, so its row is kept twice. */
-export function writeSpareProperty(disk: Disk, folder: string, books: Books): Promise<void> {
-  return disk.write(sparePropertyPath(folder), withChecksum(JSON.stringify(books.all('property'))));
+/** A shard is named for the generation that wrote it. */
+export async function shardsWrittenBy(disk: Disk, isWanted: (generation: Generation) => boolean): Promise<string[]> {
+  const numberOf = (name: string): number => parseInt(name, 10);
+  return (await disk.list(HISTORY))
+    .filter((name) => isWanted({ number: numberOf(name), origin: Number(name.split('-')[1]) }))
+    .sort((a, b) => numberOf(b) - numberOf(a));
 }
 
-async function writeScratch(disk: Disk, books: Books, head: Head, onProgress?: OnProgress) {
-  const tables: Manifest['tables'] = {};
-  await disk.remove(SCRATCH);
-  for (const [index, table] of TABLE_NAMES.entries()) {
-    const path = tablePath(SCRATCH, table);
-    const lines = books.all(table).map((row) => JSON.stringify(row));
-    const text = `${arrayOfLines(lines)}\n`;
-    await disk.write(path, text);
-    tables[table] = { rows: lines.length, digest: await disk.digest(path, text) };
-    if (lines.length > 0) await onProgress?.((index + 1) / TABLE_NAMES.length);
+/** Deletes the shards that no generation names. With a manifest in doubt, it deletes none. */
+export async function sweepShards(disk: Disk): Promise<void> {
+  const unnamed = new Set(await disk.list(HISTORY));
+  const all = unnamed.size > 0 ? await listGenerations(disk) : [];
+  if (all.length === 0) return;
+  for (const generation of all) {
+    const manifest = parseManifest(await disk.read(manifestPath(folderOf(generation))));
+    if (!manifest) return;
+    for (const name of manifest.history?.names ?? []) unnamed.delete(name);
   }
-  await writeSpareProperty(disk, SCRATCH, books);
-  await disk.write(journalPath(SCRATCH), '');
-  await disk.write(`${SCRATCH}/format-${FORMAT}`, '');
-  await disk.write(manifestPath(SCRATCH), manifestText({ format: FORMAT, ...head, tables }));
+  for (const name of unnamed) await disk.remove(`${HISTORY}/${name}`);
+}
+
+async function fill(disk: Disk, folder: string, books: Books, shards: Shard[], head: Head, onProgress?: OnProgress) {
+  const unflushed = { flush: false };
+  const tables = await writeTableFiles(disk, folder, books, TABLE_NAMES, onProgress);
+  let history: Manifest['history'];
+  if (shards.length > 0) {
+    const text = arrayOfLines(shards.map((shard) => JSON.stringify(shard)));
+    await disk.write(summariesPath(folder), text, unflushed);
+    history = { names: shards.map(({ name }) => name), digest: await disk.digest(summariesPath(folder), text) };
+  }
+  await writeSpares(disk, folder, books, unflushed);
+  await disk.write(journalPath(folder), '', unflushed);
+  await disk.write(`${folder}/format-${FORMAT}`, '', unflushed);
+  await disk.write(manifestPath(folder), manifestText({ format: FORMAT, ...head, tables, history }), unflushed);
 }
 
 async function removeOlder(disk: Disk, current: Generation): Promise<void> {
@@ -82,26 +101,41 @@ async function removeOlder(disk: Disk, current: Generation): Promise<void> {
   for (const generation of all) {
     if (generation.number < current.number && !kept.includes(generation)) await disk.remove(folderOf(generation));
   }
+  await sweepShards(disk);
 }
 
-/** Writes the books aside and moves them into place, so that the generation is there whole or not at all. */
+/** Files what has settled in new shards, and writes the rest as a generation. Nothing counts until that is in place. */
 export async function writeGeneration(
-  disk: Disk,
+  { disk, env }: { disk: Disk; env: StoreEnv },
   generation: Generation,
-  books: Books,
+  history: History,
   head: Head,
   onProgress?: OnProgress,
 ): Promise<void> {
+  const { number, origin } = generation;
+  const tables = history.deskTables();
+  const planned = await planShards(tables, env, onProgress);
+  const filed: Filed[] = [];
   try {
-    await writeScratch(disk, books, head, onProgress);
-    await disk.moveFolder(SCRATCH, folderOf(generation));
+    // An earlier try at this number may have left some.
+    for (const name of await shardsWrittenBy(disk, (by) => by.number === number))
+      await disk.remove(`${HISTORY}/${name}`);
+    for (const [index, shard] of planned.entries()) {
+      filed.push(await writeShard(disk, `${number}-${origin}-${index}`, shard));
+      await onProgress?.(filed.length / (planned.length + 1));
+    }
+    const books = createBooks(rowsOutside(tables, planned));
+    const shards = [...history.shards, ...filed.map(({ shard }) => shard)];
+    const onFilling = partOf(onProgress, filed.length / (filed.length + 1), 1);
+    await writeFolder(disk, folderOf(generation), (folder) => fill(disk, folder, books, shards, head, onFilling));
   } catch (error) {
     // A move that reports an error may have happened all the same, and the next opening would read it.
-    if (!(await listGenerations(disk)).some(({ number }) => number === generation.number)) {
-      await disk.remove(SCRATCH).catch(() => undefined);
+    if (!(await listGenerations(disk)).some((found) => found.number === number)) {
+      await sweepShards(disk).catch(() => undefined);
       throw error;
     }
   }
+  history.file(filed);
   // The next generation clears up whatever this one can't.
   await removeOlder(disk, generation).catch(() => undefined);
 }

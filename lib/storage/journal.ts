@@ -1,11 +1,15 @@
 import { TABLE_NAMES, type Changes, type Row, type TableName } from '@/lib/domain/records/tables';
 import { UNKNOWN_TABLE, isTableName, type Damage } from './damage';
-import { isObject, parseChecked, parseJson, withChecksum } from './json';
+import { checksum, isObject, parseChecked, parseJson, withChecksum } from './json';
 import type { Schemas } from './migrations/formats';
+import { blame, labelOf, unsound, type Label } from './row-checks';
 import { Unparsed, checkRow } from './salvage';
 
-/** A row to put, or the id of a set-aside row to remove. */
-type Entry = [table: string, rowOrId: unknown];
+/** A row to put, or the id of a set-aside row to remove. Format 1 wrote no sum. */
+type Entry = [table: string, rowOrId: unknown, sum?: number];
+type Labels = [table: string, label: Label][];
+
+const sumOf = ([table, value]: Entry): number => checksum(table + JSON.stringify(value));
 
 const LINE_END = '\t]}}';
 /** Closes a line that a crash or a failed write left open, so that it is never taken for a damaged one. */
@@ -18,17 +22,20 @@ interface Journal {
   endsOpen: boolean;
 }
 
-/** Tabs part the rows, since JSON never has a bare one, and ASCII can't be torn inside a character. */
+/** ASCII can't be torn inside a character. */
+const asciiJson = (value: unknown): string =>
+  JSON.stringify(value).replace(/[\u007f-\uffff]/g, (char) => `\\u${char.charCodeAt(0).toString(16).padStart(4, '0')}`);
+
+/** Tabs part the rows, since JSON never has a bare one. The labels say what a damaged line has lost. */
 export function journalLine(seq: number, { put, remove }: Changes): string {
-  const entries: Entry[] = [
-    ...TABLE_NAMES.flatMap((table) => (put[table] ?? []).map((row): Entry => [table, row])),
-    ...(remove?.quarantine ?? []).map((id): Entry => ['quarantine', id]),
-  ];
-  const rows = entries
-    .map((entry) => `\t${JSON.stringify(entry)}`)
-    .join(',')
-    .replace(/[\u007f-\uffff]/g, (char) => `\\u${char.charCodeAt(0).toString(16).padStart(4, '0')}`);
-  return `\n${withChecksum(`{"seq":${seq},"rows":[${rows}\t]}`)}\n`;
+  const rows = TABLE_NAMES.flatMap((table) => (put[table] ?? []).map((row): [TableName, Row] => [table, row]));
+  const labels: Labels = rows.map(([table, row]) => [
+    table,
+    labelOf(row, table, 'roomId' in row ? row.roomId : undefined),
+  ]);
+  const entries: Entry[] = [...rows, ...(remove?.quarantine ?? []).map((id): Entry => ['quarantine', id])];
+  const text = entries.map((entry) => `\t${asciiJson([...entry, sumOf(entry)])}`).join(',');
+  return `\n${withChecksum(`{"seq":${seq},"labels":${withChecksum(asciiJson(labels))},"rows":[${text}\t]}`)}\n`;
 }
 
 function toChanges(entries: Entry[], damage: Damage[], schemas: Schemas): Changes {
@@ -49,17 +56,31 @@ function toChanges(entries: Entry[], damage: Damage[], schemas: Schemas): Change
 
 function salvageEntry(piece: string): Entry {
   const entry = parseJson(piece.replace(/,$/, ''));
-  if (Array.isArray(entry) && entry.length === 2) return entry as Entry;
+  if (Array.isArray(entry) && (entry.length === 2 || entry.length === 3)) return entry as Entry;
   return [/^\["(\w+)",/.exec(piece)?.[1] ?? UNKNOWN_TABLE, new Unparsed(piece)];
 }
 
+const FRAME = /^(\{"sum":\d+,"data":\{"seq":\d+,("labels":.*,)?"rows":\[|\]\}\}|)$/;
+
 function salvageCommit(line: string, damage: Damage[], schemas: Schemas): Changes {
-  const known = damage.length;
-  const pieces = line
+  const pieces: Damage[] = [];
+  const entries = line
     .split('\t')
-    .filter((piece) => !/^(\{"sum":\d+,"data":\{"seq":\d+,"rows":\[|\]\}\}|)$/.test(piece));
-  const changes = toChanges(pieces.map(salvageEntry), damage, schemas);
-  if (damage.length === known) damage.push({ table: UNKNOWN_TABLE, raw: line, reason: 'changed' });
+    .filter((piece) => !FRAME.test(piece) || piece.includes('{"id":'))
+    .map(salvageEntry)
+    .filter((entry) => {
+      const [table, value, sum] = entry;
+      if (sum === undefined || sum === sumOf(entry) || !isTableName(table)) return true;
+      pieces.push(unsound(table, value));
+      return false;
+    });
+  const changes = toChanges(entries, pieces, schemas);
+  const labels = parseChecked(/"labels":(\{.*?\]\}),"rows"/.exec(line)?.[1] ?? '') as Labels | undefined;
+  const isKept = ([table, [id]]: Labels[number]): boolean =>
+    isTableName(table) && (changes.put[table]?.some((row) => row.id === id) ?? false);
+  const lost = labels?.filter((label) => !isKept(label)) ?? [];
+  const found = blame(pieces, lost);
+  damage.push(...(found.length > 0 ? found : [{ table: UNKNOWN_TABLE, raw: line, reason: 'changed' as const }]));
   return changes;
 }
 

@@ -1,52 +1,72 @@
 import type { Disk } from '@/lib/device/disk-types';
-import { createBooks, type Books, type WritableBooks } from '@/lib/domain/books/books';
+import type { Books, WritableBooks } from '@/lib/domain/books/books';
+import { sumOf } from '@/lib/domain/money/arithmetic';
 import { TABLE_NAMES, TABLE_SCHEMAS, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { UNKNOWN_TABLE, toQuarantine, type Damage } from './damage';
 import {
+  SPARE_TABLES,
   folderOf,
   formatByName,
   journalPath,
   manifestPath,
   parentOf,
-  sparePropertyPath,
+  shardsWrittenBy,
+  sparePath,
+  summariesPath,
   type Generation,
 } from './generations';
+import { History } from './history/history';
+import type { Shard } from './history/shards';
 import { readJournal } from './journal';
-import { parseChecked } from './json';
+import { parseChecked, parseJson } from './json';
 import { parseManifest, type Manifest } from './manifest';
-import { FORMAT, schemasOf, upgrade } from './migrations/formats';
+import { FORMAT, hasTable, schemasOf, upgrade } from './migrations/formats';
+import { checksIn } from './row-checks';
 import type { StoreEnv } from './store-types';
 import { readTableFile } from './table-file';
 
 interface Loaded {
-  /** With whatever was damaged already in `quarantine`. */
-  books: WritableBooks;
+  /** Its books have whatever was found damaged already in `quarantine`. */
+  history: History;
   manifest: Manifest | undefined;
   /** That of the files. */
   format: number;
   seq: number;
   damaged: boolean;
-  /** Every table was exactly as this version of the app wrote it. */
+  /** Every file was exactly as this version of the app wrote it. */
   trusted: boolean;
   journalLength: number;
   journalEndsOpen: boolean;
-}
-
-/** The spare can be one commit behind, so it wins only over a row that is no newer. */
-async function withSpareProperty(disk: Disk, folder: string, books: WritableBooks): Promise<WritableBooks> {
-  const text = await disk.read(sparePropertyPath(folder));
-  const [spare] = TABLE_SCHEMAS.property.array().safeParse(parseChecked(text ?? '')).data ?? [];
-  if (!spare || books.all('property').some((row) => (row.seq ?? 0) > (spare.seq ?? 0))) return books;
-  return createBooks({ ...tablesOf(books), property: [spare] });
 }
 
 export function tablesOf(books: Books): Tables {
   return Object.fromEntries(TABLE_NAMES.map((table) => [table, books.all(table)]));
 }
 
-function highestSeq(books: WritableBooks): number {
+/** A spare can be one commit behind, so it wins only over a row that is no newer. Gives the ids of those that did. */
+async function applySpares(disk: Disk, folder: string, books: WritableBooks): Promise<string[]> {
+  const spares = [parseChecked((await disk.read(sparePath(folder))) ?? '')].flat();
+  return SPARE_TABLES.flatMap((table) => {
+    const [spare] = spares.flatMap((row): Row[] => [TABLE_SCHEMAS[table].safeParse(row).data ?? []].flat());
+    if (!spare || books.all(table).some((row) => (row.seq ?? 0) > (spare.seq ?? 0))) return [];
+    books.forget({ [table]: books.all(table) });
+    books.apply({ put: { [table]: [spare] } });
+    return spare.id;
+  });
+}
+
+function highestSeq(books: Books): number {
   return TABLE_NAMES.flatMap((table): Row[] => books.all(table)).reduce((seq, row) => Math.max(seq, row.seq ?? 0), 0);
+}
+
+/** Undefined unless they are exactly as they were written. */
+async function readSummaries(disk: Disk, folder: string, manifest: Manifest | undefined): Promise<Shard[] | undefined> {
+  if (!manifest?.history) return manifest && [];
+  const text = (await disk.read(summariesPath(folder))) ?? '';
+  const { digest } = manifest.history;
+  const isSound = digest !== undefined && digest === (await disk.digest(summariesPath(folder), text));
+  return isSound ? (parseJson(text) as Shard[] | undefined) : undefined;
 }
 
 /** The rows are left in the generation's own format. */
@@ -55,46 +75,62 @@ async function readGeneration(disk: Disk, generation: Generation, all: Generatio
   const manifest = parseManifest(await disk.read(manifestPath(folder)));
   const format = manifest?.format ?? (await formatByName(disk, folder));
   if (format > FORMAT) throw new Refusal('data.open.newer');
-  const parent = parentOf(generation, all);
-  let parentLoad: Promise<Loaded> | undefined;
+  const checks = checksIn(disk, folder);
+  const readTable = async (table: TableName) => ({
+    table,
+    ...(await readTableFile(disk, { folder, table, written: manifest?.tables[table], format, checks })),
+  });
+  // The version that wrote this generation may not have had every table yet.
+  const present = TABLE_NAMES.filter((table) => (manifest ? manifest.tables[table] : hasTable(format, table)));
+  const [shards, journalText, files] = await Promise.all([
+    readSummaries(disk, folder, manifest),
+    disk.read(journalPath(folder)),
+    Promise.all(present.map(readTable)),
+  ]);
 
-  /** The parent's tables with its journal are what this generation's tables were written from. */
-  async function rebuild(table: TableName): Promise<Row[] | undefined> {
-    if (!parent) return undefined;
-    const { books, damaged } = await (parentLoad ??= loadGeneration(disk, parent, all, env, { to: format }));
-    const isWhole = manifest ? books.count(table) === manifest.tables[table]?.rows : !damaged;
-    return isWhole ? books.all(table) : undefined;
+  // The parent's books with its journal are what this generation was written from, shards and all.
+  const parent = files.some(({ cutShort }) => cutShort) && parentOf(generation, all);
+  const before = parent && (await loadWhole(disk, parent, all, env, { to: format }));
+  for (const file of files.filter(({ cutShort }) => cutShort)) {
+    const { table } = file;
+    const rows = shards && sumOf([manifest, ...shards], (part) => part?.tables[table]?.rows ?? 0);
+    if (!before || (rows === undefined ? before.damaged : before.history.books.count(table) !== rows)) continue;
+    Object.assign(file, { rows: before.history.books.all(table), damage: [] });
   }
 
-  const tables: { [Table in TableName]?: Row[] } = {};
-  let damage: Damage[] = [];
-  let trusted = true;
-  for (const table of TABLE_NAMES) {
-    const file = await readTableFile(disk, folder, table, manifest, format);
-    const rebuilt = file.cutShort ? await rebuild(table) : undefined;
-    tables[table] = rebuilt ?? file.rows;
-    if (!rebuilt) damage = damage.concat(file.damage);
-    trusted &&= file.trusted;
-  }
+  const history = new History(disk, env, Object.fromEntries(files.map(({ table, rows }) => [table, rows])), shards);
+  const isOwn = ({ number, origin }: Generation): boolean =>
+    origin === generation.origin && number <= generation.number;
+  if (!shards) await history.salvage(manifest?.history?.names ?? (await shardsWrittenBy(disk, isOwn)));
+  else if (before) await history.reopen(shards.map(({ name }) => name));
 
-  let books = createBooks(tables as Tables);
-  const journalText = await disk.read(journalPath(folder));
+  const { books } = history;
+  const damage: Damage[] = files.flatMap((file) => file.damage);
   if (journalText === undefined) damage.push({ table: UNKNOWN_TABLE, raw: '', reason: 'missing' });
   const journal = readJournal(journalText ?? '', manifest?.seq, damage, schemasOf(format));
-  for (const changes of journal.commits) books.apply(changes);
+  for (const changes of journal.commits) {
+    await history.reopenFor(changes);
+    books.apply(changes);
+  }
 
-  const damaged = damage.length > 0;
-  if (damaged) {
-    books = await withSpareProperty(disk, folder, books);
-    books.apply({ put: { quarantine: toQuarantine(damage, books, env) } });
+  if (damage.length > 0) {
+    await history.read();
+    const mended = await applySpares(disk, folder, books);
+    // A tax row that was set aside would stop all billing, which the spare makes needless.
+    const lasting = damage.filter(
+      ({ table, saved }) => table !== 'taxSettings' || !mended.includes(saved?.rowId ?? ''),
+    );
+    const changes = { put: { quarantine: toQuarantine(lasting, books, env) } };
+    await history.reopenFor(changes);
+    books.apply(changes);
   }
   return {
-    books,
+    history,
     manifest,
     format,
-    seq: manifest && !damaged ? journal.seq : Math.max(journal.seq, highestSeq(books)),
-    damaged,
-    trusted,
+    seq: manifest && damage.length === 0 ? journal.seq : Math.max(journal.seq, highestSeq(books)),
+    damaged: damage.length > 0 || history.found.damage,
+    trusted: shards !== undefined && files.every(({ trusted }) => trusted) && !history.found.changes,
     journalLength: journalText?.length ?? 0,
     journalEndsOpen: journal.endsOpen,
   };
@@ -109,7 +145,14 @@ export async function loadGeneration(
   options?: Parameters<typeof upgrade>[2],
 ): Promise<Loaded> {
   const read = await readGeneration(disk, generation, all, env);
-  return read.format < FORMAT
-    ? { ...read, books: createBooks(upgrade(tablesOf(read.books), read.format, options)) }
-    : read;
+  if (read.format === FORMAT) return read;
+  await read.history.read();
+  return { ...read, history: new History(disk, env, upgrade(tablesOf(read.history.books), read.format, options)) };
 }
+
+/** With all its history in memory. */
+export const loadWhole: typeof loadGeneration = async (...args) => {
+  const loaded = await loadGeneration(...args);
+  await loaded.history.read();
+  return loaded;
+};

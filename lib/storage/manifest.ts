@@ -9,10 +9,14 @@ const manifestSchema = z.object({
   seq: z.int(),
   safetyCopyAt: z.string().optional(),
   tables: z.record(z.string(), z.object({ rows: z.int(), digest: z.string().optional() })),
+  /** The shards that hold the rest of the books, and the digest of the file that has their summaries. */
+  history: z.object({ names: z.array(z.string()), digest: z.string().optional() }).optional(),
 });
 
 /** What the tables of a generation were when they were written. */
 export type Manifest = z.output<typeof manifestSchema>;
+
+export type Written = Manifest['tables'];
 
 export function manifestText(manifest: Manifest): string {
   return withChecksum(JSON.stringify(manifest));

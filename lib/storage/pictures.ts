@@ -50,16 +50,23 @@ export function pictureNames(books: Pick<Books, 'all'>): string[] {
 
 /** Deletes those of the pictures that no record names. One that can't be deleted is no reason to call a save failed. */
 export async function discardUnused(
-  { books, pictures }: Pick<Store, 'books' | 'pictures'>,
+  { read, pictures }: Pick<Store, 'read' | 'pictures'>,
   names: (string | undefined)[],
 ): Promise<void> {
-  const inUse = new Set(names.some(Boolean) ? pictureNames(books) : []);
-  for (const name of names) if (name && !inUse.has(name)) await pictures.remove(name).catch(() => undefined);
+  const candidates = names.filter((name) => name !== undefined);
+  if (candidates.length === 0) return;
+  const unused = await read((books) => {
+    for (const key of candidates) books.need({ tables: ['guests', 'invoices'], key });
+    const inUse = new Set(pictureNames({ all: books.atHand }));
+    return candidates.filter((name) => !inUse.has(name));
+  }).catch(() => []);
+  for (const name of unused) await pictures.remove(name).catch(() => undefined);
 }
 
 /**
  * Writes a restore's pictures without touching any that the present books use. One whose name is unsafe,
- * or taken by another picture, gets a new name, and the tables that come back use it.
+ * or taken by another picture, gets a new name, and the tables that come back use it. They are not flushed, which
+ * would need their size again in free space. The backup still has any that a power cut takes.
  */
 export async function placePictures(
   disk: Disk,
@@ -74,7 +81,7 @@ export async function placePictures(
     const present = isPictureName(name) ? await disk.read(pathOf(name)) : '';
     if (present === dataUri) continue;
     if (present !== undefined) renamed.set(name, env.newId());
-    await disk.write(pathOf(renamed.get(name) ?? name), dataUri);
+    await disk.write(pathOf(renamed.get(name) ?? name), dataUri, { flush: false });
   }
   if (renamed.size === 0) return tables;
   return {

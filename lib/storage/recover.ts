@@ -1,8 +1,8 @@
 import type { Disk } from '@/lib/device/disk-types';
-import { createBooks, type WritableBooks } from '@/lib/domain/books/books';
 import { TABLE_NAMES } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { listGenerations, writeGeneration, type Generation } from './generations';
+import { History } from './history/history';
 import { loadGeneration } from './load';
 import { FORMAT } from './migrations/formats';
 import type { StoreEnv } from './store-types';
@@ -12,7 +12,7 @@ export const FOLD_AT = { whenIdle: 70_000, onOpening: 600_000 };
 
 interface OpenBooks {
   generation: Generation;
-  books: WritableBooks;
+  history: History;
   epoch: string;
   seq: number;
   safetyCopyAt: string | undefined;
@@ -20,20 +20,24 @@ interface OpenBooks {
   journalEndsOpen: boolean;
 }
 
-async function writeNext(disk: Disk, open: OpenBooks): Promise<OpenBooks> {
-  const { books, epoch, seq, safetyCopyAt } = open;
+async function writeNext(disk: Disk, env: StoreEnv, open: OpenBooks): Promise<OpenBooks> {
+  const { history, epoch, seq, safetyCopyAt } = open;
   const generation = { ...open.generation, number: open.generation.number + 1 };
-  await writeGeneration(disk, generation, books, { epoch, seq, safetyCopyAt });
+  await writeGeneration({ disk, env }, generation, history, { epoch, seq, safetyCopyAt });
   return { ...open, generation, journalLength: 0, journalEndsOpen: false };
 }
 
 /** Writes the books as the next generation. With no room for that they go on as they are, until the next try. */
-export const fold = (disk: Disk, open: OpenBooks): Promise<OpenBooks> => writeNext(disk, open).catch(() => open);
+export const fold = (disk: Disk, env: StoreEnv, open: OpenBooks): Promise<OpenBooks> =>
+  writeNext(disk, env, open).catch(() => open);
 
 async function listOrStart(disk: Disk, env: StoreEnv): Promise<Generation[]> {
   const found = await listGenerations(disk);
   if (found.length > 0) return found;
-  await writeGeneration(disk, { number: 1, origin: 1 }, createBooks(), { epoch: env.newId(), seq: 0 });
+  await writeGeneration({ disk, env }, { number: 1, origin: 1 }, new History(disk, env, {}), {
+    epoch: env.newId(),
+    seq: 0,
+  });
   // Android lists a folder that it can't read as empty. Listing again keeps that from passing for a fresh install.
   return listGenerations(disk);
 }
@@ -43,19 +47,20 @@ export async function recover(disk: Disk, env: StoreEnv): Promise<OpenBooks> {
   const all = await listOrStart(disk, env);
   const [generation] = all;
   if (!generation) throw new Refusal('data.open.unreadable');
-  const { books, manifest, format, seq, damaged, trusted, journalLength, journalEndsOpen } = await loadGeneration(
+  const { history, manifest, format, seq, damaged, trusted, journalLength, journalEndsOpen } = await loadGeneration(
     disk,
     generation,
     all,
     env,
   );
+  const { books } = history;
   const hasRecords = TABLE_NAMES.some((table) => table !== 'quarantine' && books.count(table) > 0);
   // Onboarding would hide these books, and could give their amounts another currency.
   if (damaged && hasRecords && books.count('property') === 0) throw new Refusal('data.open.noProperty');
 
   const epoch = manifest && !damaged && format === FORMAT ? manifest.epoch : env.newId();
   const opened = {
-    books,
+    history,
     generation,
     epoch,
     seq,
@@ -64,6 +69,6 @@ export async function recover(disk: Disk, env: StoreEnv): Promise<OpenBooks> {
     journalEndsOpen,
   };
   // An old journal can't take new rows, so upgraded books open only once they are written.
-  if (format < FORMAT) return writeNext(disk, opened);
-  return trusted && !damaged && journalLength < FOLD_AT.onOpening ? opened : fold(disk, opened);
+  if (format < FORMAT) return writeNext(disk, env, opened);
+  return trusted && !damaged && journalLength < FOLD_AT.onOpening ? opened : fold(disk, env, opened);
 }

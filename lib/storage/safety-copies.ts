@@ -4,9 +4,10 @@ import type { Books } from '@/lib/domain/books/books';
 import { findProperty } from '@/lib/domain/books/property';
 import { TABLE_NAMES, contentOf } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { folderOf, listGenerations, removeGeneration, replacedGenerations, type Generation } from './generations';
+import { folderOf, listGenerations, replacedGenerations, sweepShards, type Generation } from './generations';
+import type { History } from './history/history';
 import { parseChecked, withChecksum } from './json';
-import { loadGeneration, tablesOf } from './load';
+import { loadWhole, tablesOf } from './load';
 import { pictureNames, removePicturesExcept } from './pictures';
 import type { Contents, SafetyCopy, StoreEnv } from './store-types';
 
@@ -20,7 +21,7 @@ type Label = z.output<typeof labelSchema>;
 
 interface OpenGeneration {
   generation: Generation;
-  books: Books;
+  history: History;
   /** When these books replaced others. */
   safetyCopyAt: string | undefined;
 }
@@ -54,12 +55,17 @@ export function openSafetyCopies(disk: Disk, env: StoreEnv, current: () => OpenG
     replacedGenerations(current().generation, await listGenerations(disk));
 
   const load = async (generation: Generation): Promise<Books> =>
-    (await loadGeneration(disk, generation, await listGenerations(disk), env)).books;
+    (await loadWhole(disk, generation, await listGenerations(disk), env)).history.books;
 
   async function find(id: number): Promise<Generation> {
     const generation = (await generations()).find(({ number }) => number === id);
     if (!generation) throw new Refusal('data.restore.noSafetyCopy');
     return generation;
+  }
+
+  async function remove(generation: Generation): Promise<void> {
+    await disk.remove(folderOf(generation));
+    await sweepShards(disk);
   }
 
   async function writeLabel(generation: Generation, books: Books): Promise<Label> {
@@ -86,7 +92,8 @@ export function openSafetyCopies(disk: Disk, env: StoreEnv, current: () => OpenG
   }
 
   async function sweepPictures(): Promise<void> {
-    const names = [pictureNames(current().books)];
+    await current().history.read();
+    const names = [pictureNames(current().history.books)];
     for (const generation of await generations()) names.push((await labelOf(generation)).pictures);
     await removePicturesExcept(disk, names.flat());
   }
@@ -101,16 +108,16 @@ export function openSafetyCopies(disk: Disk, env: StoreEnv, current: () => OpenG
       return { tables: tablesOf(books), pictures: new Map() };
     },
     async remove(id) {
-      await removeGeneration(disk, await find(id));
+      await remove(await find(id));
       await sweepPictures();
     },
     async dropRepeats(replaced) {
-      await writeLabel(replaced.generation, replaced.books);
+      await writeLabel(replaced.generation, replaced.history.books);
       for (const generation of await generations()) {
         if (generation.origin === replaced.generation.origin) continue;
         const books = await load(generation);
-        const isRepeat = holdsAll(current().books, books) || holdsAll(replaced.books, books);
-        if (isRepeat) await removeGeneration(disk, generation);
+        const isRepeat = [current(), replaced].some(({ history }) => holdsAll(history.books, books));
+        if (isRepeat) await remove(generation);
       }
     },
   };

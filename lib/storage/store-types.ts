@@ -4,6 +4,8 @@ import type { Changes, Tables } from '@/lib/domain/records/tables';
 export interface StoreEnv {
   now(): Date;
   newId(): string;
+  /** The fewest settled rows that are worth a shard of history. */
+  shardRows?: number;
 }
 
 /** Hears how much of a long job is done, from 0 to 1. The job waits for it, which lets the screen paint. */
@@ -37,9 +39,12 @@ export interface SafetyCopy {
 }
 
 export interface Store {
-  /** The books as last written. A restore puts another object here. */
+  /**
+   * The books as last written. A restore puts another object here. Asking them about history that is not in memory
+   * throws `HistoryNeeded`, so outside a render or a commit, ask through `read`.
+   */
   readonly books: Books;
-  /** Rises with every commit and every restore. */
+  /** Rises with every commit, restore and repair, and when history leaves memory. */
   readonly revision: number;
   /** New for a fresh store, after a restore and after a repair. A `seq` is a cursor only within one epoch. */
   readonly epoch: string;
@@ -47,10 +52,18 @@ export interface Store {
   readonly seq: number;
   readonly pictures: Pictures;
   subscribe(listener: () => void): () => void;
+  /** Runs `ask`, again after reading whatever history it needs. */
+  read<Answer>(ask: (books: Books) => Answer): Promise<Answer>;
+  /** History that is in memory stays there until the job is done. */
+  keeping<Result>(job: () => Promise<Result>): Promise<Result>;
+  /** For when no screen shows history: drops it from memory, and says whether there was any. */
+  rest(): Promise<boolean>;
+  /** Looks for damage in one more shard, and says whether all have been looked at since the opening. */
+  checkHistory(): Promise<boolean>;
   /**
    * Runs `decide` once earlier commits are done, validates its rows, gives them the next `seq`, and
    * writes them as one. The books change, and listeners hear of it, only after the write.
-   * Rejects, with nothing changed, if `decide` throws or the write fails.
+   * Rejects, with nothing changed, if `decide` throws or the write fails. It may run more than once.
    */
   commit(decide: (books: Books) => Changes): Promise<void>;
   /** Replaces everything, or nothing, with what `decide` gives. What was there becomes a safety copy. */

@@ -1,9 +1,12 @@
 import { DiskFullError, type Disk } from '@/lib/device/disk-types';
-import { createBooks } from '@/lib/domain/books/books';
+import type { Books } from '@/lib/domain/books/books';
 import { TABLE_NAMES, type Changes, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import type { Damage } from './damage';
-import { folderOf, journalPath, writeGeneration, writeSpareProperty } from './generations';
+import { SPARE_TABLES, folderOf, journalPath, writeGeneration, writeSpares } from './generations';
+import { History } from './history/history';
+import { withHistory } from './history/needed';
+import { isIntact } from './history/shards';
 import { ABANDONED, journalLine } from './journal';
 import { openPictures, placePictures } from './pictures';
 import { partOf } from './progress';
@@ -34,7 +37,9 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
   let state = await recover(disk, env).catch(refuseOpening);
   let revision = 0;
   let queue: Promise<unknown> = Promise.resolve();
+  let keepers = 0;
   const listeners = new Set<() => void>();
+  const unchecked = state.history.shards;
 
   function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
     const result = queue.then(work);
@@ -54,6 +59,35 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
     }
   }
 
+  /** Reading a shard may find damage, which is then saved and shown like that found on opening. */
+  async function repairing(reading: Promise<void>): Promise<void> {
+    const { found } = state.history;
+    await reading.finally(async () => {
+      if (state.history.found === found) return;
+      if (state.history.found.damage) state.epoch = env.newId();
+      announce();
+      state = await fold(disk, env, state);
+    });
+  }
+
+  const readNow = (names?: string[]): Promise<void> => repairing(state.history.read(names));
+
+  async function keeping<Result>(job: () => Promise<Result>): Promise<Result> {
+    keepers++;
+    return job().finally(() => keepers--);
+  }
+
+  /** A shard a turn, so that a save never waits for a long read. */
+  const fetch = (names: string[]): Promise<void> =>
+    keeping(async () => {
+      for (const name of names) await inTurn(() => readNow([name]));
+    });
+
+  function settleIn(): void {
+    state.history.fetch = fetch;
+    if (keepers === 0) state.history.letGo();
+  }
+
   async function append(line: string): Promise<void> {
     const path = journalPath(folderOf(state.generation));
     try {
@@ -68,16 +102,21 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
     state.journalLength += line.length;
   }
 
-  async function commit({ put, remove }: Changes): Promise<void> {
+  async function commit(decide: (books: Books) => Changes): Promise<void> {
+    const { history, generation } = state;
+    const { put, remove } = await withHistory(() => decide(history.books), readNow);
     const seq = state.seq + 1;
     const changes = { put: mapRows(put, (row, table) => validated({ ...row, seq }, table)), remove };
     if (Object.keys(changes.put).length === 0 && !remove?.quarantine?.length) return;
+    await repairing(history.reopenFor(changes));
+    // A repair folds, which may have filed the same rows again.
+    if (state.generation !== generation) await history.reopenFor(changes);
     await append(journalLine(seq, changes));
     state.seq = seq;
-    state.books.apply(changes);
+    history.books.apply(changes);
     announce();
-    if (changes.put.property) {
-      await writeSpareProperty(disk, folderOf(state.generation), state.books).catch(() => undefined);
+    if (SPARE_TABLES.some((table) => changes.put[table])) {
+      await writeSpares(disk, folderOf(state.generation), history.books).catch(() => undefined);
     }
   }
 
@@ -89,12 +128,19 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
     const head = { epoch: env.newId(), seq: state.seq + 1, safetyCopyAt: env.now().toISOString() };
     const picturesShare = contents.pictures.size > 1 ? 0.7 : 0;
     const tables = await placePictures(disk, contents, env, partOf(onProgress, 0, picturesShare));
-    const books = createBooks(mapRows(tables, (row) => ({ ...row, seq: head.seq })));
-    await writeGeneration(disk, generation, books, head, partOf(onProgress, picturesShare, 1));
-    state = { ...head, generation, books, journalLength: 0, journalEndsOpen: false };
+    const history = new History(
+      disk,
+      env,
+      mapRows(tables, (row) => ({ ...row, seq: head.seq })),
+    );
+    await writeGeneration({ disk, env }, generation, history, head, partOf(onProgress, picturesShare, 1));
+    state = { ...head, generation, history, journalLength: 0, journalEndsOpen: false };
   }
 
-  async function replace(contents: Contents, onProgress?: OnProgress): Promise<void> {
+  async function replace(decide: (books: Books) => Contents, onProgress?: OnProgress): Promise<void> {
+    // The safety copy is compared with older ones, row by row. Books that can't be read whole can still be replaced.
+    await readNow().catch(() => undefined);
+    const contents = await withHistory(() => decide(state.history.books), readNow);
     const before = state;
     try {
       await copies.beforeRestore();
@@ -102,17 +148,35 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
       await copies.dropRepeats(before).catch(() => undefined);
     } finally {
       await copies.sweepPictures().catch(() => undefined);
+      settleIn();
     }
     announce();
   }
 
   async function foldIfDue(): Promise<void> {
-    if (state.journalLength >= FOLD_AT.whenIdle) state = await fold(disk, state);
+    if (state.journalLength >= FOLD_AT.whenIdle) state = await fold(disk, env, state);
   }
+
+  async function rest(): Promise<boolean> {
+    await disk.tidy?.().catch(() => undefined);
+    const hasLetGo = keepers === 0 && state.history.letGo();
+    if (hasLetGo) announce();
+    return hasLetGo;
+  }
+
+  async function checkHistory(): Promise<boolean> {
+    // From a place that moves with the commits, so that short sessions come to every shard too.
+    const [shard] = unchecked.splice(state.seq % Math.max(1, unchecked.length), 1);
+    const isDamaged = shard && state.history.shards.includes(shard) && !(await isIntact(disk, shard));
+    if (isDamaged) await repairing(state.history.recheck(shard.name));
+    return unchecked.length === 0;
+  }
+
+  settleIn();
 
   return {
     get books() {
-      return state.books;
+      return state.history.books;
     },
     get revision() {
       return revision;
@@ -128,12 +192,16 @@ export async function openStore(disk: Disk, env: StoreEnv): Promise<Store> {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    commit: (decide) => inTurn(() => commit(decide(state.books))),
-    replace: (decide, onProgress) => inTurn(() => replace(decide(state.books), onProgress)),
+    read: (ask) => keeping(() => withHistory(() => ask(state.history.books), fetch)),
+    keeping,
+    rest: () => inTurn(rest),
+    checkHistory: () => inTurn(checkHistory),
+    commit: (decide) => inTurn(() => commit(decide)),
+    replace: (decide, onProgress) => inTurn(() => replace(decide, onProgress)),
     foldIfDue: () => inTurn(foldIfDue),
     freeBytes: () => disk.freeBytes(),
     safetyCopies: () => inTurn(copies.list),
     readSafetyCopy: (id) => inTurn(() => copies.read(id).catch(refuseOpening)),
-    deleteSafetyCopy: (id) => inTurn(() => copies.remove(id)),
+    deleteSafetyCopy: (id) => inTurn(() => repairing(copies.remove(id))),
   };
 }

@@ -29,6 +29,7 @@ interface Terms {
 /** Fills the inbox with the peer's changes since the checkpoint, and then with whatever else the digests point to. */
 async function gather(channel: Channel, { store }: Station, inbox: Inbox, checkpoint: Checkpoint | undefined) {
   const { books } = store;
+  const read = <Answer>(ask: () => Answer): Promise<Answer> => channel.during(store.read(ask));
 
   /** Says whether the peer sent any news. */
   async function swapRows(outgoing: Entry[]): Promise<boolean> {
@@ -37,7 +38,7 @@ async function gather(channel: Channel, { store }: Station, inbox: Inbox, checkp
       const end = start + ROWS_PER_MESSAGE;
       const isLast = end >= outgoing.length;
       const theirs = await channel.swap(rowsSchema, { rows: pack(outgoing.slice(start, end)), isLast });
-      if (receiveRows(inbox, books, theirs.rows)) hasNews = true;
+      if (await read(() => receiveRows(inbox, books, theirs.rows))) hasNews = true;
       if (isLast && theirs.isLast) return hasNews;
     }
   }
@@ -45,8 +46,14 @@ async function gather(channel: Channel, { store }: Station, inbox: Inbox, checkp
   const changeLog = changeLogFrom(books, checkpoint?.sent ?? store.seq);
   await channel.during(inSlices(() => books.prepare(changeLog) && books.prepare(digestView)));
   // Taken at one moment with the changes, so that a save made meanwhile is not mistaken for a difference.
-  const [sent, digest] = [store.seq, { ...books.view(digestView) }];
-  if (checkpoint) await swapRows(rowsAfter(books, checkpoint.sent, checkpoint.merged));
+  const { sent, digest, changes } = await read(() => ({
+    sent: store.seq,
+    digest: books.view(digestView),
+    changes: checkpoint && rowsAfter(books, checkpoint.sent, checkpoint.merged),
+  }));
+  if (changes) await swapRows(changes);
+  // An inbox from a sync that was cut may hold rows of history that has since left memory.
+  for (const table of SYNCED_TABLES) await read(() => inbox.rows.all(table).forEach(({ id }) => books.get(table, id)));
 
   const own = { sums: await channel.during(digestWith(digest, inbox, books)), futileGap: checkpoint?.futileGap };
   const theirs = await channel.swap(digestSchema, own);
@@ -54,9 +61,11 @@ async function gather(channel: Channel, { store }: Station, inbox: Inbox, checkp
   if (gap === 0) return { sent };
   if (gap === own.futileGap && gap === theirs.futileGap) return { sent, futileGap: gap };
 
+  const tables = SYNCED_TABLES.filter((table) => gapIn(table, own.sums, theirs.sums) > 0);
+  await read(() => books.need({ tables }));
   const differing = await rowsThatDiffer(channel, inbox, books, { own: own.sums, theirs: theirs.sums });
   // Those may hold part of a save made meanwhile, so all of it goes too.
-  const hasHelped = await swapRows(differing.concat(rowsAfter(books, sent)));
+  const hasHelped = await swapRows(differing.concat(await read(() => rowsAfter(books, sent))));
   return { sent, futileGap: hasHelped ? undefined : gap };
 }
 
@@ -82,7 +91,7 @@ export async function exchange(channel: Channel, station: Station, terms: Terms)
   const inbox = kept?.epochs === between ? kept : createInbox(between);
   inboxes.set(peerId, inbox);
 
-  const { sent, futileGap } = await gather(channel, station, inbox, checkpoint);
+  const { sent, futileGap } = await store.keeping(() => gather(channel, station, inbox, checkpoint));
   await swapPictures(channel, store.pictures, pictureNames(inbox.rows));
   const { received, setAside, merged, epoch, reached } = await merge(station, inbox, epochs.own);
   inboxes.delete(peerId);

@@ -1,7 +1,7 @@
 import { createBooks, type Books, type WritableBooks } from '@/lib/domain/books/books';
 import { SYNCED_TABLES, contentOf, type Row, type TableName } from '@/lib/domain/records/tables';
 import { supersedes } from '@/lib/domain/sync/precedence';
-import { UNKNOWN_TABLE, type Damage } from '@/lib/storage/damage';
+import { UNKNOWN_TABLE, isTableName, type Damage } from '@/lib/storage/damage';
 import { checkRow, rawText } from '@/lib/storage/salvage';
 import type { Packed } from './messages';
 import { unpack } from './packing';
@@ -25,7 +25,10 @@ export function isNews(books: Books, table: TableName, row: Row): boolean {
 /** Says whether any of the rows was news. */
 export function receiveRows({ rows, damage }: Inbox, books: Books, packed: Packed): boolean {
   const put: Record<string, Row[]> = {};
-  for (const [name, candidate] of unpack(packed)) {
+  const arrived = [...unpack(packed)];
+  // Any history that they need is asked for first, so that nothing is noted twice when this runs again.
+  for (const [name, { id }] of arrived) if (isTableName(name)) books.get(name, String(id));
+  for (const [name, candidate] of arrived) {
     const table = SYNCED_TABLES.find((each) => each === name);
     if (!table) {
       damage.push({ table: UNKNOWN_TABLE, raw: rawText(candidate), reason: 'unknown', detail: name });

@@ -2,7 +2,7 @@
  * expo-file-system 57 in memory, after its Swift and Kotlin source. Where the two differ it takes the stricter:
  * writes are not atomic, a write needs its folder, `text()` rejects bytes that are not UTF-8, a move with
  * `overwrite` deletes first, a folder is deleted one entry at a time, a path with a square bracket is refused, and one
- * call can't read or write more than Android's heap holds. Tests steer it through `device`.
+ * call can't read or write more than Android's heap holds. Nothing is flushed. Tests steer it through `device`.
  */
 const { Buffer, isUtf8 } = require('node:buffer');
 const { createHash } = require('node:crypto');
@@ -16,6 +16,8 @@ const device = {
   reset(entries = ['/', '/document', '/cache', '/picked'].map((path) => [path, FOLDER])) {
     Object.assign(device, {
       entries: new Map(entries),
+      /** What has reached the chip. */
+      flushed: new Map(entries),
       freeBytes: 1e12,
       /** While this holds an error, every write throws it. */
       failure: undefined,
@@ -39,6 +41,22 @@ const device = {
     Object.assign(device, { steps: 0, fault: { step, keep, fatal } });
   },
   restart: () => device.reset(device.entries),
+  /** Minutes pass: the system writes its caches out, and the app empties its log of the latest changes. */
+  settle() {
+    device.entries.delete('/sqlite');
+    device.flushed = new Map(device.entries);
+  },
+  /** Restarts with each entry as it was last flushed, or else as `survivor(flushed, written, path)` says. */
+  cutPower(survivor) {
+    const entries = new Map(device.flushed);
+    for (const path of [...new Set([...entries.keys(), ...device.entries.keys()])].sort()) {
+      const [flushed, written] = [entries.get(path), device.entries.get(path)];
+      const kept = flushed === written || path === '/sqlite' ? flushed : survivor(flushed, written, path);
+      if (kept && entries.get(posix.dirname(path)) === FOLDER) entries.set(path, kept);
+      else entries.delete(path);
+    }
+    device.reset(entries);
+  },
   put: (path, content) => void device.entries.set(path, Buffer.from(content)),
   text: (path) => device.entries.get(path).toString(),
   files: (folder) => below(folder).filter(isFile),
@@ -242,4 +260,4 @@ const Paths = {
 
 device.reset();
 
-module.exports = { File, FileMode: { ReadOnly: 'r' }, Directory, Paths, device };
+module.exports = { File, FileMode: { ReadOnly: 'r' }, Directory, Paths, device, step };

@@ -2,30 +2,48 @@ const { createBooks } = require('@/lib/domain/books/books');
 const { readBackup } = require('@/lib/storage/backup-read');
 const { FOLD_AT } = require('@/lib/storage/recover');
 const { device } = require('../fakes/expo-file-system');
+const formatOne = require('../fixtures/format-1-store.json');
 const { open, commitAll, foldedStore, edit } = require('./on-device');
-const {
-  PICTURE,
-  asFile,
-  checkIn,
-  env,
-  fingerprint,
-  guest,
-  idsOf,
-  longNote,
-  onboarding,
-  property,
-} = require('./sample');
+const sample = require('./sample');
+
+const { PICTURE, asFile, checkIn, env, guest, idsOf, longNote, onboarding, pastStay, payment, property } = sample;
 
 jest.mock('expo-file-system', () => require('../fakes/expo-file-system'));
+// Each fold is tried hundreds of times, so a short journal has to bring one on.
+Object.assign(FOLD_AT, { whenIdle: 4000, onOpening: 8000 });
 beforeEach(() => device.reset());
 
 const TEARS = { nothing: () => 0, half: (n) => n >> 1, 'all but a byte': (n) => n - 1, everything: (n) => n };
 
+/** What a power cut leaves of a file that was written and not flushed. Bytes that were flushed, and only added to, stay. */
+function torn(keep) {
+  return (flushed, written) => {
+    if (!Buffer.isBuffer(written)) return written ?? flushed;
+    const safe = flushed && written.subarray(0, flushed.length).equals(flushed) ? flushed.length : 0;
+    return Buffer.concat([written.subarray(0, safe), keep(written.subarray(safe))]);
+  };
+}
+const POWER_CUTS = {
+  'loses every change': (flushed) => flushed,
+  'cuts files short': torn((bytes) => bytes.subarray(0, bytes.length >> 1)),
+  'zeroes some files and loses others': (flushed, written, path) =>
+    path.length % 3 === 0
+      ? flushed
+      : path.length % 3 === 1
+        ? written
+        : torn((bytes) => Buffer.alloc(bytes.length))(flushed, written),
+};
+
 const backupText = JSON.stringify({
-  version: 1,
-  tables: { property: [property], guests: [guest('restored', { docImageUri: 'scan' })] },
+  version: 2,
+  tables: {
+    ...pastStay('restored').put,
+    property: [property],
+    guests: [guest('restored', { docImageUri: 'scan' })],
+  },
   pictures: [{ name: 'scan', data: PICTURE }],
 });
+const fingerprint = (store) => store.read(sample.fingerprint);
 const commit = (changes) => async (app) => app.store.commit(() => changes);
 const reopen = async (app) => void (app.store = await open());
 const restore = (read) => async (app) => {
@@ -33,18 +51,21 @@ const restore = (read) => async (app) => {
   await app.store.replace(() => contents);
 };
 
-/** A fresh install, commits, a fold on opening, a restore, the way back from it, and a fold in the background. */
-const ACTIONS = [
+/**
+ * A fresh install, commits, a fold on opening that files history, a late entry in that history, a restore, the way back
+ * from it, and a fold in the background.
+ */
+const LIFE = [
   reopen,
   commit(onboarding),
-  commit(checkIn('a')),
+  commit(pastStay('old')),
   commit(longNote('filler')),
   reopen,
-  commit({ put: { ...checkIn('b').put, guests: [guest('filler')] } }),
+  commit({ put: { payments: [payment('late', 'stay-old')], guests: [guest('filler')] } }),
   restore(() => readBackup(asFile(backupText), env)),
   commit(checkIn('c')),
   restore(async (store) => store.readSafetyCopy((await store.safetyCopies())[0].id)),
-  commit(longNote('filler', FOLD_AT.whenIdle)),
+  commit({ put: { ...pastStay('older').put, ...longNote('filler', FOLD_AT.whenIdle).put } }),
   (app) => app.store.foldIfDue(),
   commit(checkIn('d')),
 ];
@@ -52,55 +73,89 @@ const ACTIONS = [
 /** For each action: the disk it starts from, its file operations, and the books before and after it. */
 const stages = [];
 
-beforeAll(async () => {
-  const app = {};
-  device.reset();
-  for (const action of ACTIONS) {
-    const stage = { action, entries: [...device.entries], before: fingerprint(app.store?.books ?? createBooks()) };
+async function start({ action, entries, flushed }) {
+  device.reset(entries);
+  const app = { store: action === reopen ? undefined : await open() };
+  device.flushed = new Map(flushed);
+  return app;
+}
+
+async function record(actions, empty) {
+  for (const [index, action] of actions.entries()) {
+    // Some actions come minutes after the one before, and some while its changes are still unflushed.
+    if (index % 3 === 2) device.settle();
+    const stage = { action, entries: [...device.entries], flushed: [...device.flushed] };
+    const app = await start(stage);
     device.steps = 0;
     await action(app);
-    stages.push({ ...stage, steps: device.steps, after: fingerprint(app.store.books) });
+    const [steps, after] = [device.steps, await fingerprint(app.store)];
+    stages.push({ ...stage, steps, after, before: index === 0 ? (empty ?? after) : stages.at(-1).after });
   }
+}
+
+beforeAll(async () => {
+  device.reset();
+  await record(LIFE, sample.fingerprint(createBooks()));
+  expect(device.files('/document/history').length).toBeGreaterThan(0);
+
+  device.reset();
+  const { File } = require('expo-file-system');
+  for (const [path, text] of Object.entries(formatOne)) {
+    new File('/document', path).create({ intermediates: true });
+    device.put(`/document/${path}`, text);
+  }
+  device.settle();
+  await record([reopen, commit(checkIn('upgraded'))]);
 });
 
-/** Runs each action once for every file operation in it, with that one failing. */
+/** Runs each action once for every file operation in it, with that one failing, and once more to its end. */
 async function atEveryStep(fault, check) {
-  expect(stages.reduce((sum, { steps }) => sum + steps, 0)).toBeGreaterThan(150);
-  for (const { action, entries, steps, before, after } of stages) {
-    for (let step = 0; step < steps; step++) {
-      device.reset(entries);
-      const app = { store: action === reopen ? undefined : await open() };
+  expect(stages.reduce((sum, { steps }) => sum + steps, 0)).toBeGreaterThan(400);
+  for (const stage of stages) {
+    for (let step = 0; step <= stage.steps; step++) {
+      const app = await start(stage);
       device.failAt(step, fault);
-      const confirmed = await action(app).then(
+      const confirmed = await stage.action(app).then(
         () => true,
         () => false,
       );
-      await check({ step, confirmed, before, after });
+      await check({ ...stage, step, confirmed });
     }
   }
 }
 
-test.each(Object.keys(TEARS))('killed at every file operation with %s written, and again in recovery', (tear) =>
-  atEveryStep({ keep: TEARS[tear] }, async ({ step, confirmed, before, after }) => {
-    device.restart();
-    device.failAt((step * 7) % 43, { keep: TEARS[tear] });
-    await open().catch(() => undefined);
-    device.restart();
+/** Is interrupted again while recovering, and then has to hold all that was confirmed and to go on working. */
+async function expectRecovery(interrupt, { step, confirmed, before, after }) {
+  interrupt();
+  device.failAt((step * 7) % 43, { keep: TEARS.half });
+  await open().catch(() => undefined);
+  interrupt();
 
-    const store = await open();
-    expect(confirmed ? [after] : [before, after]).toContain(fingerprint(store.books));
-    if (store.books.get('guests', 'restored')) {
-      expect(await store.pictures.read('scan')).toBe(PICTURE);
-      expect(await store.safetyCopies()).toHaveLength(1);
-    }
-    await commitAll(store, checkIn('after'));
-    expect(fingerprint((await open()).books)).toBe(fingerprint(store.books));
+  const store = await open();
+  expect(confirmed ? [after] : [before, after]).toContain(await fingerprint(store));
+  const isRestored = store.books.get('guests', 'restored') !== undefined;
+  if (isRestored) expect(await store.safetyCopies()).toHaveLength(1);
+  await commitAll(store, checkIn('after'));
+  interrupt();
+  expect(await fingerprint(await open())).toBe(await fingerprint(store));
+  return isRestored && store;
+}
+
+test.each(['nothing', 'all but a byte'])('killed at every file operation with %s written', (tear) =>
+  atEveryStep({ keep: TEARS[tear] }, async (outcome) => {
+    const restored = await expectRecovery(device.restart, outcome);
+    if (restored) expect(await restored.pictures.read('scan')).toBe(PICTURE);
   }),
+);
+
+test.each(Object.keys(POWER_CUTS))('a power cut that %s, at every file operation, takes nothing confirmed', (cut) =>
+  atEveryStep({ keep: TEARS.half }, (outcome) => expectRecovery(() => device.cutPower(POWER_CUTS[cut]), outcome)),
 );
 
 test.each(['half', 'everything'])('an error at any file operation, with %s written, is reported truly', (tear) =>
   atEveryStep({ keep: TEARS[tear], fatal: false }, async ({ confirmed, before, after }) => {
-    expect(fingerprint((await open()).books)).toBe(confirmed ? after : before);
+    device.restart();
+    expect(await fingerprint(await open())).toBe(confirmed ? after : before);
   }),
 );
 

@@ -1,5 +1,6 @@
 const fc = require('fast-check');
 const { createBooks } = require('@/lib/domain/books/books');
+const { readAccount } = require('@/lib/domain/folio/account');
 const { Refusal } = require('@/lib/domain/refusals/refusal');
 const { readBackup } = require('@/lib/storage/backup-read');
 const { device } = require('../fakes/expo-file-system');
@@ -32,29 +33,50 @@ beforeAll(async () => {
   // After a restore there is no earlier generation to mend a table from.
   await store.replace(() => ({ tables, pictures: new Map() }));
   await commitAll(store, checkIn('c'), checkIn('d'));
+  device.settle();
   sound = [...device.entries];
   records = recordsOf(store.books);
   backup = Buffer.from(await backupText(store));
 });
 
-test.each(['property.json', 'guests.json', 'payments.json', 'voids.json', 'manifest.json', 'journal.jsonl'])(
-  'damage to %s never stops the store or changes a record unreported',
-  (name) =>
-    fc.assert(
-      fc.asyncProperty(mutation, async (change) => {
-        device.reset(sound);
-        const bytes = device.entries.get(newest(name));
-        // A journal that has lost its very end is one whose last write never finished.
-        fc.pre(name !== 'journal.jsonl' || (change.place % bytes.length) + change.removed < bytes.length);
-        device.put(newest(name), mutate(bytes, change));
-        const store = await open();
-        expect(recordsOf(store.books).property).toEqual(records.property);
-        if (store.books.count('quarantine') === 0) expect(recordsOf(store.books)).toEqual(records);
-        await commitAll(store, checkIn('after'));
-        expect(recordsOf((await open()).books)).toEqual(recordsOf(store.books));
-      }),
-      { ...RUNS, numRuns: name === 'journal.jsonl' ? 400 : 100 },
-    ),
+test.each([
+  'property.json',
+  'guests.json',
+  'payments.json',
+  'voids.json',
+  'manifest.json',
+  'checks.json',
+  'journal.jsonl',
+])('damage to %s never stops the store, changes a record, loses an untouched one or leaves a folio unmarked', (name) =>
+  fc.assert(
+    fc.asyncProperty(mutation, async (change) => {
+      device.reset(sound);
+      const bytes = device.entries.get(newest(name));
+      // A journal that has lost its very end is one whose last write never finished.
+      fc.pre(name !== 'journal.jsonl' || (change.place % bytes.length) + change.removed < bytes.length);
+      device.put(newest(name), mutate(bytes, change));
+      const store = await open();
+      expect(recordsOf(store.books).property).toEqual(records.property);
+      const read = recordsOf(store.books);
+      const from = change.place % bytes.length;
+      for (const [table, rows] of Object.entries(records).filter(([each]) => each !== 'quarantine')) {
+        expect(rows).toEqual(expect.arrayContaining(read[table]));
+        for (const lost of rows.filter(({ id }) => !store.books.get(table, id))) {
+          // From the line break or tab before the row to the one after it.
+          const at = bytes.indexOf(`{"id":"${lost.id}"`);
+          const parting = name === 'journal.jsonl' ? '\t' : '\n';
+          const [start, end] = [bytes.lastIndexOf(parting, at), bytes.indexOf(parting, at)];
+          expect([lost.id, at >= 0 && from <= end && from + change.removed >= start]).toEqual([lost.id, true]);
+          expect(read.quarantine).not.toEqual([]);
+          const folioId = table === 'stays' ? lost.id : lost.stayId;
+          if (folioId) expect(readAccount(store.books, folioId, env.now().toISOString()).incomplete).toBe(true);
+        }
+      }
+      await commitAll(store, checkIn('after'));
+      expect(recordsOf((await open()).books)).toEqual(recordsOf(store.books));
+    }),
+    { ...RUNS, numRuns: name === 'journal.jsonl' ? 400 : 100 },
+  ),
 );
 
 const sliceBytes = fc.oneof(fc.integer({ min: 2, max: 300 }), fc.constant(Infinity));

@@ -14,7 +14,9 @@ async function commitAll(store, ...changes) {
 /** Stays a and b are in the table files, and stays c and d in the journal. */
 async function foldedStore() {
   await commitAll(await open(), onboarding, checkIn('a'), checkIn('b'), longNote('filler'));
-  return commitAll(await open(), checkIn('c'), checkIn('d'));
+  const store = await commitAll(await open(), checkIn('c'), checkIn('d'));
+  device.settle();
+  return store;
 }
 
 /** The path of a file in the newest generation. */
@@ -24,8 +26,10 @@ function newest(name) {
   return paths.sort((a, b) => numberOf(b) - numberOf(a))[0];
 }
 
+/** `name` is that of a file in the newest generation, or a whole path. */
 function edit(name, change) {
-  const path = newest(name);
+  device.settle();
+  const path = name.startsWith('/') ? name : newest(name);
   const changed = change(device.text(path));
   if (changed === device.text(path)) throw new Error(`The edit left ${name} as it was`);
   device.put(path, changed);

@@ -7,7 +7,7 @@ const AT = '2027-03-01T09:00:00.000Z';
 const PICTURE = 'data:image/png;base64,iVBORw0KGgo=';
 
 let ids = 0;
-const env = { now: () => new Date('2027-03-02T10:00:00.000Z'), newId: () => `id-${++ids}` };
+const env = { now: () => new Date('2027-03-02T10:00:00.000Z'), newId: () => `id-${++ids}`, shardRows: 3 };
 
 const property = { id: 'inn', name: 'Nhà nghỉ Sông Hàn', currency: 'VND', currencyDigits: 0, timeZone: 'Asia/Bangkok' };
 const room = { id: 'room', name: '1', capacity: 2, rateNight: 350000 };
@@ -36,6 +36,20 @@ const checkIn = (name) => ({
     payments: [payment(`payment-${name}`, `stay-${name}`)],
   },
 });
+/** A stay that ended long ago and is settled, which the next fold files as history. */
+function pastStay(name) {
+  const [arrival, departure] = ['2027-01-01T09:00:00.000Z', '2027-01-03T04:00:00.000Z'];
+  const { guests, stays, charges, payments } = checkIn(name).put;
+  const times = { plannedStart: arrival, plannedEnd: departure, actualIn: arrival, actualOut: departure };
+  return {
+    put: {
+      guests,
+      stays: [{ ...stays[0], ...times, firstNight: '2027-01-01', status: 'checked_out' }],
+      charges: [{ ...charges[0], kind: 'room', date: arrival }],
+      payments: [{ ...payments[0], amount: 700000, at: arrival }],
+    },
+  };
+}
 const onboarding = { put: { property: [property], rooms: [room] } };
 
 /** Makes the journal long enough that the next opening folds it. */
@@ -47,9 +61,14 @@ function recordsOf(books) {
   return Object.fromEntries(TABLE_NAMES.map((table) => [table, books.all(table).map(plain)]));
 }
 
+/** Of every record, history included, in whatever order. */
 const fingerprint = (books) =>
   createHash('md5')
-    .update(JSON.stringify(recordsOf(books)))
+    .update(
+      Object.values(recordsOf(books))
+        .flatMap((rows) => rows.map((row) => JSON.stringify(row)).sort())
+        .join(),
+    )
     .digest('hex');
 const idsOf = (books, table) => books.all(table).map((row) => row.id);
 
@@ -75,6 +94,7 @@ module.exports = {
   guest,
   payment,
   checkIn,
+  pastStay,
   onboarding,
   longNote,
   recordsOf,

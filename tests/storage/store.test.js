@@ -29,11 +29,11 @@ test('a fold in the background empties a long journal, leaves a short one, and k
   expect(idsOf((await open()).books, 'payments')).toEqual(expect.arrayContaining(['payment-a', 'meanwhile']));
 });
 
-test('a commit is one write, however long the journal is, and an empty one is none', async () => {
+test('a commit is one flush and one write, however long the journal is, and an empty one is none', async () => {
   const store = await commitAll(await open(), onboarding, longNote('filler'));
   device.steps = 0;
   await commitAll(store, { put: { payments: [] } }, checkIn('a'));
-  expect([device.steps, store.revision]).toEqual([1, 3]);
+  expect([device.steps, store.revision]).toEqual([2, 3]);
 });
 
 test('each commit decides on the books that the one before left', async () => {
@@ -70,7 +70,7 @@ test('the books open on a full disk although a fold is due', async () => {
 test('failed writes of any length never come back, and are not taken for damage', async () => {
   const store = await commitAll(await open(), onboarding);
   for (const keep of [(n) => n - 1, () => 1, (n) => n - 2, () => 2, (n) => n >> 1, () => 1, () => 0, (n) => n - 1]) {
-    device.failAt(0, { keep, fatal: false });
+    device.failAt(1, { keep, fatal: false });
     await expect(store.commit(() => checkIn('lost'))).rejects.toMatchObject({ key: 'data.write.failed' });
     expect(recordsOf((await open()).books)).toEqual(recordsOf(store.books));
   }

@@ -75,7 +75,11 @@ class Hotel {
 
   /** Opens the store from the disk, as a restart does. */
   async reopen() {
-    this.store = await openStore(this.disk, { now: () => new Date(this.now), newId: this.newId });
+    this.store = await openStore(this.disk, {
+      now: () => new Date(this.now),
+      newId: this.newId,
+      shardRows: this.shardRows,
+    });
   }
 
   /** Performs any action, as one commit. */

@@ -1,0 +1,88 @@
+import type { Disk } from '@/lib/device/disk-types';
+import { newestRecord } from '@/lib/domain/books/backup-due';
+import { createBooks, type TotalsView } from '@/lib/domain/books/books';
+import type { Life } from '@/lib/domain/books/derived-index';
+import { keysOf } from '@/lib/domain/books/keys';
+import type { Totals } from '@/lib/domain/books/shelf';
+import { methodCounts } from '@/lib/domain/folio/payment-rules';
+import { usedNumbers } from '@/lib/domain/invoices/numbers';
+import { TABLE_NAMES, type Row, type Tables } from '@/lib/domain/records/tables';
+import { digestView } from '@/lib/domain/sync/digest';
+import { UNKNOWN_TABLE, type Damage } from '../damage';
+import type { Written } from '../manifest';
+import { FORMAT } from '../migrations/formats';
+import { checksIn } from '../row-checks';
+import { readTableFile, tablePath, writeFolder, writeTableFiles } from '../table-file';
+import { filterOf } from './key-filter';
+import type { Planned } from './plan';
+
+export const HISTORY = 'history';
+
+const folderOf = (name: string): string => `${HISTORY}/${name}`;
+
+/** What is known of a folder of settled records without reading it. The folder never changes. */
+export interface Shard extends Life {
+  name: string;
+  tables: Written;
+  /** A filter of its rows' keys. */
+  keys: string;
+  /** The last commit that wrote any of its rows. */
+  seq: number;
+  totals: Record<string, Totals | undefined>;
+}
+
+export interface Filed {
+  shard: Shard;
+  tables: Tables;
+}
+
+export async function writeShard(disk: Disk, name: string, { tables, ...life }: Planned): Promise<Filed> {
+  const books = createBooks(tables);
+  const filled = TABLE_NAMES.filter((table) => tables[table]);
+  const rows = filled.flatMap((table): Row[] => books.all(table));
+  const views: TotalsView[] = [methodCounts, usedNumbers, newestRecord, digestView];
+  const shard: Shard = {
+    name,
+    ...life,
+    tables: await writeFolder(disk, folderOf(name), (folder) => writeTableFiles(disk, folder, books, filled)),
+    keys: filterOf(new Set(rows.flatMap(keysOf))),
+    seq: rows.reduce((last, { seq = 0 }) => Math.max(last, seq), 0),
+    totals: Object.fromEntries(views.map((view) => [view.name, books.view(view)])),
+  };
+  return { shard, tables };
+}
+
+interface ShardRead {
+  tables: Tables;
+  damage: Damage[];
+  /** Every file is as it was written. */
+  trusted: boolean;
+}
+
+/** Without `written`, as when its summary is lost, the folder says what it should hold. */
+export async function readShard(disk: Disk, name: string, written: Written | undefined): Promise<ShardRead> {
+  const folder = folderOf(name);
+  const checks = checksIn(disk, folder);
+  const listed = written ?? (await checks());
+  const files = listed ? [] : await disk.list(folder);
+  const present = TABLE_NAMES.filter((table) => listed?.[table] ?? files.includes(`${table}.json`));
+  const read = await Promise.all(
+    present.map((table) => readTableFile(disk, { folder, table, written: written?.[table], format: FORMAT, checks })),
+  );
+  return {
+    tables: Object.fromEntries(present.map((table, index) => [table, read[index]?.rows])),
+    damage:
+      present.length > 0
+        ? read.flatMap(({ damage }) => damage)
+        : [{ table: UNKNOWN_TABLE, raw: '', reason: 'missing' }],
+    trusted: read.every(({ trusted }) => trusted),
+  };
+}
+
+/** Compares its files with their digests, and parses none. */
+export async function isIntact(disk: Disk, { name, tables }: Shard): Promise<boolean> {
+  for (const table of TABLE_NAMES.filter((each) => tables[each])) {
+    if ((await disk.digest(tablePath(folderOf(name), table))) !== tables[table]?.digest) return false;
+  }
+  return true;
+}
