@@ -4,6 +4,7 @@ import { TextField } from '@/components/forms/TextField';
 import type { Binding } from '@/components/forms/use-action-form';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { WhenRead } from '@/components/ui/Reading';
 import type { Guest } from '@/lib/domain/records/lodging';
 import { useGuestBalance, useRequiredGuestFields, useWrittenOff } from '@/lib/hooks/use-guests';
 import { useWords } from '@/lib/hooks/use-property';
@@ -51,7 +52,9 @@ export function GuestFinder({ guest, onChoose, bind, lacking = [], scan }: Guest
   if (guest) {
     return (
       <>
-        <ChosenGuest guest={guest} onChoose={onChoose} />
+        <WhenRead>
+          <ChosenGuest guest={guest} onChoose={onChoose} />
+        </WhenRead>
         {(lacking.length > 0 || !!scan?.value) && scanner}
         <GuestFields bind={bind} only={lacking} />
       </>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { WhenRead } from '@/components/ui/Reading';
 import { Text } from '@/components/ui/Text';
 import type { Guest } from '@/lib/domain/records/lodging';
 import { useGuestSearch } from '@/lib/hooks/use-guests';
@@ -13,8 +14,7 @@ interface GuestMatchesProps {
   onChoose(guest: Guest): void;
 }
 
-/** The best few of the guests that a search finds, and how many more there are. */
-export function GuestMatches({ query, exceptId, onChoose }: GuestMatchesProps): ReactElement {
+function Found({ query, exceptId, onChoose }: GuestMatchesProps): ReactElement {
   const { t } = useWords();
   const found = useGuestSearch(query).filter(({ id }) => id !== exceptId);
   return (
@@ -28,5 +28,14 @@ export function GuestMatches({ query, exceptId, onChoose }: GuestMatchesProps): 
         </Text>
       )}
     </>
+  );
+}
+
+/** The best few of the guests that a search finds, and how many more there are. Typing goes on while past guests are read. */
+export function GuestMatches(props: GuestMatchesProps): ReactElement {
+  return (
+    <WhenRead>
+      <Found {...props} />
+    </WhenRead>
   );
 }

@@ -64,7 +64,7 @@ export function useGuestChoice(): (
 ) => Promise<GuestChoice> {
   const guestsLike = useGuestsLike();
   return async (typed, chosen, onChoose) => {
-    const known = chosen ? [] : guestsLike(typed);
+    const known = chosen ? [] : await guestsLike(typed);
     const guest = known.length > 0 ? await askIfSame(typed.fullName, known) : chosen;
     if (guest && !chosen) onChoose?.(guest);
     return guest ? { ...typed, id: guest.id } : typed;

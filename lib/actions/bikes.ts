@@ -4,7 +4,7 @@ import { amountOf, claimKey } from '@/lib/domain/folio/claims';
 import { checkAboveZero, checkLineSize } from '@/lib/domain/folio/payment-rules';
 import { readRental } from '@/lib/domain/folio/rentals';
 import { keptGuestId } from '@/lib/domain/books/guests';
-import { currentTax } from '@/lib/domain/books/property';
+import { taxToBill } from '@/lib/domain/books/property';
 import type { Bike, BikeRental } from '@/lib/domain/records/bikes';
 import type { PaymentMethod } from '@/lib/domain/records/ledger';
 import { Refusal } from '@/lib/domain/refusals/refusal';
@@ -135,7 +135,7 @@ export function returnBike(desk: Desk, { rentalId, end, description, security = 
   const folioId = stayOfGuest(desk, rental.guestId, rental.stayId) ?? rentalId;
   const days = rentalDays({ start: rental.start, end });
   const charge = postCharge(desk, newGroup(desk), folioId, {
-    ...{ kind: 'bike', description, qty: days, unitPrice: rental.dailyRate, ...currentTax(desk.books) },
+    ...{ kind: 'bike', description, qty: days, unitPrice: rental.dailyRate, ...taxToBill(desk.books) },
     ...{ returnedAt: end, claim: { key: claimKey('return', rentalId) } },
   });
   const release = newGroup(desk);

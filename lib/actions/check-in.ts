@@ -1,5 +1,5 @@
 import { readGuest } from '@/lib/domain/books/guests';
-import { currentTax, propertyOf } from '@/lib/domain/books/property';
+import { taxToBill, propertyOf } from '@/lib/domain/books/property';
 import type { Guest } from '@/lib/domain/records/lodging';
 import type { Stay, StayPeriod, StayStatus } from '@/lib/domain/records/stays';
 import { wrongStatus } from '@/lib/domain/stays/occupancy';
@@ -61,7 +61,7 @@ export function checkIn(
     kind: 'status',
     status: 'checked_in',
     realAt: arrivedAt,
-    tax: currentTax(desk.books),
+    tax: taxToBill(desk.books),
   });
   checkRoomUsable(desk, needStay(desk, stayId));
   return { account: desk.account(stayId) };

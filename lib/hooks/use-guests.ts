@@ -25,9 +25,9 @@ export const useRequiredGuestFields = (): DeclarationField[] => useBooks(require
 
 export const useWrittenOff = (id: string): number => useBooks(writtenOffFor, id, useStartOfToday());
 
-export function useGuestsLike(): (typed: Parameters<typeof guestsLike>[1]) => Guest[] {
+export function useGuestsLike(): (typed: Parameters<typeof guestsLike>[1]) => Promise<Guest[]> {
   const store = useStore();
-  return (typed) => guestsLike(store.books, typed);
+  return (typed) => store.read((books) => guestsLike(books, typed));
 }
 
 export function useMergeGuests(): (kept: Guest, other: Guest) => Promise<void> {

@@ -51,7 +51,7 @@ export function usePrintInvoice(): (invoice: Invoice, how: 'share' | 'save') => 
     try {
       await rememberPrinted(store.books, invoice);
       const logo = await readLogo(store, snapshot.business.logoUri);
-      const document = invoiceDocument(t, textOf({ ...invoice, snapshot }), logo);
+      const document = invoiceDocument(t, await store.read(() => textOf({ ...invoice, snapshot })), logo);
       return await (how === 'save' ? savePdf(document) : sharePdf(document).then(() => false));
     } catch (error) {
       const said = error instanceof Error ? error.message : String(error);

@@ -30,7 +30,7 @@ export function useShareReceipt(): (payment: Payment) => Promise<void> {
   return async (payment) => {
     const business = propertyOf(store.books);
     const logo = await readLogo(store, business.logoUri);
-    const parts = readReceipt(store.books, payment, currentInstant());
+    const parts = await store.read((books) => readReceipt(books, payment, currentInstant()));
     await sharePdf(receiptDocument(words, { business, logo, payment, parts }));
   };
 }
@@ -39,8 +39,11 @@ export function useShareStatement(): (guest: Guest) => Promise<void> {
   const store = useStore();
   const words = useWords();
   return async ({ id, fullName }) => {
-    const [{ books }, now] = [store, currentInstant()];
-    const figures = { accounts: guestAccounts(books, id, now), totals: guestBalance(books, id, now) };
-    await shareText(statementText(words, { business: propertyOf(books).name, guest: fullName, now, ...figures }));
+    const now = currentInstant();
+    const figures = await store.read((books) => ({
+      accounts: guestAccounts(books, id, now),
+      totals: guestBalance(books, id, now),
+    }));
+    await shareText(statementText(words, { business: propertyOf(store.books).name, guest: fullName, now, ...figures }));
   };
 }

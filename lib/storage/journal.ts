@@ -1,4 +1,4 @@
-import { TABLE_NAMES, type Changes, type Row, type TableName } from '@/lib/domain/records/tables';
+import { TABLE_NAMES, TABLE_SCHEMAS, type Changes, type Row, type TableName } from '@/lib/domain/records/tables';
 import { UNKNOWN_TABLE, isTableName, type Damage } from './damage';
 import { checksum, isObject, parseChecked, parseJson, withChecksum } from './json';
 import type { Schemas } from './migrations/formats';
@@ -80,6 +80,12 @@ function salvageCommit(line: string, damage: Damage[], schemas: Schemas): Change
     isTableName(table) && (changes.put[table]?.some((row) => row.id === id) ?? false);
   const lost = labels?.filter((label) => !isKept(label)) ?? [];
   const found = blame(pieces, lost);
+  // Without its labels, or run together with the next line, it may have lost rows of any folio.
+  const isOneCommit = new Set(line.match(/"seq":\d+(?=,)/g)).size <= 1;
+  const shouldHaveLabels = schemas === TABLE_SCHEMAS;
+  if (shouldHaveLabels && (!labels || !isOneCommit)) {
+    found.push({ table: UNKNOWN_TABLE, raw: '', reason: 'missing' });
+  }
   damage.push(...(found.length > 0 ? found : [{ table: UNKNOWN_TABLE, raw: line, reason: 'changed' as const }]));
   return changes;
 }

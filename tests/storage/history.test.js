@@ -39,6 +39,7 @@ async function fileHistory(hotel) {
   const { read } = hotel.disk;
   hotel.disk.read = (path) => (path.startsWith('history/') && reads.push(path), read(path));
   await hotel.reopen();
+  if (hotel.station) hotel.station.store = hotel.store;
   return reads;
 }
 
@@ -128,7 +129,7 @@ test.each([
   await find(hotel, stays[3]);
   await hotel.reopen();
   expect(hotel.books.all('quarantine')).toMatchObject([{ table: 'payments', error: 'changed', stayId: stays[3] }]);
-  expect(hotel.account(stays[3])).toMatchObject({ incomplete: true, folio: { balance: 10000 } });
+  expect(await accountOf(hotel, stays[3])).toMatchObject({ incomplete: true, folio: { balance: 10000 } });
   expect(await accountOf(hotel, stays[4])).toMatchObject({ incomplete: false, standing: 'settled' });
 });
 

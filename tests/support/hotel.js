@@ -89,7 +89,8 @@ class Hotel {
 
   /** Writes a row without any rule, for setting a scene. Gives its id. */
   async put(table, row) {
-    return (await this.do((desk) => desk.put(table, { id: this.newId(), ...row }))).id;
+    const id = this.newId();
+    return (await this.do((desk) => desk.put(table, { id, ...row }))).id;
   }
 
   /** Every row, by table. */

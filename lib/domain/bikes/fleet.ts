@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Books } from '../books/books';
 import { readGuest } from '../books/guests';
-import { groupIndex } from '../books/group-index';
+import { openIndex } from '../books/group-index';
 import { readRoom } from '../books/rooms';
 import { ledgers } from '../folio/ledger';
 import { readRental } from '../folio/rentals';
@@ -12,7 +12,7 @@ import { allActiveStays } from '../stays/history';
 import { naturalKey } from '../text/text';
 import { ascending, later, type Instant, type Period } from '../time/calendar';
 
-const rentalsByState = groupIndex('bikeRentals', (rental) => (rental.end ? undefined : 'open'));
+const rentalsByState = openIndex('bikeRentals', (rental) => (rental.end ? undefined : 'open'));
 
 /** Out or booked, oldest first. After a sync, two can name one bike. */
 export const openRentals = (books: Books): BikeRental[] =>

@@ -54,6 +54,6 @@ export const groupIndex = <Table extends TableName>(table: Table, keyOf: KeyOf<T
 export const keyIndex = <Table extends TableName>(table: Table, by: keyof typeof KEYS): GroupIndex<Table> =>
   indexBy(table, KEYS[by], (key) => ({ tables: [table], key }));
 
-/** For rows that are still open, which history never holds. */
+/** For rows that history never holds: those that are still open, and marks that are on no folio. */
 export const openIndex = <Table extends TableName>(table: Table, keyOf: KeyOf<Table>): GroupIndex<Table> =>
   indexBy(table, keyOf, () => ({ tables: [] }));

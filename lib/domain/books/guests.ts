@@ -1,7 +1,7 @@
 import type { Guest } from '../records/lodging';
 import { markId } from '../records/marks';
 import type { Books } from './books';
-import { groupIndex } from './group-index';
+import { openIndex } from './group-index';
 import { isMarked } from './marks';
 
 /**
@@ -17,7 +17,7 @@ export function keptGuestId(books: Books, id: string): string {
   return path.at(-1) ?? id;
 }
 
-const mergesInto = groupIndex('marks', (mark) => mark.intoId);
+const mergesInto = openIndex('marks', (mark) => mark.intoId);
 
 /** Every id that stands for this guest. */
 export function idsOfGuest(books: Books, id: string): string[] {

@@ -10,6 +10,7 @@ interface Keyed {
   claim?: { key: string };
   guestId?: string;
   companionIds?: string[];
+  intoId?: string;
   shiftId?: string;
   docImageUri?: string;
   snapshot?: { business: { logoUri?: string } };
@@ -37,4 +38,5 @@ export const keysOf = (row: Row): string[] => present(Object.values(KEYS).map((k
 export const tiesOf = ({ id, stayId, groupId, otherFolioId, claim }: Keyed): string[] =>
   present([id, stayId, groupId, otherFolioId, claim?.key]);
 
-export const guestsNamedBy = ({ guestId, companionIds = [] }: Keyed): string[] => present([guestId, ...companionIds]);
+export const guestsNamedBy = ({ guestId, intoId, companionIds = [] }: Keyed): string[] =>
+  present([guestId, intoId, ...companionIds]);

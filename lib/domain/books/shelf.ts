@@ -6,7 +6,7 @@ export interface Want {
   tables: readonly TableName[];
   /** One of a row's `KEYS`. */
   key?: string;
-  /** The rows of the stays and folios whose life touches it. */
+  /** The rows of the stays and folios whose life touches it, and the invoices and shifts dated in it. */
   period?: Period;
   /** The rows written after this commit. */
   afterSeq?: number;

@@ -1,5 +1,5 @@
 import type { Books } from '../books/books';
-import { groupIndex } from '../books/group-index';
+import { keyIndex } from '../books/group-index';
 import { isMarked } from '../books/marks';
 import { propertyOf } from '../books/property';
 import type { Expense } from '../records/expenses';
@@ -7,7 +7,7 @@ import { isManager } from '../staff/roles';
 import type { DayRange } from '../time/range';
 import { ascending, dayOf, firstOfMonth, shiftDay, shiftMonth } from '../time/calendar';
 
-export const expensesInMonth = groupIndex('expenses', ({ date }) => firstOfMonth(date));
+export const expensesInMonth = keyIndex('expenses', 'month');
 
 /** Oldest first, each dated with a day on the property's calendar, the deleted ones too. */
 export function expensesDated(books: Books, { first, last }: DayRange): Expense[] {

@@ -1,5 +1,5 @@
 import type { Books } from '../books/books';
-import { groupIndex } from '../books/group-index';
+import { keyIndex } from '../books/group-index';
 import { idsOfGuest } from '../books/guests';
 import { readAccount, type Account, type Standing } from '../folio/account';
 import { ledgerOf } from '../folio/ledger';
@@ -7,10 +7,10 @@ import { isSameDebtor, openAccountsOf } from '../folio/related';
 import { sumOf } from '../money/arithmetic';
 import { ascending, type Instant } from '../time/calendar';
 
-export const bookingsOf = groupIndex('stays', (stay) => stay.guestId);
-const namingsOf = groupIndex('stayChanges', (change) => (change.kind === 'guest' ? change.guestId : undefined));
-const rentalsOf = groupIndex('bikeRentals', (rental) => rental.guestId);
-const openingsOf = groupIndex('folios', (folio) => folio.guestId);
+export const bookingsOf = keyIndex('stays', 'guestId');
+const namingsOf = keyIndex('stayChanges', 'guestId');
+const rentalsOf = keyIndex('bikeRentals', 'guestId');
+const openingsOf = keyIndex('folios', 'guestId');
 
 /** Every folio that is or was the guest's to pay, newest first. */
 export function guestAccounts(books: Books, guestId: string, now: Instant): Account[] {

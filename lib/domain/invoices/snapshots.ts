@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Books } from '../books/books';
-import { groupIndex } from '../books/group-index';
+import { rowsAround } from '../books/around';
+import { keyIndex } from '../books/group-index';
 import { propertyOf } from '../books/property';
 import { readAccount } from '../folio/account';
 import type { Customer, Invoice, InvoiceLine, Snapshot } from '../records/invoices';
@@ -8,7 +9,7 @@ import { realPeriod } from '../stays/periods';
 import { ascending, isWithin, type Instant, type Period } from '../time/calendar';
 import { invoiceLines, totalsByRate } from './lines';
 
-const invoicesOf = groupIndex('invoices', (invoice) => invoice.stayId);
+const invoicesOf = keyIndex('invoices', 'stayId');
 
 /** An invoice to show, which has no number until it is issued. */
 export type InvoiceContent = Pick<Invoice, 'stayId' | 'replaces' | 'reason'> &
@@ -106,7 +107,6 @@ export function readInvoices(books: Books, folioId: string, now: Instant, billed
 
 /** Oldest first. */
 export const invoicesWithin = (books: Books, period: Period): Invoice[] =>
-  books
-    .all('invoices')
+  rowsAround(books, 'invoices', period)
     .filter(({ issuedAt }) => isWithin(issuedAt, period))
     .sort((a, b) => ascending(a.issuedAt, b.issuedAt) || (a.sequence ?? 0) - (b.sequence ?? 0));

@@ -1,5 +1,6 @@
+import { rowsAround } from '../books/around';
 import type { Books, View } from '../books/books';
-import { groupIndex } from '../books/group-index';
+import { keyIndex, openIndex } from '../books/group-index';
 import { isMarked } from '../books/marks';
 import { ledgerOf } from '../folio/ledger';
 import { counts, type FolioLine, type PaymentLine } from '../folio/lines';
@@ -12,7 +13,7 @@ import { ascending, dayOf, isWithin, type Instant, type Period } from '../time/c
 
 export const drawerOf = (shift: Shift): string => shift.drawerId ?? shift.deviceId;
 
-const shiftsByState = groupIndex('shifts', (shift) => (shift.closedAt ? undefined : 'open'));
+const shiftsByState = openIndex('shifts', (shift) => (shift.closedAt ? undefined : 'open'));
 
 export const openShifts = (books: Books): Shift[] => [...shiftsByState(books, 'open')];
 
@@ -22,6 +23,8 @@ const inTurn = (a: Shift, b: Shift): number =>
 
 const lastClosedByDrawer: View<Map<string, Shift>, 'shifts'> = {
   tables: ['shifts'],
+  // Each drawer's last handover stays in memory.
+  isPartial: true,
   create: () => new Map(),
   update(last, _, shift) {
     if (!shift?.closedAt) return;
@@ -79,8 +82,8 @@ export interface ShiftCash extends Cash {
   expected: number;
 }
 
-const paymentsOfShift = groupIndex('payments', (payment) => payment.shiftId);
-const expensesOfShift = groupIndex('expenses', (expense) => expense.shiftId);
+const paymentsOfShift = keyIndex('payments', 'shiftId');
+const expensesOfShift = keyIndex('expenses', 'shiftId');
 
 /** The cash that has passed through a shift's drawer. */
 export function shiftCash(books: Books, shift: Shift): ShiftCash {
@@ -104,7 +107,6 @@ export function expectedInDrawer(books: Books, deviceId: string): number | undef
 
 /** Those that were closed in a period, on any drawer, newest first. */
 export const shiftsClosedWithin = (books: Books, period: Period): Shift[] =>
-  books
-    .all('shifts')
+  rowsAround(books, 'shifts', period)
     .filter(({ closedAt }) => closedAt !== undefined && isWithin(closedAt, period))
     .sort((a, b) => ascending(b.closedAt ?? '', a.closedAt ?? '') || inTurn(b, a));

@@ -3,6 +3,7 @@ import { readGuest } from '../books/guests';
 import type { Stay } from '../records/stays';
 import { Refusal } from '../refusals/refusal';
 import { ascending, earlier, later, type Instant, type Period } from '../time/calendar';
+import { isRoomInDoubt } from './doubt';
 import { allActiveStays } from './history';
 import { realPeriod } from './periods';
 
@@ -76,6 +77,7 @@ export class RoomTaken extends Refusal {
 
 /** A stay that is `goingBack` to how it was, by an undo, is refused only where another has since taken the room. */
 export function checkRoomFree(books: Books, stay: Stay, now: Instant, { goingBack = false } = {}): void {
+  if (isRoomInDoubt(books, stay.roomId, stay.id)) throw new Refusal('data.review.roomInDoubt');
   const other = findConflict(books, stay, now, goingBack);
   if (!other) return;
   throw new RoomTaken(other.id, readGuest(books, other.guestId)?.fullName, other.status === 'checked_in');

@@ -55,6 +55,8 @@ export class History {
   private away: Shard[] = [];
   /** Keys that no shard which is away holds. */
   private readonly absent = new Set<string>();
+  /** By table, the shards that hold it and are away. */
+  private readonly awayWith = new Map<TableName, Shard[]>();
   private failedAt = -Infinity;
 
   constructor(
@@ -64,12 +66,17 @@ export class History {
     shards: Shard[] = [],
   ) {
     for (const shard of shards) this.standing.set(shard.name, shard);
-    this.away = shards;
+    this.setAway(shards);
     this.books = createBooks(tables, this.shelf());
   }
 
   get shards(): Shard[] {
     return [...this.standing.values()];
+  }
+
+  private setAway(shards: Shard[]): void {
+    this.away = shards;
+    for (const table of TABLE_NAMES) this.awayWith.set(table, matching(shards, { tables: [table] }));
   }
 
   private shelf(): Shelf {
@@ -81,8 +88,9 @@ export class History {
     };
     return {
       need: (want) => {
-        const { key } = want;
-        if (this.away.length === 0 || (key !== undefined && this.absent.has(key))) return;
+        const { tables, key } = want;
+        if (!tables.some((table) => this.awayWith.get(table)?.length) || (key !== undefined && this.absent.has(key)))
+          return;
         const holders = key === undefined ? this.away : matching(this.away, { tables: TABLE_NAMES, key });
         if (key !== undefined && holders.length === 0) this.absent.add(key);
         insist(matching(holders, { ...want, key: undefined }));
@@ -106,7 +114,7 @@ export class History {
     const unheld = (table: TableName): Row[] =>
       ((tables[table] ?? []) as Row[]).filter(({ id }) => !books.held(table, id));
     const put: Tables = Object.fromEntries(TABLE_NAMES.map((table) => [table, unheld(table)]));
-    this.away = this.away.filter((shard) => shard.name !== name);
+    this.setAway(this.away.filter((shard) => shard.name !== name));
     books.apply({ put });
     if (trusted) return void this.inMemory.set(name, { tables: put });
     this.standing.delete(name);
@@ -164,7 +172,7 @@ export class History {
     for (const { tables } of this.inMemory.values()) this.books.forget(tables);
     this.inMemory.clear();
     this.absent.clear();
-    this.away = this.shards;
+    this.setAway(this.shards);
     return true;
   }
 }

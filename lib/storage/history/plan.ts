@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createBooks, type Books } from '@/lib/domain/books/books';
 import { lifeOf, type Life } from '@/lib/domain/books/derived-index';
+import { keptGuestId } from '@/lib/domain/books/guests';
 import { guestsNamedBy, tiesOf } from '@/lib/domain/books/keys';
 import { ledgers } from '@/lib/domain/folio/ledger';
 import { recentCharges } from '@/lib/domain/folio/recent-charges';
@@ -124,6 +125,7 @@ export async function planShards(tables: Tables, env: StoreEnv, onProgress?: OnP
   const staying = new Set(
     FOLIO_TABLES.flatMap((table) => left[table]?.flatMap((row) => [row.id, ...guestsNamedBy(row)]) ?? []),
   );
+  for (const id of staying) staying.add(keptGuestId(books, id));
   // A guest is filed with the others of their last visit, so that one month's lists need few shards.
   const lastVisits = new Map(
     folios
