@@ -102,6 +102,7 @@ describe('a first sync that is cut', () => {
     let written = 0;
     desks.wifi.wire = (bytes, { socket }) => ((written += bytes.length) > whole * 0.9 && socket.destroy(), bytes);
     expect((await b.refusal(() => desks.pair(b, a, code))).key).toBe('sync.failed.dropped');
+    desks.wifi.wire = (bytes) => bytes;
   });
 
   test('shows nothing, and goes on from there with the same code and what was saved meanwhile', async () => {

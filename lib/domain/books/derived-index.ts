@@ -1,5 +1,5 @@
 import type { Row, TableName } from '../records/tables';
-import type { Instant, Period } from '../time/calendar';
+import { ascending, type Instant, type Period } from '../time/calendar';
 import type { Books, View } from './books';
 import { pendingRows } from './draft';
 
@@ -32,6 +32,7 @@ interface Cache<Value> {
 interface DerivedIndex<Value> {
   view: View<unknown>;
   get(books: Books, id: string): Value | undefined;
+  /** Oldest first, whatever order their rows were read in. */
   open(books: Books): Value[];
   /** Those whose life touches the period. */
   within(books: Books, period: Period): Value[];
@@ -53,6 +54,8 @@ export function lifeOf(moments: Iterable<Instant | undefined>): Life {
   }
   return { firstAt: firstAt ?? lastAt, lastAt };
 }
+
+const oldestFirst = (a: Derived, b: Derived): number => ascending(a.firstAt, b.firstAt) || ascending(a.id, b.id);
 
 /** Each value is worked out when it is first asked for, and again only after one of its rows has changed. */
 export function derivedIndex<Value extends Derived, Table extends TableName>({
@@ -124,7 +127,7 @@ export function derivedIndex<Value extends Derived, Table extends TableName>({
       if (cache.stale.has(id) || !cache.values.has(id)) renew(saved, cache, id);
       return cache.values.get(id);
     },
-    open: (books) => select(books, 'open', ({ isOpen }) => isOpen),
+    open: (books) => select(books, 'open', ({ isOpen }) => isOpen).sort(oldestFirst),
     within(books, period) {
       books.need({ tables, period });
       return select(books, 'values', (value) => touches(value, period));
