@@ -52,7 +52,9 @@ export function CorrectSheet({ line }: { line: ChargeLine | MoneyLine }): ReactE
     done: () => t('folio.correct.done'),
   });
 
-  const { toFolioId } = form.values;
+  const { toFolioId, reason } = form.values;
+  const isMisplaced =
+    !!toFolioId || reason === t('folio.void.reasons.date') || reason === t('folio.void.reasons.guest');
   const amount = (
     <MoneyField
       label={t(isCharge ? 'folio.charge.unitPrice' : 'common.amount')}
@@ -85,8 +87,11 @@ export function CorrectSheet({ line }: { line: ChargeLine | MoneyLine }): ReactE
         amount
       )}
       {line.type === 'payment' && <MethodField {...form.bind('method')} />}
-      <MistakeField {...form.bind('reason')} />
-      <Collapsed label={t('folio.correct.more')}>
+      <MistakeField
+        common={line.type === 'payment' ? ['amount', 'method', 'date', 'guest'] : ['amount', 'date', 'guest']}
+        {...form.bind('reason')}
+      />
+      <Collapsed label={t('folio.correct.more')} open={isMisplaced}>
         <DateField label={t('common.date')} {...form.bind('day')} />
         {line.type !== 'adjustment' && (
           <OpenFolioChooser

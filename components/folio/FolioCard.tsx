@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Button } from '@/components/ui/Button';
@@ -52,7 +52,7 @@ function AllLinesSheet({ folioId, part }: { folioId: string; part: Part }): Reac
   );
 }
 
-export function FolioCard({ account }: { account: Account }): ReactElement {
+const FolioLines = memo(function FolioLines({ account }: { account: Account }): ReactElement {
   const words = useWords();
   const { t } = words;
   const { id, folio, stay } = account;
@@ -76,7 +76,6 @@ export function FolioCard({ account }: { account: Account }): ReactElement {
   } as const;
   return (
     <>
-      <FolioLeads account={account} />
       <Card flush title={t('folio.title')} icon="receipt-text-outline" action={<Button kind="plain" {...add} />}>
         <Divided>
           {lines.length > LATEST_LINES && showAll('lines')}
@@ -102,6 +101,16 @@ export function FolioCard({ account }: { account: Account }): ReactElement {
           </Divided>
         </Card>
       )}
+    </>
+  );
+});
+
+/** After a save, the balance above is painted first and the lines follow. */
+export function FolioCard({ account }: { account: Account }): ReactElement {
+  return (
+    <>
+      <FolioLeads account={account} />
+      <FolioLines account={useDeferredValue(account)} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import type { Account } from '@/lib/domain/folio/account';
 import { amountInCredit } from '@/lib/domain/folio/folio';
 import { neverCame } from '@/lib/domain/folio/stored-lines';
-import { useCreditElsewhere, useLeftToPay, usePayerAccounts } from '@/lib/hooks/use-folios';
+import { useFolioLinks } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { AccountRow } from './AccountRow';
 import { DecideLaterSheet } from './HeldMoneySheet';
@@ -18,8 +18,7 @@ import { UseCreditSheet } from './UseCreditSheet';
 export function FolioLeads({ account }: { account: Account }): ReactElement {
   const { t, format } = useWords();
   const { id, stay, payer, folio } = account;
-  const credit = useCreditElsewhere(id);
-  const leftToPay = useLeftToPay(id);
+  const { credit, leftToPay, payerParts } = useFolioLinks(id);
   const undecided = neverCame(stay) ? amountInCredit(folio) : 0;
   return (
     <>
@@ -53,7 +52,7 @@ export function FolioLeads({ account }: { account: Account }): ReactElement {
           onPress={() => openSheet(<ReleaseSecuritySheet folioId={id} />)}
         />
       )}
-      {usePayerAccounts(id).map((part) => (
+      {payerParts.map((part) => (
         <AccountRow
           key={part.id}
           folioId={part.id}

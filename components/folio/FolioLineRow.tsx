@@ -7,7 +7,7 @@ import { joinDetails, periodText, type Words } from '@/lib/documents/wording';
 import { isMoney, type FolioLine } from '@/lib/domain/folio/lines';
 import type { Void } from '@/lib/domain/records/ledger';
 import { dayOf } from '@/lib/domain/time/calendar';
-import { useAccountReader, useStaffName } from '@/lib/hooks/use-folios';
+import { useAccount, useStaffName } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { LineSheet } from './LineSheet';
 import { LINE_EMBLEMS } from './looks';
@@ -25,7 +25,7 @@ function VoidNote({ entry }: { entry: Void }): ReactElement {
 
 function OtherFolio({ id }: { id: string }): ReactElement {
   const words = useWords();
-  const other = useAccountReader()(id);
+  const other = useAccount(id);
   return (
     <Text variant="caption" tone="neutral">
       {joinDetails(folioName(words, other), periodText(words, other))}

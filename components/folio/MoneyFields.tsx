@@ -53,13 +53,15 @@ export const OVERPAYMENT_CHOICES = ['change', 'credit'] as const;
 
 interface OverpaymentProps {
   excess: number;
+  /** What is kept goes to later months of rent. */
+  isAhead?: boolean;
   value: OverpaymentChoice | undefined;
   error?: string;
   fill(values: { overpayment: OverpaymentChoice; method?: PaymentMethod }): void;
 }
 
 /** Asks what becomes of money handed over beyond the debt. Change is given only on cash, so it chooses cash too. */
-export function OverpaymentField({ excess, value, error, fill }: OverpaymentProps): ReactElement | null {
+export function OverpaymentField({ excess, isAhead, value, error, fill }: OverpaymentProps): ReactElement | null {
   const { t, format } = useWords();
   if (excess <= 0) return null;
   const amount = format.money(excess);
@@ -68,7 +70,7 @@ export function OverpaymentField({ excess, value, error, fill }: OverpaymentProp
       label={t('folio.payment.over', { amount })}
       options={OVERPAYMENT_CHOICES.map((each) => ({
         value: each,
-        label: t(`folio.payment.excess.${each}`, { amount }),
+        label: t(`folio.payment.excess.${isAhead && each === 'credit' ? 'ahead' : each}`, { amount }),
       }))}
       value={value}
       error={error}
@@ -87,14 +89,19 @@ export function ReasonField({
   return <TextField label={t(isOptional ? 'folio.discount.reason' : 'folio.void.reason')} testID="reason" {...field} />;
 }
 
-const COMMON_MISTAKES = ['amount', 'guest', 'twice'] as const;
+type Mistake = 'amount' | 'method' | 'date' | 'guest' | 'twice';
 
-export function MistakeField(field: Binding<string> & { hint?: string }): ReactElement {
+export function MistakeField({
+  common,
+  ...field
+}: Binding<string> & { common: Mistake[]; hint?: string }): ReactElement {
   const { t } = useWords();
-  const options = COMMON_MISTAKES.map((key) => t(`folio.void.reasons.${key}`)).map((label) => ({
-    label,
-    value: label,
-  }));
+  const options = common
+    .map((key) => t(`folio.void.reasons.${key}`))
+    .map((label) => ({
+      label,
+      value: label,
+    }));
   return (
     <>
       <ReasonField required {...field} />

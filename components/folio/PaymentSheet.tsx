@@ -111,6 +111,7 @@ export function PaymentSheet({ folioId, paysAll, linksToFolio }: PaymentSheetPro
       <MoneyField label={t('common.amount')} testID="amount" onSubmitEditing={form.submit} {...form.bind('amount')} />
       <OverpaymentField
         excess={over}
+        isAhead={over <= account.folio.toCome}
         {...form.bind('overpayment')}
         value={values.overpayment ?? usualOverpayment(account, over)}
         fill={form.fill}

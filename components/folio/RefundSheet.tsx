@@ -4,6 +4,8 @@ import { ChoiceField } from '@/components/forms/ChoiceField';
 import { Collapsed } from '@/components/forms/Collapsed';
 import { MoneyField } from '@/components/forms/TextField';
 import { useRules } from '@/components/forms/use-rules';
+import { Notice } from '@/components/ui/Notice';
+import { openSheet } from '@/components/ui/overlays';
 import type { RefundInput } from '@/lib/actions/refunds';
 import { lineTitle, standingSentence } from '@/lib/documents/line-wording';
 import { joinSentences, refundSentence } from '@/lib/documents/money-sentences';
@@ -19,6 +21,7 @@ import { useWords } from '@/lib/hooks/use-property';
 import { FolioSheet } from './FolioSheet';
 import { LINE_EMBLEMS } from './looks';
 import { ReasonField, WayBackField } from './MoneyFields';
+import { ReleaseSecuritySheet } from './SecuritySheets';
 import { useMoneyForm } from './use-money-form';
 
 const PAY_AGAIN = 'payAgain';
@@ -81,6 +84,14 @@ export function RefundSheet({ folioId, charge }: { folioId: string; charge?: Cha
       }
       saveLabel={read && t('folio.refund.save', { amount: format.money(read.amount) })}
     >
+      {folio.security > 0 && (
+        <Notice
+          tone="blue"
+          icon={LINE_EMBLEMS.security.icon}
+          message={t('folio.refund.securityApart', { amount: format.money(folio.security) })}
+          onPress={() => openSheet(<ReleaseSecuritySheet folioId={folioId} />)}
+        />
+      )}
       <MoneyField
         label={t('common.amount')}
         hint={t('folio.refund.most', { amount: format.money(refundable(folio)) })}

@@ -7,7 +7,7 @@ import { standingSentence } from '@/lib/documents/line-wording';
 import { joinSentences } from '@/lib/documents/money-sentences';
 import { creditToUse } from '@/lib/domain/folio/related';
 import { useRecordId } from '@/lib/hooks/use-action';
-import { useAccount, useAccountReader, useApplyCredit, useCreditElsewhere, useLeftToPay } from '@/lib/hooks/use-folios';
+import { useAccount, useAccountReader, useApplyCredit, useFolioLinks } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { OpenFolioChooser } from './FolioChooser';
 import { FolioSheet } from './FolioSheet';
@@ -19,8 +19,7 @@ export function UseCreditSheet({ folioId }: { folioId: string }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const readAccount = useAccountReader();
-  const ownCredit = useCreditElsewhere(folioId);
-  const leftToPay = useLeftToPay(folioId);
+  const { credit: ownCredit, leftToPay } = useFolioLinks(folioId);
   const id = useRecordId();
   const creditOn = (sourceId: string | undefined): number =>
     sourceId ? creditToUse(readAccount(sourceId)) : ownCredit;

@@ -47,6 +47,7 @@ export function VoidSheet({ line }: { line: FolioLine }): ReactElement {
     >
       <FigureRow strong label={lineTitle(words, line)} value={amount} />
       <MistakeField
+        common={['amount', 'guest', 'twice']}
         hint={t(line.type === 'payment' ? 'folio.void.paymentHint' : 'folio.void.hint')}
         {...form.bind('reason')}
       />

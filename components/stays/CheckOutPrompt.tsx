@@ -14,6 +14,7 @@ import { MoneyField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Inline } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { CheckedOut } from '@/lib/actions/check-out';
 import type { CheckOutTerms } from '@/lib/actions/check-out-terms';
@@ -136,6 +137,9 @@ function Prompt(props: CheckOutProps & { termsNow: CheckOutTerms }): ReactElemen
     >
       <FolioWarnings account={account} />
       <OpenRentals rentals={terms.openRentals} />
+      {terms.dueElsewhere > 0 && (
+        <Notice message={t('checkOut.owesElsewhere', { amount: format.money(terms.dueElsewhere) })} />
+      )}
       <PriceChoice stay={props.stay} {...state} />
       {basis && (
         <>

@@ -46,8 +46,9 @@ export function settleCancelled(desk: Desk, input: LineInput & Settlement): Canc
     }
     const amount = held - keep;
     outcome.refunded = method && amount > 0 ? [{ method, amount }] : waysBack(folio, 'refundable', amount);
-    for (const way of outcome.refunded) outcome.lineId = postPayment(desk, group, id, { kind: 'refund', ...way }).id;
+    for (const way of outcome.refunded) postPayment(desk, group, id, { kind: 'refund', ...way });
     outcome.securityReturned = settleSecurity(desk, group, id, 'return').returned;
+    if (outcome.refunded.length + outcome.securityReturned.length > 0) outcome.lineId = group.id;
     return amount;
   });
   return { ...posted, ...outcome };

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { propertyOf } from '@/lib/domain/books/property';
 import { needsReview, type Account } from '@/lib/domain/folio/account';
+import { totalDue } from '@/lib/domain/folio/payment-rules';
 import { creditToUse, otherAccounts, payerAccounts } from '@/lib/domain/folio/related';
 import { sumOf } from '@/lib/domain/money/arithmetic';
 import { Refusal } from '@/lib/domain/refusals/refusal';
@@ -72,6 +73,8 @@ export interface CheckOutTerms {
   suggested: PriceBasis | undefined;
   /** The guest's credit on other folios. */
   creditElsewhere: number;
+  /** And their debts there, rentals aside. */
+  dueElsewhere: number;
   /** The guest's rentals whose bike is still out, or whose money is not settled. */
   openRentals: Account[];
   /** Settled, with nothing to decide or to mention. */
@@ -109,6 +112,7 @@ export function checkOutTerms(desk: Desk, departure: Departure): CheckOutTerms {
     bases: ['booked', ...(differs ? ['used' as const] : []), ...(night ? ['night' as const] : [])],
     suggested: timing === 'late' ? undefined : 'booked',
     creditElsewhere: sumOf(others, creditToUse),
+    dueElsewhere: totalDue(others.filter(({ rental }) => !rental)),
     needsNoPrompt: !(hasMoney || timing || night || isSlip || needsReview(booked.account) || openRentals.length > 0),
   };
 }

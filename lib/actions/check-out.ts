@@ -53,7 +53,8 @@ export function checkOut(desk: Desk, input: CheckOutInput): CheckedOut {
   const line = (): { id: string; folioId: string } => ({ id: desk.newId(), folioId: stayId });
   const creditUsed = input.useCredit ? Math.min(due(), terms.creditElsewhere) : 0;
   if (creditUsed > 0) applyCredit(desk, { ...line(), amount: creditUsed });
-  const security = settleSecurity(desk, newGroup(desk), stayId, input.security ?? 'keep');
+  const release = newGroup(desk);
+  const security = settleSecurity(desk, release, stayId, input.security ?? 'keep');
   if (refund && refund.amount > amountInCredit(folio)) {
     throw new Refusal('checkOut.refused.refundOverCredit', { field: 'amount', amount: amountInCredit(folio) });
   }
@@ -69,6 +70,6 @@ export function checkOut(desk: Desk, input: CheckOutInput): CheckedOut {
       postReduction(desk, group, desk.account(stayId), { chargeId: id, saving: { amount }, reason });
     }
   });
-  const { lineId, amount } = paid ?? refunded ?? {};
+  const { lineId = security.returned.length > 0 ? release.id : undefined, amount } = paid ?? refunded ?? {};
   return { account: desk.account(stayId), lineId, amount, creditUsed, security, refunded: refunded?.ways ?? [], letGo };
 }

@@ -54,8 +54,6 @@ function folioHook<Value>(read: (books: Books, account: Account, now: Instant) =
 }
 
 export const useReducibles = folioHook<Reducible[]>(reducibles);
-export const useLeftToPay = folioHook(leftToPay);
-export const usePayerAccounts = folioHook(payerAccounts);
 export const useHasRoomToDiscount = folioHook((books, account) => totalOfRuns(roomRunsOf(books, account)) > 0);
 
 /** Something is left to pay here, and some other folio has credit. */
@@ -66,7 +64,12 @@ export const useIsCreditOnOffer = folioHook(
 
 export const useOtherAccounts = (id: string): Account[] => useBooks(otherAccounts, id, useStartOfToday());
 
-export const useCreditElsewhere = (id: string): number => useBooks(creditElsewhere, id, useStartOfToday());
+/** The guest's credit on other folios, what it could pay here, and the payers' parts. */
+export const useFolioLinks = folioHook((books, account, now) => ({
+  credit: creditElsewhere(books, account.id, now),
+  leftToPay: leftToPay(books, account),
+  payerParts: payerAccounts(books, account, now),
+}));
 
 export const useOpenAccounts = (): Account[] => useBooks(openAccounts, useStartOfToday());
 

@@ -45,4 +45,5 @@ export const checkOut = {
   returnSecurity: 'Return {{amount}} and check out',
   setDeparture: 'The guest left earlier',
   leftAt: 'Left',
+  owesElsewhere: 'This guest also owes {{amount}} on other folios.',
 } as const;

@@ -45,4 +45,5 @@ export const checkOut = {
   returnSecurity: 'Devolver {{amount}} y dar salida',
   setDeparture: 'El huésped se fue antes',
   leftAt: 'Salida',
+  owesElsewhere: 'Este huésped debe además {{amount}} en otras cuentas.',
 };

@@ -45,4 +45,5 @@ export const checkOut = {
   returnSecurity: 'Trả lại {{amount}} và trả phòng',
   setDeparture: 'Khách đã đi trước đó',
   leftAt: 'Đi lúc',
+  owesElsewhere: 'Khách còn nợ {{amount}} ở bảng kê khác.',
 };
