@@ -16,8 +16,13 @@ import { overpayment, totalDue, usualOverpayment } from '@/lib/domain/folio/paym
 import { nextRent } from '@/lib/domain/folio/rent';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
 import { useRecordId } from '@/lib/hooks/use-action';
-import { useAccount, useAccountReader, useOtherAccounts } from '@/lib/hooks/use-folios';
-import { useRecordPayment, useUsualMethod } from '@/lib/hooks/use-folios';
+import {
+  useAccount,
+  useAccountReader,
+  useOtherAccounts,
+  useRecordPayment,
+  useUsualMethod,
+} from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { leaveSheetForFolio } from './AccountRow';
 import { FolioChooser, OpenFolioChooser } from './FolioChooser';

@@ -12,8 +12,13 @@ import { joinSentences, refundSentence } from '@/lib/documents/money-sentences';
 import { joinDetails } from '@/lib/documents/wording';
 import { holdsDeposit } from '@/lib/domain/folio/account';
 import type { ChargeLine } from '@/lib/domain/folio/lines';
-import { debtAddedByRefund, refundable, refundNeedsPurpose } from '@/lib/domain/folio/refunds';
-import { suggestedRefund, waysBack } from '@/lib/domain/folio/refunds';
+import {
+  debtAddedByRefund,
+  refundable,
+  refundNeedsPurpose,
+  suggestedRefund,
+  waysBack,
+} from '@/lib/domain/folio/refunds';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useAccount, useRecordRefund, useReducibles } from '@/lib/hooks/use-folios';
