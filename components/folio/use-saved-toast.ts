@@ -20,9 +20,9 @@ export function useSavedToast(): (posted: Posted, announcement: Announcement) =>
   const shareReceipt = useShareReceipt();
   const findPayment = useFindPayment();
 
-  return (posted, announcement) => {
+  async function announce(posted: Posted, announcement: Announcement): Promise<void> {
     const { undoId } = posted;
-    const payment = findPayment(posted.lineId);
+    const payment = await findPayment(posted.lineId);
     const { message, undo = undoId && (() => undoEntry.run({ undoId })) } = announcement;
     const actions: Toast['actions'] = [];
     if (undo) {
@@ -34,5 +34,6 @@ export function useSavedToast(): (posted: Posted, announcement: Announcement) =>
     }
     const durationMs = actions.length > 0 ? UNDO_WINDOW_MS : undefined;
     showToast({ message: message(format.money(posted.amount ?? 0)), actions, durationMs });
-  };
+  }
+  return (posted, announcement) => attempt(() => announce(posted, announcement));
 }

@@ -117,7 +117,7 @@ export interface RentalEnded {
   undoIds: string[];
 }
 
-export interface Returned extends RentalEnded {
+interface Returned extends RentalEnded {
   days: number;
   /** With tax. */
   total: number;

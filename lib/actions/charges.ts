@@ -11,7 +11,7 @@ import { asConcession } from './concessions';
 import type { Desk } from './desk';
 import { needHistory, postChange, postCharge, postOnce, type Group, type LineInput, type Posted } from './posting';
 
-export interface ChargeInput extends LineInput {
+interface ChargeInput extends LineInput {
   kind: 'service' | 'extra';
   description: string;
   qty: number;
@@ -68,7 +68,7 @@ export function postReduction(
   return saved;
 }
 
-export type DiscountInput = LineInput & Reduction;
+type DiscountInput = LineInput & Reduction;
 
 export function addDiscount(desk: Desk, input: DiscountInput): Posted {
   return postOnce(desk, input, (account, group) =>

@@ -24,7 +24,7 @@ interface Righted {
 }
 
 /** What is left out stays as it was. */
-export interface CorrectionInput extends LineRef, Righted {
+interface CorrectionInput extends LineRef, Righted {
   /** Of the replacement. */
   id: string;
   day?: Day;

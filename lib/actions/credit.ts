@@ -20,7 +20,7 @@ export function postCreditMove(desk: Desk, group: Group, fromId: string, toId: s
   }
 }
 
-export interface CreditInput extends LineInput {
+interface CreditInput extends LineInput {
   amount: number;
   /** Left out, it comes from the other folios of whoever owes this one. */
   fromFolioId?: string;
@@ -68,7 +68,7 @@ export function writeOff(desk: Desk, input: LineInput & { amount: number; reason
   });
 }
 
-export interface OpeningInput {
+interface OpeningInput {
   id: string;
   guestId: string;
   kind: 'opening_debt' | 'opening_credit';

@@ -13,7 +13,7 @@ import { readAccount, roomRunsOf, type Account } from '@/lib/domain/folio/accoun
 import { openBalances, type OpenBalances } from '@/lib/domain/folio/balances';
 import { reducibles, type Reducible } from '@/lib/domain/folio/discounts';
 import { receiptLines } from '@/lib/domain/folio/groups';
-import { ledgerOf, takingsWithin, type Takings } from '@/lib/domain/folio/ledger';
+import { ledgerOf } from '@/lib/domain/folio/ledger';
 import type { PaymentLine } from '@/lib/domain/folio/lines';
 import { usualMethod } from '@/lib/domain/folio/payment-rules';
 import { recentCharges } from '@/lib/domain/folio/recent-charges';
@@ -28,7 +28,7 @@ import {
 import type { TaxTerms } from '@/lib/domain/money/arithmetic';
 import type { Charge, PaymentMethod } from '@/lib/domain/records/ledger';
 import { totalOfRuns } from '@/lib/domain/stays/room-price';
-import type { Instant, Period } from '@/lib/domain/time/calendar';
+import type { Instant } from '@/lib/domain/time/calendar';
 import { useAction } from './use-action';
 import { useBooks, useSelected } from './use-books';
 import { useStore } from './use-store';
@@ -84,8 +84,6 @@ export const useReceiptParts = (folioId: string, lineId: string): PaymentLine[] 
 export const useUsualTax = (): TaxTerms => useBooks(currentTax);
 
 export const useOpenBalances = (): OpenBalances => useBooks(openBalances, useStartOfToday());
-
-export const useTakings = (period: Period): Takings => useBooks(takingsWithin, period);
 
 export const useRecentCharges = (): Charge[] => useBooks(recentCharges);
 

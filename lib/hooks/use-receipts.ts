@@ -14,14 +14,16 @@ import { useWords } from './use-property';
 import { useStore } from './use-store';
 
 /** The money that changed hands in one save, if any did. */
-export function useFindPayment(): (entryId: string | undefined) => Payment | undefined {
+export function useFindPayment(): (entryId: string | undefined) => Promise<Payment | undefined> {
   const store = useStore();
-  return (entryId) =>
+  return async (entryId) =>
     entryId === undefined
       ? undefined
-      : entriesOf(store.books, entryId)
-          .map(({ id }) => store.books.get('payments', id))
-          .find(Boolean);
+      : store.read((books) =>
+          entriesOf(books, entryId)
+            .map(({ id }) => books.get('payments', id))
+            .find(Boolean),
+        );
 }
 
 export function useShareReceipt(): (payment: Payment) => Promise<void> {
