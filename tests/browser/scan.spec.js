@@ -55,3 +55,18 @@ test('a document is captured, cropped, kept with the guest and removed again', a
   await desk.id('confirm').click();
   await expect(desk.id('document-picture')).toHaveCount(0);
 });
+
+test('a document scanned on the reservation form is kept with the new guest', async ({ desk, page, context }) => {
+  await context.grantPermissions(['camera']);
+  await desk.open({ plan: 'business' });
+  await desk.fillBooking({ guest: 'Ana Silva', units: 2 });
+  await desk.button('Add phone and ID').click();
+  await desk.button('Scan document').click();
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await desk.button('Take picture').click();
+  await desk.button('Use picture').click();
+  await expect(desk.id('quote')).toContainText('2 nights');
+  await desk.save();
+  await desk.menu('Guest details');
+  await expect(desk.id('document-picture')).toBeVisible();
+});

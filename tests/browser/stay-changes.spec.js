@@ -6,6 +6,7 @@ test.beforeEach(({ desk }) => desk.open());
 
 test('a settled guest with nothing to decide checks out with no prompt', async ({ desk }) => {
   await desk.book({ ...ANA, walkIn: true, deposit: '50' });
+  await desk.setClock('2027-06-11T10:00:00Z');
   await desk.id('check-out').click();
   await expect(desk.toast).toContainText('Ana Silva checked out');
   await expect(desk.prompt).toHaveCount(0);
@@ -75,6 +76,7 @@ test('a room move keeps the folio, checks for overlaps and leaves the old room d
   await desk.choose('102');
   await expect(desk.id('conflict')).toContainText('Ben Okafor');
   await desk.choose('103');
+  await desk.id('price-agreed').click();
   await desk.save();
   await desk.board();
   await expect(desk.tile('101')).toContainText('Dirty');
@@ -127,4 +129,31 @@ test('undoing a check-out and a check-in voids their charges and leaves the paym
     await expect(desk.id(next)).toBeVisible();
   }
   await expect(desk.balance).toHaveText('$50.00 Deposit held');
+});
+
+test('a percentage off follows the nights used, and undoing a late check-out puts the stay and its room back', async ({
+  desk,
+}) => {
+  await desk.book({ ...ANA, walkIn: true, units: 4, price: '80' });
+  await desk.menu('Discount the room');
+  await desk.id('as-percent').click();
+  await desk.id('amount').fill('25');
+  await desk.save();
+  await desk.setClock('2027-06-11T10:00:00Z');
+  await desk.id('check-out').click();
+  await desk.id('price-used').click();
+  await expect(desk.id('confirm')).toHaveText('Take $60.00 and check out');
+  await desk.button('Go back').click();
+
+  await desk.setClock('2027-06-15T10:00:00Z');
+  await desk.board();
+  await desk.tile('101').click();
+  await desk.choose('Dirty');
+  await desk.button('Check out').click();
+  await desk.id('price-used').click();
+  await desk.button('Check out owing $300.00').click();
+  await desk.button('Undo').click();
+  await expect(desk.id('current-folio-balance')).toHaveText('$240.00 Due');
+  await expect(desk.text('Overdue')).toBeVisible();
+  await expect(desk.page.getByRole('radio', { name: 'Dirty' })).toBeChecked();
 });

@@ -48,6 +48,18 @@ test('a check-in on another day asks which time is billed, and the arrival can b
   await desk.save();
   await expect(desk.balance).toHaveText('$150.00 Due');
   await expect(desk.text('17 Jun, 15:00 – 19 Jun, 11:00')).toBeVisible();
+  await desk.id('check-out').click();
+  await desk.button('The guest left earlier').click();
+  await desk.field('Left: date').fill('2027-06-20');
+  await expect(desk.id('price-booked')).not.toBeChecked();
+  await desk.choose('Used: 4 nights, $200.00');
+  await desk.id('check-out-unsettled').click();
+
+  await edit(desk, 'correct-times');
+  await desk.field('Left: date').fill('2027-06-19');
+  await desk.choose('These times: 3 nights, $150.00');
+  await desk.save();
+  await expect(desk.balance).toHaveText('$150.00 Due');
 });
 
 test('a move asks which price holds, a price changes from a night or for all, and the history tells it', async ({
