@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FolioSheet } from '@/components/folio/FolioSheet';
-import { useActionForm } from '@/components/forms/use-action-form';
+import { useMoneyForm } from '@/components/folio/use-money-form';
 import { useRules } from '@/components/forms/use-rules';
 import { Text } from '@/components/ui/Text';
 import { repricingSentence } from '@/lib/documents/stay-wording';
@@ -15,7 +15,6 @@ import { useChangeDates } from '@/lib/hooks/use-stay-changes';
 import { ADDED_TO, AddedToField } from './BilledTimeFields';
 import { RoomConflict } from './RoomConflict';
 import { StayDatesFields } from './StayDatesFields';
-import { useChangedToast } from './use-changed-toast';
 
 /** With `addsMonth` it opens a month longer than the stay is. */
 export function ChangeDatesSheet({ stay, addsMonth }: { stay: Stay; addsMonth?: boolean }): ReactElement {
@@ -24,22 +23,23 @@ export function ChangeDatesSheet({ stay, addsMonth }: { stay: Stay; addsMonth?: 
   const rules = useRules();
   const account = useAccount(stay.id);
   const changeDates = useChangeDates();
-  const finish = useChangedToast();
   const [start, end] = [toWallTime(stay.plannedStart, format.zone), toWallTime(stay.plannedEnd, format.zone)];
   const lastDay = addsMonth ? endAfter('month', start, stay.units + 1, format.zone, stay.firstNight).day : end.day;
 
-  const form = useActionForm({
+  const { form, result, frame } = useMoneyForm({
+    action: changeDates,
     schema: z
       .object({ start: rules.instant, end: rules.instant, addedTo: rules.choice(ADDED_TO).optional() })
       .transform((read) => ({ ...read, stayId: stay.id })),
     defaults: { start, end: { ...end, day: lastDay }, addedTo: undefined },
-    save: async (input) => finish(await changeDates.run(input), t('stays.changeDates.done')),
+    done: () => t('stays.changeDates.done'),
   });
 
   const { read } = form;
-  const { result, refusal } = changeDates.preview(read && { ...read, addedTo: read.addedTo ?? 'guest' });
+  // Neither the dates nor the room's being free depend on who pays.
+  const anyhow = changeDates.preview(read && { ...read, addedTo: 'guest' });
   const undecided = changeDates.preview(read && { ...read, addedTo: undefined }).refusal;
-  const nextRent = result?.account.stay?.monthStarts[stay.units];
+  const nextRent = anyhow.result?.account.stay?.monthStarts[stay.units];
   const fallsDue =
     nextRent && nextRent > currentInstant() && t('stays.changeDates.fallsDue', { day: format.date(nextRent) });
   return (
@@ -47,8 +47,8 @@ export function ChangeDatesSheet({ stay, addsMonth }: { stay: Stay; addsMonth?: 
       icon="calendar-edit"
       title={t(addsMonth ? 'stays.addMonth' : 'stays.changeDates.title')}
       account={account}
-      form={form}
-      sentence={result && (!undecided || read?.addedTo) ? repricingSentence(words, result) : undefined}
+      {...frame}
+      sentence={result && repricingSentence(words, result)}
     >
       <StayDatesFields
         offer={{ id: stay.id, rateType: stay.rateType, rate: stay.rate }}
@@ -62,7 +62,7 @@ export function ChangeDatesSheet({ stay, addsMonth }: { stay: Stay; addsMonth?: 
         </Text>
       )}
       <AddedToField stayId={stay.id} refusal={undecided} {...form.bind('addedTo')} />
-      <RoomConflict refusal={refusal} />
+      <RoomConflict refusal={anyhow.refusal} />
     </FolioSheet>
   );
 }

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FolioSheet } from '@/components/folio/FolioSheet';
 import { ReasonField } from '@/components/folio/MoneyFields';
+import { useMoneyForm } from '@/components/folio/use-money-form';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { MoneyField } from '@/components/forms/TextField';
-import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { Stepper } from '@/components/ui/Stepper';
 import { fromUnitText, repricingSentence } from '@/lib/documents/stay-wording';
@@ -14,7 +14,6 @@ import { useAccount } from '@/lib/hooks/use-folios';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 import { useChangePrice } from '@/lib/hooks/use-stay-changes';
-import { useChangedToast } from './use-changed-toast';
 
 export function ChangePriceSheet({ stay }: { stay: Stay }): ReactElement {
   const words = useWords();
@@ -22,10 +21,10 @@ export function ChangePriceSheet({ stay }: { stay: Stay }): ReactElement {
   const rules = useRules();
   const account = useAccount(stay.id);
   const changePrice = useChangePrice();
-  const finish = useChangedToast();
   const { rateType, firstHours, units } = stay;
 
-  const form = useActionForm({
+  const { form, result, frame } = useMoneyForm({
+    action: changePrice,
     schema: z
       .object({
         rate: rules.money,
@@ -39,21 +38,18 @@ export function ChangePriceSheet({ stay }: { stay: Stay }): ReactElement {
         firstHours: firstHours && { ...firstHours, price: firstPrice ?? firstHours.price },
       })),
     defaults: { rate: format.typed(stay.rate), firstPrice: format.typed(firstHours?.price), afterUnits: 0, reason: '' },
-    save: async (input) => finish(await changePrice.run(input), t('stays.price.done')),
+    done: () => t('stays.price.done'),
   });
 
   const { read, values } = form;
   const { afterUnits } = values;
-  // The figures are shown before the reason is typed.
-  const { result, needsManager } = changePrice.preview(read && { ...read, reason: read.reason || '?' });
   const startAfter = (count: number): void => form.fill({ afterUnits: Math.max(1, Math.min(count, units - 1)) });
   return (
     <FolioSheet
       icon="tag-outline"
       title={t('stays.price.title')}
       account={account}
-      form={form}
-      needsManager={needsManager}
+      {...frame}
       sentence={result && repricingSentence(words, result)}
       saveLabel={read && t(`stays.price.save.${rateType}`, { amount: format.money(read.rate) })}
     >

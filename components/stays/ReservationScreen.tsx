@@ -18,6 +18,7 @@ import { useGuest } from '@/lib/hooks/use-guests';
 import { useWords } from '@/lib/hooks/use-property';
 import { useBoard, useRoomClosure } from '@/lib/hooks/use-rooms';
 import { EarlyArrivalField } from './BilledTimeFields';
+import { PayerField } from './ChannelAndPayerSheets';
 import { ReservationMoney } from './ReservationMoney';
 import { RoomConflict } from './RoomConflict';
 import { StayDatesFields } from './StayDatesFields';
@@ -138,13 +139,7 @@ export function ReservationScreen({ guestId, ...params }: BookingParams & { gues
         <ChannelField {...form.bind('channelId')} />
         <Collapsed label={t('stays.more')}>
           <TextField label={t('stays.adults')} inputMode="numeric" selectTextOnFocus {...form.bind('adults')} />
-          <TextField
-            label={t('stays.payer.label')}
-            hint={t('stays.payer.hint')}
-            autoCapitalize="words"
-            testID="payer"
-            {...form.bind('payer')}
-          />
+          <PayerField {...form.bind('payer')} />
         </Collapsed>
       </Card>
     </FormScreen>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FolioSheet } from '@/components/folio/FolioSheet';
+import { useMoneyForm } from '@/components/folio/use-money-form';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DateTimeField } from '@/components/forms/DateField';
-import { useActionForm } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { repricingSentence, unitsText } from '@/lib/documents/stay-wording';
 import type { Stay } from '@/lib/domain/records/stays';
@@ -13,7 +13,6 @@ import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { useCorrectTimes } from '@/lib/hooks/use-stay-changes';
 import { ADDED_TO, AddedToField, EarlyArrivalField } from './BilledTimeFields';
-import { useChangedToast } from './use-changed-toast';
 
 const BILLS = ['kept', 'real'] as const;
 
@@ -24,13 +23,13 @@ export function TimesSheet({ stay }: { stay: Stay }): ReactElement {
   const rules = useRules();
   const account = useAccount(stay.id);
   const correctTimes = useCorrectTimes();
-  const finish = useChangedToast();
   const { start, end } = realPeriod(stay);
   const [arrived, left] = [toWallTime(start, format.zone), toWallTime(end, format.zone)];
   const ifOtherThan = (shown: WallTime) =>
     rules.instant.transform((at): Instant | undefined => (at === rules.instant.parse(shown) ? undefined : at));
 
-  const form = useActionForm({
+  const { form, result, frame } = useMoneyForm({
+    action: correctTimes,
     schema: z
       .object({
         arrivedAt: ifOtherThan(arrived),
@@ -41,11 +40,10 @@ export function TimesSheet({ stay }: { stay: Stay }): ReactElement {
       })
       .transform(({ bill, ...times }) => ({ ...times, stayId: stay.id, rebill: bill === 'real' })),
     defaults: { arrivedAt: arrived, leftAt: left, bill: 'kept', earlyArrival: false, addedTo: undefined },
-    save: async (input) => finish(await correctTimes.run(input), t('stays.times.done')),
+    done: () => t('stays.times.done'),
   });
 
   const { read, values } = form;
-  const { result } = correctTimes.preview(read);
   const real = correctTimes.preview(read && { ...read, rebill: true, addedTo: 'guest' }).result;
   const realUnits = real?.account.stay?.units ?? stay.units;
   return (
@@ -53,7 +51,7 @@ export function TimesSheet({ stay }: { stay: Stay }): ReactElement {
       icon="clock-edit-outline"
       title={t('stays.times.title')}
       account={account}
-      form={form}
+      {...frame}
       sentence={result && repricingSentence(words, result)}
     >
       <DateTimeField label={t('stays.times.arrived')} {...form.bind('arrivedAt')} />

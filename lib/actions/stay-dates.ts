@@ -73,7 +73,7 @@ export function checkRealTime(desk: Desk, stay: Stay, at: Instant, field: string
   questionFarDate(desk, { stay }, at, field);
 }
 
-export interface TimesInput extends StayRef {
+interface TimesInput extends StayRef {
   arrivedAt?: Instant;
   leftAt?: Instant;
   /** Bills from the new arrival, or until the new departure. Otherwise the bill stays as it is. */

@@ -21,7 +21,7 @@ export function openRoom(desk: Desk, roomId: string): RoomRecord {
   return room;
 }
 
-export interface MoveInput extends StayRef {
+interface MoveInput extends StayRef {
   roomId: string;
   /** Which price holds from now on. Needed where the new room has another. */
   price?: 'agreed' | 'room';
@@ -58,7 +58,7 @@ export function changeGuest(desk: Desk, { stayId, guest }: StayRef & { guest: Gu
   return { account: desk.account(stayId), undoId };
 }
 
-export interface PartyInput extends StayRef {
+interface PartyInput extends StayRef {
   /** Raised to the number of people named, where that is more. */
   adults: number;
   /** All of the stay's guests but the one whose folio it is. */
@@ -78,7 +78,7 @@ export function changeParty(desk: Desk, { stayId, adults: counted, companions }:
   return { account: desk.account(stayId), undoId: id };
 }
 
-export interface ChannelInput extends StayRef {
+interface ChannelInput extends StayRef {
   channelId?: string;
   /** A percentage other than the stay's own, or than its new channel's, is a manager's to set. */
   commissionPct?: number;

@@ -99,7 +99,7 @@ function asCarried({ stay: booking }: Terms, { stay, billed, discounts }: Change
   return { ...terms, agreed: tariff, listed: tariff, taxes, discounts };
 }
 
-export function applyChange(terms: Terms, change: StayChange): Terms {
+function applyChange(terms: Terms, change: StayChange): Terms {
   switch (change.kind) {
     case 'status':
       return afterMove(terms, change);

@@ -10,7 +10,7 @@ const HOURLY_LEEWAY_MS = 30 * millisecondsInMinute;
 /** `booked` keeps the booked price, `used` runs from the arrival to the booked end, `moved` starts the booked hours now. */
 export type ArrivalBasis = 'booked' | 'used' | 'moved';
 
-export interface ArrivalChoices {
+interface ArrivalChoices {
   /** The guest comes at another time than booked, so the desk is asked. */
   asks: boolean;
   periods: { booked: StayPeriod } & Partial<Record<ArrivalBasis, StayPeriod>>;
