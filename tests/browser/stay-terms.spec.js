@@ -1,4 +1,5 @@
 const { test, expect } = require('./support/fixtures');
+const { addClerk, setUpManager, signIn } = require('./support/staff');
 
 const ANA = { room: '101', guest: 'Ana Silva' };
 
@@ -214,4 +215,30 @@ test('what two desks did unaware of each other shows both sides until it has bee
   await page.reload();
   await expect(desk.balance).toHaveText('$50.00 Due');
   await expect(desk.id('concern')).toHaveCount(0);
+});
+
+test('a clerk says why a price is lower, and the history names the manager who approved more', async ({
+  desk,
+  page,
+}) => {
+  await desk.open({ plan: 'business' });
+  await setUpManager(desk);
+  await addClerk(desk);
+  await page.goto('/');
+  await signIn(desk, 'Mai', '1234');
+  await desk.fillBooking({ ...ANA, walkIn: true, units: 2, price: '45' });
+  await desk.id('save').click();
+  await expect(desk.error).toHaveText('Give a reason.');
+  await desk.id('reason').fill('Regular');
+  await desk.save();
+
+  await desk.menu('Change price');
+  await desk.id('amount').fill('30');
+  await desk.id('reason').fill('No hot water');
+  await desk.id('save').click();
+  await desk.id('manager-pin').fill('2580');
+  await desk.id('approve').click();
+  await expect(desk.balance).toHaveText('$60.00 Due');
+  await desk.id('stay-history').click();
+  await expect(desk.id('history-row').last()).toHaveText(/\$30.00 a nightMai.*approved by Lan · No hot water/);
 });

@@ -42,7 +42,7 @@ test('a stay is booked, checked in, paid and checked out, and the files keep it 
   await shows('toast', /Ana Silva checked out/);
 
   await launch('/payments');
-  await shows('total-received', '$110.00');
+  await shows('day-received', '$110.00');
   await shows('total-outstanding', '$0.00');
 });
 
