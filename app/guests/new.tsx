@@ -1,1 +1,4 @@
-export { GuestFormScreen as default } from '@/components/guests/GuestFormScreen';
+import { GuestFormScreen } from '@/components/guests/GuestFormScreen';
+import { withParams } from '@/components/shell/with-params';
+
+export default withParams(GuestFormScreen);

@@ -28,8 +28,8 @@ function detailOf(words: Words, { room, featured, reservations, missed }: RoomSt
   return roomRates(words, room)[0] ?? '';
 }
 
-function alertOf({ t }: Words, { overdue, doubleBooked, featured, missed }: RoomStatus): string | undefined {
-  if (featured && needsReview(featured)) return t('folio.needsReview');
+function alertOf({ t }: Words, { overdue, doubleBooked, featured, missed, inDoubt }: RoomStatus): string | undefined {
+  if (inDoubt || (featured && needsReview(featured))) return t('folio.needsReview');
   if (overdue) return t('stays.overdue');
   if (missed.some(({ id }) => id === featured?.id)) return t('board.notArrived');
   return doubleBooked ? t('rooms.board.doubleBooked') : undefined;

@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChargeSheet } from '@/components/folio/ChargeSheet';
+import { PaymentSheet } from '@/components/folio/PaymentSheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ManagerGate } from '@/components/ui/Gate';
+import { openSheet } from '@/components/ui/overlays';
 import { ListScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/components/ui/use-failure';
+import { joinDetails } from '@/lib/documents/wording';
 import { useWords } from '@/lib/hooks/use-property';
 import { useReview, useSetAside, type SetAside } from '@/lib/hooks/use-review';
 
@@ -40,12 +44,28 @@ function ReviewButtons({ ids, children }: { ids: string[]; children?: ReactNode 
   );
 }
 
-function SetAsideCard({ id, table, reason, detail, rawJson, foundAt, stayId }: SetAside): ReactElement {
+/** Opens the record's own form, filled in with what could be read. */
+function wayToEnter({ id, folioId, payment, charge, guest }: SetAside): (() => void) | undefined {
+  if (folioId && payment) return () => openSheet(<PaymentSheet folioId={folioId} lost={payment} />);
+  if (folioId && charge) return () => openSheet(<ChargeSheet folioId={folioId} lost={charge} />);
+  return guest && (() => router.push({ pathname: '/guests/new', params: { lost: id } }));
+}
+
+function SetAsideCard(record: SetAside): ReactElement {
+  const { id, table, reason, rawJson, foundAt, stayId, name, roomName, amount, at, isBack } = record;
   const { t, format } = useWords();
+  const enterAgain = wayToEnter(record);
+  const readable = joinDetails(
+    name,
+    roomName && t('data.review.room', { name: roomName }),
+    amount !== undefined && format.money(amount),
+    at && format.dateTime(at),
+  );
   return (
     <Card title={t(`data.tables.${table}`)} icon="file-alert-outline" testID="set-aside">
-      <Text>{`${t(`data.review.reasons.${reason}`)}${detail && ` (${detail})`}`}</Text>
-      {rawJson !== '' && (
+      {readable !== '' && <Text variant="strong">{readable}</Text>}
+      <Text>{t(isBack ? 'data.review.isBack' : `data.review.reasons.${reason}`)}</Text>
+      {readable === '' && rawJson !== '' && (
         <Text variant="caption" selectable>
           {rawJson.slice(0, EXCERPT_LENGTH)}
         </Text>
@@ -53,6 +73,9 @@ function SetAsideCard({ id, table, reason, detail, rawJson, foundAt, stayId }: S
       <Text variant="caption" tone="neutral">
         {t('data.review.found', { time: format.dateTime(foundAt) })}
       </Text>
+      {enterAgain && (
+        <Button kind="filled" label={t('data.review.enterAgain')} testID="enter-again" onPress={enterAgain} />
+      )}
       <ReviewButtons ids={[id]}>
         {stayId !== undefined && (
           <Button

@@ -9,6 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Layout';
 import { outcomeSentence } from '@/lib/documents/line-wording';
 import { joinDetails } from '@/lib/documents/wording';
+import type { LostCharge } from '@/lib/domain/folio/lost-row';
 import type { Charge } from '@/lib/domain/records/ledger';
 import { useHasFeature } from '@/lib/hooks/use-access';
 import { useRecordId } from '@/lib/hooks/use-action';
@@ -19,13 +20,13 @@ import { useMoneyForm } from './use-money-form';
 
 const KINDS = ['extra', 'service'] as const;
 
-export function ChargeSheet({ folioId }: { folioId: string }): ReactElement {
+export function ChargeSheet({ folioId, lost }: { folioId: string; lost?: LostCharge }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
   const account = useAccount(folioId);
   const recent = useRecentCharges();
-  const line = { id: useRecordId(), folioId };
+  const line = { id: useRecordId(lost?.id), folioId };
   const usual = useUsualTax();
   const hasTaxes = useHasFeature('taxSettings');
   const usualRate = format.decimal(usual.taxRate);
@@ -43,7 +44,14 @@ export function ChargeSheet({ folioId }: { folioId: string }): ReactElement {
         taxIncluded: z.boolean(),
       })
       .transform((charge) => ({ ...charge, ...line })),
-    defaults: { kind: 'extra', description: '', qty: '1', unitPrice: '', ...usual, taxRate: usualRate },
+    defaults: {
+      kind: lost?.kind ?? 'extra',
+      description: lost?.description ?? '',
+      qty: format.decimal(lost?.qty ?? 1),
+      unitPrice: lost?.unitPrice ? format.typed(lost.unitPrice) : '',
+      ...usual,
+      taxRate: usualRate,
+    },
     done: (amount) => t('folio.charge.done', { amount }),
   });
 

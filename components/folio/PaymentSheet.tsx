@@ -12,9 +12,11 @@ import { folioName } from '@/lib/documents/line-wording';
 import { paymentSentence } from '@/lib/documents/money-sentences';
 import { guestName } from '@/lib/documents/wording';
 import { holdsDeposit } from '@/lib/domain/folio/account';
+import type { LostPayment } from '@/lib/domain/folio/lost-row';
 import { overpayment, totalDue, usualOverpayment } from '@/lib/domain/folio/payment-rules';
 import { nextRent } from '@/lib/domain/folio/rent';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
+import { dayOf } from '@/lib/domain/time/calendar';
 import { useRecordId } from '@/lib/hooks/use-action';
 import {
   useAccount,
@@ -37,6 +39,8 @@ interface PaymentSheetProps {
   paysAll?: boolean;
   /** For lists whose rows open this sheet, and so have no other way to the folio. */
   linksToFolio?: boolean;
+  /** A payment that was set aside, to enter again. */
+  lost?: LostPayment;
 }
 
 function Split({ parts }: Pick<Paid, 'parts'>): ReactElement {
@@ -51,7 +55,7 @@ function Split({ parts }: Pick<Paid, 'parts'>): ReactElement {
 }
 
 /** The one way to take a deposit or a payment, opened from anywhere. */
-export function PaymentSheet({ folioId, paysAll, linksToFolio }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({ folioId, paysAll, linksToFolio, lost }: PaymentSheetProps): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
@@ -59,7 +63,8 @@ export function PaymentSheet({ folioId, paysAll, linksToFolio }: PaymentSheetPro
   const readAccount = useAccountReader();
   const ownDebts = useOtherAccounts(folioId).filter((other) => totalDue([other]) > 0);
   const ownIds = ownDebts.map(({ id }) => id);
-  const id = useRecordId();
+  const id = useRecordId(lost?.id);
+  const usualMethod = useUsualMethod();
   const dueWith = (ids: string[]): number => totalDue([account, ...ids.map(readAccount)]);
   const suggestion = (ids: string[]): string => format.typed(dueWith(ids) || nextRent(account.folio));
 
@@ -81,13 +86,13 @@ export function PaymentSheet({ folioId, paysAll, linksToFolio }: PaymentSheetPro
         return { ...money, id, folioId, alsoFolioIds: ticked ?? (runsOver ? ownIds : []) };
       }),
     defaults: {
-      amount: suggestion(paysAll ? ownIds : []),
-      method: useUsualMethod(),
+      amount: lost?.amount ? format.typed(lost.amount) : suggestion(paysAll ? ownIds : []),
+      method: lost?.method ?? usualMethod,
       overpayment: undefined,
       ticked: paysAll ? ownIds : undefined,
       payerKeepsRest: false,
       note: '',
-      day: undefined,
+      day: lost?.at && dayOf(lost.at, format.zone),
     },
     done: (amount) => t('folio.payment.done', { amount, guest: guestName(words, account) }),
   });

@@ -12,6 +12,7 @@ import { openSheet, showToast } from '@/components/ui/overlays';
 import { goBack } from '@/components/ui/Screen';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useGuest, useRequiredGuestFields, useSaveChosenGuest, useSaveGuest } from '@/lib/hooks/use-guests';
+import { useLostGuest } from '@/lib/hooks/use-review';
 import { useSaveWithScan } from '@/lib/hooks/use-scan';
 import { guestDefaults, guestShape } from './guest-schema';
 import { GuestFields } from './GuestFields';
@@ -19,10 +20,12 @@ import { GuestScan } from './GuestScan';
 import { MergeGuestSheet } from './MergeGuestSheet';
 import { useGuestChoice } from './use-guest-choice';
 
-export function GuestFormScreen({ id: existingId }: { id?: string }): ReactElement {
+/** `lost` names a set-aside record. That guest is saved under the old id, and so returns to their stays. */
+export function GuestFormScreen({ id: existingId, lost: recordId }: { id?: string; lost?: string }): ReactElement {
   const { t } = useTranslation();
   const rules = useRules();
-  const id = useRecordId(existingId);
+  const lost = useLostGuest(recordId);
+  const id = useRecordId(existingId ?? lost?.id);
   const guest = useGuest(existingId);
   const required = useRequiredGuestFields();
   const guestChoice = useGuestChoice();
@@ -30,9 +33,9 @@ export function GuestFormScreen({ id: existingId }: { id?: string }): ReactEleme
   const [saveGuest, saveChosenGuest] = [useSaveGuest(), useSaveChosenGuest()];
   const form = useActionForm({
     schema: z.object({ ...guestShape(rules, ['fullName', ...required]), scan: z.string() }),
-    defaults: { ...guestDefaults(guest), scan: '' },
+    defaults: { ...guestDefaults(guest ?? lost), scan: '' },
     async save({ scan, ...fields }) {
-      const choice = guest ? fields : await guestChoice(fields);
+      const choice = (guest ?? lost) ? fields : await guestChoice(fields);
       const isKnown = 'id' in choice;
       const saved = await (isKnown
         ? saveWithScan(choice, scan, saveChosenGuest.run)

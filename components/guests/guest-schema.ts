@@ -18,7 +18,7 @@ export function guestShape(rules: Rules, required: string[]) {
 
 export type GuestField = keyof ReturnType<typeof guestShape>;
 
-export function guestDefaults(guest: Guest | undefined): Record<GuestField, string> {
+export function guestDefaults(guest: Partial<Guest> | undefined): Record<GuestField, string> {
   const {
     fullName = '',
     phone = '',

@@ -1,6 +1,7 @@
 import { deleteSetAside, exportSetAside } from '@/lib/actions/review';
 import { shareFile } from '@/lib/device/save-file';
 import type { Books } from '@/lib/domain/books/books';
+import { readLostRow, type LostGuest, type LostRow } from '@/lib/domain/folio/lost-row';
 import type { QuarantineRecord } from '@/lib/domain/records/quarantine';
 import type { TableName } from '@/lib/domain/records/tables';
 import { UNKNOWN_TABLE, isTableName, reasonOf, type DamageReason } from '@/lib/storage/damage';
@@ -8,10 +9,10 @@ import { currentActor } from './use-action';
 import { useBooks, useSelected } from './use-books';
 import { useStore } from './use-store';
 
-export interface SetAside extends QuarantineRecord {
+export interface SetAside extends QuarantineRecord, LostRow {
+  folioId?: string;
   table: TableName | typeof UNKNOWN_TABLE;
   reason: DamageReason;
-  detail: string;
   /** The stay that lost this line, where it is on the device. */
   stayId?: string;
 }
@@ -25,13 +26,22 @@ function readSetAside(books: Books): SetAside[] {
     .reverse()
     .map((record) => ({
       ...record,
-      ...reasonOf(record),
+      reason: reasonOf(record),
+      ...readLostRow(books, record),
+      folioId: record.stayId,
       table: isTableName(record.table) ? record.table : UNKNOWN_TABLE,
       stayId: books.get('stays', record.stayId)?.id,
     }));
 }
 
 export const useSetAside = (): SetAside[] => useBooks(readSetAside);
+
+function readLostGuest(books: Books, recordId: string | undefined): LostGuest | undefined {
+  const record = books.get('quarantine', recordId);
+  return record && readLostRow(books, record).guest;
+}
+
+export const useLostGuest = (recordId: string | undefined): LostGuest | undefined => useBooks(readLostGuest, recordId);
 
 export function useReview(): Record<'share' | 'remove', (ids: string[]) => Promise<void>> {
   const store = useStore();

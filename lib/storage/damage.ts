@@ -46,8 +46,6 @@ export function toQuarantine(damage: Damage[], books: Pick<Books, 'get'>, env: S
   }));
 }
 
-/** Reads back what `toQuarantine` wrote as a record's error. Any other text is kept as the detail. */
-export function reasonOf({ error }: QuarantineRecord): Required<Pick<Damage, 'reason' | 'detail'>> {
-  const reason = DAMAGE_REASONS.find((each) => error === each || error.startsWith(`${each}: `));
-  return reason ? { reason, detail: error.slice(reason.length + 2) } : { reason: 'unreadable', detail: error };
-}
+/** Reads back what `toQuarantine` wrote as a record's error. */
+export const reasonOf = ({ error }: QuarantineRecord): DamageReason =>
+  DAMAGE_REASONS.find((each) => error === each || error.startsWith(`${each}: `)) ?? 'unreadable';

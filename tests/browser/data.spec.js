@@ -78,7 +78,12 @@ test('acceptance 10: back up, delete the app data, restore, and all records retu
   await expect(page.getByText(/^Last saved/)).toBeVisible();
   const { tables, pictures } = JSON.parse(backup);
   const original = JSON.parse(fixture);
-  expect(tables).toMatchObject({ ...original.tables, payments: [...original.tables.payments, { amount: 1000 }] });
+  for (const [table, rows] of Object.entries(original.tables)) {
+    expect(tables[table]).toMatchObject([
+      ...rows.map(({ id }) => ({ id })),
+      ...(table === 'payments' ? [{ amount: 1000 }] : []),
+    ]);
+  }
 
   const devtools = await page.context().newCDPSession(page);
   await page.goto('about:blank');
@@ -149,11 +154,67 @@ test('the board asks for a backup, makes it in a tap, and asks again once record
   expect(JSON.parse(await downloadFrom(page, desk.id('confirm'))).tables.payments).toHaveLength(5);
 });
 
-test('a folio that lost a line is marked incomplete', async ({ page }) => {
+test('a damaged payment marks its folio, is shown in words, and is entered again', async ({ desk, page }) => {
   await start(page);
-  await corrupt(page, 'payments.json', '"amount":3000', '"amount":"3000');
+  await corrupt(page, 'payments.json', /"stayId":"stay-a"(?=.*"amount":3000)/, '"stayId":"stay-b"');
   await page.goto('/stays/stay-a');
-  await expect(page.getByTestId('folio-incomplete')).toBeVisible();
+  await expect(desk.id('folio-incomplete')).toBeVisible();
+  await expect(desk.balance).toContainText('84.50');
+
+  await page.goto('/review');
+  const card = desk.id('set-aside').filter({ hasText: /Inês Conceição · Room .* · €30\.00/ });
+  await card.getByTestId('enter-again').click();
+  await expect(desk.id('amount')).toHaveValue(/^30/);
+  await desk.save();
+  await expect(card).toContainText('in the books again');
+  await card.getByRole('button', { name: 'Delete' }).click();
+  await desk.id('confirm').click();
+  await expect(card).toBeHidden();
+  await page.goto('/stays/stay-a');
+  await expect(desk.balance).toContainText('54.50');
+  await expect(desk.id('folio-incomplete')).toBeHidden();
+});
+
+test('a guest who is entered again returns to their stay', async ({ desk, page }) => {
+  await start(page);
+  await corrupt(page, 'guests.json', '"id":"guest-a"', '"id":"guest-#"');
+  await page.goto('/review');
+  await desk.id('enter-again').first().click();
+  await desk.save();
+  await desk.board();
+  await expect(desk.id('room-room-a')).toContainText('Inês Conceição');
+});
+
+test('history is read when a screen asks for it, and takes a late charge', async ({ desk, page }) => {
+  const { version, tables } = JSON.parse(fixture);
+  const copies = (table, id, change) =>
+    Array.from({ length: 1200 }, (_, n) => ({ ...tables[table].find((row) => row.id === id), ...change(n) }));
+  const past = {
+    guests: copies('guests', 'guest-b', (n) => ({ id: `past-guest-${n}`, fullName: `Past Guest ${n}` })),
+    stays: copies('stays', 'stay-b', (n) => ({ id: `past-${n}`, guestId: `past-guest-${n}` })),
+    charges: copies('charges', 'charge-b', (n) => ({ id: `charge-${n}`, stayId: `past-${n}` })),
+    payments: copies('payments', tables.payments[0].id, (n) => ({
+      id: `paid-${n}`,
+      stayId: `past-${n}`,
+      amount: 4000,
+    })),
+  };
+  for (const [table, rows] of Object.entries(past)) tables[table].push(...rows);
+  await desk.setClock('2027-06-01T09:00:00Z');
+  await start(page, JSON.stringify({ version, tables }));
+
+  await page.goto('/stays/new');
+  await desk.field('Guest name').pressSequentially('Past Guest 777');
+  await expect(desk.id('guest-match')).toHaveText([/Past Guest 777/]);
+  await expect(desk.field('Guest name')).toHaveValue('Past Guest 777');
+
+  await page.goto('/stays/past-7');
+  await expect(desk.balance).toContainText('Settled');
+  await desk.button(/Add charge/).click();
+  await desk.field('Price').fill('12');
+  await desk.save();
+  await page.goto('/payments');
+  await expect(desk.text('Past Guest 7').first()).toBeVisible();
 });
 
 test('the error screen saves a backup of books that will not open', async ({ page }) => {

@@ -14,7 +14,9 @@ export const wasOnAFolio = ({ table }: QuarantineRecord): boolean => !OTHER_TABL
 /** Whether a row that was set aside may be this folio's. A line of no known folio may be of any that was there then. */
 export function mayHaveLostRows(books: Books, id: string, stay?: Stay, rental?: BikeRental): boolean {
   const wasThere = (moment: string): boolean =>
-    [stay?.updatedAt, rental?.start, ledgerOf(books, id).firstAt].some((at) => at && at <= moment);
+    stay?.createdAt
+      ? stay.createdAt <= moment
+      : [stay?.updatedAt, rental?.start, ledgerOf(books, id).firstAt].some((at) => at && at <= moment);
   const mayBeOwn = ({ table, stayId, foundAt }: QuarantineRecord): boolean => {
     if (stayId !== undefined) return stayId === id || stayId === stay?.id;
     return table === 'stays' || table === 'bikeRentals' ? !stay && !rental : wasThere(foundAt);

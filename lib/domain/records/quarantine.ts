@@ -18,6 +18,8 @@ export type QuarantineRecord = z.output<typeof quarantineSchema>;
 
 /** The first value of a field that can still be read from a damaged row, as text. */
 export function fieldIn(rawJson: string, field: string): string | undefined {
-  const match = new RegExp(`"${field}"\\s*:\\s*(?:"([^"\\\\]+)"|([\\d.]+)\\s*[,}])`).exec(rawJson);
-  return match?.[1] ?? match?.[2];
+  const whole = new RegExp(`"${field}"\\s*:\\s*"([^"]+)"\\s*[,}]`);
+  // A number, or text whose quotes or colon are damaged.
+  const loose = new RegExp(`"${field}[^\\w\\u00c0-\\uffff+,-]{1,4}([\\w\\u00c0-\\uffff+-][^",}]*)`);
+  return (whole.exec(rawJson) ?? loose.exec(rawJson))?.[1];
 }

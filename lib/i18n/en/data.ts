@@ -75,13 +75,16 @@ export const data = {
       duplicate: 'Another record has the same id.',
       unknown: 'This version of the app does not know this kind of record.',
       missing: 'Some records are gone from the file.',
-      changed: 'The file changed after it was saved, so a value may be wrong.',
+      changed: 'The record changed after it was saved, so a value in it may be wrong.',
       picture: 'A picture cannot be read.',
     },
     roomInDoubt:
       'A stay in this room could not be read, so the room may be taken. A manager can clear that under $t(data.review.title).',
     taxLost:
       'The tax settings could not be read, so nothing can be billed yet. A manager can save them again, or delete their record under $t(data.review.title) to bill without them.',
+    room: 'Room {{name}}',
+    enterAgain: 'Enter it again',
+    isBack: 'This record is in the books again. Check it, then delete this card.',
   },
   backup: {
     title: 'Backup',

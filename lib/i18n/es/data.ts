@@ -75,13 +75,16 @@ export const data = {
       duplicate: 'Otro registro tiene el mismo identificador.',
       unknown: 'Esta versión de la app no conoce este tipo de registro.',
       missing: 'Faltan registros en el archivo.',
-      changed: 'El archivo cambió después de guardarse, así que algún valor puede estar mal.',
+      changed: 'El registro cambió después de guardarse, así que algún valor puede ser incorrecto.',
       picture: 'Una imagen no se puede leer.',
     },
     roomInDoubt:
       'No se pudo leer una estancia de esta habitación, así que puede estar ocupada. Un gerente puede resolverlo en $t(data.review.title).',
     taxLost:
       'No se pudieron leer los ajustes de impuestos, así que aún no se puede cobrar nada. Un gerente puede guardarlos de nuevo, o borrar su registro en $t(data.review.title) para cobrar sin ellos.',
+    room: 'Habitación {{name}}',
+    enterAgain: 'Registrarlo de nuevo',
+    isBack: 'Este registro ya está de nuevo en los libros. Revíselo y borre esta tarjeta.',
   },
   backup: {
     title: 'Copia de seguridad',

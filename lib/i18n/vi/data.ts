@@ -72,13 +72,16 @@ export const data = {
       duplicate: 'Có bản ghi khác trùng mã.',
       unknown: 'Phiên bản này không nhận biết loại bản ghi này.',
       missing: 'Một số bản ghi đã mất khỏi tệp.',
-      changed: 'Tệp bị thay đổi sau khi lưu nên có thể có giá trị sai.',
+      changed: 'Bản ghi đã bị thay đổi sau khi lưu, nên có thể có giá trị sai.',
       picture: 'Có ảnh không đọc được.',
     },
     roomInDoubt:
       'Không đọc được một lượt ở của phòng này, nên phòng có thể đang có khách. Quản lý có thể xử lý trong mục $t(data.review.title).',
     taxLost:
       'Không đọc được cài đặt thuế, nên chưa thể tính tiền. Quản lý có thể lưu lại cài đặt thuế, hoặc xóa bản ghi đó trong mục $t(data.review.title) để tính tiền mà không dùng đến nó.',
+    room: 'Phòng {{name}}',
+    enterAgain: 'Nhập lại',
+    isBack: 'Bản ghi này đã có lại trong sổ. Hãy kiểm tra rồi xóa thẻ này.',
   },
   backup: {
     title: 'Sao lưu',
