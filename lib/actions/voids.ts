@@ -64,8 +64,7 @@ function targetsOf({ books }: Desk, line: FolioLine): (Target | Entry)[] {
     );
     return [{ id: discount.id, stayId }, ...givings];
   }
-  if (line.type === 'charge')
-    return [line.record.span ? { id: line.id, stayId, frees: { spans: [line.record.span] } } : line.record];
+  if (line.type === 'charge') return [line.record];
   return entriesOf(books, groupOf(line.record));
 }
 

@@ -126,6 +126,14 @@ describe('entered after it happened', () => {
     expect(hotel.balance(stay)).toBe(15000);
   });
 
+  test('a corrected arrival keeps its day’s total when the check-in is undone later', async () => {
+    const stay = await hotel.walkIn();
+    await hotel.correctTimes(stay, { arrivedAt: june('09', '20:00') });
+    hotel.setClock(june(11));
+    await hotel.undoMove(stay);
+    expect(['09', '10', '11'].map((day) => hotel.report(`2027-06-${day}`).billed)).toEqual([10000, 0, -10000]);
+  });
+
   test.each([
     [{ arrivedAt: june(13) }, 'stays.refused.leftBeforeArrival'],
     [{ leftAt: june(13) }, 'stays.refused.futureTime'],

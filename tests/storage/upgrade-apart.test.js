@@ -39,6 +39,21 @@ test.each([
   expect([hotel.balance('stay'), hotel.account('stay').concerns]).toEqual([3500, []]);
 });
 
+test('nights that one desk voided before it undid the check-in give no credit when that is undone again', async () => {
+  const gift = { id: 'gift', ...stamps, stayId: 'stay', targetId: 'nights', reason: 'Gift', at: IN };
+  const hotel = await upgradedApart(
+    { stays: [{ ...stay, status: 'checked_out', actualOut: LATER, moves: 2 }], charges: [nights] },
+    {
+      stays: [{ ...stay, status: 'reserved', actualIn: undefined, moves: 2, deviceId: 'b' }],
+      charges: [nights],
+      voids: [gift],
+    },
+  );
+  await hotel.undoMove('stay');
+  await hotel.undoMove('stay');
+  expect(hotel.balance('stay')).toBe(0);
+});
+
 test('nights that were voided stay free when the check-out that added one is undone', async () => {
   const actualOut = '2027-06-13T10:00:00.000Z';
   const hotel = await upgradedApart({

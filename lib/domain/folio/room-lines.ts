@@ -63,26 +63,26 @@ const isNothing = ({ price, units }: Difference): boolean => price.total === 0 &
 
 const isArrival = ({ before, after }: Step): boolean => !hasArrived(before.stay) && hasArrived(after.stay);
 
-/** When each month falls due, as last agreed before the check-in that the steps begin with was undone. */
-function monthStartsOf(steps: Step[]): Instant[] {
+/** The arrival and the months' first days as they were last set, before any undo of the check-in that the steps start with. */
+function timesOf(steps: Step[]): { arrival: Instant | undefined; monthStarts: Instant[] } {
   const undone = steps.findIndex(({ after }) => !hasArrived(after.stay));
-  return Object.assign(
-    [],
-    ...steps.slice(0, undone < 0 ? undefined : undone).map(({ after }) => after.stay.monthStarts),
-  );
+  const stays = steps.slice(0, undone < 0 ? undefined : undone).map(({ after }) => after.stay);
+  return {
+    arrival: stays.at(-1)?.actualIn,
+    monthStarts: Object.assign([], ...stays.map(({ monthStarts }) => monthStarts)),
+  };
 }
 
 /** Each line is the room's price after a change less its price before, so a repeated change adds none. */
 function linesOf(steps: Step[]): RoomLine[] {
   const stay = steps.at(-1)?.after.stay;
   if (!stay || !steps[0]) return [];
-  const lastArrival = steps.findLast(isArrival);
   const lines = new Map<string, RoomLine>();
   let parts = partsOf(steps[0].before);
   /** Months that stored lines have billed already, ahead of their first day. */
   let billedAhead = [...parts.values()].map(({ month }) => month);
   let [arrival, checkInId] = ['', stay.id];
-  let monthStarts = Object.assign([...steps[0].before.stay.monthStarts], monthStartsOf(steps));
+  let monthStarts = Object.assign([...steps[0].before.stay.monthStarts], timesOf(steps).monthStarts);
 
   for (const [index, step] of steps.entries()) {
     const { change: record, after } = step;
@@ -94,9 +94,8 @@ function linesOf(steps: Step[]): RoomLine[] {
       continue;
     }
     if (isArrival(step)) {
-      arrival = (step === lastArrival ? stay.actualIn : undefined) ?? after.stay.actualIn ?? record.at;
+      ({ arrival = record.at, monthStarts } = timesOf(steps.slice(index)));
       checkInId = record.id;
-      monthStarts = monthStartsOf(steps.slice(index));
     }
     const changedAt = isArrival(step) ? arrival : later(arrival, record.at);
     for (const [key, { folioId, taxRate, month: unit, discount }] of new Map([...was, ...parts])) {

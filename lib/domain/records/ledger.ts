@@ -81,7 +81,7 @@ export const voidSchema = entry.extend({
   cause: z.enum(['mistake', 'corrected', 'undone']),
   reason: optional(z.string().min(1)),
   at: instant,
-  /** On the void of a room line: the time that it makes free, and the change that billed it, unless the line is stored. */
+  /** On the void of a room line that is worked out: the time that it makes free, and the change that billed it. */
   spans: optional(z.array(span)),
   changeId: optional(id),
   /** As on a charge. */

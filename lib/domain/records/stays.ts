@@ -86,8 +86,8 @@ export const stayChangeSchema = z.discriminatedUnion('kind', [
   change.extend({
     kind: z.literal('carried'),
     stay: stayFields,
-    billed: z.array(span.extend({ rate: amount, ...taxTerms.shape })),
-    discounts: z.array(roomDiscountSchema.extend({ id, targetId: id })),
+    billed: z.array(span.extend({ chargeId: optional(id), rate: amount, ...taxTerms.shape })),
+    discounts: z.array(z.object({ id, targetId: id, amount })),
     entryIds: z.array(id),
   }),
 ]);

@@ -1,5 +1,7 @@
+import type { Span } from '../records/fields';
 import type { Void } from '../records/ledger';
 import type { ChangeOf, StayChange } from '../records/stays';
+import type { GivenDiscount } from './terms';
 
 const carriedIn = (changes: StayChange[]): ChangeOf<'carried'>[] =>
   changes.filter((change) => change.kind === 'carried');
@@ -9,20 +11,28 @@ export function isLeftBehind(changes: StayChange[], { id, carried }: { id: strin
   return carried === true && carriedIn(changes).at(-1)?.entryIds.includes(id) === false;
 }
 
-/** A room charge that only a desk had whose state gave way to another's. What was done to it goes with it. */
-export function gaveWay(changes: StayChange[], id: string): boolean {
-  const listed = carriedIn(changes).map(({ entryIds }) => entryIds.includes(id));
-  return listed.includes(true) && !listed.at(-1);
+/** The time that a stored room charge stands for, in the state that holds. */
+const timeOf = (changes: StayChange[], chargeId: string): Span[] =>
+  (carriedIn(changes).at(-1)?.billed ?? []).flatMap(({ from, to, ...part }) =>
+    part.chargeId === chargeId ? { from, to } : [],
+  );
+
+/** The void of a stored room line frees its time, as that of any room line does. */
+export function withTimeFreed(changes: StayChange[], entry: Void): Void {
+  const spans = timeOf(changes, entry.targetId);
+  return spans.length > 0 ? { ...entry, spans } : entry;
 }
 
-/** The stored discounts of every desk count, whichever desk's state holds, unless their charge does not. */
-export function withEveryDiscount(changes: StayChange[], voids: Void[], change: StayChange): StayChange {
-  if (change.kind !== 'carried') return change;
-  const isGone = (id: string): boolean => gaveWay(changes, id) || voids.some(({ targetId }) => targetId === id);
-  const all = carriedIn(changes).flatMap(({ discounts }) => discounts.filter(({ targetId }) => !isGone(targetId)));
-  const discounts = [...new Map(all.map((discount) => [discount.id, discount])).values()];
-  return {
-    ...change,
-    discounts: discounts.map((discount, index) => ({ ...discount, slot: index - discounts.length })),
-  };
+/** The stored discounts of every desk count, whichever desk's state holds, each over the time of its charge. */
+export function carriedDiscounts(changes: StayChange[], voids: Void[]): GivenDiscount[] {
+  const byId = new Map(
+    carriedIn(changes).flatMap(({ discounts }) => discounts.map((discount) => [discount.id, discount] as const)),
+  );
+  return [...byId.values()]
+    .filter(({ targetId }) => !voids.some((entry) => entry.targetId === targetId))
+    .map(({ id, targetId, amount }, index, all) => ({
+      id,
+      slot: index - all.length,
+      shares: timeOf(changes, targetId).map((span) => ({ ...span, amount })),
+    }));
 }

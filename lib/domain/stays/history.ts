@@ -4,7 +4,7 @@ import { standingVoids } from '../books/voids';
 import type { Void } from '../records/ledger';
 import type { Booking, Stay, StayChange } from '../records/stays';
 import type { Period } from '../time/calendar';
-import { gaveWay, isLeftBehind, withEveryDiscount } from './carried';
+import { carriedDiscounts, isLeftBehind, withTimeFreed } from './carried';
 import { changesOf, knowledgeOf } from './changes';
 import { mergeChanges, type Conflict } from './merge';
 import { replay, termsAsBooked, type Step, type Terms } from './terms';
@@ -32,14 +32,9 @@ export function stepsOf({ booking, changes, voids }: Pick<StayHistory, 'booking'
   const knows = knowledgeOf(changes);
   const standing = changes.filter(stands);
   const { applied, conflicts } = knows ? mergeChanges(standing, knows) : { applied: standing, conflicts: [] };
-  const steps = replay(
-    booking,
-    applied.map((change) => withEveryDiscount(changes, voids, change)),
-  );
+  const steps = replay(booking, applied, carriedDiscounts(changes, voids));
   if (voids.length === 0) return { steps, conflicts };
-  const freed = voids
-    .filter(({ spans, targetId }) => spans && !gaveWay(changes, targetId))
-    .map((entry) => timeFreed(entry, steps));
+  const freed = voids.filter(({ spans }) => spans).map((entry) => timeFreed(entry, steps));
   const voided = (terms: Terms, index: number): Terms => ({
     ...terms,
     waived: freed.flatMap((spans) => spans[index] ?? []),
@@ -59,7 +54,9 @@ function deriveHistory(books: Books, id: string): StayHistory | undefined {
   const booking = books.get('stays', id);
   if (!booking) return undefined;
   const changes = changesOf(books, id);
-  const voids = standingVoids(books, id).filter((entry) => !isLeftBehind(changes, entry));
+  const voids = standingVoids(books, id)
+    .filter((entry) => !isLeftBehind(changes, entry))
+    .map((entry) => withTimeFreed(changes, entry));
   const { steps, conflicts } = stepsOf({ booking, changes, voids });
   const terms = steps.at(-1)?.after ?? termsAsBooked(booking);
   const { stay } = terms;

@@ -25,6 +25,10 @@ function statusOf(change: StayChange): StayStatus | undefined {
 
 const weightOf = (change: StayChange): number => WEIGHTS[statusOf(change) ?? 'reserved'];
 
+/** As opposed to the undoing of a check-out. */
+const isCheckIn = (change: StayChange): boolean =>
+  statusOf(change) === 'checked_in' && (change.kind !== 'status' || change.realAt !== undefined);
+
 const subjectOf = (change: StayChange): string =>
   change.kind === 'discount' ? `discount ${change.discount.slot}` : change.kind;
 
@@ -80,16 +84,14 @@ function carriedConflicts(changes: StayChange[], knows: Knows): Conflict[] {
 
 function statusConflicts(latest: StayChange[]): Conflict[] {
   const kept = latest.findLast((change) => latest.every((other) => weightOf(other) <= weightOf(change)));
-  const isCheckIn = (change: StayChange): boolean =>
-    statusOf(change) === 'checked_in' && (change.kind !== 'status' || change.realAt !== undefined);
   return latest.flatMap((lost) =>
     kept && statusOf(lost) !== statusOf(kept) && !isCheckIn(lost) ? { kept, lost } : [],
   );
 }
 
-/** A guest who has been checked out did come, when they came, though another desk had undone the check-in. */
-function withoutUnseenUndoing(applied: StayChange[], checkOut: StayChange, knows: Knows): StayChange[] {
-  const undoings = applied.filter((move) => move.kind === 'status' && weightOf(move) === 0 && !knows(checkOut, move));
+/** A check-out, or its undoing, says that the guest did come when they came, though another desk had undone the check-in. */
+function withoutUnseenUndoing(applied: StayChange[], later: StayChange, knows: Knows): StayChange[] {
+  const undoings = applied.filter((move) => move.kind === 'status' && weightOf(move) === 0 && !knows(later, move));
   return applied.filter((change) => !undoings.some((move) => groupOf(move) === groupOf(change)));
 }
 
@@ -117,7 +119,7 @@ export function mergeChanges(changes: StayChange[], knows: Knows): Merged {
     if (change.kind === 'carried' && change !== carried) continue;
     if (statusOf(change)) {
       latestMoves = [...latestMoves.filter((move) => !knows(change, move)), change];
-      if (statusOf(change) === 'checked_out') applied = withoutUnseenUndoing(applied, change, knows);
+      if (weightOf(change) > 0 && !isCheckIn(change)) applied = withoutUnseenUndoing(applied, change, knows);
       if (latestMoves.every((move) => weightOf(move) <= weightOf(change))) applied.push(change);
       continue;
     }

@@ -2,7 +2,7 @@ import type { TaxTerms } from '../money/arithmetic';
 import type { Span } from '../records/fields';
 import type { FirstHours } from '../records/lodging';
 import type { Booking, ChangeOf, RoomDiscount, Stay, StayChange, StayPeriod } from '../records/stays';
-import { ALL_TIME, lengthOf, overlapOf, valueAt, type Layer } from './spans';
+import { ALL_TIME, valueAt, without, type Layer } from './spans';
 
 export interface Tariff {
   rates: Layer<number>[];
@@ -43,15 +43,14 @@ export function termsAsBooked(booking: Booking): Terms {
   return { stay, agreed: tariff, listed: tariff, taxes: [], payers: [], discounts: [], waived: [] };
 }
 
-/** As much of these as the guest has been billed for. */
-export const timeOnBill = <Time extends Span>({ stay }: Terms, spans: Time[]): Time[] =>
-  hasArrived(stay) ? spans.map((span) => ({ ...span, ...overlapOf(span, spanOfPeriod(stay)) })).filter(lengthOf) : [];
+export const timeOnBill = ({ stay }: Terms): Span[] => (hasArrived(stay) ? [spanOfPeriod(stay)] : []);
 
-/** Time that is on the bill keeps its tax, or stays free. All other time will be billed afresh, with this tax. */
-export function withTax(terms: Terms, tax: TaxTerms | undefined): Terms {
+/** Bills some time afresh, with this tax. What is on the bill already keeps its tax, or stays free. */
+export function withTax(terms: Terms, tax: TaxTerms | undefined, time = ALL_TIME): Terms {
   if (!tax) return terms;
-  const taxes = [{ ...ALL_TIME, value: tax }, ...timeOnBill(terms, terms.taxes)];
-  return { ...terms, taxes, waived: timeOnBill(terms, terms.waived) };
+  const added = without([time], timeOnBill(terms));
+  const taxes = [...terms.taxes, ...added.map((span) => ({ ...span, value: tax }))];
+  return { ...terms, taxes, waived: without(terms.waived, added) };
 }
 
 function withStay(terms: Terms, fields: Partial<Stay>): Terms {
@@ -86,7 +85,7 @@ function afterRoomMove(terms: Terms, { roomId, since }: ChangeOf<'room'>): Terms
   return withStay(terms, { roomId, formerRooms: [...stay.formerRooms, ...left] });
 }
 
-function asCarried({ stay: booking }: Terms, { stay, billed, discounts }: ChangeOf<'carried'>): Terms {
+function asCarried({ stay: booking, discounts }: Terms, { stay, billed }: ChangeOf<'carried'>): Terms {
   const { id, updatedAt, deviceId, createdBy } = booking;
   const terms = termsAsBooked({ id, updatedAt, deviceId, createdBy, ...stay });
   const rates = [...terms.agreed.rates, ...billed.map(({ from, to, rate }) => ({ from, to, value: rate }))];
@@ -99,7 +98,7 @@ function asCarried({ stay: booking }: Terms, { stay, billed, discounts }: Change
   return { ...terms, agreed: tariff, listed: tariff, taxes, discounts };
 }
 
-function applyChange(terms: Terms, change: StayChange): Terms {
+export function applyChange(terms: Terms, change: StayChange): Terms {
   switch (change.kind) {
     case 'status':
       return afterMove(terms, change);
@@ -108,7 +107,10 @@ function applyChange(terms: Terms, change: StayChange): Terms {
     case 'departure':
       return terms.stay.actualOut ? withStay(terms, { actualOut: change.realAt }) : terms;
     case 'period':
-      return withStay({ ...withTax(terms, change.tax), monthsBegun: undefined }, change.period);
+      return withStay(
+        { ...withTax(terms, change.tax, spanOfPeriod(change.period)), monthsBegun: undefined },
+        change.period,
+      );
     case 'room':
       return afterRoomMove(terms, change);
     case 'price': {
@@ -142,7 +144,8 @@ export interface Step {
   after: Terms;
 }
 
-export function replay(booking: Booking, changes: StayChange[]): Step[] {
-  let terms = termsAsBooked(booking);
+/** `discounts` are those from before an upgrade. */
+export function replay(booking: Booking, changes: StayChange[], discounts: GivenDiscount[]): Step[] {
+  let terms = { ...termsAsBooked(booking), discounts };
   return changes.map((change) => ({ change, before: terms, after: (terms = applyChange(terms, change)) }));
 }

@@ -28,17 +28,13 @@ function firstWins({ sourceId, updatedAt }: Old<'charges' | 'voids'>): Instant {
 export function carryLines(folio: OldFolio, { stay, spans, rentals }: Context): { charges: Charge[]; voids: Void[] } {
   const carried = ({ sourceId }: { sourceId?: string }): true | undefined =>
     (stay && sourceId === stay.id) || undefined;
-  const toVoid = (entry: Old<'voids'>): Void => {
-    const span = entry.reason ? spans.get(entry.targetId) : undefined;
-    return {
-      ...entry,
-      updatedAt: firstWins(entry),
-      cause: entry.reason ? 'mistake' : 'undone',
-      reason: entry.reason || undefined,
-      carried: carried(entry),
-      spans: span && [span],
-    };
-  };
+  const toVoid = (entry: Old<'voids'>): Void => ({
+    ...entry,
+    updatedAt: firstWins(entry),
+    cause: entry.reason ? 'mistake' : 'undone',
+    reason: entry.reason || undefined,
+    carried: carried(entry),
+  });
   const voids = folio.voids.filter((entry) => carried(entry) ?? !folio.superseded.has(entry.id)).map(toVoid);
 
   const charges = folio.charges.map((charge): Charge => {

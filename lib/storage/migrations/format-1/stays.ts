@@ -77,26 +77,24 @@ export function carryStay(old: Old<'stays'>, folio: OldFolio, zone: string): Car
   const charged = placed.at(-1)?.span.to ?? 0;
   const units = old.status === 'checked_out' && charged > 0 ? charged : Math.max(charged, period.units);
   const timed = placed.filter(({ span }) => lengthOf(span) > 0);
-  const billed = timed.map(({ charge: { unitPrice: rate, taxRate, taxIncluded }, span }) => ({
-    ...span,
-    rate,
-    taxRate,
-    taxIncluded,
-  }));
+  const billed: ChangeOf<'carried'>['billed'] = timed.map(
+    ({ charge: { id: chargeId, unitPrice: rate, taxRate, taxIncluded }, span }) => ({
+      ...span,
+      chargeId,
+      rate,
+      taxRate,
+      taxIncluded,
+    }),
+  );
   if (hasArrived(old) && charged < units)
     billed.push({ from: charged, to: units, rate: 0, taxRate: 0, taxIncluded: false });
   const discounts = timed
-    .flatMap(({ charge, span }) =>
+    .flatMap(({ charge }) =>
       folio.charges
         .filter(({ targetId, unitsReturned }) => targetId === charge.id && !unitsReturned)
-        .map((discount) => ({
-          id: discount.id,
-          targetId: charge.id,
-          shares: [{ ...span, amount: priceLine(discount).total }],
-        })),
+        .map((discount) => ({ id: discount.id, targetId: charge.id, amount: priceLine(discount).total })),
     )
-    .sort((a, b) => ascending(a.id, b.id))
-    .map((discount, index, all) => ({ ...discount, slot: index - all.length }));
+    .sort((a, b) => ascending(a.id, b.id));
   const entryIds = [...folio.charges, ...folio.voids]
     .flatMap((line) => (line.sourceId === id && !folio.superseded.has(line.id) ? line.id : []))
     .sort();
