@@ -55,6 +55,10 @@ const history = fc
   )
   .map((turns) => turns.flat());
 
+/** A tenant who had left when the zone was corrected has their months counted in the new one if they come back. */
+const isOnOneClock = ({ stays, zone }) =>
+  stays.every(({ rateType, dates }) => rateType !== 'month' || (dates.midnight + zone) % DAY === 0);
+
 /** What a sync comes to, without its handshake, which would take most of the time. tests/sync covers the wire. */
 function receive({ store }, { books: theirs }) {
   const news = (books, table) =>
@@ -149,9 +153,9 @@ class Run {
     const modelWith = (drafts) => this.modelOf(hotel, this.with(hotel, drafts));
     // Money that came in by two methods is used up in two parts, which the model does not follow over several desks.
     const method = this.desks.length > 1 ? 'cash' : dice.pick(['cash', 'cash', 'card']);
-    const step = STEPS[name]?.({ hotel, model, modelWith, dice, method, now: this.now });
+    const step = STEPS[name]({ hotel, model, modelWith, dice, method, now: this.now });
     if (!step) return false;
-    const [past, { revision }] = [step.keepsPast && pastTotals(hotel, model), hotel.store];
+    const [past, { revision }] = [step.keepsPast && isOnOneClock(model) && pastTotals(hotel, model), hotel.store];
     const outcome = await this.attempt(hotel, step.act);
     if (outcome instanceof Refusal) {
       assert.ok(!step.allowed || outcome instanceof RoomTaken, 'It was refused, and the rules allow it');

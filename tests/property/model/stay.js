@@ -6,10 +6,12 @@ const PROGRESS = { reserved: 0, cancelled: 0, no_show: 0, checked_in: 1, checked
 const hasCome = ({ status }) => PROGRESS[status] > 0;
 const neverCame = ({ status }) => status === 'cancelled' || status === 'no_show';
 
+const saysGuestCame = ({ value, realAt }) => value === 'checked_out' || (value === 'checked_in' && !realAt);
+
 /** A check-in outlasts a cancellation made without knowing of it, and a check-out outlasts an edit. */
 function isOutlasted(fact, facts) {
   const isUndoing = facts.some(({ step, is, value }) => step === fact.step && is === 'status' && PROGRESS[value] === 0);
-  const isMissedBy = (other) => other.value === 'checked_out' && other.id > fact.id && !knew(other, fact);
+  const isMissedBy = (other) => saysGuestCame(other) && other.id > fact.id && !knew(other, fact);
   if (isUndoing && facts.some(isMissedBy)) return true;
   const earlier = facts.filter(({ id }) => id < fact.id);
   const unseen = latest(earlier.filter(({ is }) => is === 'status')).filter((move) => !knew(fact, move));

@@ -1,7 +1,7 @@
 const { changeGuest: changeGuestAction } = require('@/lib/actions/stay-details');
 const { withTax } = require('../model/room');
 const { HOUR, unitsOf } = require('../model/time');
-const { PRICES, rezoneFacts, stayThat } = require('./stays');
+const { PRICES, rezoneFacts, stayThat } = require('./terms');
 
 const ZONES = { UTC: 0, 'Asia/Bangkok': 7 * HOUR, 'America/Bogota': -5 * HOUR };
 const MONEY = ['payment', 'refund', 'security', 'securityBack', 'applied', 'credit', 'kept', 'writeOff'];

@@ -13,8 +13,8 @@ const {
   roomDiscount,
   spareCreditOn,
   uses,
-} = require('./money');
-const { departureFacts, stayThat, whoPaysMore } = require('./stays');
+} = require('./amounts');
+const { departureFacts, stayThat, whoPaysMore } = require('./terms');
 
 /** What is let go comes off the room first, and then off the other charges in the order that the folio lists them. */
 function letGoFacts(model, folio, shown, amount) {

@@ -1,39 +1,21 @@
-const { nextPart, sum } = require('../model/facts');
+const { sum } = require('../model/facts');
 const { spread, withTax } = require('../model/room');
 const { clockOn, dayOf, isoDay } = require('../model/time');
-
-// A step reads amounts due from the screen, as a clerk does. They were held against the model just before.
-const dueOn = (hotel, id) => Math.max(0, hotel.balance(id));
-
-/** What is the guest's to have back: not what is paid ahead. */
-function creditOn(hotel, id) {
-  const { balance, toCome, refundable } = hotel.folio(id);
-  return Math.max(0, Math.min(-balance - toCome, refundable));
-}
-
-const isAdvance = (hotel, id) => hotel.account(id).stay?.status === 'reserved' || isBikeOut(hotel, id);
-const isBikeOut = (hotel, id) => hotel.account(id).rental && !hotel.account(id).rental.end;
-const spareCreditOn = (hotel, id) => (isAdvance(hotel, id) ? 0 : creditOn(hotel, id));
-
-/** Amounts are drawn around the limit that applies, since that is where a rule turns. */
-const near = (limit, dice) => dice.pick([limit, limit, Math.ceil(limit / 2), Math.ceil(limit / 3), limit + 1]) || 700;
-
-const folioThat = ({ model, dice }, suits) => dice.pick(model.folios.filter(suits));
-const isOwing =
-  ({ hotel }) =>
-  ({ id }) =>
-    dueOn(hotel, id) > 0;
-const uses = ({ standing }, what, id) => nextPart(standing, `${what} ${id}`);
-
-/** Hands an amount to each item in turn, up to what it can take. */
-function inTurn(amount, items, mostOf) {
-  let rest = amount;
-  return items.map((item) => {
-    const part = Math.min(rest, mostOf(item));
-    rest -= part;
-    return part;
-  });
-}
+const {
+  creditFact,
+  creditOn,
+  dueOn,
+  folioThat,
+  inTurn,
+  isAdvance,
+  isOwing,
+  isSameDebtor,
+  near,
+  releaseFacts,
+  roomDiscount,
+  spareCreditOn,
+  uses,
+} = require('./amounts');
 
 function charge({ hotel, model, dice }) {
   const folio = dice.pick(model.folios);
@@ -60,12 +42,6 @@ function charge({ hotel, model, dice }) {
       },
     ],
   };
-}
-
-/** Two desks that each give a stay's next discount are giving the same one. */
-function roomDiscount({ heard }, { stay }, saving) {
-  const given = heard.filter((fact) => fact.is === 'discount' && fact.stay === stay.id);
-  return { stay: stay.id, is: 'discount', nth: Math.max(0, ...given.map(({ nth }) => nth + 1)), ...saving };
 }
 
 /** The room or one of the charges: what it comes to, what is left of it, and what taking something off it means. */
@@ -101,8 +77,6 @@ function discount(scene) {
     facts: ({ lineId }) => [{ ...target.reduce(amount, percent), folio: folio.id, lineId }],
   };
 }
-
-const isSameDebtor = (a, b) => (a.payer ? a.payer === b.payer : a.guest === b.guest);
 
 const pay = (scene) => payOn(scene.dice.pick([folioThat(scene, isOwing(scene)), folioThat(scene, Boolean)]), scene);
 
@@ -175,11 +149,6 @@ function takeSecurity({ hotel, model, dice, method }) {
   };
 }
 
-const releaseFacts = (model, folio, applied, returned, lineId) => [
-  applied > 0 && { folio, is: 'applied', amount: applied, uses: uses(model, 'security', folio), lineId },
-  returned > 0 && { folio, is: 'securityBack', amount: returned },
-];
-
 function releaseSecurity(scene) {
   const { hotel, model, dice } = scene;
   const folio = folioThat(scene, ({ security }) => security > 0);
@@ -193,9 +162,6 @@ function releaseSecurity(scene) {
     facts: ({ lineId }) => releaseFacts(model, folio.id, apply, giveBack, lineId),
   };
 }
-
-const creditFact = (model, source, folio, amount) =>
-  amount > 0 && { folio, source, is: 'credit', amount, uses: uses(model, 'credit', source) };
 
 function useCredit(scene) {
   const { hotel, model, dice } = scene;
@@ -254,17 +220,4 @@ const MONEY_STEPS = {
   openingBalance,
 };
 
-module.exports = {
-  MONEY_STEPS,
-  creditFact,
-  creditOn,
-  dueOn,
-  inTurn,
-  isBikeOut,
-  isSameDebtor,
-  near,
-  releaseFacts,
-  roomDiscount,
-  spareCreditOn,
-  uses,
-};
+module.exports = { MONEY_STEPS };
