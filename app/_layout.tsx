@@ -1,6 +1,6 @@
 export { ErrorScreen as ErrorBoundary } from '@/components/data/ErrorScreen';
 export { AppRoot as default } from '@/components/shell/AppRoot';
-export { Reading as SuspenseFallback } from '@/components/ui/Reading';
+export { ReadingScreen as SuspenseFallback } from '@/components/ui/Reading';
 
 // A reload on any screen has the board beneath it to go back to.
 export const unstable_settings = { anchor: '(tabs)' };

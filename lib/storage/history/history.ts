@@ -29,10 +29,11 @@ function matching(shards: Shard[], { tables, key, period, afterSeq = -1 }: Want)
   );
 }
 
+const isTied = (table: TableName): boolean => TIED_TABLES.some((each) => each === table);
+
 /** What a new row can replace or change, and the guests that the desk will want beside it. */
 function reachOf(row: Row, table: TableName): Want[] {
-  const isTied = table === 'quarantine' || TIED_TABLES.some((each) => each === table);
-  if (!isTied) return [{ tables: [table], key: row.id }];
+  if (table !== 'quarantine' && !isTied(table)) return [{ tables: [table], key: row.id }];
   return [
     ...tiesOf(row).map((key) => ({ tables: TIED_TABLES, key })),
     ...guestsNamedBy(row).map((key) => ({ tables: ['guests'] as const, key })),
@@ -79,6 +80,12 @@ export class History {
     for (const table of TABLE_NAMES) this.awayWith.set(table, matching(shards, { tables: [table] }));
   }
 
+  /** A folio is in memory whole or not at all, so the desk's own need no filter, and suffer none of its mistakes. */
+  private hasFolio(id: string): boolean {
+    const { held } = this.books;
+    return (held('stays', id) ?? held('bikeRentals', id) ?? held('folios', id)) !== undefined;
+  }
+
   private shelf(): Shelf {
     const insist = (shards: Shard[]): void => {
       if (shards.length === 0) return;
@@ -91,6 +98,7 @@ export class History {
         const { tables, key } = want;
         if (!tables.some((table) => this.awayWith.get(table)?.length) || (key !== undefined && this.absent.has(key)))
           return;
+        if (key !== undefined && tables.every(isTied) && this.hasFolio(key)) return;
         const holders = key === undefined ? this.away : matching(this.away, { tables: TABLE_NAMES, key });
         if (key !== undefined && holders.length === 0) this.absent.add(key);
         insist(matching(holders, { ...want, key: undefined }));
