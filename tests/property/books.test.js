@@ -5,7 +5,7 @@ const effects = require('@/lib/domain/folio/effects');
 const posting = require('@/lib/actions/posting');
 const { readStay } = require('@/lib/domain/stays/history');
 const { periodOf } = require('@/lib/domain/stays/periods');
-const { STEP_NAMES, booksMatchModel } = require('./run');
+const { STEPS, booksMatchModel } = require('./run');
 
 // For a longer search: SEED=7 RUNS=2000 npx jest --selectProjects logic tests/property -t "the model"
 const seed = Number(process.env.SEED ?? 2027);
@@ -30,7 +30,7 @@ test.each([1, 3])(
       booksMatchModel(desks, (name) => reached.add(name)),
       { seed, numRuns, endOnFailure: true },
     );
-    expect([...STEP_NAMES, ...VARIANTS].filter((name) => !reached.has(name))).toEqual([]);
+    expect([...Object.keys(STEPS), ...VARIANTS].filter((name) => !reached.has(name))).toEqual([]);
   },
   3_600_000,
 );

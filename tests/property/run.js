@@ -55,9 +55,9 @@ const history = fc
   )
   .map((turns) => turns.flat());
 
-/** A tenant who had left when the zone was corrected has their months counted in the new one if they come back. */
-const isOnOneClock = ({ stays, zone }) =>
-  stays.every(({ rateType, dates }) => rateType !== 'month' || (dates.midnight + zone) % DAY === 0);
+/** A month that was off the bill when the zone was corrected starts at the new zone's midnight if it comes back. */
+const isOnOneClock = ({ stays, facts }) =>
+  facts.filter(({ is }) => is === 'zone').length === 1 || stays.every(({ rateType }) => rateType !== 'month');
 
 /** What a sync comes to, without its handshake, which would take most of the time. tests/sync covers the wire. */
 function receive({ store }, { books: theirs }) {
@@ -232,4 +232,4 @@ const booksMatchModel = (deskCount, count = () => {}) =>
     }
   });
 
-module.exports = { STEP_NAMES: Object.keys(STEPS), booksMatchModel };
+module.exports = { STEPS, booksMatchModel };

@@ -158,6 +158,6 @@ function setZone({ hotel, model, dice }) {
   };
 }
 
-module.exports = {
-  AMENDING_STEPS: { voidLine, voidRoom, unvoid, correct, setPayer, changeGuest, setTax, setRates, setZone },
-};
+const AMENDING_STEPS = { voidLine, voidRoom, unvoid, correct, setPayer, changeGuest, setTax, setRates, setZone };
+
+module.exports = { AMENDING_STEPS };

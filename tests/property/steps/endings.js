@@ -159,4 +159,6 @@ function returnBike({ hotel, model, dice, now }) {
   };
 }
 
-module.exports = { ENDING_STEPS: { checkOut, cancel, keepFee, rentBike, returnBike } };
+const ENDING_STEPS = { checkOut, cancel, keepFee, rentBike, returnBike };
+
+module.exports = { ENDING_STEPS };

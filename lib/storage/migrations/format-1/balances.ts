@@ -50,7 +50,7 @@ export const oldVoidOf = ({ voids, superseded }: OldFolio, id: string | undefine
   voids.find((entry) => entry.targetId === id && !superseded.has(entry.id));
 
 /** A discount fell with the charge that it reduced, and with the refund that it came with. */
-export const oldChargeCounts = (folio: OldFolio, { id, targetId, refundId }: Old<'charges'>): boolean =>
+const oldChargeCounts = (folio: OldFolio, { id, targetId, refundId }: Old<'charges'>): boolean =>
   ![id, targetId, refundId].some((each) => (each && folio.superseded.has(each)) || oldVoidOf(folio, each));
 
 /** A reservation's extras count here, though they are no longer owed before the guest arrives. */
