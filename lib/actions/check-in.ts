@@ -29,7 +29,7 @@ export interface CheckInInput extends StayRef {
   details?: GuestDetails;
 }
 
-export interface CheckInTerms {
+interface CheckInTerms {
   /** The desk is to be asked. */
   asks: boolean;
   guest: Guest | undefined;

@@ -68,7 +68,7 @@ export function setPayer(desk: Desk, { stayId, payer = '' }: StayRef & { payer?:
   return { account: desk.account(stayId), undoId: group.id };
 }
 
-export interface Repriced extends Posted {
+interface Repriced extends Posted {
   /** The room for the whole stay, whoever pays it and whenever it falls due. */
   roomTotal: number;
   /** Below zero where the change took something off. */
