@@ -115,7 +115,7 @@ export function NoteAndDay({ note, day }: { note: Binding<string>; day: Binding<
   const { t, format } = useWords();
   const today = useToday(format.zone);
   return (
-    <Collapsed label={t('folio.noteAndDate')}>
+    <Collapsed label={t('folio.noteAndDate')} open={day.value !== undefined}>
       <TextField label={t('common.note')} {...note} />
       <DateField label={t('folio.payment.paidOn')} {...day} value={day.value ?? today} />
     </Collapsed>

@@ -155,6 +155,7 @@ test('the board asks for a backup, makes it in a tap, and asks again once record
 });
 
 test('a damaged payment marks its folio, is shown in words, and is entered again', async ({ desk, page }) => {
+  await desk.setClock('2027-03-06T09:00:00Z');
   await start(page);
   await corrupt(page, 'payments.json', /"stayId":"stay-a"(?=.*"amount":3000)/, '"stayId":"stay-b"');
   await page.goto('/stays/stay-a');
@@ -211,7 +212,7 @@ test('history is read when a screen asks for it, and takes a late charge', async
   await page.goto('/stays/past-7');
   await expect(desk.balance).toContainText('Settled');
   await desk.button(/Add charge/).click();
-  await desk.field('Price').fill('12');
+  await desk.field('Price (€)').fill('12');
   await desk.save();
   await page.goto('/payments');
   await expect(desk.text('Past Guest 7').first()).toBeVisible();

@@ -19,12 +19,16 @@ interface Derivation<Value, Table extends TableName> {
   ownerOf(row: Row<Table>, table: Table): string | undefined;
   /** The others that a change to this one can change. */
   linkedTo?(books: Books, id: string): string[];
+  /** A quick test that spares `open` working out the value. False where it can't tell. */
+  isSurelyClosed?(books: Books, id: string): boolean;
   derive(books: Books, id: string): Value | undefined;
 }
 
 interface Cache<Value> {
   changed: Set<string>;
   stale: Set<string>;
+  /** Stale too, but known to be closed. */
+  closed: Set<string>;
   values: Map<string, Value>;
   open: Map<string, Value>;
 }
@@ -62,12 +66,13 @@ export function derivedIndex<Value extends Derived, Table extends TableName>({
   tables,
   ownerOf,
   linkedTo = () => [],
+  isSurelyClosed = () => false,
   derive,
 }: Derivation<Value, Table>): DerivedIndex<Value> {
   const view: View<Cache<Value>, Table> = {
     tables,
     isPartial: true,
-    create: () => ({ changed: new Set(), stale: new Set(), values: new Map(), open: new Map() }),
+    create: () => ({ changed: new Set(), stale: new Set(), closed: new Set(), values: new Map(), open: new Map() }),
     update({ changed, stale, values }, before, after, table) {
       const row = after ?? before;
       const id = row && ownerOf(row, table);
@@ -101,6 +106,21 @@ export function derivedIndex<Value extends Derived, Table extends TableName>({
     return true;
   }
 
+  function passOverClosed(saved: Books): void {
+    const { stale, closed, values, open } = cacheOf(saved);
+    for (const id of stale) {
+      if (!isSurelyClosed(saved, id)) continue;
+      for (const each of [stale, values, open]) each.delete(id);
+      closed.add(id);
+    }
+  }
+
+  function takeUpClosed(saved: Books): void {
+    const { stale, closed } = cacheOf(saved);
+    for (const id of closed) stale.add(id);
+    closed.clear();
+  }
+
   /** Those that the action under way has touched, which the cache knows nothing of. */
   const draftedIds = (books: Books): string[] =>
     tables
@@ -109,6 +129,7 @@ export function derivedIndex<Value extends Derived, Table extends TableName>({
 
   function select(books: Books, among: 'values' | 'open', isWanted: (value: Value) => boolean): Value[] {
     const saved = books.draft?.saved ?? books;
+    (among === 'open' ? passOverClosed : takeUpClosed)(saved);
     refresh(saved);
     const drafted = new Set(draftedIds(books));
     const found = [...drafted].flatMap((id) => derive(books, id) ?? []).filter(isWanted);

@@ -1,6 +1,6 @@
 import type { Books } from '../books/books';
 import { derivedIndex, lifeOf, type Derived } from '../books/derived-index';
-import { standingVoids } from '../books/voids';
+import { standingVoids, voidsOf } from '../books/voids';
 import type { Void } from '../records/ledger';
 import type { Booking, Stay, StayChange } from '../records/stays';
 import type { Period } from '../time/calendar';
@@ -70,9 +70,17 @@ function deriveHistory(books: Books, id: string): StayHistory | undefined {
   return { id, booking, changes, voids, conflicts, terms, isOpen: isActive(stay), ...life };
 }
 
+/** A check-out outlasts every change before it. */
+function endsInCheckOut(books: Books, id: string): boolean {
+  const last = changesOf(books, id).findLast(({ kind }) => kind === 'status' || kind === 'carried');
+  const status = last?.kind === 'carried' ? last.stay.status : last?.kind === 'status' && last.status;
+  return status === 'checked_out' && voidsOf(books, id).length === 0;
+}
+
 export const stayHistories = derivedIndex({
   tables: ['stays', 'stayChanges', 'voids'],
   ownerOf: (row) => ('stayId' in row ? row.stayId : row.id),
+  isSurelyClosed: endsInCheckOut,
   derive: deriveHistory,
 });
 
