@@ -15,7 +15,7 @@ import { checkManager, type Actor } from './desk';
 
 type FileOf<Content> = OutgoingFile & { content: Content };
 
-export type MadeBackup = FileOf<BackupContent>;
+type MadeBackup = FileOf<BackupContent>;
 
 export const envOf = ({ now, newId }: Actor): StoreEnv => ({ now: () => new Date(now), newId });
 

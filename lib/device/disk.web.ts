@@ -101,4 +101,4 @@ export async function openDisk(): Promise<Disk> {
   return disk;
 }
 
-export const openDiskAsItIs = openDisk;
+export const openDiskAsItIs = (): Promise<Disk> => openDisk();

@@ -32,7 +32,7 @@ export function useBackUp(): (how: LastBackup['how']) => Promise<Delivered | und
   };
 }
 
-export interface ManagerPin {
+interface ManagerPin {
   manager: Staff;
   pin: string;
 }

@@ -26,7 +26,7 @@ interface Link {
   next?: { foundAt?: string };
 }
 
-export interface Keeper {
+interface Keeper {
   /** Calls every peer afresh, as after a change of network. */
   catchUp(): void;
   stop(): void;

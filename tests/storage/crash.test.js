@@ -4,9 +4,20 @@ const { FOLD_AT } = require('@/lib/storage/recover');
 const { device } = require('../fakes/expo-file-system');
 const formatOne = require('../fixtures/format-1-store.json');
 const { open, commitAll, foldedStore, edit } = require('./on-device');
-const sample = require('./sample');
-
-const { PICTURE, asFile, checkIn, env, guest, idsOf, longNote, onboarding, pastStay, payment, property } = sample;
+const { fingerprint: fingerprintOf } = require('./sample');
+const {
+  PICTURE,
+  asFile,
+  checkIn,
+  env,
+  guest,
+  idsOf,
+  longNote,
+  onboarding,
+  pastStay,
+  payment,
+  property,
+} = require('./sample');
 
 jest.mock('expo-file-system', () => require('../fakes/expo-file-system'));
 // Each fold is tried hundreds of times, so a short journal has to bring one on.
@@ -43,7 +54,7 @@ const backupText = JSON.stringify({
   },
   pictures: [{ name: 'scan', data: PICTURE }],
 });
-const fingerprint = (store) => store.read(sample.fingerprint);
+const fingerprint = (store) => store.read(fingerprintOf);
 const commit = (changes) => async (app) => app.store.commit(() => changes);
 const reopen = async (app) => void (app.store = await open());
 const restore = (read) => async (app) => {
@@ -95,7 +106,7 @@ async function record(actions, empty) {
 
 beforeAll(async () => {
   device.reset();
-  await record(LIFE, sample.fingerprint(createBooks()));
+  await record(LIFE, fingerprintOf(createBooks()));
   expect(device.files('/document/history').length).toBeGreaterThan(0);
 
   device.reset();

@@ -123,3 +123,30 @@ test('pictures are kept by name, and no name leads out of their folder', async (
   expect((await open()).books.count('stays')).toBe(4);
   await expect(pictures.save('data:image/png;base64,"><b>')).rejects.toMatchObject({ key: 'data.write.notPicture' });
 });
+
+describe('the log of the latest changes', () => {
+  const logged = () => device.entries.get('/sqlite').rows.length;
+
+  test('keeps a change for two minutes, and no longer', async () => {
+    const store = await commitAll(await open(), onboarding);
+    await store.rest();
+    expect(logged()).toBeGreaterThan(0);
+    jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 121_000);
+    await store.rest();
+    expect(logged()).toBe(0);
+  });
+
+  test('is started afresh if it is damaged', async () => {
+    const { books } = await foldedStore();
+    device.entries.set('/sqlite', { isCorrupt: true });
+    expect(recordsOf((await open()).books)).toEqual(recordsOf(books));
+  });
+
+  test('does not delete again a picture that a restore has brought back', async () => {
+    const store = await commitAll(await open(), onboarding);
+    await store.pictures.remove(await store.pictures.save(PICTURE, 'logo'));
+    const tables = { property: [{ ...store.books.all('property')[0], logoUri: 'logo' }] };
+    await store.replace(() => ({ tables, pictures: new Map([['logo', PICTURE]]) }));
+    expect(await (await open()).pictures.read('logo')).toBe(PICTURE);
+  });
+});

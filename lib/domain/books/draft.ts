@@ -14,7 +14,7 @@ export function unchanged<Each extends { id: string }>(saved: readonly Each[], p
   return saved.filter(({ id }) => !ids.has(id));
 }
 
-export interface Draft extends Books {
+interface Draft extends Books {
   draft: NonNullable<Books['draft']>;
   put<Table extends TableName>(table: Table, row: Row<Table>): void;
 }

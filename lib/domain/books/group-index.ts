@@ -46,10 +46,6 @@ function indexBy<Table extends TableName>(
   return Object.assign(find, { view });
 }
 
-/** By any key, for which all of the table's history has to be read. */
-export const groupIndex = <Table extends TableName>(table: Table, keyOf: KeyOf<Table>): GroupIndex<Table> =>
-  indexBy(table, keyOf, () => ({ tables: [table] }));
-
 /** By one of the keys that history is filed under, so that only the part that holds it is read. */
 export const keyIndex = <Table extends TableName>(table: Table, by: keyof typeof KEYS): GroupIndex<Table> =>
   indexBy(table, KEYS[by], (key) => ({ tables: [table], key }));

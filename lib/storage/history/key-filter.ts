@@ -8,7 +8,7 @@ const BITS = 6;
 /** From "#" to "b" no character but the backslash needs an escape in JSON. */
 const ZERO = 35;
 
-export type KeyHash = [start: number, stride: number];
+type KeyHash = [start: number, stride: number];
 
 export function hashKey(key: string): KeyHash {
   let stride = key.length;
