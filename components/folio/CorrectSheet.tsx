@@ -10,9 +10,10 @@ import { joinSentences } from '@/lib/documents/money-sentences';
 import { dateOf } from '@/lib/domain/folio/claims';
 import { sizeOf, type ChargeLine, type MoneyLine } from '@/lib/domain/folio/lines';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
-import { dayOf } from '@/lib/domain/time/calendar';
+import { dayOf, earlier } from '@/lib/domain/time/calendar';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useAccount, useAccountReader, useCorrectLine } from '@/lib/hooks/use-folios';
+import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 import { OpenFolioChooser } from './FolioChooser';
 import { FolioSheet } from './FolioSheet';
@@ -45,7 +46,7 @@ export function CorrectSheet({ line }: { line: ChargeLine | MoneyLine }): ReactE
       amount: format.typed(isCharge ? line.record.unitPrice : line.record.amount),
       qty: isCharge ? format.decimal(line.record.qty) : '1',
       method: line.type === 'payment' ? line.record.method : 'cash',
-      day: dayOf(dateOf(line.record), format.zone),
+      day: dayOf(earlier(dateOf(line.record), currentInstant()), format.zone),
       toFolioId: undefined,
       reason: '',
     },

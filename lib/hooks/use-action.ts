@@ -8,6 +8,7 @@ import { workingManagers } from '@/lib/domain/staff/profiles';
 import { ManagerNeeded } from '@/lib/domain/staff/roles';
 import { HistoryNeeded } from '@/lib/storage/history/needed';
 import { askManager } from '@/lib/stores/approval-store';
+import { noteSave, questionClock } from '@/lib/stores/clock-store';
 import { useDevice } from '@/lib/stores/device-store';
 import { useEntitlement } from '@/lib/stores/entitlement-store';
 import { askUser } from '@/lib/stores/question-store';
@@ -84,9 +85,13 @@ export function useAction<Input, Result>(action: Action<Input, Result>): BoundAc
 
   return {
     run(input) {
-      const performed = performOrAsk(input);
+      const now = currentInstant();
+      const performed = questionClock(now).then(() => performOrAsk(input));
       performed.then(
-        () => signalOutcome(true),
+        () => {
+          signalOutcome(true);
+          noteSave(now);
+        },
         () => signalOutcome(false),
       );
       return performed;

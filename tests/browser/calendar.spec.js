@@ -19,7 +19,9 @@ test('each of a day’s stays can be opened', async ({ desk }) => {
   await desk.open();
   await desk.book({ room: '101', guest: 'Ben Thomas', rate: 'Hourly', walkIn: true });
   await desk.pay();
+  await desk.setClock('2027-06-10T15:50:00Z');
   await desk.id('check-out').click();
+  await expect(desk.id('check-out')).toHaveCount(0);
   await desk.board();
   await desk.book({ room: '101', guest: 'Ana Silva', walkIn: true });
   await desk.board();

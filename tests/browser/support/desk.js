@@ -138,9 +138,14 @@ function deskAt(page) {
       await expect(desk.balance).toBeVisible();
     },
 
-    /** A new property with rooms 101 and 102, on 10 June 2027 at 15:00 UTC. */
-    async open({ plan, rates = { Nightly: '50', Hourly: '10', Monthly: '600' }, ...property } = {}) {
-      await desk.setClock('2027-06-10T15:00:00Z');
+    /** A new property with rooms 101 and 102, by default on 10 June 2027 at 15:00 UTC. */
+    async open({
+      now = '2027-06-10T15:00:00Z',
+      plan,
+      rates = { Nightly: '50', Hourly: '10', Monthly: '600' },
+      ...property
+    } = {}) {
+      await desk.setClock(now);
       if (plan) await desk.grantPlan(plan);
       await desk.onboard(property);
       await desk.addRoom('101', rates);
