@@ -28,6 +28,13 @@ const SUBJECTS = [
   ['refusals', 'text'],
 ].map((row) => row.map((subject) => `lib/domain/${subject}`));
 
+/** The folders of `components`, one to a row, so that none can import another in a loop. */
+const FEATURES =
+  `shell board invoices business onboarding settings data declarations reports payments calendar reminders
+  stays bikes guests expenses channels plans rooms scan staff sync folio forms ui`
+    .split(/\s+/)
+    .map((feature) => [`components/${feature}`]);
+
 const downwards = (layers) =>
   layers.slice(1).map((target, index) => ({
     target,
@@ -35,11 +42,7 @@ const downwards = (layers) =>
     message: 'Imports point down the layers in eslint.config.js, never up.',
   }));
 
-const zones = [
-  ...downwards(LAYERS),
-  ...downwards(SUBJECTS),
-  { target: 'components/ui', from: 'components', except: ['./ui'], message: 'Shared components know no feature.' },
-];
+const zones = [...downwards(LAYERS), ...downwards(SUBJECTS), ...downwards(FEATURES)];
 
 const restrictImports = (pattern) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns: [pattern] }],

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import { Appearance } from '@/components/shell/Appearance';
+import { Appearance } from '@/components/ui/Appearance';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { closeDialog, closeSheet } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';

@@ -8,10 +8,10 @@ import { ErrorScreen } from '@/components/data/ErrorScreen';
 import { QuestionHost } from '@/components/forms/QuestionHost';
 import { ApprovalHost } from '@/components/staff/ApprovalHost';
 import { PinGate } from '@/components/staff/PinGate';
+import { Appearance } from '@/components/ui/Appearance';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { StoreContext, queryClient, useOpenedStore } from '@/lib/hooks/use-store';
 import { FONT_FILES } from '@/lib/theme/fonts';
-import { Appearance } from './Appearance';
 import { AppStack } from './AppStack';
 import { SheetRehearsal } from './SheetRehearsal';
 

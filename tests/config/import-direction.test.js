@@ -14,6 +14,11 @@ test('the rules import neither a higher layer nor React Native', () => {
   ]);
 });
 
+test('a folder of components imports none above it', () => {
+  const code = "import '@/components/stays/StayScreen';";
+  expect(brokenRules('components/folio/Sample.tsx', code)).toEqual(['import/no-restricted-paths']);
+});
+
 test('a screen takes only types from the store', () => {
   const code = "import '@/lib/storage/store-types';\nexport type { Store } from '@/lib/storage/store-types';";
   expect(brokenRules('components/board/Sample.tsx', code)).toEqual(['@typescript-eslint/no-restricted-imports']);
