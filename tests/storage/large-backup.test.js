@@ -37,8 +37,9 @@ test('a backup larger than the heap is written and restored in slices, with ever
   const { fresh, plan } = await carryToNewPhone();
   const steps = [];
   await restore(fresh, owner, plan, async (done) => void steps.push(done));
-  const pictures = fresh.books.all('guests').map(({ docImageUri }) => fresh.pictures.read(docImageUri));
-  expect((await Promise.all(pictures)).map((picture) => scans.indexOf(picture))).toEqual([...scans.keys()]);
+  const guests = await fresh.read((books) => books.all('guests'));
+  const pictures = await Promise.all(guests.map(({ docImageUri }) => fresh.pictures.read(docImageUri)));
+  expect(pictures.map((picture) => scans.indexOf(picture))).toEqual([...scans.keys()]);
   expect(steps.length).toBeGreaterThan(scans.length);
   expect(steps).toEqual([...steps].sort((a, b) => a - b));
 });
