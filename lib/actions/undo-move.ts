@@ -1,3 +1,5 @@
+import { voidOf } from '@/lib/domain/books/voids';
+import { claimKey } from '@/lib/domain/folio/claims';
 import { entriesOf } from '@/lib/domain/folio/groups';
 import { payerFoliosOf } from '@/lib/domain/folio/ledger';
 import { lineRowsOf } from '@/lib/domain/folio/stored-lines';
@@ -7,11 +9,20 @@ import type { Stay, StayStatus } from '@/lib/domain/records/stays';
 import { stepsOf } from '@/lib/domain/stays/history';
 import { checkRoomFree, wrongStatus } from '@/lib/domain/stays/occupancy';
 import { bookedPeriod, isSamePeriod, periodOf, withDates } from '@/lib/domain/stays/periods';
-import type { Step } from '@/lib/domain/stays/terms';
+import type { Step, Terms } from '@/lib/domain/stays/terms';
 import { stayThatIs } from './check-in';
 import { checkApproved, type Desk } from './desk';
 import { undoDirtying } from './housekeeping';
-import { needHistory, needStay, newGroup, postChange, type Posted, type StayRef } from './posting';
+import {
+  needHistory,
+  needStay,
+  newGroup,
+  postChange,
+  postCharge,
+  type Group,
+  type Posted,
+  type StayRef,
+} from './posting';
 import { postVoids } from './voids';
 
 const COMES_FROM: Record<StayStatus, StayStatus | undefined> = {
@@ -31,6 +42,33 @@ function stepsOfMove(steps: Step[], status: StayStatus): Step[] {
     first >= 0 && index >= first && isMove(step) ? groupOf(step.change) : [],
   );
   return steps.filter(({ change }) => groups.includes(groupOf(change)));
+}
+
+/** What a check-out let go is billed again today, so that the day of the check-out stays as it was. */
+function billAgain(desk: Desk, group: Group, { stay, discounts }: Terms, steps: Step[]): void {
+  const { books } = desk;
+  for (const { id, slot } of discounts) {
+    if (steps.some(({ change }) => change.id === id))
+      postChange(desk, group, stay.id, { kind: 'discount', discount: { slot } });
+  }
+  const groupIds = new Set(steps.map(({ change }) => groupOf(change)));
+  for (const entry of [...groupIds].flatMap((id) => entriesOf(books, id))) {
+    if (!('qty' in entry) || entry.kind !== 'discount' || voidOf(books, entry)) continue;
+    const { id: endsId, kind, targetId, qty, unitPrice, taxRate, taxIncluded, taxPart } = entry;
+    postCharge(desk, newGroup(desk), entry.stayId, {
+      kind,
+      label: 'discountEnded',
+      description: '',
+      endsId,
+      targetId,
+      qty,
+      unitPrice,
+      taxRate,
+      taxIncluded,
+      taxPart,
+      claim: { key: claimKey('end', endsId) },
+    });
+  }
 }
 
 /** Puts the stay and its room back as they were before its last move. Money that changed hands stays recorded. */
@@ -69,20 +107,15 @@ export function undoMove(desk: Desk, { stayId, status }: StayRef & Pick<Stay, 's
     own.map(({ change }) => change),
   );
 
-  // What was let go on the room is billed again today, so that the day of the check-out stays as it was.
-  for (const { id, slot } of terms.discounts) {
-    if (own.some(({ change }) => change.id === id))
-      postChange(desk, group, stayId, { kind: 'discount', discount: { slot } });
+  billAgain(desk, group, terms, own);
+  if (back === 'reserved') {
+    const lines = [stay, ...payerFoliosOf(books, stayId)].flatMap(({ id }) => lineRowsOf(books, id));
+    postVoids(
+      desk,
+      newGroup(desk),
+      lines.filter(({ kind }) => kind === 'fee'),
+      { cause: 'undone' },
+    );
   }
-  const letGo = own
-    .flatMap(({ change }) => entriesOf(books, groupOf(change)))
-    .filter((entry) => 'qty' in entry && entry.kind === 'discount');
-  const fees =
-    back === 'reserved'
-      ? [stay, ...payerFoliosOf(books, stayId)]
-          .flatMap(({ id }) => lineRowsOf(books, id))
-          .filter(({ kind }) => kind === 'fee')
-      : [];
-  postVoids(desk, newGroup(desk), [...letGo, ...fees], { cause: 'undone' });
   return { account: desk.account(stayId) };
 }

@@ -1,3 +1,4 @@
+const { invoiceLines } = require('@/lib/domain/invoices/lines');
 const { setHousekeeping } = require('@/lib/actions/rooms');
 const { buildDeclaration } = require('@/lib/domain/declarations/declarations');
 const { endAfter, firstNightOf } = require('@/lib/domain/stays/periods');
@@ -180,6 +181,42 @@ describe('undoing a check-out', () => {
     await hotel.checkOut(stay, { ...choices, leftAt });
     expect(hotel.report('2027-05-01', '2027-05-31')).toMatchObject({ billed: 5000, outstanding: { total: 0 } });
     expect([hotel.report('2027-06-01', '2027-06-30').billed, hotel.balance(stay)]).toEqual([0, 0]);
+  });
+
+  describe('of May that let an extra of 20 + 10% go', () => {
+    let stay, extra, letGo;
+    const billed = () => [
+      hotel.report('2027-05-01', '2027-05-31').billed,
+      hotel.report('2027-06-01', '2027-06-30').billed,
+    ];
+    beforeEach(async () => {
+      hotel.setClock('2027-05-10 14:00');
+      stay = await hotel.walkIn({ start: '2027-05-10 14:00', end: '2027-05-12 11:00', room: { rateNight: 0 } });
+      extra = await hotel.charge(stay, 2000, { taxRate: 10 });
+      hotel.setClock('2027-05-12 10:00');
+      await hotel.checkOut(stay, { letGo: {} });
+      letGo = hotel.folio(stay).lines.findLast(({ type, kind }) => type === 'charge' && kind === 'discount').id;
+      hotel.setClock(june(10));
+      await hotel.undoMove(stay);
+    });
+
+    test('bills it again in June, and leaves May as it was when it is made again', async () => {
+      expect(hotel.folio(stay)).toMatchObject({ balance: 2200, tax: 200 });
+      expect(billed()).toEqual([0, 2200]);
+      const lines = invoiceLines(hotel.books, hotel.account(stay));
+      expect(lines.map(({ qty, unitPrice }) => qty * unitPrice)).toEqual([0, 2000, -2200, 2200]);
+      await hotel.checkOut(stay, { basis: 'booked', letGo: {} });
+      expect([hotel.balance(stay), ...billed()]).toEqual([0, 0, 0]);
+      expect(hotel.report('2027-05-01', '2027-05-31').outstanding.total).toBe(0);
+    });
+
+    test('bills nothing twice if the discount or the extra is then voided', async () => {
+      await hotel.void(stay, letGo);
+      expect(hotel.balance(stay)).toBe(2200);
+      await hotel.unvoid(stay, letGo);
+      await hotel.void(stay, extra);
+      expect(hotel.balance(stay)).toBe(0);
+    });
   });
 });
 

@@ -9,9 +9,9 @@ import { ascending, type Instant } from '../time/calendar';
 
 type Claim = NonNullable<LineRow['claim']>;
 
-/** What can be used up: a folio's credit, debt, security or deposit, an opening balance, a rental's return, or a line's correction. */
+/** What can be used up: a folio's credit, debt, security or deposit, an opening balance, a rental's return, or a line's correction or end. */
 export const claimKey = (
-  what: 'credit' | 'debt' | 'security' | 'fee' | 'opening' | 'return' | 'correction',
+  what: 'credit' | 'debt' | 'security' | 'fee' | 'opening' | 'return' | 'correction' | 'end',
   id: string,
 ): string => `${what}:${id}`;
 

@@ -1,6 +1,6 @@
 import type { Books } from '../books/books';
 import { keyIndex } from '../books/group-index';
-import { minus, priceLine, type Priced } from '../money/arithmetic';
+import { minus, NO_PRICE, priceLine, type Priced } from '../money/arithmetic';
 import type { Charge, Void } from '../records/ledger';
 import type { Stay } from '../records/stays';
 import type { LineRow } from '../records/tables';
@@ -24,11 +24,11 @@ export const lineRowsOf = (books: Books, folioId: string): LineRow[] => [
 export const neverCame = (stay: Stay | undefined): boolean =>
   stay?.status === 'cancelled' || stay?.status === 'no_show';
 
-export function priceOf(charge: Pick<Charge, 'qty' | 'unitPrice' | 'taxRate' | 'taxIncluded' | 'taxPart'>): Priced {
-  const price = priceLine(charge);
-  return charge.taxPart === undefined
-    ? price
-    : { net: price.total - charge.taxPart, tax: charge.taxPart, total: price.total };
+function priceOf(charge: Charge): Priced {
+  const { total, tax: usualTax } = priceLine(charge);
+  const tax = charge.taxPart ?? usualTax;
+  const price = { net: total - tax, tax, total };
+  return charge.endsId ? minus(NO_PRICE, price) : price;
 }
 
 /** What was booked goes with a guest who never came, and the fee for that goes if the guest came after all. */
@@ -38,13 +38,17 @@ function isDropped(charge: Charge, history: StayHistory | undefined): boolean {
   return isLeftBehind(history.changes, charge) || (neverCame(history.terms.stay) ? charge.booked === true : isFee);
 }
 
+function shareFate(line: ChargeLine, other: ChargeLine): void {
+  line.struck ??= other.struck;
+  line.voidedBy ??= other.voidedBy;
+}
+
 /** A discount shares the fate of the charge that it reduces. */
 function attach(discount: ChargeLine, charge: ChargeLine): void {
   discount.target = charge.record;
   discount.ofRoom = charge.ofRoom;
   discount.waitsFor = charge.waitsFor;
-  discount.struck ??= charge.struck;
-  discount.voidedBy ??= charge.voidedBy;
+  shareFate(discount, charge);
   if (charge.record.booked) discount.at = later(discount.at, charge.at);
   if (!discount.struck) charge.left = minus(charge.left, discount.price);
 }
@@ -99,6 +103,8 @@ export function storedLines(
     charges.set(record.id, line);
   }
   for (const line of charges.values()) {
+    const ended = charges.get(line.record.endsId);
+    if (ended) shareFate(line, ended);
     const charge = line.kind === 'discount' && charges.get(line.record.targetId);
     if (charge) attach(line, charge);
   }

@@ -29,10 +29,15 @@ const figuresOf = ({ net, tax }: Priced, sign: number): Pick<InvoiceLine, 'net' 
 export function invoiceLineOf(charge: Charge, price: Priced, target: Charge | undefined): InvoiceLine {
   const sign = charge.kind === 'discount' ? -1 : 1;
   const { date, qty, taxRate } = charge;
+  const unitPrice = charge.endsId ? charge.unitPrice : sign * charge.unitPrice + 0;
   return {
     ...namingOf(charge),
     target: target && namingOf(target),
-    ...{ date, qty, unitPrice: sign * charge.unitPrice + 0, taxRate, taxIncluded: charge.taxIncluded || undefined },
+    date,
+    qty,
+    unitPrice,
+    taxRate,
+    taxIncluded: charge.taxIncluded || undefined,
     ...figuresOf(price, sign),
   };
 }

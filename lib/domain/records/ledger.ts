@@ -27,12 +27,14 @@ export const chargeSchema = line
     /** On a discount: the charge that it reduces, and how much of it is tax. */
     targetId: optional(id),
     taxPart: optional(amount),
+    /** On a discount that bills an earlier one again: that one. Its amount counts the other way. */
+    endsId: optional(id),
     /** Added to a reservation: billed on arrival, and dropped if the guest never comes. */
     booked: flag,
     /** On a bike's charge. */
     returnedAt: optional(instant),
     /** On a line that the app words itself, in place of a description. */
-    label: optional(z.enum(['night', 'hour', 'month', 'cancelled', 'no_show', 'refund'])),
+    label: optional(z.enum(['night', 'hour', 'month', 'cancelled', 'no_show', 'refund', 'discountEnded'])),
     /** On a stored room line: the time that it stands for. */
     span: optional(span),
     /** Counts only while the stay's `carried` change lists it. */

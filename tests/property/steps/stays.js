@@ -163,9 +163,9 @@ function undoMove(scene) {
   return {
     act: () => hotel.undoMove(stay.id),
     allowed: true,
-    // Extras wait again for a guest who has not come, and what is voided leaves its own day.
+    // Extras wait again for a guest who has not come, and a fee that is voided leaves its own day.
     keepsPast: !model.standing.some(
-      (fact) => fact.folio && isOwn(fact) && (goesWithIt(fact) || (value === 'reserved' && fact.is === 'charge')),
+      (fact) => value === 'reserved' && fact.folio && isOwn(fact) && (fact.isFee || fact.is === 'charge'),
     ),
     facts: () => [
       { stay: stay.id, is: 'status', value },
