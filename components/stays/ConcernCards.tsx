@@ -48,11 +48,11 @@ function LineSide({ row, folioId }: LineSideProps): ReactElement | null {
 }
 
 function sidesOf({ id, stay }: Account, concern: Concern): ReactElement[] {
-  if (concern.kind === 'conflict') {
-    const { kept, lost } = concern;
-    return stay
-      ? [kept, lost].map((change) => <ChangeSide key={change.id} stay={stay} change={change} holds={change === kept} />)
-      : [];
+  if (concern.kind === 'conflict' || concern.kind === 'unseenDates') {
+    if (!stay) return [];
+    const lost = concern.kind === 'conflict' ? concern.lost : undefined;
+    const sides = concern.kind === 'conflict' ? [concern.kept, concern.lost] : [concern.dates, concern.checkOut];
+    return sides.map((change) => <ChangeSide key={change.id} stay={stay} change={change} holds={change !== lost} />);
   }
   const first = concern.kind === 'repeat' ? concern.first : concern.twin.record;
   return [first, concern.line.record].map((row) => <LineSide key={row.id} row={row} folioId={id} />);

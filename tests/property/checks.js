@@ -29,6 +29,8 @@ function checkStay({ stay: shown, concerns }, stay) {
     same(`${field} of ${id}`, shown[field], value);
   const showsBoth = concerns.some(({ kind }) => kind === 'conflict');
   if (stay.mustShowBoth || !stay.changedApart) same(`Showing two changes of ${id}`, showsBoth, stay.mustShowBoth);
+  const showsDates = concerns.some(({ kind }) => kind === 'unseenDates');
+  same(`Showing dates that the check-out of ${id} missed`, showsDates, stay.leftOnOtherDates);
 }
 
 function checkFolio(hotel, { id, folio, stay, overRefunded }, expected) {

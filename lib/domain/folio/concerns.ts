@@ -2,7 +2,9 @@ import type { Books } from '../books/books';
 import { isMarked } from '../books/marks';
 import type { Payment } from '../records/ledger';
 import type { LineRow } from '../records/tables';
+import type { StayHistory } from '../stays/history';
 import type { Conflict } from '../stays/merge';
+import type { UnseenDates } from '../stays/unseen-dates';
 import { amountOf, firstInstead } from './claims';
 import { effectOf, type Effect } from './effects';
 import { counts, type FolioLine, type PaymentLine } from './lines';
@@ -10,6 +12,7 @@ import { counts, type FolioLine, type PaymentLine } from './lines';
 /** Something that two desks did unaware of each other, which the folio shows until someone has looked. */
 export type Concern = { id: string } & (
   | ({ kind: 'conflict' } & Conflict)
+  | ({ kind: 'unseenDates' } & UnseenDates)
   | { kind: 'doublePayment'; line: PaymentLine; twin: PaymentLine }
   | { kind: 'repeat'; line: FolioLine; first: LineRow }
 );
@@ -44,9 +47,15 @@ function differingRepeats(books: Books, lines: FolioLine[]): Concern[] {
   });
 }
 
-export function concernsOf(books: Books, lines: FolioLine[], conflicts: Conflict[]): Concern[] {
+function changedApart({ conflicts, unseenDates }: StayHistory): Concern[] {
+  const concerns = conflicts.map((conflict): Concern => ({ kind: 'conflict', id: conflict.lost.id, ...conflict }));
+  return unseenDates ? [...concerns, { kind: 'unseenDates', id: unseenDates.dates.id, ...unseenDates }] : concerns;
+}
+
+/** `history` is that of the stay whose own folio this is. */
+export function concernsOf(books: Books, lines: FolioLine[], history: StayHistory | undefined): Concern[] {
   return [
-    ...conflicts.map((conflict): Concern => ({ kind: 'conflict', id: conflict.lost.id, ...conflict })),
+    ...(history ? changedApart(history) : []),
     ...doublePayments(lines),
     ...differingRepeats(
       books,

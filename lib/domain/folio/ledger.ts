@@ -33,7 +33,7 @@ function deriveLedger(books: Books, id: string): Ledger {
     ...(history ? roomLines(history).filter(({ folioId }) => folioId === id) : []),
     ...storedLines(books, id, own?.voids ?? standingVoids(books, id), history),
   ]);
-  const concerns = concernsOf(books, lines, own?.conflicts ?? []);
+  const concerns = concernsOf(books, lines, own);
   const { balance, security } = sumEffects(lines.filter(counts));
   const isUnderWay = history?.isOpen ?? (rental !== undefined && !rental.end);
   return {

@@ -8,6 +8,7 @@ import { carriedDiscounts, isLeftBehind, withTimeFreed } from './carried';
 import { changesOf, knowledgeOf } from './changes';
 import { mergeChanges, type Conflict } from './merge';
 import { replay, termsAsBooked, type Step, type Terms } from './terms';
+import { unseenDatesIn, type UnseenDates } from './unseen-dates';
 import { timeFreed } from './waivers';
 
 export interface StayHistory extends Derived {
@@ -17,6 +18,7 @@ export interface StayHistory extends Derived {
   /** The voids that stand on the stay's own folio. */
   voids: Void[];
   conflicts: Conflict[];
+  unseenDates: UnseenDates | undefined;
   /** As they now are. */
   terms: Terms;
 }
@@ -67,7 +69,8 @@ function deriveHistory(books: Books, id: string): StayHistory | undefined {
     stay.actualOut,
     ...changes.map(({ at }) => at),
   ]);
-  return { id, booking, changes, voids, conflicts, terms, isOpen: isActive(stay), ...life };
+  const unseenDates = unseenDatesIn(changes, steps);
+  return { id, booking, changes, voids, conflicts, unseenDates, terms, isOpen: isActive(stay), ...life };
 }
 
 /** A check-out outlasts every change before it. */

@@ -232,6 +232,8 @@ export const stays = {
     holds: 'Counts',
     lost: 'Does not count',
     seen: 'It is right as it is',
+    unseenDates:
+      'One device changed the dates, and another checked the guest out without knowing of it. The new dates are billed. If they are wrong, undo the check-out and check out again.',
   },
   question: {
     crowded: 'That is {{adults}} adults in a room that sleeps {{capacity}}.',

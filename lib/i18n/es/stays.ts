@@ -232,6 +232,8 @@ export const stays = {
     holds: 'Cuenta',
     lost: 'No cuenta',
     seen: 'Está bien así',
+    unseenDates:
+      'Un dispositivo cambió las fechas y otro registró la salida sin saberlo. Se cobran las fechas nuevas. Si no son correctas, deshaz la salida y regístrala de nuevo.',
   },
   question: {
     crowded: 'Son {{adults}} adultos en una habitación para {{capacity}}.',

@@ -226,6 +226,8 @@ export const stays = {
     holds: 'Được tính',
     lost: 'Không tính',
     seen: 'Như vậy là đúng',
+    unseenDates:
+      'Một thiết bị đã đổi ngày, còn thiết bị khác trả phòng cho khách mà không biết điều đó. Hóa đơn tính theo ngày mới. Nếu sai, hãy hoàn tác trả phòng rồi trả phòng lại.',
   },
   question: {
     crowded: 'Có {{adults}} người lớn trong phòng dành cho {{capacity}} người.',

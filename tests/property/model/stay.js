@@ -71,6 +71,16 @@ function mustShowBoth(facts) {
   return cameAfterAll || ['dates', 'room', 'guest'].some(differ);
 }
 
+/** The guest is billed for another length of stay than the desk that checked them out knew of. */
+function leftOnOtherDates(stay, booking, facts) {
+  const dates = facts.findLast(({ is }) => is === 'dates');
+  const checkOuts = facts.filter(({ is, value }) => is === 'status' && value === 'checked_out');
+  if (stay.status !== 'checked_out' || !dates) return false;
+  if (knew(dates, checkOuts.at(-1)) || checkOuts.some((checkOut) => knew(checkOut, dates))) return false;
+  const seen = facts.findLast((fact) => fact.is === 'dates' && knew(checkOuts.at(-1), fact));
+  return (seen?.value ?? booking.value.dates).count !== dates.value.count;
+}
+
 /** A booking with what has been said about it since. The last word on each thing holds. */
 function stayOf(booking, facts) {
   const stay = {
@@ -79,12 +89,14 @@ function stayOf(booking, facts) {
   };
   const waivers = facts.filter(({ is }) => is === 'waiver');
   const changes = facts.filter((fact) => !waivers.includes(fact));
-  for (const fact of changes.filter((change) => !isOutlasted(change, changes))) {
+  const holding = changes.filter((change) => !isOutlasted(change, changes));
+  for (const fact of holding) {
     apply(stay, fact);
     for (const { units, billedAt } of waivers) if (billedAt === fact.at) units.forEach((unit) => stay.free.add(unit));
   }
   stay.changedApart = facts.some((fact, index) => facts.slice(0, index).some((other) => !knew(fact, other)));
   stay.mustShowBoth = mustShowBoth(facts);
+  stay.leftOnOtherDates = leftOnOtherDates(stay, booking, holding);
   return stay;
 }
 
