@@ -66,3 +66,15 @@ test('nights that were voided stay free when the check-out that added one is und
   await hotel.undoMove('stay');
   expect(hotel.balance('stay')).toBe(0);
 });
+
+test('an extra that one desk added to a reservation is still owed when the other had cancelled it', async () => {
+  const reserved = { ...stay, status: 'reserved', actualIn: undefined, moves: 0, lineIds: [] };
+  const hotel = await upgradedApart(
+    { stays: [reserved], charges: [{ ...line, id: 'pickup', kind: 'extra', unitPrice: 1500 }] },
+    { stays: [{ ...reserved, status: 'cancelled', moves: 1, updatedAt: LATER, deviceId: 'b' }] },
+  );
+  expect([hotel.stay('stay').status, hotel.balance('stay')]).toEqual(['cancelled', 1500]);
+  await hotel.undoMove('stay');
+  await hotel.cancel('stay');
+  expect(hotel.balance('stay')).toBe(0);
+});

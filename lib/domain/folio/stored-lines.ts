@@ -4,7 +4,7 @@ import { minus, NO_PRICE, priceLine, type Priced } from '../money/arithmetic';
 import type { Charge, Void } from '../records/ledger';
 import type { Stay } from '../records/stays';
 import type { LineRow } from '../records/tables';
-import { isLeftBehind } from '../stays/carried';
+import { isAsCarried, isLeftBehind } from '../stays/carried';
 import type { StayHistory } from '../stays/history';
 import { later } from '../time/calendar';
 import { dateOf, enteredAtOf, firstInstead } from './claims';
@@ -34,8 +34,10 @@ function priceOf(charge: Charge): Priced {
 /** What was booked goes with a guest who never came, and the fee for that goes if the guest came after all. */
 function isDropped(charge: Charge, history: StayHistory | undefined): boolean {
   if (!history) return false;
-  const isFee = charge.kind === 'fee' && charge.claim !== undefined;
-  return isLeftBehind(history.changes, charge) || (neverCame(history.terms.stay) ? charge.booked === true : isFee);
+  if (isLeftBehind(history.changes, charge)) return true;
+  if (!neverCame(history.terms.stay)) return charge.kind === 'fee' && charge.claim !== undefined;
+  // A cancellation from before the upgrade dropped nothing, also of what another desk had booked.
+  return charge.booked === true && !isAsCarried(history.changes);
 }
 
 function shareFate(line: ChargeLine, other: ChargeLine): void {

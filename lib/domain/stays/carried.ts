@@ -11,6 +11,10 @@ export function isLeftBehind(changes: StayChange[], { id, carried }: { id: strin
   return carried === true && carriedIn(changes).at(-1)?.entryIds.includes(id) === false;
 }
 
+/** Its status is still the one that it was upgraded with. */
+export const isAsCarried = (changes: StayChange[]): boolean =>
+  carriedIn(changes).length > 0 && !changes.some(({ kind }) => kind === 'status');
+
 /** The time that a stored room charge stands for, in the state that holds. */
 const timeOf = (changes: StayChange[], chargeId: string): Span[] =>
   (carriedIn(changes).at(-1)?.billed ?? []).flatMap(({ from, to, ...part }) =>
