@@ -66,7 +66,7 @@ export function checkRentalTerms(desk: Desk, terms: RentalTerms, agreed?: BikeRe
   if (bike.status === 'maintenance' && !isSameBike) throw new Refusal('bikes.refused.maintenance', { field: 'bikeId' });
   checkLineSize({ qty: rentalDays(terms), unitPrice: terms.dailyRate });
   const least = Math.min(bike.dailyRate, isSameBike ? agreed.dailyRate : Infinity);
-  if (terms.dailyRate < least) checkApproved(desk, 'bikes.refused.belowRate', { amount: least });
+  if (terms.dailyRate < least) checkApproved(desk, 'common.refused.belowRate', { amount: least });
 }
 
 /** One that is out or booked. */

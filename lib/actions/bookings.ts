@@ -12,12 +12,11 @@ import { checkPeriod, firstNightOf, measure } from '@/lib/domain/stays/periods';
 import { firstHoursOf, rateOf } from '@/lib/domain/stays/rates';
 import { earlier, toInstant, toWallTime, type Day, type Period } from '@/lib/domain/time/calendar';
 import { checkIn } from './check-in';
-import { asConcession } from './concessions';
 import type { Desk } from './desk';
 import { guestIdOf, type GuestChoice } from './guests';
 import { momentOn, needStay, newGroup, postPayment, type Posted } from './posting';
 import { openRoom } from './stay-details';
-import { postPrice, setPayer, type Price } from './stay-prices';
+import { agreePrice, setPayer, type Price } from './stay-prices';
 import { questionRoom, questionYears } from './stay-questions';
 
 /** A price that is left out is the room's own. */
@@ -81,7 +80,7 @@ export function reserve(desk: Desk, input: ReservationInput): Posted {
   if (!checkInNow) checkRoomFree(desk.books, needStay(desk, id), desk.now);
   questionYears(desk, needStay(desk, id));
   const agreed = { rate: input.rate ?? rate, firstHours: firstHours && (input.firstHours ?? firstHours), reason };
-  asConcession(desk, id, reason, () => postPrice(desk, newGroup(desk), id, agreed));
+  agreePrice(desk, newGroup(desk), id, agreed);
   if (input.payer?.trim()) setPayer(desk, { stayId: id, payer: input.payer });
   if (checkInNow)
     checkIn(desk, { stayId: id, arrivedAt: input.startsWhenSaved ? desk.now : earlier(dates.start, desk.now) });

@@ -9,7 +9,7 @@ import { payerFolioOf } from '@/lib/domain/stays/room-price';
 import { without } from '@/lib/domain/stays/spans';
 import { hasArrived, spanOfPeriod } from '@/lib/domain/stays/terms';
 import { toWallTime, type Instant, type Period } from '@/lib/domain/time/calendar';
-import type { Desk } from './desk';
+import { checkApproved, type Desk } from './desk';
 import {
   needHistory,
   needStay,
@@ -108,7 +108,10 @@ export function correctTimes(
     const dates = { start: arrivedAt ?? stay.plannedStart, end: leftAt ?? stay.plannedEnd };
     checkPeriod(dates, timeZone);
     const firstNight = arrivedAt && firstNightOf(toWallTime(arrivedAt, timeZone), earlyArrival);
-    isNew = postPeriod(desk, group, stayId, withDates(stay, dates, timeZone, firstNight), addedTo) || isNew;
+    const period = withDates(stay, dates, timeZone, firstNight);
+    // With the guest gone, what comes off the bill is credit that anybody could take from the drawer.
+    if (stay.actualOut && period.units < stay.units) checkApproved(desk);
+    isNew = postPeriod(desk, group, stayId, period, addedTo) || isNew;
   }
   return { account: desk.account(stayId), undoId: isNew ? group.id : undefined };
 }

@@ -6,11 +6,11 @@ import { Refusal } from '@/lib/domain/refusals/refusal';
 import { wrongStatus } from '@/lib/domain/stays/occupancy';
 import { isSameFirstHours } from '@/lib/domain/stays/rates';
 import { quotedRuns, totalOfRuns } from '@/lib/domain/stays/room-price';
-import { valuesFrom } from '@/lib/domain/stays/spans';
+import { valueAt, valuesFrom } from '@/lib/domain/stays/spans';
 import { spanOfPeriod } from '@/lib/domain/stays/terms';
 import { foldText, tidyLine } from '@/lib/domain/text/text';
-import { asConcession } from './concessions';
-import type { Action, Desk } from './desk';
+import { asConcession, checkStaffReason } from './concessions';
+import { checkApproved, type Action, type Desk } from './desk';
 import { needHistory, needStay, newGroup, postChange, type Group, type Posted, type StayRef } from './posting';
 import { sharedId } from './shared-id';
 
@@ -37,6 +37,18 @@ export function postPrice(desk: Desk, group: Group, stayId: string, price: Price
   return isNewRate || isNewFirstHours;
 }
 
+/** A price that the desk has typed. Time added later takes it too, so its rate is held to the quarter by itself. */
+export function agreePrice(desk: Desk, group: Group, stayId: string, price: Price): boolean {
+  const { stay, listed } = needHistory(desk, stayId).terms;
+  const isNew = asConcession(desk, stayId, price.reason, () => postPrice(desk, group, stayId, price));
+  if (price.rate < stay.rate) {
+    checkStaffReason(desk, price.reason);
+    const least = Math.ceil(((valueAt(listed.rates, spanOfPeriod(stay).to) ?? 0) * 3) / 4);
+    if (price.rate < least) checkApproved(desk, 'common.refused.belowRate', { amount: least });
+  }
+  return isNew;
+}
+
 function billableStay(desk: Desk, stayId: string): Stay {
   const stay = needStay(desk, stayId);
   if (neverCame(stay)) throw wrongStatus(stay);
@@ -48,9 +60,7 @@ export function changePrice(desk: Desk, { stayId, ...price }: StayRef & Price): 
   const { firstHours, units } = billableStay(desk, stayId);
   if ((price.afterUnits ?? 0) >= units) throw new Refusal('stays.refused.pastEnd', { field: 'afterUnits' });
   const group = newGroup(desk);
-  const isNew = asConcession(desk, stayId, price.reason, () =>
-    postPrice(desk, group, stayId, { ...price, firstHours: price.firstHours ?? firstHours }),
-  );
+  const isNew = agreePrice(desk, group, stayId, { ...price, firstHours: price.firstHours ?? firstHours });
   return { account: desk.account(stayId), undoId: isNew ? group.id : undefined };
 }
 

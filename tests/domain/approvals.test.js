@@ -44,6 +44,38 @@ test('small concessions count together toward the quarter', async () => {
   });
 });
 
+test.each([
+  ['a free last night', { end: '2027-06-14 11:00' }, { afterUnits: 3 }, 3750],
+  [
+    'free hours after the first two',
+    { rateType: 'hour', end: '2027-06-10 16:00', room: { firstHours: { hours: 2, price: 3000 } } },
+    {},
+    750,
+  ],
+])('%s needs a manager, since all time added later would be free', async (_, booking, from, least) => {
+  const clerk = hotel.staffId;
+  hotel.staffId = manager;
+  const other = await hotel.walkIn(booking);
+  hotel.staffId = clerk;
+  expect(await hotel.refusal(() => hotel.changePrice(other, 0, { ...from, reason }))).toMatchObject({
+    key: 'common.refused.belowRate',
+    details: { amount: least },
+  });
+  expect((await hotel.refusal(() => hotel.changePrice(other, least, from))).key).toBe('folio.refused.reasonNeeded');
+  await hotel.changePrice(other, least, { ...from, reason });
+  expect(hotel.stay(other).rate).toBe(least);
+});
+
+test('billing fewer nights to a guest who has left needs a manager', async () => {
+  hotel.setClock('2027-06-12 10:00');
+  await hotel.checkOut(stay);
+  const rebill = () => hotel.correctTimes(stay, { leftAt: '2027-06-11 10:00', rebill: true });
+  expect((await hotel.refusal(rebill)).constructor.name).toBe('ManagerNeeded');
+  hotel.approvedBy = manager;
+  await rebill();
+  expect(hotel.balance(stay)).toBe(1000);
+});
+
 test('desk staff need no reason to raise a price, shorten a stay or hand the room to a company', async () => {
   await hotel.changePrice(stay, 6000);
   await hotel.changeDates(stay, { end: '2027-06-11 11:00' });

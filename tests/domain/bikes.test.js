@@ -148,7 +148,7 @@ test('desk staff can extend a rental, but need a manager for a rate or to give a
   expect((await hotel.do(changeRental, { ...terms, id })).plannedEnd).toBe(terms.end);
   for (const [action, input, key] of [
     [saveBike, { ...WAVE, dailyRate: 100 }, 'common.refused.managerOnly'],
-    [changeRental, { ...terms, id, dailyRate: 1400 }, 'bikes.refused.belowRate'],
+    [changeRental, { ...terms, id, dailyRate: 1400 }, 'common.refused.belowRate'],
     [changeRental, { ...terms, id, start: hotel.now }, 'bikes.refused.alreadyOut'],
     [cancelRental, { rentalId: id }, 'bikes.refused.alreadyOut'],
   ])

@@ -54,7 +54,7 @@ export const bikes = {
     booked: 'This bike is booked for some of that time. Choose other times or another bike.',
     cancelled: 'This rental is cancelled. Nothing was changed.',
     notStarted: 'This rental has not started. Cancel it, or change its start.',
-    belowRate: 'A rate under {{amount}} needs a manager.',
+
     alreadyOut: 'The bike has been out, so leaving that time unpaid needs a manager.',
   },
   starts: 'From {{when}}',

@@ -46,6 +46,7 @@ export const common = {
     notFound: 'That record is not on this device. Nothing was changed.',
     managerOnly: 'Only a manager can do this.',
     needs: { pro: 'This needs the Pro plan.', business: 'This needs the Business plan.' },
+    belowRate: 'A rate under {{amount}} needs a manager.',
   },
   question: { title: 'Is this right?', yes: 'Yes, save', no: 'Go back' },
 } as const;

@@ -54,7 +54,7 @@ export const bikes = {
     booked: 'Esta moto está reservada parte de ese tiempo. Elige otras horas u otra moto.',
     cancelled: 'Este alquiler está cancelado. No se cambió nada.',
     notStarted: 'Este alquiler no ha empezado. Cancélalo o cambia su inicio.',
-    belowRate: 'Una tarifa menor de {{amount}} requiere un gerente.',
+
     alreadyOut: 'La moto ya ha salido, así que no cobrar ese tiempo requiere un gerente.',
   },
   starts: 'Desde el {{when}}',

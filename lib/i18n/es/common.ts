@@ -42,6 +42,7 @@ export const common = {
     notFound: 'Ese registro no está en este dispositivo. No se cambió nada.',
     managerOnly: 'Solo un gerente puede hacer esto.',
     needs: { pro: 'Esto requiere el plan Pro.', business: 'Esto requiere el plan Business.' },
+    belowRate: 'Una tarifa menor de {{amount}} requiere un gerente.',
   },
   question: { title: '¿Es correcto?', yes: 'Sí, guardar', no: 'Volver' },
 };

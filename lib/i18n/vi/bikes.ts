@@ -52,7 +52,7 @@ export const bikes = {
     booked: 'Xe đã được đặt trong khoảng đó. Hãy chọn giờ khác hoặc xe khác.',
     cancelled: 'Lượt thuê này đã bị hủy. Không có gì thay đổi.',
     notStarted: 'Lượt thuê này chưa bắt đầu. Hãy hủy hoặc đổi giờ bắt đầu.',
-    belowRate: 'Giá dưới {{amount}} cần quản lý duyệt.',
+
     alreadyOut: 'Xe đã được sử dụng, nên không tính tiền thời gian đó cần quản lý duyệt.',
   },
   starts: 'Từ {{when}}',

@@ -42,6 +42,7 @@ export const common = {
     notFound: 'Bản ghi đó không có trên thiết bị này. Không có gì thay đổi.',
     managerOnly: 'Chỉ quản lý mới làm được việc này.',
     needs: { pro: 'Cần gói Pro.', business: 'Cần gói Business.' },
+    belowRate: 'Giá dưới {{amount}} cần quản lý duyệt.',
   },
   question: { title: 'Có đúng không?', yes: 'Đúng, lưu lại', no: 'Quay lại' },
 };
