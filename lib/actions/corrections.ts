@@ -1,3 +1,4 @@
+import { voidOf } from '@/lib/domain/books/voids';
 import { propertyOf } from '@/lib/domain/books/property';
 import { amountOf, claimKey, dateOf } from '@/lib/domain/folio/claims';
 import { lineOf } from '@/lib/domain/folio/folio';
@@ -63,6 +64,13 @@ function postReplacement(
   });
 }
 
+/** A refund for a charge took as much off that charge, so neither its amount nor its folio can change alone. */
+const cameWithReduction = ({ books }: Desk, record: LineRow): boolean =>
+  record.kind === 'refund' &&
+  entriesOf(books, groupOf(record)).some(
+    (entry) => 'kind' in entry && entry.kind === 'discount' && !voidOf(books, entry),
+  );
+
 /** Voids a line and posts its replacement. Another method or date holds for every part of its receipt. */
 export function correctLine(desk: Desk, input: CorrectionInput): Posted {
   const { id, folioId, lineId, reason, method, toFolioId = folioId } = input;
@@ -73,6 +81,8 @@ export function correctLine(desk: Desk, input: CorrectionInput): Posted {
   const { record } = line;
   if (input.amount !== undefined) checkAboveZero(input.amount);
   if (input.qty !== undefined) checkAboveZero(input.qty, 'qty');
+  const isSameSum = (input.amount ?? amountOf(record)) === amountOf(record) && toFolioId === folioId;
+  if (!isSameSum && cameWithReduction(desk, record)) throw new Refusal('folio.refused.refundReduced');
   const isRedated = input.day !== undefined && input.day !== dayOf(dateOf(record), propertyOf(desk.books).timeZone);
   const at = isRedated ? momentOn(desk, desk.account(toFolioId), input.day) : dateOf(record);
   const changesReceipt =

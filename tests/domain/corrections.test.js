@@ -112,3 +112,12 @@ describe('corrections', () => {
     expect(hotel.balance(stay)).toBe(7000);
   });
 });
+
+test('a refund that reduced the room is not corrected to another amount, which would leave credit', async () => {
+  const other = await hotel.walkIn({ deposit: 10000 });
+  const refund = await hotel.refund(other, 2000, { purpose: { chargeId: 'room' } });
+  const refusal = await hotel.refusal(() => hotel.correct(other, refund, { amount: 200 }));
+  expect(refusal.key).toBe('folio.refused.refundReduced');
+  await hotel.void(other, await hotel.correct(other, refund, { method: 'card' }));
+  expect(hotel.folio(other)).toMatchObject({ billed: 10000, balance: 0 });
+});

@@ -171,6 +171,8 @@ export const folio = {
     notVoided: 'This line is not voided.',
     notCorrectable: 'This line cannot be corrected. Void it, and enter it again.',
     nothingChanged: 'Nothing differs. Change the amount, the method, the date or the folio.',
+    refundReduced:
+      'This refund also reduced the bill, so only its method or date can be corrected. Void it, and refund again.',
   },
   opening: 'Opening balance',
   farDate: 'That date is in {{year}}, more than a year from the stay.',

@@ -171,6 +171,8 @@ export const folio = {
     notVoided: 'Esta línea no está anulada.',
     notCorrectable: 'Esta línea no se puede corregir. Anúlala y regístrala de nuevo.',
     nothingChanged: 'No hay ningún cambio. Cambia el importe, el método, la fecha o la cuenta.',
+    refundReduced:
+      'Este reembolso también redujo la cuenta, así que solo se puede corregir su método o su fecha. Anúlalo y reembolsa de nuevo.',
   },
   opening: 'Saldo inicial',
   farDate: 'Esa fecha es de {{year}}, a más de un año de la estancia.',

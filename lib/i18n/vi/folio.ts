@@ -170,6 +170,8 @@ export const folio = {
     notVoided: 'Dòng này chưa bị hủy.',
     notCorrectable: 'Không sửa được dòng này. Hãy hủy rồi nhập lại.',
     nothingChanged: 'Chưa có gì khác. Hãy đổi số tiền, hình thức, ngày hoặc sổ.',
+    refundReduced:
+      'Khoản hoàn này cũng đã giảm hóa đơn, nên chỉ sửa được hình thức hoặc ngày. Hãy hủy rồi hoàn tiền lại.',
   },
   opening: 'Số dư đầu kỳ',
   farDate: 'Ngày đó thuộc năm {{year}}, cách kỳ lưu trú hơn một năm.',
