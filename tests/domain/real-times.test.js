@@ -202,6 +202,7 @@ describe('undoing a check-out', () => {
 
     test('bills it again in June, and leaves May as it was when it is made again', async () => {
       expect(hotel.folio(stay)).toMatchObject({ balance: 2200, tax: 200 });
+      expect(hotel.account(stay).overDiscounted).toBe(false);
       expect(billed()).toEqual([0, 2200]);
       const lines = invoiceLines(hotel.books, hotel.account(stay));
       expect(lines.map(({ qty, unitPrice }) => qty * unitPrice)).toEqual([0, 2000, -2200, 2200]);

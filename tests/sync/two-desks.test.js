@@ -103,6 +103,26 @@ describe('a guest who is in for two nights at 50', () => {
     expect(b.account(stay).concerns).toEqual([]);
   });
 
+  test('extended, and then checked out at the old end, shows both until the check-out is made again', async () => {
+    expect(
+      await apart(
+        () => extend(a, 5),
+        () => b.checkOut(stay),
+      ),
+    ).toEqual([25000, 'unseenDates']);
+    const [{ dates, checkOut }] = a.account(stay).concerns;
+    expect([dates.period.units, checkOut.status]).toEqual([5, 'checked_out']);
+    a.setClock('2027-06-12 11:00');
+    await a.undoMove(stay);
+    await a.checkOut(stay, { basis: 'used' });
+    expect([a.balance(stay), a.account(stay).concerns]).toEqual([10000, []]);
+  });
+
+  test('extended to five nights on both, and checked out on one, has nothing marked', async () => {
+    const extendAndLeave = () => extend(b, 5).then(() => b.checkOut(stay));
+    expect(await apart(() => extend(a, 5), extendAndLeave)).toEqual([25000]);
+  });
+
   test('extended, and repriced, has every night at the new price', async () => {
     expect(
       await apart(

@@ -11,7 +11,7 @@ import type { Instant } from '../time/calendar';
 import type { Concern } from './concerns';
 import { computeFolio, type Folio } from './folio';
 import { ledgerOf } from './ledger';
-import { counts } from './lines';
+import { counts, type FolioLine } from './lines';
 import { mayHaveLostRows, wasOnAFolio } from './lost';
 import { readRental } from './rentals';
 import { neverCame } from './stored-lines';
@@ -80,6 +80,9 @@ export function standingOf(
   return toCome > 0 ? 'ahead' : 'credit';
 }
 
+const isOverDiscounted = (line: FolioLine): boolean =>
+  line.type === 'charge' && line.kind !== 'discount' && counts(line) && line.left.total < 0;
+
 export function readAccount(books: Books, id: string, now: Instant): Account {
   const owner = ownerOf(books, id);
   const { lines, concerns } = ledgerOf(books, id);
@@ -94,7 +97,7 @@ export function readAccount(books: Books, id: string, now: Instant): Account {
     incomplete,
     // A lost line explains either of these better than a second desk does.
     overRefunded: !incomplete && (folio.refundable < 0 || folio.security < 0),
-    overDiscounted: !incomplete && lines.some((line) => line.type === 'charge' && counts(line) && line.left.total < 0),
+    overDiscounted: !incomplete && lines.some(isOverDiscounted),
   };
 }
 
