@@ -62,7 +62,12 @@ export function RentalScreen(params: { bikeId?: string }): ReactElement {
     },
     async save({ bikeId, start, end, dailyRate, deposit, method, ...newGuest }) {
       const posted = await rentBike.run({
-        ...{ id, bikeId, start, end, dailyRate, stayId: renter.stayId },
+        id,
+        bikeId,
+        start,
+        end,
+        dailyRate,
+        stayId: renter.stayId,
         guest: await guestChoice(newGuest, guest),
         deposit: deposit ? { amount: deposit, method } : undefined,
       });

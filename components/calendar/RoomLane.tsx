@@ -49,7 +49,7 @@ function barText({ t }: Words, { stays: [stay, ...others], guestName, overdue }:
 
 function openStays(stays: Stay[], title: string, subtitle: string): void {
   if (stays.length === 1 && stays[0]) return openFolio(stays[0].id);
-  openSheet(<ChooseStaySheet {...{ stays, title, subtitle }} />);
+  openSheet(<ChooseStaySheet stays={stays} title={title} subtitle={subtitle} />);
 }
 
 /** What every lane shares, worked out once. */

@@ -32,7 +32,10 @@ export function DiscountSheet({ folioId, charge }: { folioId: string; charge?: B
     schema: z
       .object({ amount: mode === 'amount' ? rules.positiveMoney : rules.percent, reason: rules.optionalText })
       .transform(({ amount, reason }) => ({
-        ...{ id, folioId, reason, chargeId: charge?.id ?? WHOLE_ROOM },
+        id,
+        folioId,
+        reason,
+        chargeId: charge?.id ?? WHOLE_ROOM,
         saving: mode === 'amount' ? { amount } : { percent: amount },
       })),
     defaults: { amount: '', reason: '' },

@@ -109,8 +109,15 @@ function LineRow({ line, isToCome, months }: LineRowProps): ReactElement {
 }
 
 const shownBy = ({ line, isToCome, months }: LineRowProps): unknown[] => [
-  ...[line.record, line.voidedBy, line.struck, line.at, line.balanceAfter, line.effect.balance],
-  ...[line.type === 'charge' && line.left.total, isToCome, months],
+  line.record,
+  line.voidedBy,
+  line.struck,
+  line.at,
+  line.balanceAfter,
+  line.effect.balance,
+  line.type === 'charge' && line.left.total,
+  isToCome,
+  months,
 ];
 
 /** A folio's lines are made anew with each commit, but a record is the same object until it changes. */

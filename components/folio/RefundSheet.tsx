@@ -55,7 +55,9 @@ export function RefundSheet({ folioId, charge }: { folioId: string; charge?: Cha
         reason: rules.optionalText,
       })
       .transform(({ purpose, ...money }): RefundInput => ({
-        ...{ ...money, id, folioId },
+        ...money,
+        id,
+        folioId,
         purpose: purpose === PAY_AGAIN || purpose === undefined ? purpose : { chargeId: purpose },
       })),
     defaults: {

@@ -12,8 +12,13 @@ const STRUCK: Emblem = { icon: 'cancel', tone: 'red' };
 const EDITED: Emblem = { icon: 'pencil-outline', tone: 'amber' };
 
 const EMBLEMS: Partial<Record<AmendmentKind, Emblem>> = {
-  ...{ mistake: STRUCK, undone: STRUCK, expenseDeleted: STRUCK },
-  ...{ price: LINE_EMBLEMS.discount, discount: LINE_EMBLEMS.discount, shortened: LINE_EMBLEMS.discount },
+  mistake: STRUCK,
+  undone: STRUCK,
+  expenseDeleted: STRUCK,
+
+  price: LINE_EMBLEMS.discount,
+  discount: LINE_EMBLEMS.discount,
+  shortened: LINE_EMBLEMS.discount,
 };
 
 export function AmendmentRow({ amendment }: { amendment: Amendment }): ReactElement {

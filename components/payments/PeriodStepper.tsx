@@ -25,7 +25,10 @@ export function useChosenPeriod(): ChosenPeriod {
   const [{ day = today, isMonth }, setChoice] = useState<{ day?: Day; isMonth: boolean }>({ isMonth: false });
   const range = isMonth ? monthRange(day) : dayRange(day);
   return {
-    ...{ day, isMonth, range, isCurrent: range.last >= today },
+    day,
+    isMonth,
+    range,
+    isCurrent: range.last >= today,
     name: format.day(day, isMonth ? 'LLLL yyyy' : 'EEE d MMM yyyy'),
     choose: (chosen, asMonth) => setChoice({ day: chosen < today ? chosen : undefined, isMonth: asMonth }),
   };

@@ -63,7 +63,7 @@ function Section({ section, range, total, totalLabel, children }: SectionProps):
         value={format.money(total)}
         testID={`report-total-${section}`}
       />
-      <ExportButton label={t('reports.export')} {...{ section, range }} />
+      <ExportButton label={t('reports.export')} section={section} range={range} />
       {section === 'billed' && <ExportButton label={t('reports.exportInvoices')} section="invoices" range={range} />}
     </Card>
   );

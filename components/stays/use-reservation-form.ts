@@ -62,9 +62,21 @@ export function useReservationForm(opening: BookingStart, knownGuest: Guest | un
     defaults: {
       ...guestDefaults(undefined),
       ...opening.times,
-      ...{ roomId: opening.roomId, rate: undefined, firstPrice: undefined, reason: '' },
-      ...{ scan: '', adults: '1', channelId: '', payer: '' },
-      ...{ deposit: '', depositDay: '', method: useUsualMethod(), overpayment: undefined },
+
+      roomId: opening.roomId,
+      rate: undefined,
+      firstPrice: undefined,
+      reason: '',
+
+      scan: '',
+      adults: '1',
+      channelId: '',
+      payer: '',
+
+      deposit: '',
+      depositDay: '',
+      method: useUsualMethod(),
+      overpayment: undefined,
     },
     async save(read) {
       const { typedGuest, scan, booking } = read;
@@ -113,7 +125,16 @@ export function useReservationForm(opening: BookingStart, knownGuest: Guest | un
   }
 
   return {
-    ...{ form, guest, setGuest, room, times, isPast, isHere, listed, retime, chooseRateType },
+    form,
+    guest,
+    setGuest,
+    room,
+    times,
+    isPast,
+    isHere,
+    listed,
+    retime,
+    chooseRateType,
     offer: { rateType, rate, firstHours, firstNight: period && firstNightFor(times) },
     isLowered: rate < listed.rate || (firstHours?.price ?? 0) < (listed.firstHours?.price ?? 0),
     lacking: isHere ? fieldsLacking(guest, required) : [],

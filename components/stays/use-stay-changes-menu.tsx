@@ -17,7 +17,10 @@ import { MoveRoomSheet } from './MoveRoomSheet';
 import { TimesSheet } from './TimesSheet';
 
 const item = (icon: SheetAction['icon'], title: string, testID: string, sheet: ReactElement): SheetAction => ({
-  ...{ icon, title, testID, tone: 'blue' },
+  icon,
+  title,
+  testID,
+  tone: 'blue',
   onPress: () => openSheet(sheet),
 });
 

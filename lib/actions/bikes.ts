@@ -135,8 +135,14 @@ export function returnBike(desk: Desk, { rentalId, end, description, security = 
   const folioId = stayOfGuest(desk, rental.guestId, rental.stayId) ?? rentalId;
   const days = rentalDays({ start: rental.start, end });
   const charge = postCharge(desk, newGroup(desk), folioId, {
-    ...{ kind: 'bike', description, qty: days, unitPrice: rental.dailyRate, ...taxToBill(desk.books) },
-    ...{ returnedAt: end, claim: { key: claimKey('return', rentalId) } },
+    kind: 'bike',
+    description,
+    qty: days,
+    unitPrice: rental.dailyRate,
+    ...taxToBill(desk.books),
+
+    returnedAt: end,
+    claim: { key: claimKey('return', rentalId) },
   });
   const release = newGroup(desk);
   const released = settleSecurity(desk, release, rentalId, security, folioId);

@@ -70,7 +70,14 @@ export function reserve(desk: Desk, input: ReservationInput): Posted {
   checkPeriod(dates, timeZone);
   const firstNight = firstNightOf(toWallTime(input.start, timeZone), !checkInNow || input.earlyArrival);
   desk.put('stays', {
-    ...{ id, roomId, channelId, rateType, rate, firstHours, status: 'reserved', adults: input.adults ?? 1 },
+    id,
+    roomId,
+    channelId,
+    rateType,
+    rate,
+    firstHours,
+    status: 'reserved',
+    adults: input.adults ?? 1,
     ...measure(rateType, dates, timeZone, firstNight),
     guestId: input.guest && guestIdOf(desk, input.guest),
     commissionPct: channelId ? desk.need('channels', channelId).commissionPct : undefined,

@@ -9,7 +9,7 @@ import { asConcession } from './concessions';
 import { applyCredit } from './credit';
 import type { Desk } from './desk';
 import { recordPayment, type PaymentInput } from './payments';
-import { newGroup, type Posted } from './posting';
+import { newGroup, type Group, type Posted } from './posting';
 import { recordRefund, type RefundInput } from './refunds';
 import { settleSecurity, type Released, type SecurityChoice } from './security';
 
@@ -34,6 +34,15 @@ export interface CheckedOut extends Posted {
   security: Released;
   refunded: MethodAmount[];
   letGo: number;
+}
+
+/** As discounts: on the room first, then on each other charge in turn. */
+function letDebtGo(desk: Desk, group: Group, stayId: string, debt: number, reason: string | undefined): void {
+  const parts = handOut(debt, reducibles(desk.books, desk.account(stayId)), ({ left }) => left);
+  asConcession(desk, stayId, reason, () => {
+    for (const [{ id: chargeId }, amount] of parts)
+      postReduction(desk, group, desk.account(stayId), { chargeId, saving: { amount }, reason });
+  });
 }
 
 export function checkOut(desk: Desk, input: CheckOutInput): CheckedOut {
@@ -62,14 +71,7 @@ export function checkOut(desk: Desk, input: CheckOutInput): CheckedOut {
   const refunded = refund && recordRefund(desk, { ...refund, ...line() });
 
   const letGo = input.letGo ? due() : 0;
-  const { reason } = input.letGo ?? {};
-  asConcession(desk, stayId, reason, () => {
-    for (const [{ id }, amount] of letGo > 0
-      ? handOut(letGo, reducibles(desk.books, desk.account(stayId)), ({ left }) => left)
-      : []) {
-      postReduction(desk, group, desk.account(stayId), { chargeId: id, saving: { amount }, reason });
-    }
-  });
+  if (letGo > 0) letDebtGo(desk, group, stayId, letGo, input.letGo?.reason);
   const { lineId = security.returned.length > 0 ? release.id : undefined, amount } = paid ?? refunded ?? {};
   return { account: desk.account(stayId), lineId, amount, creditUsed, security, refunded: refunded?.ways ?? [], letGo };
 }

@@ -65,7 +65,12 @@ export function postPayment(
   const { books, deviceId, now } = desk;
   return desk.put('payments', {
     ...inShift(books, shiftOn(books, deviceId), at, now),
-    ...{ ...draft, ...group.next(), stayId: folioId, at, enteredAt: enteredAt(desk, at) },
+
+    ...draft,
+    ...group.next(),
+    stayId: folioId,
+    at,
+    enteredAt: enteredAt(desk, at),
     alikeSeen: paymentsOf(books, folioId).filter(
       (other) => other.amount === draft.amount && likenessOf(other) === likenessOf(draft),
     ).length,

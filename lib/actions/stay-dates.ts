@@ -36,7 +36,8 @@ export function postPeriod(
   if (isSamePeriod(period, terms.stay)) return false;
   checkLineSize({ qty: period.units, unitPrice: terms.stay.rate });
   const payerFolioId = payerFolioOf(terms);
-  for (const span of terms.payers.length > 0 ? without([spanOfPeriod(period)], [spanOfPeriod(terms.stay)]) : []) {
+  const needingPayer = terms.payers.length > 0 ? without([spanOfPeriod(period)], [spanOfPeriod(terms.stay)]) : [];
+  for (const span of needingPayer) {
     if (payerFolioId && !addedTo) throw new Refusal('stays.refused.choosePayer', { field: 'addedTo' });
     postChange(desk, group, stayId, { kind: 'payer', span, folioId: addedTo === 'payer' ? payerFolioId : undefined });
   }

@@ -45,7 +45,7 @@ export function moveRoom(desk: Desk, { stayId, roomId, price }: MoveInput): Post
   if (other && !price) throw new Refusal('stays.refused.choosePrice', { field: 'price' });
   if (other && price === 'room') {
     const afterUnits = isIn ? unitsBehind(before, desk.now, propertyOf(desk.books).timeZone) : 0;
-    postPrice(desk, group, stayId, { ...other, afterUnits }, true);
+    postPrice(desk, group, stayId, { ...other, afterUnits, listed: true });
   }
   return { account: desk.account(stayId), undoId: group.id };
 }

@@ -24,8 +24,8 @@ export interface Price {
 }
 
 /** Records as much of a price as differs from the stay's, and says whether any did. */
-export function postPrice(desk: Desk, group: Group, stayId: string, price: Price, listed?: true): boolean {
-  const { rate, firstHours, afterUnits = 0, reason } = price;
+export function postPrice(desk: Desk, group: Group, stayId: string, price: Price & { listed?: true }): boolean {
+  const { rate, firstHours, afterUnits = 0, reason, listed } = price;
   const { terms } = needHistory(desk, stayId);
   const { stay } = terms;
   checkLineSize({ qty: stay.units, unitPrice: rate }, 'rate');

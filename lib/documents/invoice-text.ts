@@ -65,7 +65,12 @@ export function invoiceText(
     return {
       title: chargeTitle(words, line, line.target),
       details: joinDetails(format.date(line.date), line.taxRate > 0 && taxNote),
-      ...{ qty, unitPrice, amount: taxAdded ? format.money(line.net) : total, taxAdded, total },
+
+      qty,
+      unitPrice,
+      amount: taxAdded ? format.money(line.net) : total,
+      taxAdded,
+      total,
       sum: taxAdded ? `${qty} × ${unitPrice} + ${taxAdded}` : `${qty} × ${unitPrice}`,
     };
   };

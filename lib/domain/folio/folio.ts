@@ -17,9 +17,27 @@ export interface Folio extends Effect {
 
 // Lines of one moment read best as: the room, other charges, discounts, money in, money out, what closes a debt.
 const RANKS: Record<LineKind, number> = {
-  ...{ opening_debt: 0, opening_credit: 0, room: 0, service: 1, extra: 1, bike: 1, fee: 1, discount: 2 },
-  ...{ security: 3, credit_in: 3, security_applied: 4, deposit: 5, payment: 5 },
-  ...{ credit_out: 6, refund: 6, security_return: 6, payer_kept: 7, write_off: 7, recovered: 8 },
+  opening_debt: 0,
+  opening_credit: 0,
+  room: 0,
+  service: 1,
+  extra: 1,
+  bike: 1,
+  fee: 1,
+  discount: 2,
+
+  security: 3,
+  credit_in: 3,
+  security_applied: 4,
+  deposit: 5,
+  payment: 5,
+
+  credit_out: 6,
+  refund: 6,
+  security_return: 6,
+  payer_kept: 7,
+  write_off: 7,
+  recovered: 8,
 };
 
 const rankOf = (line: FolioLine): number => (line.type === 'room' ? -1 : RANKS[line.kind]);

@@ -44,7 +44,8 @@ function deriveLedger(books: Books, id: string): Ledger {
     payer: record?.payer,
     isOpen: isUnderWay || balance !== 0 || security !== 0 || concerns.length > 0,
     ...lifeOf([
-      ...[lines[0]?.at, lines.at(-1)?.at],
+      lines[0]?.at,
+      lines.at(-1)?.at,
       ...lines.map(({ enteredAt }) => enteredAt),
       ...[...voidsOf(books, history?.id ?? id), ...(own?.changes ?? [])].map(({ at }) => at),
       ...(record ? voidsOf(books, id) : []).map(({ at }) => at),

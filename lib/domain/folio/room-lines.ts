@@ -107,18 +107,16 @@ function linesOf(steps: Step[]): RoomLine[] {
       // All that is agreed about a month before it begins is one line.
       const id = `${dueAt ? checkInId : record.id}/${key}`;
       const line: RoomLine = {
-        ...{
-          type: 'room',
-          id,
-          folioId,
-          record,
-          taxRate,
-          month,
-          discount,
-          rateType: stay.rateType,
-          ofRoom: true,
-          ...difference,
-        },
+        type: 'room',
+        id,
+        folioId,
+        record,
+        taxRate,
+        month,
+        discount,
+        rateType: stay.rateType,
+        ofRoom: true,
+        ...difference,
         kind: discount ? 'discount' : 'room',
         at: dueAt ?? changedAt,
         enteredAt: record.at,

@@ -68,8 +68,16 @@ function fromRun(stay: Stay, run: Run): InvoiceLine[] {
   return [
     { ...room, date, qty, unitPrice, taxRate, taxIncluded: run.taxIncluded || undefined, ...figuresOf(run.price, 1) },
     ...run.savings.map(({ discount, price }): InvoiceLine => ({
-      ...{ kind: 'discount', target: room, description: discount.reason },
-      ...{ date, qty: 1, unitPrice: -price.total, taxRate, taxIncluded: true, ...figuresOf(price, -1) },
+      kind: 'discount',
+      target: room,
+      description: discount.reason,
+
+      date,
+      qty: 1,
+      unitPrice: -price.total,
+      taxRate,
+      taxIncluded: true,
+      ...figuresOf(price, -1),
     })),
   ];
 }

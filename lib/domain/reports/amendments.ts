@@ -73,13 +73,13 @@ function voidsOn(books: Books, { id: folioId, lines }: Ledger): Amendment[] {
     const row = replacementOf(books, line, entry);
     return [
       {
-        ...{
-          id: `${entry.id} ${line.id}`,
-          kind: line.voidedBy ? entry.cause : 'restored',
-          at: entry.at,
-          reason: entry.reason,
-        },
-        ...{ ...about(line), ...signed(books, entry) },
+        id: `${entry.id} ${line.id}`,
+        kind: line.voidedBy ? entry.cause : 'restored',
+        at: entry.at,
+        reason: entry.reason,
+
+        ...about(line),
+        ...signed(books, entry),
         replacement: row && { id: row.id, amount: amountOf(row) },
       },
     ];

@@ -132,15 +132,16 @@ export function mergeChanges(changes: StayChange[], knows: Knows): Merged {
       conflicts.push({ kept: checkOut, lost: change });
   }
 
-  applied.forEach((lost, index) => {
+  const overridden = applied.flatMap((lost, index) => {
     let left = unreplaced(lost);
     // From the last back, since only what holds in the end can have overridden it.
     for (const kept of applied.slice(index + 1).reverse()) {
       if (subjectOf(kept) !== subjectOf(lost)) continue;
       const overrides = left.some((span) => lengthOf(overlapOf(span, spanOf(kept))) > 0);
-      if (overrides && differ(kept, lost)) return void conflicts.push({ kept, lost });
+      if (overrides && differ(kept, lost)) return { kept, lost };
       left = without(left, [spanOf(kept)]);
     }
+    return [];
   });
-  return { applied, conflicts: [...conflicts, ...statusConflicts(latestMoves)] };
+  return { applied, conflicts: [...conflicts, ...overridden, ...statusConflicts(latestMoves)] };
 }

@@ -71,7 +71,8 @@ export class RoomTaken extends Refusal {
     guest: string | undefined,
     isIn: boolean,
   ) {
-    super(`stays.refused.${!guest ? 'taken' : isIn ? 'occupied' : 'overlap'}`, { values: { guest: guest ?? '' } });
+    const cause = isIn ? 'occupied' : 'overlap';
+    super(`stays.refused.${guest ? cause : 'taken'}`, { values: { guest: guest ?? '' } });
   }
 }
 

@@ -48,7 +48,10 @@ export function quoteFor(books: Books, offer: Offer, dates: Period): Quote {
     else parts.push({ units: isFlat && firstHours ? firstHours.hours : qty, unitPrice, isFlat });
   }
   return {
-    ...{ units, firstNight, parts, total: totalOfRuns(runs) },
+    units,
+    firstNight,
+    parts,
+    total: totalOfRuns(runs),
     days: Math.max(1, daysBetween(firstNight, dayOf(dates.end, propertyOf(books).timeZone))),
     saved: sumOf(runs, ({ price, left }) => price.total - left.total),
     tax: sumOf(runs, ({ left }) => left.tax),

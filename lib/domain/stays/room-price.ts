@@ -46,8 +46,11 @@ function stretchesOf({ stay, agreed, taxes, payers, discounts, waived, monthsBeg
 
   const stretches: Stretch[] = [];
   let previous: string | undefined;
-  starts.forEach((from, index) => {
-    if (waived.some((span) => covers(span, from))) return void (previous = undefined);
+  for (const [index, from] of starts.entries()) {
+    if (waived.some((span) => covers(span, from))) {
+      previous = undefined;
+      continue;
+    }
     const to = starts[index + 1] ?? whole.to;
     const isFlat = from < flatEnd;
     const unitPrice = (isFlat ? agreed.firstHours?.price : valueAt(agreed.rates, from)) ?? 0;
@@ -58,7 +61,7 @@ function stretchesOf({ stay, agreed, taxes, payers, discounts, waived, monthsBeg
     if (last && kind === previous && !breaks.includes(from)) last.to = to;
     else stretches.push({ from, to, isFlat, unitPrice, folioId, taxRate, taxIncluded });
     previous = kind;
-  });
+  }
   return stretches;
 }
 

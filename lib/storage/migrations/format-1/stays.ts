@@ -110,8 +110,18 @@ export function carryStay(old: Old<'stays'>, folio: OldFolio, zone: string): Car
   return {
     booking: { id, ...stamps, ...stay, createdBy },
     change: {
-      ...{ id: id + version.join(''), ...stamps, stayId: id, order, after: [] },
-      ...{ kind: 'carried', at: updatedAt === NEVER ? old.plannedStart : updatedAt, stay, billed, discounts, entryIds },
+      id: id + version.join(''),
+      ...stamps,
+      stayId: id,
+      order,
+      after: [],
+
+      kind: 'carried',
+      at: updatedAt === NEVER ? old.plannedStart : updatedAt,
+      stay,
+      billed,
+      discounts,
+      entryIds,
     },
     spans: placed.map(({ charge, span }) => [charge.id, span]),
   };

@@ -39,7 +39,10 @@ export function toFormat2(old: OldTables): Tables {
   );
 
   const changed: Tables = {
-    ...{ rooms, bikeRentals, channels, expenses },
+    rooms,
+    bikeRentals,
+    channels,
+    expenses,
     stays: Array.from(carried.values(), ({ booking }) => booking),
     stayChanges: Array.from(carried.values(), ({ change }) => change),
     charges: lines.flatMap(({ charges }) => charges),
