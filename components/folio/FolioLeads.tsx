@@ -5,7 +5,7 @@ import { CardRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Account } from '@/lib/domain/folio/account';
 import { amountInCredit } from '@/lib/domain/folio/folio';
-import { neverCame } from '@/lib/domain/folio/stored-lines';
+import { neverCame } from '@/lib/domain/stays/terms';
 import { useFolioLinks } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { AccountRow } from './AccountRow';

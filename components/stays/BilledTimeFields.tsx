@@ -28,10 +28,14 @@ interface AddedToProps extends Binding<AddedTo | undefined> {
   refusal: Refusal | undefined;
 }
 
-export function AddedToField({ stayId, refusal, ...binding }: AddedToProps): ReactElement | null {
+export function PayerChoice({ stayId, ...binding }: Omit<AddedToProps, 'refusal'>): ReactElement | null {
   const { t } = useWords();
   const payer = usePayerName(stayId);
-  if (!payer || refusal?.details.field !== 'addedTo') return null;
+  if (!payer) return null;
   const options = ADDED_TO.map((value) => ({ value, label: value === 'payer' ? payer : t('stays.payer.guest') }));
   return <ChoiceField label={t('stays.payer.addedTime')} options={options} {...binding} />;
+}
+
+export function AddedToField({ refusal, ...choice }: AddedToProps): ReactElement | null {
+  return refusal?.details.field === 'addedTo' ? <PayerChoice {...choice} /> : null;
 }

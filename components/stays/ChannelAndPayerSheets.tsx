@@ -7,6 +7,7 @@ import { NumberField, TextField } from '@/components/forms/TextField';
 import type { Binding } from '@/components/forms/use-action-form';
 import { useRules } from '@/components/forms/use-rules';
 import { outcomeSentence } from '@/lib/documents/line-wording';
+import { joinSentences } from '@/lib/documents/money-sentences';
 import type { Stay } from '@/lib/domain/records/stays';
 import { hasArrived } from '@/lib/domain/stays/terms';
 import { useChannels } from '@/lib/hooks/use-channels';
@@ -71,18 +72,14 @@ export function PayerSheet({ stay }: { stay: Stay }): ReactElement {
     done: () => t('stays.payer.done'),
   });
   const name = form.read?.payer ?? '';
-  const sentence = result && [
-    t(name ? 'stays.payer.owes' : 'stays.payer.guestOwes', { name, amount: format.figure(result.roomTotal) }),
-    hasArrived(stay) && outcomeSentence(words, result),
-  ];
+  const sentence =
+    result &&
+    joinSentences(
+      t(name ? 'stays.payer.owes' : 'stays.payer.guestOwes', { name, amount: format.figure(result.roomTotal) }),
+      hasArrived(stay) && outcomeSentence(words, result),
+    );
   return (
-    <FolioSheet
-      icon="domain"
-      title={t('stays.payer.title')}
-      account={account}
-      {...frame}
-      sentence={sentence?.filter(Boolean).join(' ')}
-    >
+    <FolioSheet icon="domain" title={t('stays.payer.title')} account={account} {...frame} sentence={sentence}>
       <PayerField {...form.bind('payer')} />
     </FolioSheet>
   );

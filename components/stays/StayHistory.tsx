@@ -23,7 +23,7 @@ export function SignedRow({ by, at, details, ...row }: SignedRowProps): ReactEle
   const signature = joinDetails(
     author ?? t('folio.owner'),
     at && format.moment(at),
-    approver && t('stays.history.approvedBy', { name: approver }),
+    approver && t('folio.approvedBy', { name: approver }),
   );
   return <Row {...row} details={joinDetails(signature, details)} />;
 }

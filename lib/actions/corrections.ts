@@ -1,5 +1,5 @@
 import { voidOf } from '@/lib/domain/books/voids';
-import { propertyOf } from '@/lib/domain/books/property';
+import { dayIn } from '@/lib/domain/books/property';
 import { amountOf, claimKey, dateOf } from '@/lib/domain/folio/claims';
 import { lineOf } from '@/lib/domain/folio/folio';
 import { entriesOf, receiptLines } from '@/lib/domain/folio/groups';
@@ -10,7 +10,7 @@ import type { PaymentMethod } from '@/lib/domain/records/ledger';
 import type { LineRow } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { inShift } from '@/lib/domain/staff/shifts';
-import { dayOf, type Day, type Instant } from '@/lib/domain/time/calendar';
+import type { Day, Instant } from '@/lib/domain/time/calendar';
 import { checkReason } from './concessions';
 import { checkApproved, type Desk } from './desk';
 import { momentOn, newGroup, postAdjustment, postCharge, postPayment, type Posted } from './posting';
@@ -83,7 +83,7 @@ export function correctLine(desk: Desk, input: CorrectionInput): Posted {
   if (input.qty !== undefined) checkAboveZero(input.qty, 'qty');
   const isSameSum = (input.amount ?? amountOf(record)) === amountOf(record) && toFolioId === folioId;
   if (!isSameSum && cameWithReduction(desk, record)) throw new Refusal('folio.refused.refundReduced');
-  const isRedated = input.day !== undefined && input.day !== dayOf(dateOf(record), propertyOf(desk.books).timeZone);
+  const isRedated = input.day !== undefined && input.day !== dayIn(desk.books, dateOf(record));
   const at = isRedated ? momentOn(desk, desk.account(toFolioId), input.day) : dateOf(record);
   const changesReceipt =
     line.type === 'payment' && (isRedated || (method ?? line.record.method) !== line.record.method);

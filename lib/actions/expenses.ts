@@ -1,18 +1,18 @@
 import { isMarked } from '@/lib/domain/books/marks';
-import { propertyOf } from '@/lib/domain/books/property';
+import { dayIn } from '@/lib/domain/books/property';
 import { checkAboveZero } from '@/lib/domain/folio/payment-rules';
 import type { Expense } from '@/lib/domain/records/expenses';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { shiftOn } from '@/lib/domain/staff/shifts';
 import { tidyLine } from '@/lib/domain/text/text';
-import { dayOf, shiftMonth, type Day } from '@/lib/domain/time/calendar';
+import { shiftMonth, type Day } from '@/lib/domain/time/calendar';
 import { ask, checkManager, mark, type Desk } from './desk';
 
 /** The shift that was open when it was first saved, unless the cash had left before the day of its opening count. */
 function payingShift({ books, deviceId }: Desk, date: Day, before: Expense | undefined): string | undefined {
   if (before?.fromDrawer) return before.shiftId;
   const shift = shiftOn(books, deviceId);
-  return shift && date >= dayOf(shift.openedAt, propertyOf(books).timeZone) ? shift.id : undefined;
+  return shift && date >= dayIn(books, shift.openedAt) ? shift.id : undefined;
 }
 
 /** Anybody may record an expense. Changing one could hide it as well as deleting would, so both are a manager's. */
@@ -26,7 +26,7 @@ export function saveExpense(
   const category = tidyLine(input.category);
   if (!category) throw new Refusal('input.required', { field: 'category' });
   checkAboveZero(input.amount);
-  const today = dayOf(desk.now, propertyOf(desk.books).timeZone);
+  const today = dayIn(desk.books, desk.now);
   if (input.date !== before?.date && (input.date > today || input.date < shiftMonth(today, -12)))
     ask(desk, input.date > today ? 'expenses.ask.future' : 'expenses.ask.old', {
       field: 'date',

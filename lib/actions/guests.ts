@@ -1,11 +1,10 @@
 import { readGuest } from '@/lib/domain/books/guests';
-import { propertyOf } from '@/lib/domain/books/property';
+import { dayIn } from '@/lib/domain/books/property';
 import { holdsPhone } from '@/lib/domain/guests/phones';
 import { checkFeature } from '@/lib/domain/plans/plans';
 import type { Guest } from '@/lib/domain/records/lodging';
 import { contentOf, type Unstamped } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
-import { dayOf } from '@/lib/domain/time/calendar';
 import { discardUnused } from '@/lib/storage/pictures';
 import type { Store } from '@/lib/storage/store-types';
 import { ask, checkManager, mark, type Desk } from './desk';
@@ -25,7 +24,7 @@ export function saveGuest(desk: Desk, input: GuestFields & { id: string }): Gues
   const before = readGuest(desk.books, input.id);
   if (fullName !== before?.fullName && holdsPhone(fullName))
     throw new Refusal('guests.refused.phoneAsName', { field: 'fullName' });
-  if (birthDate && birthDate !== before?.birthDate && birthDate > dayOf(desk.now, propertyOf(desk.books).timeZone))
+  if (birthDate && birthDate !== before?.birthDate && birthDate > dayIn(desk.books, desk.now))
     ask(desk, 'guests.futureBirth', { field: 'birthDate', values: { year: birthDate.slice(0, 4) } });
   if (input.docImageUri && input.docImageUri !== before?.docImageUri) checkFeature(desk.tier, 'scanning');
   const guest = { idType: '', idNumber: '', nationality: '', ...before, ...input, id: before?.id ?? input.id };

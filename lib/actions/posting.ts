@@ -1,4 +1,4 @@
-import { propertyOf } from '@/lib/domain/books/property';
+import { dayIn, propertyOf } from '@/lib/domain/books/property';
 import type { Account, FolioOwner } from '@/lib/domain/folio/account';
 import { likenessOf } from '@/lib/domain/folio/concerns';
 import { entriesOf } from '@/lib/domain/folio/groups';
@@ -137,10 +137,11 @@ export function questionFarDate(
   field: string,
 ): void {
   const period = stay ? realPeriod(stay) : rental && { start: rental.start, end: rental.end ?? desk.now };
-  const dayIn = (instant: Instant): Day => dayOf(instant, propertyOf(desk.books).timeZone);
-  if (!period || dayIn(at) === dayIn(desk.now)) return;
-  const days = Math.max(daysBetween(dayIn(at), dayIn(period.start)), daysBetween(dayIn(period.end), dayIn(at)));
-  if (days > DAYS_IN_YEAR) ask(desk, 'folio.farDate', { field, values: { year: dayIn(at).slice(0, 4) } });
+  const { books, now } = desk;
+  const day = dayIn(books, at);
+  if (!period || day === dayIn(books, now)) return;
+  const days = Math.max(daysBetween(day, dayIn(books, period.start)), daysBetween(dayIn(books, period.end), day));
+  if (days > DAYS_IN_YEAR) ask(desk, 'folio.farDate', { field, values: { year: day.slice(0, 4) } });
 }
 
 /** Now, or noon on an earlier day. */

@@ -1,8 +1,8 @@
-import { propertyOf } from '@/lib/domain/books/property';
+import { dayIn } from '@/lib/domain/books/property';
 import { groupOf } from '@/lib/domain/records/fields';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { changesOf } from '@/lib/domain/stays/changes';
-import { dayOf, type Instant } from '@/lib/domain/time/calendar';
+import type { Instant } from '@/lib/domain/time/calendar';
 import { startOfFuture } from '@/lib/domain/time/clock';
 import { checkApproved, type Desk } from './desk';
 
@@ -21,7 +21,7 @@ export function redate(desk: Desk, { table, id, at }: RedateInput): void {
     moment !== undefined && moment > startOfFuture(desk.now) ? at : moment;
 
   if (table === 'expenses') {
-    desk.put(table, { ...desk.need(table, id), date: dayOf(at, propertyOf(desk.books).timeZone) });
+    desk.put(table, { ...desk.need(table, id), date: dayIn(desk.books, at) });
   } else if (table === 'shifts') {
     const shift = desk.need(table, id);
     desk.put(table, { ...shift, openedAt: real(shift.openedAt), closedAt: real(shift.closedAt) });

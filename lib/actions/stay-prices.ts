@@ -1,5 +1,4 @@
 import { checkLineSize } from '@/lib/domain/folio/payment-rules';
-import { neverCame } from '@/lib/domain/folio/stored-lines';
 import type { FirstHours } from '@/lib/domain/records/lodging';
 import type { Stay } from '@/lib/domain/records/stays';
 import { Refusal } from '@/lib/domain/refusals/refusal';
@@ -7,7 +6,7 @@ import { wrongStatus } from '@/lib/domain/stays/occupancy';
 import { isSameFirstHours } from '@/lib/domain/stays/rates';
 import { quotedRuns, totalOfRuns } from '@/lib/domain/stays/room-price';
 import { valueAt, valuesFrom } from '@/lib/domain/stays/spans';
-import { spanOfPeriod } from '@/lib/domain/stays/terms';
+import { neverCame, spanOfPeriod } from '@/lib/domain/stays/terms';
 import { foldText, tidyLine } from '@/lib/domain/text/text';
 import { asConcession, checkStaffReason } from './concessions';
 import { checkApproved, type Action, type Desk } from './desk';

@@ -1,11 +1,9 @@
-import { propertyOf } from '@/lib/domain/books/property';
+import { dayIn } from '@/lib/domain/books/property';
 import { readRoom } from '@/lib/domain/books/rooms';
 import type { Stay } from '@/lib/domain/records/stays';
-import { dayOf, daysBetween, type Day } from '@/lib/domain/time/calendar';
+import { daysBetween } from '@/lib/domain/time/calendar';
 import { ask, type Desk } from './desk';
 import { DAYS_IN_YEAR } from './posting';
-
-const dayIn = ({ books }: Desk, instant: string): Day => dayOf(instant, propertyOf(books).timeZone);
 
 export function questionCrowding(desk: Desk, { roomId, adults }: Stay): void {
   const capacity = desk.books.get('rooms', roomId)?.capacity ?? adults;
@@ -15,15 +13,15 @@ export function questionCrowding(desk: Desk, { roomId, adults }: Stay): void {
 /** A room may well be mended by a later day, so only a reservation that needs it today is questioned. */
 export function questionRoom(desk: Desk, stay: Stay): void {
   const isOutOfOrder = readRoom(desk.books, stay.roomId)?.housekeeping === 'out_of_order';
-  if (isOutOfOrder && stay.status === 'reserved' && dayIn(desk, stay.plannedStart) <= dayIn(desk, desk.now))
+  if (isOutOfOrder && stay.status === 'reserved' && dayIn(desk.books, stay.plannedStart) <= dayIn(desk.books, desk.now))
     ask(desk, 'stays.question.outOfOrder', { field: 'roomId' });
   questionCrowding(desk, stay);
 }
 
 /** A new stay over a year from today, or over a year long, is likely a slip in the year. */
 export function questionYears(desk: Desk, { plannedStart, plannedEnd }: Stay): void {
-  const [start, end] = [dayIn(desk, plannedStart), dayIn(desk, plannedEnd)];
-  if (Math.abs(daysBetween(dayIn(desk, desk.now), start)) > DAYS_IN_YEAR)
+  const [start, end] = [dayIn(desk.books, plannedStart), dayIn(desk.books, plannedEnd)];
+  if (Math.abs(daysBetween(dayIn(desk.books, desk.now), start)) > DAYS_IN_YEAR)
     ask(desk, 'stays.question.farStart', { field: 'start', values: { year: start.slice(0, 4) } });
   if (daysBetween(start, end) > DAYS_IN_YEAR)
     ask(desk, 'stays.question.farEnd', { field: 'end', values: { year: end.slice(0, 4) } });

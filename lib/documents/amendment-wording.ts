@@ -17,7 +17,7 @@ export function amendmentSignature({ t, format }: Words, { at, by, approvedBy, r
   return joinDetails(
     format.moment(at),
     by ?? t('folio.owner'),
-    approvedBy && t('payments.approvedBy', { name: approvedBy }),
+    approvedBy && t('folio.approvedBy', { name: approvedBy }),
     reason,
   );
 }

@@ -1,3 +1,4 @@
+import { dayOf, type Day, type Instant } from '../time/calendar';
 import type { Books } from './books';
 import type { TaxTerms } from '../money/arithmetic';
 import type { Property } from '../records/property';
@@ -12,6 +13,9 @@ export function propertyOf(books: Books): Property {
   if (!property) throw new Refusal('common.refused.notFound');
   return property;
 }
+
+/** The day of a moment on the property's clock. */
+export const dayIn = (books: Books, instant: Instant): Day => dayOf(instant, propertyOf(books).timeZone);
 
 /** The tax settings were set aside, and have not been saved since. */
 export function isTaxLost(books: Books): boolean {

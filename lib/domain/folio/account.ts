@@ -7,6 +7,7 @@ import type { Stay } from '../records/stays';
 import { hasGap } from '../stays/changes';
 import { readStay, stayHistories } from '../stays/history';
 import { quotedRuns, totalOfRuns, type Run } from '../stays/room-price';
+import { neverCame } from '../stays/terms';
 import type { Instant } from '../time/calendar';
 import type { Concern } from './concerns';
 import { computeFolio, type Folio } from './folio';
@@ -14,7 +15,6 @@ import { ledgerOf } from './ledger';
 import { counts, type FolioLine } from './lines';
 import { mayHaveLostRows, wasOnAFolio } from './lost';
 import { readRental } from './rentals';
-import { neverCame } from './stored-lines';
 
 /** `held` and `noDeposit` are a reservation's, and `ahead` is rent paid before its month. */
 export type Standing = 'due' | 'credit' | 'settled' | 'held' | 'ahead' | 'noDeposit';

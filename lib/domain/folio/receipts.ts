@@ -3,6 +3,7 @@ import { sumOf } from '../money/arithmetic';
 import { groupOf } from '../records/fields';
 import type { Payment } from '../records/ledger';
 import { Refusal } from '../refusals/refusal';
+import { neverCame } from '../stays/terms';
 import type { Instant } from '../time/calendar';
 import { readAccount, type Account, type Standing } from './account';
 import { allLines, lineOf } from './folio';
@@ -21,8 +22,7 @@ export interface ReceiptPart {
 
 function standingAfter({ stay, folio }: Account, balance: number, at: Instant): Standing {
   if (balance >= 0) return balance > 0 ? 'due' : 'settled';
-  if (stay && stay.status !== 'cancelled' && stay.status !== 'no_show' && !(stay.actualIn && stay.actualIn <= at))
-    return 'held';
+  if (stay && !neverCame(stay) && !(stay.actualIn && stay.actualIn <= at)) return 'held';
   return allLines(folio).some((line) => line.waitsFor === 'month' && line.at > at) ? 'ahead' : 'credit';
 }
 

@@ -2,10 +2,10 @@ import type { Books } from '../books/books';
 import { keyIndex } from '../books/group-index';
 import { minus, NO_PRICE, priceLine, type Priced } from '../money/arithmetic';
 import type { Charge, Void } from '../records/ledger';
-import type { Stay } from '../records/stays';
 import type { LineRow } from '../records/tables';
 import { isAsCarried, isLeftBehind } from '../stays/carried';
 import type { StayHistory } from '../stays/history';
+import { neverCame } from '../stays/terms';
 import { later } from '../time/calendar';
 import { dateOf, enteredAtOf, firstInstead } from './claims';
 import { effectOf, type Effect } from './effects';
@@ -20,9 +20,6 @@ export const lineRowsOf = (books: Books, folioId: string): LineRow[] => [
   ...paymentsOf(books, folioId),
   ...adjustmentsOf(books, folioId),
 ];
-
-export const neverCame = (stay: Stay | undefined): boolean =>
-  stay?.status === 'cancelled' || stay?.status === 'no_show';
 
 function priceOf(charge: Charge): Priced {
   const { total, tax: usualTax } = priceLine(charge);

@@ -1,6 +1,6 @@
 import type { Books } from '../books/books';
 import { readGuest } from '../books/guests';
-import { propertyOf } from '../books/property';
+import { dayIn, propertyOf } from '../books/property';
 import type { Room } from '../records/lodging';
 import type { Stay } from '../records/stays';
 import { isActive, staysAround } from '../stays/history';
@@ -65,7 +65,7 @@ const isSameStays = (a: Stay[], b: Stay[]): boolean =>
 /** `days` follow one another. An archived room shows only where it has a stay. */
 export function readTimeline(books: Books, days: Day[], now: Instant): TimelineRow[] {
   const byRoom = staysByRoom(books, days, now);
-  const today = dayOf(now, propertyOf(books).timeZone);
+  const today = dayIn(books, now);
   const rooms = sortedRooms(books).filter((room) => !room.archived || byRoom.has(room.id));
   return rooms.map((room) => {
     const spans: Span[] = [];

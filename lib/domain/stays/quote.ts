@@ -1,9 +1,9 @@
 import type { Books } from '../books/books';
-import { currentTax, propertyOf } from '../books/property';
+import { currentTax, dayIn, propertyOf } from '../books/property';
 import { sumOf } from '../money/arithmetic';
 import { NEVER } from '../records/fields';
 import type { Stay, StayPeriod } from '../records/stays';
-import { dayOf, daysBetween, type Day, type Period } from '../time/calendar';
+import { daysBetween, type Day, type Period } from '../time/calendar';
 import { stayHistories } from './history';
 import { measure, withDates } from './periods';
 import { quotedRuns, totalOfRuns } from './room-price';
@@ -52,7 +52,7 @@ export function quoteFor(books: Books, offer: Offer, dates: Period): Quote {
     firstNight,
     parts,
     total: totalOfRuns(runs),
-    days: Math.max(1, daysBetween(firstNight, dayOf(dates.end, propertyOf(books).timeZone))),
+    days: Math.max(1, daysBetween(firstNight, dayIn(books, dates.end))),
     saved: sumOf(runs, ({ price, left }) => price.total - left.total),
     tax: sumOf(runs, ({ left }) => left.tax),
   };

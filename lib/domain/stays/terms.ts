@@ -35,6 +35,9 @@ export interface Terms {
 export const hasArrived = ({ status }: Pick<Stay, 'status'>): boolean =>
   status === 'checked_in' || status === 'checked_out';
 
+export const neverCame = (stay: Stay | undefined): boolean =>
+  stay?.status === 'cancelled' || stay?.status === 'no_show';
+
 export const spanOfPeriod = ({ firstUnit, units }: StayPeriod): Span => ({ from: firstUnit, to: firstUnit + units });
 
 export function termsAsBooked(booking: Booking): Terms {

@@ -49,7 +49,7 @@ export const payments = {
   endSearch: 'Close the search',
   searchOlder: 'Search payments before {{day}} too',
   andMore: '{{count}} more',
-  approvedBy: 'approved by {{name}}',
+
   amendment: {
     mistake: 'Voided: {{line}}',
     corrected: 'Corrected: {{line}}',

@@ -220,7 +220,7 @@ export const stays = {
     guest: 'Guest: {{name}}',
     channel: 'Channel: {{name}}',
     carried: 'As it stood at the app’s update',
-    approvedBy: 'approved by {{name}}',
+
     undone: 'undone',
     overridden: 'overridden from another device',
   },

@@ -53,7 +53,7 @@ export const payments = {
   endSearch: 'Cerrar la búsqueda',
   searchOlder: 'Buscar también pagos anteriores al {{day}}',
   andMore: '{{count}} más',
-  approvedBy: 'aprobado por {{name}}',
+
   amendment: {
     mistake: 'Anulado: {{line}}',
     corrected: 'Corregido: {{line}}',

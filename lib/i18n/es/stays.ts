@@ -220,7 +220,7 @@ export const stays = {
     guest: 'Huésped: {{name}}',
     channel: 'Canal: {{name}}',
     carried: 'Como estaba al actualizar la app',
-    approvedBy: 'aprobado por {{name}}',
+
     undone: 'deshecho',
     overridden: 'reemplazado desde otro dispositivo',
   },

@@ -48,7 +48,7 @@ export const payments = {
   endSearch: 'Đóng tìm kiếm',
   searchOlder: 'Tìm cả khoản thu trước {{day}}',
   andMore: 'Còn {{count}} mục',
-  approvedBy: '{{name}} duyệt',
+
   amendment: {
     mistake: 'Đã hủy: {{line}}',
     corrected: 'Đã sửa: {{line}}',

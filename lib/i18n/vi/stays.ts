@@ -214,7 +214,7 @@ export const stays = {
     guest: 'Khách: {{name}}',
     channel: 'Kênh: {{name}}',
     carried: 'Tình trạng lúc cập nhật ứng dụng',
-    approvedBy: '{{name}} duyệt',
+
     undone: 'đã hoàn tác',
     overridden: 'bị thiết bị khác ghi đè',
   },
