@@ -8,8 +8,8 @@ import { ActionSheet } from '@/components/ui/Sheet';
 import { guestName, joinDetails, periodText, placeName } from '@/lib/documents/wording';
 import type { Stay } from '@/lib/domain/records/stays';
 import { useDeskList } from '@/lib/hooks/use-desk-lists';
+import { useOwner } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
-import { useOwner } from '@/lib/hooks/use-reports';
 
 function MissedSheet({ stay }: { stay: Stay }): ReactElement {
   const words = useWords();

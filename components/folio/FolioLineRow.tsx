@@ -7,8 +7,9 @@ import { joinDetails, periodText, type Words } from '@/lib/documents/wording';
 import { isMoney, type FolioLine } from '@/lib/domain/folio/lines';
 import type { Void } from '@/lib/domain/records/ledger';
 import { dayOf } from '@/lib/domain/time/calendar';
-import { useAccount, useStaffName } from '@/lib/hooks/use-folios';
+import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
+import { useStaffName } from '@/lib/hooks/use-staff';
 import { LineSheet } from './LineSheet';
 import { LINE_EMBLEMS } from './looks';
 

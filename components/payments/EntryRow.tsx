@@ -3,8 +3,8 @@ import { openFolio } from '@/components/folio/AccountRow';
 import { CardRow, type RowProps } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { guestName, joinDetails, placeName } from '@/lib/documents/wording';
+import { useOwner } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
-import { useOwner } from '@/lib/hooks/use-reports';
 import type { Tone } from '@/lib/theme/colors';
 
 interface EntryRowProps extends Omit<RowProps, 'title'> {

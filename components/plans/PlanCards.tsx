@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { graceEnd, type Holding, type ProductId } from '@/lib/domain/plans/entitlement';
 import { FREE_ROOMS, featuresAddedBy } from '@/lib/domain/plans/plans';
-import { useHolding, useTier } from '@/lib/hooks/use-plans';
+import { useHolding, useLiveTier } from '@/lib/hooks/use-plans';
 import { useWords } from '@/lib/hooks/use-property';
 
 const ICONS: Record<ProductId, IconName> = { pro: 'star-outline', business: 'domain', removeAds: 'eye-off-outline' };
@@ -31,7 +31,7 @@ function Benefits({ lines }: { lines: string[] }): ReactElement {
 
 export function FreeCard(): ReactElement {
   const { t } = useTranslation();
-  const current = useTier() === 'free' && <Pill tone="green" label={t('plans.state.current')} />;
+  const current = useLiveTier() === 'free' && <Pill tone="green" label={t('plans.state.current')} />;
   return (
     <Card title={t('plans.name.free')} icon="home-outline" action={current} testID="plan-free">
       <Benefits lines={[t('plans.free.rooms', { rooms: FREE_ROOMS }), t('plans.free.desk'), t('plans.free.backup')]} />

@@ -10,9 +10,9 @@ import { joinDetails } from '@/lib/documents/wording';
 import type { Shift } from '@/lib/domain/records/staff';
 import type { Instant } from '@/lib/domain/time/calendar';
 import { useIsManager } from '@/lib/hooks/use-access';
-import { useStaffName } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { useShifts } from '@/lib/hooks/use-shifts';
+import { useStaffName } from '@/lib/hooks/use-staff';
 import { cashDifference } from './cash-difference';
 import { CloseShiftSheet, OpenShiftSheet } from './ShiftSheets';
 

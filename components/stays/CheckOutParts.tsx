@@ -16,7 +16,8 @@ import { toWallTime } from '@/lib/domain/time/calendar';
 import { usePlate } from '@/lib/hooks/use-bikes';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
-import { PayerChoice } from './BilledTimeFields';
+import { usePayerName } from '@/lib/hooks/use-stay-changes';
+import { ADDED_TO } from './BilledTimeFields';
 import type { CheckOutForm } from './use-check-out-form';
 
 function OpenRental({ account: { folio, standing }, rental }: { account: Account; rental: BikeRental }): ReactElement {
@@ -74,6 +75,7 @@ export function PriceChoice({
   choose,
 }: CheckOutForm & { stay: Stay }): ReactElement | null {
   const { t, format } = useWords();
+  const payer = usePayerName(stay.id);
   if (!terms.timing && !terms.night) return null;
   return (
     <>
@@ -88,8 +90,13 @@ export function PriceChoice({
         value={basis}
         onChange={(chosen) => choose({ basis: chosen })}
       />
-      {terms.timing === 'late' && basis && basis !== 'booked' && (
-        <PayerChoice stayId={stay.id} value={choices.addedTo ?? 'guest'} onChange={(addedTo) => choose({ addedTo })} />
+      {!!payer && terms.timing === 'late' && basis && basis !== 'booked' && (
+        <ChoiceField
+          label={t('stays.payer.addedTime')}
+          options={ADDED_TO.map((value) => ({ value, label: value === 'payer' ? payer : t('stays.payer.guest') }))}
+          value={choices.addedTo ?? 'guest'}
+          onChange={(addedTo) => choose({ addedTo })}
+        />
       )}
     </>
   );

@@ -7,8 +7,8 @@ import { joinDetails, rateText, roomName } from '@/lib/documents/wording';
 import type { Stay } from '@/lib/domain/records/stays';
 import type { ToldChange } from '@/lib/domain/stays/story';
 import type { Instant } from '@/lib/domain/time/calendar';
-import { useStaffName } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
+import { useStaffName } from '@/lib/hooks/use-staff';
 import { useStayStory } from '@/lib/hooks/use-stay-changes';
 
 interface SignedRowProps extends RowProps {

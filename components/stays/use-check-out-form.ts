@@ -87,15 +87,7 @@ export function useCheckOutForm({ stay, commit, termsNow }: CheckOutProps & { te
   });
 
   return {
-    form,
-    terms,
-    choices,
-    departureError,
-    basis,
-    account,
-    rest,
-    direction,
-    suggested,
+    ...{ form, terms, choices, departureError, basis, account, rest, direction, suggested },
     ...checkOut.preview(form.read && withMoney({ ...form.read, ...ANY_REASON })),
     choose(changes: Partial<Choices>): void {
       setChoices({ ...choices, ...changes });

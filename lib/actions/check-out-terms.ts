@@ -108,11 +108,7 @@ export function checkOutTerms(desk: Desk, departure: Departure): CheckOutTerms {
   const isSlip = Date.parse(desk.now) - Date.parse(stay.actualIn ?? stay.plannedStart) < SLIP_MS;
   const hasMoney = folio.balance !== 0 || folio.security !== 0;
   return {
-    booked,
-    used,
-    night,
-    timing,
-    openRentals,
+    ...{ booked, used, night, timing, openRentals },
     bases: ['booked', ...(differs ? ['used' as const] : []), ...(night ? ['night' as const] : [])],
     suggested: timing === 'late' ? undefined : 'booked',
     creditElsewhere: sumOf(others, creditToUse),

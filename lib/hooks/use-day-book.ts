@@ -9,8 +9,8 @@ import { indexMoney, searchMoney } from '@/lib/domain/reports/money-search';
 import type { Instant } from '@/lib/domain/time/calendar';
 import type { DayRange } from '@/lib/domain/time/range';
 import { useBooks, useBooksIf } from './use-books';
+import { useOwnerLookup } from './use-folios';
 import { useProperty, useWords } from './use-property';
-import { useOwnerLookup } from './use-reports';
 import { useExpectedInDrawer } from './use-shifts';
 import { useStartOfToday } from './use-today';
 

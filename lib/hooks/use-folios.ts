@@ -9,8 +9,7 @@ import { undoEntry } from '@/lib/actions/undo';
 import { restoreLine, voidLine } from '@/lib/actions/voids';
 import type { Books } from '@/lib/domain/books/books';
 import { currentTax } from '@/lib/domain/books/property';
-import { readAccount, roomRunsOf, type Account } from '@/lib/domain/folio/account';
-import { openBalances, type OpenBalances } from '@/lib/domain/folio/balances';
+import { ownerOf, readAccount, roomRunsOf, type Account, type FolioOwner } from '@/lib/domain/folio/account';
 import { reducibles, type Reducible } from '@/lib/domain/folio/discounts';
 import { receiptLines } from '@/lib/domain/folio/groups';
 import { ledgerOf } from '@/lib/domain/folio/ledger';
@@ -43,6 +42,14 @@ export function useAccountReader(): (id: string) => Account {
   const store = useStore();
   const now = useStartOfToday();
   return (id) => readAccount(store.books, id, now);
+}
+
+export const useOwner = (folioId: string): FolioOwner => useBooks(ownerOf, folioId);
+
+/** Names the few folios of a long list that are shown. */
+export function useOwnerLookup(): (folioId: string) => FolioOwner {
+  const store = useStore();
+  return (folioId) => ownerOf(store.books, folioId);
 }
 
 /** A hook that reads something about one folio. */
@@ -83,14 +90,9 @@ export const useReceiptParts = (folioId: string, lineId: string): PaymentLine[] 
 
 export const useUsualTax = (): TaxTerms => useBooks(currentTax);
 
-export const useOpenBalances = (): OpenBalances => useBooks(openBalances, useStartOfToday());
-
 export const useRecentCharges = (): Charge[] => useBooks(recentCharges);
 
 export const useUsualMethod = (): PaymentMethod => useSelected(usualMethod);
-
-export const useStaffName = (id: string | undefined): string | undefined =>
-  useSelected((books) => books.get('staff', id)?.name);
 
 export const useRecordPayment = () => useAction(recordPayment);
 export const useRecordRefund = () => useAction(recordRefund);

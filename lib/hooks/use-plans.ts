@@ -16,11 +16,13 @@ import {
 import type { Tier } from '@/lib/domain/plans/plans';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { cacheEntitlement, useEntitlement } from '@/lib/stores/entitlement-store';
+import { useTier } from './use-access';
 import { currentActor } from './use-action';
 import { currentInstant, useNow } from './use-now';
 import { useStore } from './use-store';
 
-export function useTier(): Tier {
+/** Follows the clock, so that the Plans screen sees a plan run out. */
+export function useLiveTier(): Tier {
   const now = useNow();
   return useEntitlement(({ entitlement }) => tierAt(entitlement, now));
 }
@@ -41,7 +43,7 @@ export function useProducts(online: boolean): UseQueryResult<Product[]> {
 
 /** Asks Billing at the start, on each return to the app, and when the cached plan runs out. */
 export function usePlanCheck(): void {
-  const tier = useEntitlement(({ entitlement }) => tierAt(entitlement, currentInstant()));
+  const tier = useTier();
   useEffect(() => {
     // Where Billing can't answer, the cached plan stands.
     const check = (): void => void billing.getEntitlement().then(cacheEntitlement, () => undefined);

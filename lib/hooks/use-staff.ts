@@ -105,3 +105,6 @@ export function useFindApprover(): (pin: string) => Promise<string> {
     return limitTries(hashes.sort().join(), 'pin', async () => findApprover(store, pin));
   };
 }
+
+export const useStaffName = (id: string | undefined): string | undefined =>
+  useSelected((books) => books.get('staff', id)?.name);

@@ -1,5 +1,3 @@
-const { takingsWithin } = require('@/lib/domain/folio/ledger');
-const { periodOfDays } = require('@/lib/domain/time/calendar');
 const { openHotel } = require('../support/hotel');
 
 let hotel;
@@ -10,7 +8,7 @@ beforeEach(async () => {
 /** A checked-in stay whose one night is priced at `amount`. */
 const billOf = (amount, fields) => hotel.walkIn({ room: { rateNight: amount }, end: '2027-06-11 11:00', ...fields });
 const firstLine = (stay) => hotel.folio(stay).lines[0].id;
-const revenue = () => takingsWithin(hotel.books, periodOfDays('2027-06-01', '2027-06-30', 'UTC')).total;
+const revenue = () => hotel.report('2027-06-01', '2027-06-30').revenue.total;
 
 describe('refunds', () => {
   test('a refund past what is left is refused, naming what is left', async () => {

@@ -1,10 +1,8 @@
 const { debtsAsOf, openBalances } = require('@/lib/domain/folio/balances');
-const { takingsWithin } = require('@/lib/domain/folio/ledger');
 const { guestBalance } = require('@/lib/domain/guests/balance');
 const { moneyStyle } = require('@/lib/domain/money/currencies');
 const { formatMoney } = require('@/lib/domain/money/format');
 const { propertyOf } = require('@/lib/domain/books/property');
-const { periodOfDays } = require('@/lib/domain/time/calendar');
 const { openHotel } = require('../support/hotel');
 
 let hotel;
@@ -15,7 +13,7 @@ beforeEach(async () => {
 /** A checked-in stay whose one night is priced at `amount`. */
 const billOf = (amount, fields) => hotel.walkIn({ room: { rateNight: amount }, end: '2027-06-11 11:00', ...fields });
 const firstLine = (stay) => hotel.folio(stay).lines[0].id;
-const revenue = () => takingsWithin(hotel.books, periodOfDays('2027-06-01', '2027-06-30', 'UTC')).total;
+const revenue = () => hotel.report('2027-06-01', '2027-06-30').revenue.total;
 
 describe('charges and tax', () => {
   test('70.70 and 4.40 paid with 75.10 leave exactly nothing, and check-out asks nothing', async () => {

@@ -1,4 +1,3 @@
-const { takingsWithin } = require('@/lib/domain/folio/ledger');
 const { defaultStart, endAfter, endAfterMoving, measure } = require('@/lib/domain/stays/periods');
 const { fromWallTime, lastOfMonth, periodOfDays, shiftDay, toWallTime } = require('@/lib/domain/time/calendar');
 const { isKnownZone } = require('@/lib/domain/time/zone');
@@ -44,7 +43,7 @@ describe('the property’s clock', () => {
   test('money taken at 17:30 UTC on 31 May is June’s in Ho Chi Minh City', async () => {
     const hotel = await openHotel({ timeZone: 'Asia/Ho_Chi_Minh', now: '2027-05-31T17:30:00Z' });
     await hotel.reserve({ deposit: 2000 });
-    const taken = (first, last) => takingsWithin(hotel.books, periodOfDays(first, last, hotel.timeZone)).total;
+    const taken = (first, last) => hotel.report(first, last).revenue.total;
     expect([taken('2027-05-01', '2027-05-31'), taken('2027-06-01', '2027-06-30')]).toEqual([0, 2000]);
   });
 });

@@ -3,7 +3,7 @@ const { perform } = require('@/lib/actions/desk');
 const { issueInvoice } = require('@/lib/actions/invoices');
 const { readAccount } = require('@/lib/domain/folio/account');
 const { openBalances } = require('@/lib/domain/folio/balances');
-const { takingsWithin } = require('@/lib/domain/folio/ledger');
+const { linesWithin } = require('@/lib/domain/folio/ledger');
 const { methodCounts } = require('@/lib/domain/folio/payment-rules');
 const { guestAccounts } = require('@/lib/domain/guests/balance');
 const { searchGuests } = require('@/lib/domain/guests/search');
@@ -112,7 +112,7 @@ function questions({ hotel, id, dice }) {
   return [
     (books) => readAccount(books, id, now),
     (books) => buildReport(books, { first: period.start.slice(0, 10), last: period.end.slice(0, 10) }, now),
-    (books) => takingsWithin(books, period),
+    (books) => linesWithin(books, period, now),
     (books) => guestAccounts(books, guestId, now).sort((a, b) => a.id.localeCompare(b.id)),
     (books) => searchGuests(books, '').length,
     (books) => [openBalances(books, now), readBoard(books, now)],

@@ -1,7 +1,7 @@
 const { issueInvoice } = require('@/lib/actions/invoices');
 const { readAccount } = require('@/lib/domain/folio/account');
 const { openBalances } = require('@/lib/domain/folio/balances');
-const { takingsWithin } = require('@/lib/domain/folio/ledger');
+const { linesWithin, takingsOf } = require('@/lib/domain/folio/ledger');
 const { usualMethod } = require('@/lib/domain/folio/payment-rules');
 const { warmUpSteps } = require('@/lib/domain/launch/warm-up');
 const { readBoard } = require('@/lib/domain/rooms/board');
@@ -68,9 +68,8 @@ test('a day at the desk reads no history, and still knows its invoice numbers an
   Array.from(warmUpSteps(books));
   expect([invoice.number, usualMethod(books), books.count('stays')]).toEqual(['INV-13', 'card', 13]);
   expect([readBoard(books, now).dueInHouse, openBalances(books, now).due.total]).toEqual([3000, 3000]);
-  expect(takingsWithin(books, { start: hotel.at('2027-09-01 00:00'), end: hotel.at('2027-09-02 00:00') }).total).toBe(
-    2000,
-  );
+  const day = { start: hotel.at('2027-09-01 00:00'), end: hotel.at('2027-09-02 00:00') };
+  expect(takingsOf(linesWithin(books, day, now)).total).toBe(2000);
   expect(reads).toEqual([]);
 });
 

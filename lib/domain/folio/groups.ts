@@ -7,7 +7,7 @@ import { counts, type PaymentLine } from './lines';
 
 export type Entry = Row<(typeof LEDGER_TABLES)[number]>;
 
-export const groupIndexes = LEDGER_TABLES.map((table) => ({ table, find: keyIndex(table, 'groupId') }));
+const groupIndexes = LEDGER_TABLES.map((table) => ({ table, find: keyIndex(table, 'groupId') }));
 
 /** The entries that stand and fall together. The first of them has the group's id as its own. */
 export const entriesOf = (books: Books, groupId: string): Entry[] =>

@@ -93,6 +93,3 @@ export function takingsOf(all: FolioLine[]): Takings {
   const lines = all.filter(isMoney).filter(({ effect }) => effect.revenue !== 0);
   return { lines, total: sumEffects(lines).revenue };
 }
-
-export const takingsWithin = (books: Books, period: Period): Takings =>
-  takingsOf(linesWithin(books, period, period.start));

@@ -17,7 +17,7 @@ export interface Numbering {
 const asPrinted = (prefix: string): string => (/\d$/.test(prefix) ? `${prefix}-` : prefix);
 
 /** Each prefix counts by itself. */
-export const seriesOfPrefix = (prefix: string): string => asPrinted(prefix).toUpperCase();
+const seriesOfPrefix = (prefix: string): string => asPrinted(prefix).toUpperCase();
 
 export const seriesOf = ({ number, sequence }: Pick<Invoice, 'number' | 'sequence'>): string =>
   seriesOfPrefix(number.replace(new RegExp(`(?<!\\d)${sequence}(-.{6})?$`), ''));

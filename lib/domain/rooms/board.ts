@@ -13,8 +13,7 @@ import { naturalKey } from '../text/text';
 import { ascending, dayOf, shiftDay, startOfDay, type Instant } from '../time/calendar';
 import { isMissed } from './desk-lists';
 
-export const ROOM_STATES = ['occupied', 'reserved', 'vacant', 'dirty', 'out_of_order'] as const;
-export type RoomState = (typeof ROOM_STATES)[number];
+export type RoomState = 'occupied' | 'reserved' | 'vacant' | 'dirty' | 'out_of_order';
 
 export interface RoomStatus {
   room: Room;
