@@ -10,12 +10,14 @@ import { ApprovalHost } from '@/components/staff/ApprovalHost';
 import { PinGate } from '@/components/staff/PinGate';
 import { Appearance } from '@/components/ui/Appearance';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { prepareAnimations } from '@/lib/device/animations';
 import { StoreContext, queryClient, useOpenedStore } from '@/lib/hooks/use-store';
 import { FONT_FILES } from '@/lib/theme/fonts';
 import { AppStack } from './AppStack';
 import { SheetRehearsal } from './SheetRehearsal';
 
 void preventAutoHideAsync();
+prepareAnimations();
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
