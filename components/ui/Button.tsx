@@ -29,9 +29,9 @@ const MODES = { filled: 'contained', outlined: 'outlined', plain: 'text' } as co
 const BORDER = 1;
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: RADIUS.control, borderWidth: BORDER },
+  frame: { borderRadius: RADIUS.control, borderWidth: BORDER, maxWidth: '100%' },
   square: { width: TOUCH_TARGET + 2 * BORDER, height: TOUCH_TARGET + 2 * BORDER, margin: -BORDER },
-  grow: { flexGrow: 1, maxWidth: '100%' },
+  grow: { flexGrow: 1 },
   disabled: { opacity: DISABLED_OPACITY },
   ripple: { borderRadius: RADIUS.control - BORDER },
   content: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },

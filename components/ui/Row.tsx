@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/lib/theme/colors';
-import { SPACE } from '@/lib/theme/tokens';
+import { SPACE, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { Card } from './Card';
 import { Icon, IconTile, type Emblem } from './Icon';
 import { Column, Inline } from './Layout';
@@ -15,6 +15,8 @@ export interface RowProps extends Emblem, Lockable {
   details?: string;
   /** A voided line. */
   struck?: boolean;
+  /** No higher than a thumb needs, for a long menu. */
+  compact?: boolean;
   /** A pill or an amount. A row that can be tapped has a chevron by default. */
   trailing?: ReactNode;
   /** More lines under the details. */
@@ -25,16 +27,19 @@ export interface RowProps extends Emblem, Lockable {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: 14, paddingVertical: SPACE.md },
+  compact: { minHeight: TOUCH_TARGET, paddingVertical: 6 },
   // The trailing part drops to a line of its own before a long amount can crush the text.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
   shrink: { flexShrink: 1 },
 });
 
-function RowView({ title, details, struck, trailing, children, onPress, testID, ...emblem }: RowProps): ReactElement {
+function RowView(props: RowProps): ReactElement {
+  const { title, details, struck, compact, trailing, children, onPress, testID, ...emblem } = props;
+  const style = [styles.row, compact && styles.compact];
   const content = (
     <>
-      {(emblem.icon ?? emblem.initials) !== undefined && <IconTile {...emblem} />}
+      {(emblem.icon ?? emblem.initials) !== undefined && <IconTile {...emblem} size={compact ? 32 : undefined} />}
       <Inline grow wrap>
         <Column gap="none" style={styles.text}>
           <Text variant="strong" struck={struck}>
@@ -52,11 +57,11 @@ function RowView({ title, details, struck, trailing, children, onPress, testID, 
     </>
   );
   return onPress ? (
-    <Touchable name={title} onPress={onPress} testID={testID} style={styles.row}>
+    <Touchable name={title} onPress={onPress} testID={testID} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View testID={testID} style={styles.row}>
+    <View testID={testID} style={style}>
       {content}
     </View>
   );

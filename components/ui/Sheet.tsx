@@ -112,28 +112,35 @@ function Handle(): ReactElement {
 
 export type SheetAction = Pick<RowProps, 'title' | 'details' | 'icon' | 'tone' | 'testID'> & { onPress(): void };
 
-/** A sheet of things to do. Those that are false are left out. */
-export function ActionSheet({
-  actions,
-  ...sheet
-}: Omit<SheetProps, 'children'> & { actions: (SheetAction | false | undefined)[] }): ReactElement {
+interface Actions {
+  /** Those that are false are left out. */
+  actions: (SheetAction | false | undefined)[];
+}
+
+/** Things to do, in one card of a sheet. Each closes the sheet first. */
+export function ActionGroup({ actions, compact }: Actions & Pick<RowProps, 'compact'>): ReactElement | null {
+  const rows = actions.flatMap((action) =>
+    action ? (
+      <Row
+        key={action.title}
+        {...action}
+        compact={compact}
+        onPress={() => {
+          closeSheet();
+          action.onPress();
+        }}
+      />
+    ) : (
+      []
+    ),
+  );
+  return rows.length > 0 ? <RowGroup>{rows}</RowGroup> : null;
+}
+
+export function ActionSheet({ actions, ...sheet }: Omit<SheetProps, 'children'> & Actions): ReactElement {
   return (
     <Sheet {...sheet}>
-      <RowGroup>
-        {actions.map(
-          (action) =>
-            action && (
-              <Row
-                key={action.title}
-                {...action}
-                onPress={() => {
-                  closeSheet();
-                  action.onPress();
-                }}
-              />
-            ),
-        )}
-      </RowGroup>
+      <ActionGroup actions={actions} />
     </Sheet>
   );
 }
