@@ -3,7 +3,7 @@ const { NOW, crowdedHotel } = require('../support/crowded-hotel');
 const { ROUTES } = require('../support/routes');
 const { test, expect } = require('./support/fixtures');
 
-/** Each is a route, and the testID to tap there. */
+/** Each is a route, and the testIDs to tap there. */
 const OVERLAYS = [
   ['/', 'room-conflict-room-6'],
   ['/', 'room-balance-room-1'],
@@ -12,6 +12,23 @@ const OVERLAYS = [
   ['/stays/stay-in', 'check-out'],
   ['/stays/stay-in', 'folio-line'],
   ['/stays/stay-booked', 'stay-menu'],
+  ['/stays/stay-unpaid', 'check-in'],
+  ['/stays/stay-overdue', 'check-out', 'price-used'],
+  ...['change-dates', 'move-room', 'change-price', 'discount-room', 'take-security', 'use-credit', 'write-off'].map(
+    (item) => ['/stays/stay-in', 'stay-menu', item],
+  ),
+  ...['correct-times', 'change-guest', 'change-party', 'change-payer', 'change-channel'].map((item) => [
+    '/stays/stay-in',
+    'stay-menu',
+    'stay-details',
+    item,
+  ]),
+  ['/guests/guest-1', 'guest-payment'],
+  ['/guests/guest-1', 'guest-menu', 'opening-balance'],
+  ['/guests/guest-1/edit', 'merge-guest'],
+  ['/payments', 'day-changes'],
+  ['/expenses', 'add-expense'],
+  ['/', 'narrow-board'],
 ];
 
 /** Runs in the page: the long figures that are broken over two lines, or cut off at a side. */
@@ -59,18 +76,24 @@ for (const [name, options] of [
   test.describe(name, () => {
     test.use({ ...options, reducedMotion: 'reduce' });
 
-    test('no screen has a serious accessibility fault or a clipped ten-digit amount', async ({ desk, page }) => {
+    test('no screen has a serious accessibility fault, a clipped ten-digit amount or a warning', async ({
+      desk,
+      page,
+    }) => {
       test.setTimeout(400_000);
+      const warnings = [];
+      page.on('console', (message) => message.type() === 'warning' && warnings.push(message.text()));
       await desk.setClock(NOW);
       await desk.grantPlan('business');
       await page.goto('/');
       expect.soft(await faultsOf(page), 'onboarding').toEqual([]);
       await desk.restore(crowdedHotel);
-      for (const [route, opener] of [...ROUTES.map((each) => [each]), ...OVERLAYS]) {
+      for (const [route, ...taps] of [...ROUTES.map((each) => [each]), ...OVERLAYS]) {
         await page.goto(route);
-        if (opener) await desk.id(opener).first().click();
-        expect.soft(await faultsOf(page), `${route} ${opener ?? ''}`).toEqual([]);
+        for (const testID of taps) await desk.id(testID).first().click();
+        expect.soft(await faultsOf(page), [route, ...taps].join(' ')).toEqual([]);
       }
+      expect(warnings).toEqual([]);
     });
   });
 }
