@@ -12,7 +12,7 @@ import { hasStarted } from '@/lib/domain/bikes/fleet';
 import type { Account } from '@/lib/domain/folio/account';
 import type { BikeRental } from '@/lib/domain/records/bikes';
 import type { Stay } from '@/lib/domain/records/stays';
-import { toWallTime } from '@/lib/domain/time/calendar';
+import { fromWallTime, toWallTime } from '@/lib/domain/time/calendar';
 import { usePlate } from '@/lib/hooks/use-bikes';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
@@ -84,7 +84,8 @@ export function PriceChoice({
         options={terms.bases.map((value) => {
           const { units, roomTotal } = terms[value] ?? terms.booked;
           const time = t(`stays.units.${stay.rateType}`, { count: units });
-          const label = t(`checkOut.basis.${value}`, { units: time, amount: format.money(roomTotal) });
+          const name = value === 'booked' && units < stay.units ? 'begun' : value;
+          const label = t(`checkOut.basis.${name}`, { units: time, amount: format.money(roomTotal) });
           return { value, label, testID: `price-${value}` };
         })}
         value={basis}
@@ -99,6 +100,25 @@ export function PriceChoice({
         />
       )}
     </>
+  );
+}
+
+/** After an undo: the departure that was undone, or now. */
+export function DepartureChoice({ asBefore, choices, choose }: CheckOutForm): ReactElement | null {
+  const { t, format } = useWords();
+  if (!asBefore) return null;
+  const before = fromWallTime(asBefore.leftAt, format.zone);
+  const isAsBefore = choices.leftAt?.day === asBefore.leftAt.day && choices.leftAt.time === asBefore.leftAt.time;
+  return (
+    <ChoiceField
+      label={t('checkOut.when.question')}
+      options={[
+        { value: 'before', label: t('checkOut.when.before', { when: format.moment(before) }) },
+        { value: 'now', label: t('checkOut.when.now') },
+      ]}
+      value={isAsBefore ? 'before' : choices.leftAt ? undefined : 'now'}
+      onChange={(when) => choose(when === 'before' ? asBefore : { leftAt: undefined, basis: undefined })}
+    />
   );
 }
 

@@ -29,7 +29,7 @@ import type { PaymentMethod } from '@/lib/domain/records/ledger';
 import { useAccount } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { useCheckOutTerms } from '@/lib/hooks/use-stays';
-import { DepartureField, OpenRentals, PayerParts, PriceChoice } from './CheckOutParts';
+import { DepartureChoice, DepartureField, OpenRentals, PayerParts, PriceChoice } from './CheckOutParts';
 import { useCheckOutForm, type CheckOutForm, type CheckOutProps } from './use-check-out-form';
 
 /** Settles the time used, the money and the check-out in one dialog and one commit. */
@@ -140,6 +140,7 @@ function Prompt(props: CheckOutProps & { termsNow: CheckOutTerms }): ReactElemen
       {terms.dueElsewhere > 0 && (
         <Notice message={t('checkOut.owesElsewhere', { amount: format.money(terms.dueElsewhere) })} />
       )}
+      <DepartureChoice {...state} />
       <PriceChoice stay={props.stay} {...state} />
       {basis && (
         <>

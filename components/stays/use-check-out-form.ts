@@ -11,7 +11,7 @@ import type { CheckOutTerms } from '@/lib/actions/check-out-terms';
 import type { SecurityChoice } from '@/lib/actions/security';
 import { PAYMENT_METHODS } from '@/lib/domain/records/ledger';
 import type { Stay } from '@/lib/domain/records/stays';
-import type { WallTime } from '@/lib/domain/time/calendar';
+import { toWallTime, type WallTime } from '@/lib/domain/time/calendar';
 import { useUsualMethod } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { useCheckOut, useCheckOutTerms } from '@/lib/hooks/use-stays';
@@ -38,7 +38,9 @@ export function useCheckOutForm({ stay, commit, termsNow }: CheckOutProps & { te
   const failureText = useFailureText();
   const readTerms = useCheckOutTerms();
   const checkOut = useCheckOut();
-  const [choices, setChoices] = useState<Choices>({ useCredit: true, security: 'apply' });
+  const { undone } = termsNow;
+  const asBefore = undone && { leftAt: toWallTime(undone.leftAt, format.zone), basis: undone.basis };
+  const [choices, setChoices] = useState<Choices>({ ...asBefore, useCredit: true, security: 'apply' });
 
   const leftAt = choices.leftAt && rules.instant.safeParse(choices.leftAt);
   const departure = { stayId: stay.id, leftAt: leftAt?.data, addedTo: choices.addedTo };
@@ -87,7 +89,7 @@ export function useCheckOutForm({ stay, commit, termsNow }: CheckOutProps & { te
   });
 
   return {
-    ...{ form, terms, choices, departureError, basis, account, rest, direction, suggested },
+    ...{ form, terms, choices, asBefore, departureError, basis, account, rest, direction, suggested },
     ...checkOut.preview(form.read && withMoney({ ...form.read, ...ANY_REASON })),
     choose(changes: Partial<Choices>): void {
       setChoices({ ...choices, ...changes });

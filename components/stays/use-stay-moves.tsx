@@ -4,7 +4,7 @@ import { openDialog, openSheet, showToast } from '@/components/ui/overlays';
 import { useAttempt } from '@/components/ui/use-failure';
 import type { Posted } from '@/lib/actions/posting';
 import type { CheckInInput } from '@/lib/actions/check-in';
-import type { CheckOutInput } from '@/lib/actions/check-out';
+import type { CheckedOut, CheckOutInput } from '@/lib/actions/check-out';
 import { guestName } from '@/lib/documents/wording';
 import { fieldsLacking } from '@/lib/domain/declarations/declarations';
 import type { Stay, StayStatus } from '@/lib/domain/records/stays';
@@ -19,7 +19,7 @@ import { CheckOutPrompt } from './CheckOutPrompt';
 type Moved = Exclude<StayStatus, 'reserved'>;
 
 /** Says where a stay has moved to. A manager can undo it, unless money changed hands with it. */
-export function useMovedToast(): (posted: Posted) => void {
+export function useMovedToast(): (posted: Posted | CheckedOut) => void {
   const words = useWords();
   const announce = useSavedToast();
   const undoMove = useUndoMove();
@@ -27,10 +27,11 @@ export function useMovedToast(): (posted: Posted) => void {
   return (posted) => {
     const { id: stayId, stay } = posted.account;
     if (!stay) return;
+    const hasMovedMoney = 'security' in posted && posted.creditUsed + posted.security.applied > 0;
     announce(posted, {
       message: () => words.t(`stays.moved.${stay.status}`, { guest: guestName(words, posted.account) }),
       undo:
-        isManager && !posted.lineId && stay.status !== 'reserved'
+        isManager && !posted.lineId && !hasMovedMoney && stay.status !== 'reserved'
           ? () => undoMove.run({ stayId, status: stay.status })
           : null,
     });

@@ -5,9 +5,10 @@ import { totalDue } from '@/lib/domain/folio/payment-rules';
 import { creditToUse, otherAccounts, payerAccounts } from '@/lib/domain/folio/related';
 import { sumOf } from '@/lib/domain/money/arithmetic';
 import { Refusal } from '@/lib/domain/refusals/refusal';
+import { stepsOf } from '@/lib/domain/stays/history';
 import { runsOf, totalOfRuns } from '@/lib/domain/stays/room-price';
 import { timeUsed } from '@/lib/domain/stays/time-billed';
-import { later, type Instant } from '@/lib/domain/time/calendar';
+import { dayOf, later, type Instant } from '@/lib/domain/time/calendar';
 import { stayThatIs } from './check-in';
 import { rehearse, type Desk } from './desk';
 import { leaveDirty } from './housekeeping';
@@ -59,6 +60,11 @@ interface CheckOutOption {
   payerParts: Account[];
 }
 
+interface UndoneCheckOut {
+  leftAt: Instant;
+  basis: PriceBasis;
+}
+
 export interface CheckOutTerms {
   /** Less any month that has not begun. */
   booked: CheckOutOption;
@@ -77,6 +83,8 @@ export interface CheckOutTerms {
   dueElsewhere: number;
   /** The guest's rentals whose bike is still out, or whose money is not settled. */
   openRentals: Account[];
+  /** An earlier day's check-out that was undone today, most likely to mend something and make it again. */
+  undone: UndoneCheckOut | undefined;
   /** Settled, with nothing to decide or to mention. */
   needsNoPrompt: boolean;
 }
@@ -90,6 +98,18 @@ function optionOf(desk: Desk, { departure, basis }: { departure: Departure; basi
   const account = desk.account(departure.stayId);
   const payerParts = payerAccounts(desk.books, account, desk.now).filter(({ standing }) => standing === 'due');
   return { units: terms.stay.units, roomTotal: totalOfRuns(runsOf(terms)), account, payerParts };
+}
+
+function undoneCheckOut(desk: Desk, stayId: string): UndoneCheckOut | undefined {
+  const history = needHistory(desk, stayId);
+  const { stay } = history.terms;
+  const { timeZone } = propertyOf(desk.books);
+  const today = dayOf(desk.now, timeZone);
+  const undoing = stepsOf(history).steps.findLast(({ change }) => change.kind === 'status');
+  if (!undoing || dayOf(undoing.change.at, timeZone) !== today) return undefined;
+  const { actualOut: leftAt, units, firstHours } = undoing.before.stay;
+  if (!leftAt || dayOf(leftAt, timeZone) >= today) return undefined;
+  return { leftAt, basis: firstHours !== stay.firstHours ? 'night' : units === stay.units ? 'booked' : 'used' };
 }
 
 /** What checking out would come to. It tries each price, and writes nothing. */
@@ -107,12 +127,14 @@ export function checkOutTerms(desk: Desk, departure: Departure): CheckOutTerms {
   const { folio } = booked.account;
   const isSlip = Date.parse(desk.now) - Date.parse(stay.actualIn ?? stay.plannedStart) < SLIP_MS;
   const hasMoney = folio.balance !== 0 || folio.security !== 0;
+  const undone = undoneCheckOut(desk, stay.id);
+  const hasChoice = Boolean(timing ?? night ?? undone);
   return {
-    ...{ booked, used, night, timing, openRentals },
+    ...{ booked, used, night, timing, openRentals, undone },
     bases: ['booked', ...(differs ? ['used' as const] : []), ...(night ? ['night' as const] : [])],
     suggested: timing === 'late' ? undefined : 'booked',
     creditElsewhere: sumOf(others, creditToUse),
     dueElsewhere: totalDue(others.filter(({ rental }) => !rental)),
-    needsNoPrompt: !(hasMoney || timing || night || isSlip || needsReview(booked.account) || openRentals.length > 0),
+    needsNoPrompt: !(hasMoney || hasChoice || isSlip || needsReview(booked.account) || openRentals.length > 0),
   };
 }

@@ -37,6 +37,48 @@ test('a check-out entered late is billed to the real departure, and the rest can
   await expect(desk.text(/– 12 Jun, 09:00/).first()).toBeVisible();
 });
 
+test('June’s early check-out, undone and made again in July, keeps its departure and its price', async ({ desk }) => {
+  await desk.open();
+  await desk.setClock('2027-06-28T15:00:00Z');
+  await desk.book({ ...ANA, units: 4, deposit: '100' });
+  await desk.setClock('2027-06-30T10:00:00Z');
+  await desk.id('check-out').click();
+  await desk.id('price-used').click();
+  await desk.id('confirm').click();
+  await expect(desk.balance).toHaveText('$0.00 Settled');
+
+  await desk.setClock('2027-07-10T15:00:00Z');
+  await desk.menu('Undo check-out');
+  await desk.id('confirm').click();
+  await expect(desk.balance).toHaveText('$100.00 Due');
+  await desk.id('check-out').click();
+  await desk.choose('Now');
+  await expect(desk.id('price-used')).toHaveText('Used: 12 nights, $600.00');
+  await expect(desk.id('price-used')).not.toBeChecked();
+  await desk.button('Go back').click();
+  await desk.id('check-out').click();
+  await expect(desk.id('price-used')).toHaveText('Used: 2 nights, $100.00');
+  await desk.id('confirm').click();
+  await expect(desk.balance).toHaveText('$0.00 Settled');
+  await expect(desk.text(/– 30 Jun, 10:00/).first()).toBeVisible();
+});
+
+test('a tenant who leaves early is charged the months begun, with no quick undo once security has paid', async ({
+  desk,
+}) => {
+  await desk.open();
+  await desk.book({ ...ANA, rate: 'Monthly', units: 3 });
+  await desk.menu('Take a security deposit');
+  await desk.id('amount').fill('600');
+  await desk.save();
+  await desk.setClock('2027-06-20T10:00:00Z');
+  await desk.id('check-out').click();
+  await expect(desk.id('price-booked')).toHaveText('Begun: 1 month, $600.00');
+  await desk.id('confirm').click();
+  await expect(desk.toast).toContainText('Ana Silva checked out');
+  await expect(desk.toast).not.toContainText('Undo');
+});
+
 test('the fullest prompt leaves nothing behind, and keeps its main button in view on a small phone', async ({
   desk,
   page,
@@ -65,7 +107,7 @@ test('the fullest prompt leaves nothing behind, and keeps its main button in vie
   await desk.setClock('2027-06-13T09:00:00Z');
   await page.goto(stay);
   await desk.id('check-out').click();
-  await expect(desk.id('open-rental')).toHaveText('Bike 59-X1 is still out. Its deposit of $200.00 is held.');
+  await expect(desk.id('open-rental')).toHaveText('Bike 59-X1 is still out. Its security deposit of $200.00 is held.');
   await desk.id('price-used').click();
   await expect(desk.sentence).toHaveText(
     'Use 30.00 of credit. 40.00 of security goes to the bill. Record 80.00 cash. Nothing left to pay.',

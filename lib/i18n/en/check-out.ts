@@ -7,6 +7,7 @@ export const checkOut = {
     booked: 'Booked: {{units}}, {{amount}}',
     used: 'Used: {{units}}, {{amount}}',
     night: 'As a night: {{amount}}',
+    begun: 'Begun: {{units}}, {{amount}}',
   },
 
   payment: {
@@ -33,7 +34,7 @@ export const checkOut = {
     out: 'Bike {{plate}} is still out.',
     booked: 'Bike {{plate}} is still booked.',
     back: 'The rental of {{plate}} is not settled.',
-    deposit: 'Its deposit of {{amount}} is held.',
+    deposit: 'Its security deposit of {{amount}} is held.',
   },
   payerOwes: '{{payer}} owes {{amount}} for the room.',
 
@@ -46,4 +47,9 @@ export const checkOut = {
   setDeparture: 'The guest left earlier',
   leftAt: 'Left',
   owesElsewhere: 'This guest also owes {{amount}} on other folios.',
+  when: {
+    question: 'When did the guest leave?',
+    before: '{{when}}, as before',
+    now: 'Now',
+  },
 } as const;

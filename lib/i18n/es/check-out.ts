@@ -7,6 +7,7 @@ export const checkOut = {
     booked: 'Reservado: {{units}}, {{amount}}',
     used: 'Usado: {{units}}, {{amount}}',
     night: 'Como noche: {{amount}}',
+    begun: 'Con el mes en curso: {{units}}, {{amount}}',
   },
 
   payment: {
@@ -46,4 +47,9 @@ export const checkOut = {
   setDeparture: 'El huésped se fue antes',
   leftAt: 'Salida',
   owesElsewhere: 'Este huésped debe además {{amount}} en otras cuentas.',
+  when: {
+    question: '¿Cuándo se fue el huésped?',
+    before: '{{when}}, como antes',
+    now: 'Ahora',
+  },
 };

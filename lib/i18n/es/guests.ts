@@ -27,7 +27,7 @@ export const guests = {
   empty: { title: 'Aún no hay huéspedes', message: 'Los huéspedes se añaden aquí o al hacer una reserva.' },
   moreMatches_one: 'Coincide {{count}} huésped más. Sigue escribiendo para verlo.',
   moreMatches_other: 'Coinciden {{count}} huéspedes más. Sigue escribiendo para verlos.',
-  writtenOff: '{{name}} dejó {{amount}} sin pagar, que se dio por perdido.',
+  writtenOff: '{{name}} dejó {{amount}} sin pagar, que se dio por incobrable.',
   futureBirth: 'Esa fecha de nacimiento, de {{year}}, aún no ha llegado.',
   same: {
     title: '¿Es el mismo huésped?',

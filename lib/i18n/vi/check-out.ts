@@ -7,6 +7,7 @@ export const checkOut = {
     booked: 'Đã đặt: {{units}}, {{amount}}',
     used: 'Đã ở: {{units}}, {{amount}}',
     night: 'Tính theo đêm: {{amount}}',
+    begun: 'Đã bắt đầu: {{units}}, {{amount}}',
   },
 
   payment: {
@@ -33,7 +34,7 @@ export const checkOut = {
     out: 'Xe {{plate}} chưa được trả.',
     booked: 'Xe {{plate}} vẫn đang được đặt.',
     back: 'Lượt thuê xe {{plate}} chưa tất toán.',
-    deposit: 'Đang giữ {{amount}} tiền cọc xe.',
+    deposit: 'Đang giữ {{amount}} tiền bảo đảm cho xe.',
   },
   payerOwes: '{{payer}} nợ {{amount}} tiền phòng.',
 
@@ -46,4 +47,9 @@ export const checkOut = {
   setDeparture: 'Khách đã đi trước đó',
   leftAt: 'Đi lúc',
   owesElsewhere: 'Khách còn nợ {{amount}} ở bảng kê khác.',
+  when: {
+    question: 'Khách rời đi lúc nào?',
+    before: '{{when}}, như trước',
+    now: 'Bây giờ',
+  },
 };
