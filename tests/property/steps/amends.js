@@ -64,9 +64,10 @@ function unvoid({ hotel, model, dice }) {
   const line = shownAs(chosen);
   const steps = model.standing.filter((fact) => shownAs(fact)?.id === line.id).map(({ step }) => step);
   const voids = model.standing.filter((fact) => steps.includes(fact.step) && (fact.strikes || fact.roomLine));
-  const replacements = model.standing.filter(({ replaces }) =>
-    voids.some(({ strikes }) => strikes && strikes === replaces),
-  );
+  // A correction may have been corrected in its turn.
+  const standsForVoided = ({ replaces }) =>
+    replaces && (voids.some(({ strikes }) => strikes === replaces) || standsForVoided(factOf(replaces)));
+  const replacements = model.standing.filter(standsForVoided);
   return { act: () => hotel.unvoid(line.folioId, line.id), facts: () => strike(model, [...voids, ...replacements]) };
 }
 
