@@ -1,5 +1,5 @@
 import type { Disk } from '@/lib/device/disk-types';
-import type { Row, TableName } from '@/lib/domain/records/tables';
+import { folioIdOf, type Row, type TableName } from '@/lib/domain/records/tables';
 import type { Damage } from './damage';
 import { checksum, isObject, parseChecked, withChecksum } from './json';
 import { checkRow, rawText } from './salvage';
@@ -11,16 +11,10 @@ export type Checks = Partial<Record<TableName, Check[]>>;
 
 const checksPath = (folder: string): string => `${folder}/checks.json`;
 
-export const folioIdOf = (row: Row, table: TableName): string | undefined =>
-  table === 'stays' || table === 'bikeRentals' || table === 'folios'
-    ? row.id
-    : 'stayId' in row
-      ? row.stayId
-      : undefined;
-
 export function labelOf(row: Row, table: TableName, roomId?: string): Label {
   const folioId = table === 'quarantine' ? undefined : folioIdOf(row, table);
-  return roomId ? [row.id, folioId, roomId] : folioId ? [row.id, folioId] : [row.id];
+  if (roomId) return [row.id, folioId, roomId];
+  return folioId ? [row.id, folioId] : [row.id];
 }
 
 export const writeChecks = (disk: Disk, folder: string, checks: Checks): Promise<void> =>

@@ -1,12 +1,12 @@
 import type { Disk } from '@/lib/device/disk-types';
 import type { Books } from '@/lib/domain/books/books';
-import type { Row, TableName } from '@/lib/domain/records/tables';
+import { folioIdOf, type Row, type TableName } from '@/lib/domain/records/tables';
 import { isActive, readStay } from '@/lib/domain/stays/history';
 import type { Damage } from './damage';
 import { arrayOfLines, checksum, parseJson } from './json';
 import type { Written } from './manifest';
 import { FORMAT, schemasOf } from './migrations/formats';
-import { folioIdOf, labelOf, verifyRows, writeChecks, type Check, type Checks } from './row-checks';
+import { labelOf, verifyRows, writeChecks, type Check, type Checks } from './row-checks';
 import { checkRows, salvageLine } from './salvage';
 import type { OnProgress } from './store-types';
 

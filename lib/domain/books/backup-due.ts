@@ -1,10 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { LEDGER_TABLES, TABLE_NAMES } from '../records/tables';
 import { toInstant, type Instant } from '../time/calendar';
 import type { Books, TotalsView } from './books';
 import { findProperty } from './property';
 
-const DAY_MS = 24 * 3_600_000;
-const DUE_AFTER_MS = 7 * DAY_MS;
+const DUE_AFTER_MS = 7 * millisecondsInDay;
 
 /** The last backup that this device made. The first release did not note whose books it held. */
 export interface LastCopy {
@@ -31,7 +31,7 @@ export function backupDue(books: Books, last: LastCopy | undefined, now: Instant
   if (!last || !isCopyOf(books, last)) return 'never';
   const since = (moment: Instant): number => Date.parse(moment) - Date.parse(last.at);
   // A backup that was made on a clock set far ahead says nothing of how old it is.
-  if (since(now) < -DAY_MS) return 'old';
+  if (since(now) < -millisecondsInDay) return 'old';
   return since(now) >= DUE_AFTER_MS && since(toInstant(books.view(newestRecord).ms ?? 0)) >= DUE_AFTER_MS
     ? 'old'
     : undefined;

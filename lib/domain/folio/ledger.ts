@@ -2,7 +2,7 @@ import type { Books } from '../books/books';
 import { derivedIndex, lifeOf, type Derived } from '../books/derived-index';
 import { keyIndex } from '../books/group-index';
 import { standingVoids, voidsOf } from '../books/voids';
-import { LEDGER_TABLES } from '../records/tables';
+import { folioIdOf, LEDGER_TABLES } from '../records/tables';
 import { stayHistories } from '../stays/history';
 import { ascending, type Instant, type Period } from '../time/calendar';
 import { claimsOn } from './claims';
@@ -55,12 +55,7 @@ function deriveLedger(books: Books, id: string): Ledger {
 
 export const ledgers = derivedIndex({
   tables: [...LEDGER_TABLES, 'stays', 'bikeRentals', 'folios', 'marks'],
-  ownerOf: (row, table) =>
-    table === 'stays' || table === 'bikeRentals' || table === 'folios'
-      ? row.id
-      : 'stayId' in row
-        ? row.stayId
-        : undefined,
+  ownerOf: folioIdOf,
   linkedTo: (books, id) => [
     ...payerFoliosOf(books, id).map((folio) => folio.id),
     ...lineRowsOf(books, id)

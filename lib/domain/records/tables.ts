@@ -61,6 +61,11 @@ export const LEDGER_TABLES = [...LINE_TABLES, 'voids', 'stayChanges'] as const;
 /** Those, and the tables of what a folio belongs to. */
 export const FOLIO_TABLES = [...LEDGER_TABLES, 'stays', 'bikeRentals', 'folios'] as const;
 
+export function folioIdOf(row: Row, table: TableName): string | undefined {
+  if (table === 'stays' || table === 'bikeRentals' || table === 'folios') return row.id;
+  return 'stayId' in row ? row.stayId : undefined;
+}
+
 /** Everything that one action writes. */
 export interface Changes {
   put: Tables;

@@ -6,11 +6,17 @@ import { guestsNamedBy, tiesOf } from '@/lib/domain/books/keys';
 import { ledgers } from '@/lib/domain/folio/ledger';
 import { recentCharges } from '@/lib/domain/folio/recent-charges';
 import { sumOf } from '@/lib/domain/money/arithmetic';
-import { FOLIO_TABLES, TABLE_NAMES, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
+import {
+  FOLIO_TABLES,
+  folioIdOf,
+  TABLE_NAMES,
+  type Row,
+  type TableName,
+  type Tables,
+} from '@/lib/domain/records/tables';
 import { drawerOf, lastHandovers } from '@/lib/domain/staff/shifts';
 import { stayHistories } from '@/lib/domain/stays/history';
 import { ascending, toInstant, type Instant } from '@/lib/domain/time/calendar';
-import { folioIdOf } from '../row-checks';
 import type { OnProgress, StoreEnv } from '../store-types';
 
 const QUIET_MS = 10 * millisecondsInDay;
