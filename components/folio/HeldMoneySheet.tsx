@@ -121,6 +121,7 @@ export function DecideLaterSheet({ folioId }: { folioId: string }): ReactElement
       folioId={folioId}
       folio={useAccount(folioId).folio}
       title={t('folio.undecided.open')}
+      saveLabel={t('folio.undecided.open')}
       preview={(answer) => settle.preview({ ...line, ...answer }).result}
       save={async (answer) => {
         const posted = await settle.run({ ...line, ...answer });

@@ -256,6 +256,7 @@ export const folio = {
     sentence: 'No money changes hands.',
     save: 'Use {{amount}}',
     done: '{{amount}} of credit used',
+    none: 'This guest has no credit. Choose another guest’s below.',
   },
   writeOff: {
     open: 'Write off the debt',

@@ -73,7 +73,7 @@ export const stays = {
     choice: { refund: 'Refund it', keep: 'Keep some or all', later: 'Decide later' },
     keep: 'Amount to keep',
     keeps: 'Keep {{amount}} as a fee.',
-    later: 'The {{amount}} stays listed under Credit in Payments.',
+    later: 'The {{amount}} stays listed in Payments, under Held.',
     frees: 'The room becomes free for these dates.',
   },
   undo: {
@@ -81,7 +81,7 @@ export const stays = {
     checked_out: 'Undo check-out',
     cancelled: 'Undo cancellation',
     no_show: 'Undo no-show',
-    message: 'What it added to the bill is voided. Payments and refunds stay as they are.',
+    message: 'The stay and its bill go back to how they were. Payments and refunds stay as they are.',
   },
   invoice: 'Invoice',
   openGuest: 'Guest details',

@@ -256,6 +256,7 @@ export const folio = {
     sentence: 'No entra ni sale dinero.',
     save: 'Usar {{amount}}',
     done: '{{amount}} de saldo usados',
+    none: 'Este huésped no tiene saldo a favor. Elige abajo el de otro.',
   },
   writeOff: {
     open: 'Dar por incobrable',

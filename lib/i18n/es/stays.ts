@@ -73,7 +73,7 @@ export const stays = {
     choice: { refund: 'Reembolsarlo', keep: 'Retener parte o todo', later: 'Decidir después' },
     keep: 'Importe que se retiene',
     keeps: 'Retener {{amount}} como penalización.',
-    later: 'Los {{amount}} quedan en Pagos, en A favor.',
+    later: 'Los {{amount}} quedan en Pagos, en A cuenta.',
     frees: 'La habitación queda libre en estas fechas.',
   },
   undo: {
@@ -81,7 +81,7 @@ export const stays = {
     checked_out: 'Deshacer salida',
     cancelled: 'Deshacer cancelación',
     no_show: 'Deshacer «no se presentó»',
-    message: 'Se anula lo que añadió a la cuenta. Los pagos y reembolsos no cambian.',
+    message: 'La estancia y su cuenta vuelven a estar como antes. Los pagos y reembolsos no cambian.',
   },
   invoice: 'Factura',
   openGuest: 'Datos del huésped',

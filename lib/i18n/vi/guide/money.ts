@@ -9,19 +9,19 @@ export const money = {
   },
   charges: {
     title: 'Phụ thu và giảm giá',
-    text: 'Chạm Thêm phí trên kỳ lưu trú. Khoản phí gần đây được điền lại chỉ với một chạm, kèm giá và thuế. Với phí du lịch, chọn thuế suất khác và nhập 0. Chạm vào khoản phí để giảm giá, hoặc chọn Giảm giá tiền phòng trong menu.',
+    text: 'Chạm Thêm phí trên lượt ở. Khoản phí gần đây được điền lại chỉ với một chạm, kèm giá và thuế. Với phí du lịch, chọn thuế suất khác và nhập 0. Chạm vào khoản phí để giảm giá, hoặc chọn Giảm giá tiền phòng trong menu.',
   },
   rent: {
     title: 'Tiền thuê tháng và tiền bảo đảm',
-    text: 'Khách thuê tháng nợ mỗi tháng kể từ ngày đầu của tháng đó. Các tháng sau nằm ở mục Các tháng sắp tới, và tiền trả cho chúng hiện là Trả trước. Nhận tiền bảo đảm từ menu của kỳ lưu trú. Đó là tiền của khách nên không trừ vào bảng kê cho đến khi bạn chạm vào và chọn như vậy. Nếu có hư hỏng, hãy thêm khoản phí trước.',
+    text: 'Khách thuê tháng nợ mỗi tháng kể từ ngày đầu của tháng đó. Các tháng sau nằm ở mục Các tháng sắp tới, và tiền trả cho chúng hiện là Trả trước. Nhận tiền bảo đảm từ menu của lượt ở. Đó là tiền của khách nên không trừ vào bảng kê cho đến khi bạn chạm vào và chọn như vậy. Nếu có hư hỏng, hãy thêm khoản phí trước.',
   },
   payers: {
     title: 'Khi công ty hoặc đại lý trả tiền',
-    text: 'Khách chỉ phải trả phần của mình. Phần của bên trả có một dòng riêng trên kỳ lưu trú: chạm vào để thu tiền. Nếu đại lý giữ lại hoa hồng, hãy nhập số tiền thực nhận và chọn rằng họ giữ phần còn lại.',
+    text: 'Khách chỉ phải trả phần của mình. Phần của bên trả có một dòng riêng trên lượt ở: chạm vào để thu tiền. Nếu đại lý giữ lại hoa hồng, hãy nhập số tiền thực nhận và chọn rằng họ giữ phần còn lại.',
   },
   balances: {
     title: 'Tiền dư, nợ cũ và nợ khó đòi',
-    text: 'Khi khách còn tiền dư quay lại, kỳ lưu trú mới sẽ gợi ý dùng khoản đó. Menu trên trang của khách cho phép thêm số dư đầu kỳ từ sổ cũ và chia sẻ sao kê. Xóa khoản nợ không thể thu từ menu của kỳ lưu trú. Nếu bạn để sau mới quyết định về tiền cọc của đặt phòng đã hủy, trang đó sẽ hỏi lại.',
+    text: 'Khi khách còn tiền dư quay lại, lượt ở mới sẽ gợi ý dùng khoản đó. Menu trên trang của khách cho phép thêm số dư đầu kỳ từ sổ cũ và chia sẻ sao kê. Xóa khoản nợ không thể thu từ menu của lượt ở. Nếu bạn để sau mới quyết định về tiền cọc của đặt phòng đã hủy, trang đó sẽ hỏi lại.',
   },
   leaving: {
     title: 'Tất toán khi trả phòng',
