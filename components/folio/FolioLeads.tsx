@@ -12,13 +12,13 @@ import { AccountRow } from './AccountRow';
 import { DecideLaterSheet } from './HeldMoneySheet';
 import { LINE_EMBLEMS } from './looks';
 import { ReleaseSecuritySheet } from './SecuritySheets';
-import { UseCreditSheet } from './UseCreditSheet';
+import { CreditOffer } from './UseCreditSheet';
 
 /** Money that belongs with a folio and is not in its balance. A plain folio has none of it. */
 export function FolioLeads({ account }: { account: Account }): ReactElement {
   const { t, format } = useWords();
   const { id, stay, payer, folio } = account;
-  const { credit, leftToPay, payerParts } = useFolioLinks(id);
+  const { payerParts } = useFolioLinks(id);
   const undecided = neverCame(stay) ? amountInCredit(folio) : 0;
   return (
     <>
@@ -29,15 +29,7 @@ export function FolioLeads({ account }: { account: Account }): ReactElement {
           onPress={() => openSheet(<DecideLaterSheet folioId={id} />)}
         />
       )}
-      {credit > 0 && leftToPay > 0 && (
-        <Notice
-          tone="blue"
-          icon={LINE_EMBLEMS.credit_in.icon}
-          message={t('folio.credit.offer', { amount: format.money(credit) })}
-          testID="credit-offer"
-          onPress={() => openSheet(<UseCreditSheet folioId={id} />)}
-        />
-      )}
+      <CreditOffer folioId={id} testID="credit-offer" />
       {folio.security > 0 && (
         <CardRow
           {...LINE_EMBLEMS.security}

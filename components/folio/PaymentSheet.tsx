@@ -32,6 +32,7 @@ import { FolioSheet } from './FolioSheet';
 import { LINE_EMBLEMS } from './looks';
 import { MethodField, NoteAndDay, OVERPAYMENT_CHOICES, OverpaymentField } from './MoneyFields';
 import { useMoneyForm } from './use-money-form';
+import { CreditOffer } from './UseCreditSheet';
 
 interface PaymentSheetProps {
   folioId: string;
@@ -118,6 +119,7 @@ export function PaymentSheet({ folioId, paysAll, linksToFolio, lost }: PaymentSh
       sentence={result && read && paymentSentence(words, result, read.method)}
       saveLabel={recorded === undefined ? undefined : t('folio.payment.save', { amount: format.money(recorded) })}
     >
+      {!lost && <CreditOffer folioId={folioId} testID="credit-first" />}
       <MoneyField label={t('common.amount')} testID="amount" onSubmitEditing={form.submit} {...form.bind('amount')} />
       <OverpaymentField
         excess={over}

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { Collapsed } from '@/components/forms/Collapsed';
 import { MoneyField } from '@/components/forms/TextField';
 import { useRules } from '@/components/forms/use-rules';
+import { Notice } from '@/components/ui/Notice';
+import { openSheet } from '@/components/ui/overlays';
 import { standingSentence } from '@/lib/documents/line-wording';
 import { joinSentences } from '@/lib/documents/money-sentences';
 import { creditToUse } from '@/lib/domain/folio/related';
@@ -35,6 +37,7 @@ export function UseCreditSheet({ folioId }: { folioId: string }): ReactElement {
   });
 
   const { fromFolioId } = form.values;
+  const credit = creditOn(fromFolioId);
   return (
     <FolioSheet
       {...LINE_EMBLEMS.credit_in}
@@ -46,7 +49,7 @@ export function UseCreditSheet({ folioId }: { folioId: string }): ReactElement {
     >
       <MoneyField
         label={t('common.amount')}
-        hint={t('folio.credit.most', { amount: format.money(creditOn(fromFolioId)) })}
+        hint={credit > 0 ? t('folio.credit.most', { amount: format.money(credit) }) : t('folio.credit.none')}
         testID="amount"
         {...form.bind('amount')}
       />
@@ -62,5 +65,21 @@ export function UseCreditSheet({ folioId }: { folioId: string }): ReactElement {
         />
       </Collapsed>
     </FolioSheet>
+  );
+}
+
+/** Shown only where the guest has credit on another folio, and something to pay on this one. */
+export function CreditOffer({ folioId, testID }: { folioId: string; testID: string }): ReactElement | null {
+  const { t, format } = useWords();
+  const { credit, leftToPay } = useFolioLinks(folioId);
+  if (credit === 0 || leftToPay === 0) return null;
+  return (
+    <Notice
+      tone="blue"
+      icon={LINE_EMBLEMS.credit_in.icon}
+      message={t('folio.credit.offer', { amount: format.money(credit) })}
+      testID={testID}
+      onPress={() => openSheet(<UseCreditSheet folioId={folioId} />)}
+    />
   );
 }

@@ -120,6 +120,10 @@ test('credit that was kept pays toward the next stay, and the rest is written of
   await desk.board();
   await desk.book({ ...ANA, room: '102', walkIn: true });
   await expect(desk.id('credit-offer')).toContainText('$30.00');
+  await desk.id('take-payment').click();
+  await desk.id('credit-first').click();
+  await expect(desk.id('save')).toHaveText('Use $30.00');
+  await desk.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await fromMenu(desk, 'use-credit');
   await desk.id('amount').fill('31');
   await desk.id('save').click();
