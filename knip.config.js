@@ -6,8 +6,8 @@ module.exports = {
     '{components,lib}/**/*.web.{ts,tsx}',
     'scripts/*.js',
     'scripts/plugins/*.js',
-    'bench/*.mjs',
-    'bench/node/jobs.mjs',
+    'bench/run.mjs',
+    'bench/node/jobs/*.mjs',
     'tests/**/*.{test,spec}.js',
     'tests/**/environment.js',
     // Jest puts these in the place of a library.
