@@ -1,5 +1,7 @@
 const { deleteExpense, saveExpense } = require('@/lib/actions/expenses');
+const { mergeGuests } = require('@/lib/actions/guests');
 const { correctTimes } = require('@/lib/actions/stay-dates');
+const { otherAccounts } = require('@/lib/domain/folio/related');
 const { moneyStyle } = require('@/lib/domain/money/currencies');
 const { readDayBook } = require('@/lib/domain/reports/day-book');
 const { readPosition } = require('@/lib/domain/reports/debts');
@@ -107,6 +109,17 @@ test('a past range lists what has changed it since, and nothing else', async () 
     'expenseDeleted 1200 Gas',
     'arrival',
   ]);
+});
+
+test('an old debt is found, and grouped in the house, when its guest is back under a record that was merged away', async () => {
+  const [old, here] = [await hotel.walkIn(), await hotel.walkIn()];
+  await hotel.checkOut(old);
+  await hotel.do(mergeGuests, { keptId: hotel.stay(old).guestId, otherId: hotel.stay(here).guestId });
+  const { inHouse, left } = readPosition(hotel.books, hotel.now).debts;
+  expect([inHouse.map(({ id }) => id).sort(), left]).toEqual([[old, here], []]);
+  expect(otherAccounts(hotel.books, here, hotel.now).map(({ id }) => id)).toEqual([old]);
+  await hotel.pay(old, 10000);
+  expect(otherAccounts(hotel.books, here, hotel.now)).toEqual([]);
 });
 
 test('debts are grouped, and one search finds a debt or a payment', async () => {

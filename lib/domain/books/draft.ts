@@ -28,6 +28,7 @@ export function draftOf(books: Books): Draft {
     draft: { saved, pending },
     get: (table, id) => pendingRows(draft, table).find((row) => row.id === id) ?? saved.get(table, id),
     all: (table) => [...unchanged(saved.all(table), pendingRows(draft, table)), ...pendingRows(draft, table)],
+    atHand: (table) => [...unchanged(saved.atHand(table), pendingRows(draft, table)), ...pendingRows(draft, table)],
     count: (table) => saved.count(table) + pendingRows(draft, table).filter(({ id }) => !saved.get(table, id)).length,
     put: (table, row) => Object.assign(pending, { [table]: [...unchanged(pendingRows(draft, table), [row]), row] }),
   };

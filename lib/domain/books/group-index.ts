@@ -7,6 +7,8 @@ import type { Want } from './shelf';
 /** Finds a table's rows by a key. The array it returns changes with later commits: copy it to keep it. */
 interface GroupIndex<Table extends TableName> {
   (books: Books, key: string): readonly Row<Table>[];
+  /** Only among the rows in memory, which all that is open is. */
+  atHand(books: Books, key: string): readonly Row<Table>[];
   view: View<unknown>;
 }
 
@@ -37,13 +39,16 @@ function indexBy<Table extends TableName>(
       else groups.set(key, [after]);
     },
   };
-  const find = (books: Books, key: string): readonly Row<Table>[] => {
-    books.need(wantOf(key));
+  const atHand = (books: Books, key: string): readonly Row<Table>[] => {
     const saved = books.view(view).get(key) ?? NO_ROWS;
     const pending = pendingRows(books, table);
     return pending.length > 0 ? [...unchanged(saved, pending), ...pending.filter((row) => keyOf(row) === key)] : saved;
   };
-  return Object.assign(find, { view });
+  const find = (books: Books, key: string): readonly Row<Table>[] => {
+    books.need(wantOf(key));
+    return atHand(books, key);
+  };
+  return Object.assign(find, { atHand, view });
 }
 
 /** By one of the keys that history is filed under, so that only the part that holds it is read. */

@@ -1,8 +1,10 @@
 import type { Guest } from '../records/lodging';
-import { markId } from '../records/marks';
 import type { Books } from './books';
 import { openIndex } from './group-index';
 import { isMarked } from './marks';
+
+const mergeOf = openIndex('marks', (mark) => (mark.kind === 'merged' ? mark.targetId : undefined));
+const mergesInto = openIndex('marks', (mark) => mark.intoId);
 
 /**
  * The guest that an id stands for after any merges. No record is rewritten by a merge, so what another desk books
@@ -10,14 +12,12 @@ import { isMarked } from './marks';
  */
 export function keptGuestId(books: Books, id: string): string {
   const path: string[] = [];
-  for (let next: string | undefined = id; next; next = books.get('marks', markId('merged', next))?.intoId) {
+  for (let next: string | undefined = id; next; next = mergeOf(books, next)[0]?.intoId) {
     if (path.includes(next)) return path.slice(path.indexOf(next)).sort()[0] ?? id;
     path.push(next);
   }
   return path.at(-1) ?? id;
 }
-
-const mergesInto = openIndex('marks', (mark) => mark.intoId);
 
 /** Every id that stands for this guest. */
 export function idsOfGuest(books: Books, id: string): string[] {

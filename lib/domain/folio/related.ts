@@ -5,6 +5,7 @@ import { foldText, naturalKey } from '../text/text';
 import { ascending, type Instant } from '../time/calendar';
 import { expectedTotal, readAccount, roomRunsOf, type Account, type FolioOwner } from './account';
 import { amountInCredit } from './folio';
+import { foliosNaming } from './guest-folios';
 import { ledgerOf, ledgers, payerFoliosOf, type Ledger } from './ledger';
 
 type Debtor = Partial<Pick<Ledger, 'guestId' | 'payer'>>;
@@ -17,11 +18,17 @@ export function isSameDebtor(books: Books, a: Debtor, b: Debtor): boolean {
 export const oldestFirst = (a: Account, b: Account): number =>
   ascending(a.folio.owedSince ?? '', b.folio.owedSince ?? '') || ascending(a.id, b.id);
 
+/** Old debts pile up over the years, so a payment must not have to work out everybody's. */
+function candidatesFor(books: Books, { guestId, payer }: Debtor): string[] {
+  if (!payer) return guestId ? foliosNaming(books, guestId, 'atHand') : [];
+  return books.atHand('folios').flatMap((folio) => (isSameDebtor(books, { payer }, folio) ? folio.id : []));
+}
+
 /** A guest's or a payer's folios that are under way or not settled, the oldest debt before the newer. */
 export function openAccountsOf(books: Books, debtor: Debtor, now: Instant): Account[] {
-  return ledgers
-    .open(books)
-    .filter((ledger) => isSameDebtor(books, debtor, ledger))
+  return candidatesFor(books, debtor)
+    .map((id) => ledgerOf(books, id))
+    .filter((ledger) => ledger.isOpen && isSameDebtor(books, debtor, ledger))
     .map(({ id }) => readAccount(books, id, now))
     .sort(oldestFirst);
 }
@@ -33,7 +40,9 @@ export function openAccounts(books: Books, now: Instant): Account[] {
   return ledgers
     .open(books)
     .map(({ id }) => readAccount(books, id, now))
-    .sort((a, b) => ascending(keyOf(a), keyOf(b)));
+    .map((account) => ({ account, key: keyOf(account) }))
+    .sort((a, b) => ascending(a.key, b.key))
+    .map(({ account }) => account);
 }
 
 /** The other open folios of whoever owes this one. */

@@ -1,28 +1,16 @@
 import type { Books } from '../books/books';
-import { keyIndex } from '../books/group-index';
-import { idsOfGuest } from '../books/guests';
 import { readAccount, type Account, type Standing } from '../folio/account';
+import { foliosNaming } from '../folio/guest-folios';
 import { ledgerOf } from '../folio/ledger';
 import { isSameDebtor, openAccountsOf } from '../folio/related';
 import { sumOf } from '../money/arithmetic';
 import { ascending, type Instant } from '../time/calendar';
 
-export const bookingsOf = keyIndex('stays', 'guestId');
-const namingsOf = keyIndex('stayChanges', 'guestId');
-const rentalsOf = keyIndex('bikeRentals', 'guestId');
-const openingsOf = keyIndex('folios', 'guestId');
-
 /** Every folio that is or was the guest's to pay, newest first. */
 export function guestAccounts(books: Books, guestId: string, now: Instant): Account[] {
-  const ids = new Set(
-    idsOfGuest(books, guestId).flatMap((each) => [
-      ...[...bookingsOf(books, each), ...rentalsOf(books, each), ...openingsOf(books, each)].map(({ id }) => id),
-      ...namingsOf(books, each).map(({ stayId }) => stayId),
-    ]),
-  );
   const startOf = ({ stay, rental, folio }: Account): string =>
     stay?.plannedStart ?? rental?.start ?? folio.lines[0]?.at ?? '';
-  return [...ids]
+  return foliosNaming(books, guestId, 'ever')
     .filter((id) => isSameDebtor(books, ledgerOf(books, id), { guestId }))
     .map((id) => readAccount(books, id, now))
     .sort((a, b) => ascending(startOf(b), startOf(a)));

@@ -1,18 +1,18 @@
 import type { Books, View } from '../books/books';
 import { expensesInMonth } from '../expenses/expenses';
+import { guestViews } from '../folio/guest-folios';
 import { ledgers } from '../folio/ledger';
 import { methodCounts } from '../folio/payment-rules';
 import { latestView } from '../folio/recent-charges';
-import { bookingsOf } from '../guests/balance';
 import { directoryView } from '../guests/search';
 
 const FOLIOS_PER_STEP = 50;
 
 const VIEWS: View<unknown>[] = [
   methodCounts,
+  ...guestViews,
   ledgers.view,
   directoryView,
-  bookingsOf.view,
   latestView,
   expensesInMonth.view,
 ];

@@ -1,6 +1,7 @@
 import type { Books } from '../books/books';
-import { ownerOf } from '../folio/account';
+import { keptGuestId } from '../books/guests';
 import { openBalances, type FolioBalance, type OpenBalances } from '../folio/balances';
+import { ledgerOf } from '../folio/ledger';
 import { allActiveStays } from '../stays/history';
 import type { Instant } from '../time/calendar';
 
@@ -15,13 +16,13 @@ export interface Position extends OpenBalances {
 /** What is owed and held now. */
 export function readPosition(books: Books, now: Instant): Position {
   const balances = openBalances(books, now);
-  const here = new Set(
-    allActiveStays(books).flatMap(({ id, guestId = id, status }) => (status === 'checked_in' ? guestId : [])),
-  );
+  const debtorOf = ({ id, guestId }: { id: string; guestId?: string }): string =>
+    guestId ? keptGuestId(books, guestId) : id;
+  const here = new Set(allActiveStays(books).flatMap((stay) => (stay.status === 'checked_in' ? debtorOf(stay) : [])));
   const debts: Position['debts'] = { inHouse: [], left: [], payers: [] };
   for (const debt of [...balances.due.folios].reverse()) {
-    const { id, payer, guest, stay } = ownerOf(books, debt.id);
-    debts[payer ? 'payers' : here.has(guest?.id ?? stay?.guestId ?? id) ? 'inHouse' : 'left'].push(debt);
+    const ledger = ledgerOf(books, debt.id);
+    debts[ledger.payer ? 'payers' : here.has(debtorOf(ledger)) ? 'inHouse' : 'left'].push(debt);
   }
   return { ...balances, debts };
 }
