@@ -58,6 +58,12 @@ describe('a reservation of two nights at 50', () => {
     expect(await apart((hotel) => hotel.cancel(stay, { keep: 3000 }))).toEqual([0]);
   });
 
+  test('checked in a day late on both, and undone on one, keeps the one night that the check-in billed', async () => {
+    for (const hotel of [a, b]) hotel.setClock('2027-06-11 14:00');
+    const checkIn = (hotel) => hotel.checkIn(stay, { basis: 'used' });
+    expect(await apart(checkIn, () => checkIn(b).then(() => b.undoMove(stay)))).toEqual([5000, 'conflict']);
+  });
+
   test('checked in, and moved to a dearer room, is billed at that room’s price', async () => {
     expect(
       await apart(

@@ -123,8 +123,10 @@ export function mergeChanges(changes: StayChange[], knows: Knows): Merged {
       if (latestMoves.every((move) => weightOf(move) <= weightOf(change))) applied.push(change);
       continue;
     }
-    const needsGuest =
-      (change.kind === 'period' || change.kind === 'room') && moves.get(groupOf(change)) !== 'checked_out';
+    // An undo of the check-in that was outlasted takes with it the dates that it put back.
+    const group = groupOf(change);
+    if (moves.get(group) === 'reserved' && !applied.some((move) => groupOf(move) === group)) continue;
+    const needsGuest = (change.kind === 'period' || change.kind === 'room') && moves.get(group) !== 'checked_out';
     const checkOut = needsGuest && latestMoves.find((move) => statusOf(move) === 'checked_out' && !knows(change, move));
     const present = applied.findLast(({ kind }) => kind === change.kind);
     if (!checkOut) applied.push(change);

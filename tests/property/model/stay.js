@@ -13,6 +13,8 @@ function isOutlasted(fact, facts) {
   const isUndoing = facts.some(({ step, is, value }) => step === fact.step && is === 'status' && PROGRESS[value] === 0);
   const isMissedBy = (other) => saysGuestCame(other) && other.id > fact.id && !knew(other, fact);
   if (isUndoing && facts.some(isMissedBy)) return true;
+  const undoing = facts.find(({ step, is, value }) => step === fact.step && is === 'status' && value === 'reserved');
+  if (undoing && undoing.id < fact.id && isOutlasted(undoing, facts)) return true;
   const earlier = facts.filter(({ id }) => id < fact.id);
   const unseen = latest(earlier.filter(({ is }) => is === 'status')).filter((move) => !knew(fact, move));
   if (fact.is === 'status') return unseen.some(({ value }) => PROGRESS[value] > PROGRESS[fact.value]);
