@@ -16,8 +16,7 @@ import { fromWallTime, toWallTime } from '@/lib/domain/time/calendar';
 import { usePlate } from '@/lib/hooks/use-bikes';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
-import { usePayerName } from '@/lib/hooks/use-stay-changes';
-import { ADDED_TO } from './BilledTimeFields';
+import { PayerChoice } from './BilledTimeFields';
 import type { CheckOutForm } from './use-check-out-form';
 
 function OpenRental({ account: { folio, standing }, rental }: { account: Account; rental: BikeRental }): ReactElement {
@@ -75,7 +74,6 @@ export function PriceChoice({
   choose,
 }: CheckOutForm & { stay: Stay }): ReactElement | null {
   const { t, format } = useWords();
-  const payer = usePayerName(stay.id);
   if (!terms.timing && !terms.night) return null;
   return (
     <>
@@ -91,13 +89,8 @@ export function PriceChoice({
         value={basis}
         onChange={(chosen) => choose({ basis: chosen })}
       />
-      {!!payer && terms.timing === 'late' && basis && basis !== 'booked' && (
-        <ChoiceField
-          label={t('stays.payer.addedTime')}
-          options={ADDED_TO.map((value) => ({ value, label: value === 'payer' ? payer : t('stays.payer.guest') }))}
-          value={choices.addedTo ?? 'guest'}
-          onChange={(addedTo) => choose({ addedTo })}
-        />
+      {terms.timing === 'late' && basis && basis !== 'booked' && (
+        <PayerChoice stayId={stay.id} value={choices.addedTo ?? 'guest'} onChange={(addedTo) => choose({ addedTo })} />
       )}
     </>
   );

@@ -89,7 +89,16 @@ export function useCheckOutForm({ stay, commit, termsNow }: CheckOutProps & { te
   });
 
   return {
-    ...{ form, terms, choices, asBefore, departureError, basis, account, rest, direction, suggested },
+    form,
+    terms,
+    choices,
+    asBefore,
+    departureError,
+    basis,
+    account,
+    rest,
+    direction,
+    suggested,
     ...checkOut.preview(form.read && withMoney({ ...form.read, ...ANY_REASON })),
     choose(changes: Partial<Choices>): void {
       setChoices({ ...choices, ...changes });

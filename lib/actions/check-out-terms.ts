@@ -130,7 +130,12 @@ export function checkOutTerms(desk: Desk, departure: Departure): CheckOutTerms {
   const undone = undoneCheckOut(desk, stay.id);
   const hasChoice = Boolean(timing ?? night ?? undone);
   return {
-    ...{ booked, used, night, timing, openRentals, undone },
+    booked,
+    used,
+    night,
+    timing,
+    openRentals,
+    undone,
     bases: ['booked', ...(differs ? ['used' as const] : []), ...(night ? ['night' as const] : [])],
     suggested: timing === 'late' ? undefined : 'booked',
     creditElsewhere: sumOf(others, creditToUse),
