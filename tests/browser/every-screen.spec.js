@@ -7,13 +7,11 @@ const { test, expect } = require('./support/fixtures');
 const OVERLAYS = [
   ['/', 'room-conflict-room-6'],
   ['/', 'room-balance-room-1'],
+  ['/', 'narrow-board'],
   ['/stays/stay-in', 'refund'],
   ['/stays/stay-in', 'add-charge'],
   ['/stays/stay-in', 'check-out'],
   ['/stays/stay-in', 'folio-line'],
-  ['/stays/stay-booked', 'stay-menu'],
-  ['/stays/stay-unpaid', 'check-in'],
-  ['/stays/stay-overdue', 'check-out', 'price-used'],
   ...['change-dates', 'move-room', 'change-price', 'discount-room', 'take-security', 'use-credit', 'write-off'].map(
     (item) => ['/stays/stay-in', 'stay-menu', item],
   ),
@@ -23,12 +21,14 @@ const OVERLAYS = [
     'stay-details',
     item,
   ]),
+  ['/stays/stay-booked', 'stay-menu'],
+  ['/stays/stay-unpaid', 'check-in'],
+  ['/stays/stay-overdue', 'check-out', 'price-used'],
   ['/guests/guest-1', 'guest-payment'],
   ['/guests/guest-1', 'guest-menu', 'opening-balance'],
   ['/guests/guest-1/edit', 'merge-guest'],
   ['/payments', 'day-changes'],
   ['/expenses', 'add-expense'],
-  ['/', 'narrow-board'],
 ];
 
 /** Runs in the page: the long figures that are broken over two lines, or cut off at a side. */
@@ -58,7 +58,9 @@ function clippedFigures() {
 async function faultsOf(page) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await page.evaluate(() => Promise.allSettled(document.getAnimations().map((animation) => animation.finished)));
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The app has no frames, so axe needs no second page to join their results in.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   return [
     ...serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`)),
@@ -76,24 +78,40 @@ for (const [name, options] of [
   test.describe(name, () => {
     test.use({ ...options, reducedMotion: 'reduce' });
 
+    test.beforeEach(async ({ desk }) => {
+      test.setTimeout(400_000);
+      await desk.setClock(NOW);
+      await desk.grantPlan('business');
+    });
+
     test('no screen has a serious accessibility fault, a clipped ten-digit amount or a warning', async ({
       desk,
       page,
     }) => {
-      test.setTimeout(400_000);
       const warnings = [];
       page.on('console', (message) => message.type() === 'warning' && warnings.push(message.text()));
-      await desk.setClock(NOW);
-      await desk.grantPlan('business');
       await page.goto('/');
       expect.soft(await faultsOf(page), 'onboarding').toEqual([]);
       await desk.restore(crowdedHotel);
-      for (const [route, ...taps] of [...ROUTES.map((each) => [each]), ...OVERLAYS]) {
+      for (const route of ROUTES) {
         await page.goto(route);
-        for (const testID of taps) await desk.id(testID).first().click();
-        expect.soft(await faultsOf(page), [route, ...taps].join(' ')).toEqual([]);
+        expect.soft(await faultsOf(page), route).toEqual([]);
       }
       expect(warnings).toEqual([]);
+    });
+
+    test('no sheet or prompt has a serious accessibility fault or a clipped ten-digit amount', async ({
+      desk,
+      page,
+    }) => {
+      await desk.restore(crowdedHotel);
+      for (const [route, ...taps] of OVERLAYS) {
+        if (new URL(page.url()).pathname !== route) await page.goto(route);
+        for (const testID of taps) await desk.id(testID).first().click();
+        expect.soft(await faultsOf(page), [route, ...taps].join(' ')).toEqual([]);
+        await page.keyboard.press('Escape');
+        await expect(page.getByRole('dialog')).toHaveCount(0);
+      }
     });
   });
 }
