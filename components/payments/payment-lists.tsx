@@ -14,7 +14,7 @@ export const FILTERS = ['due', 'received', 'changes', 'held'] as const;
 export type Filter = (typeof FILTERS)[number];
 
 /** A row or a caption, drawn only once it scrolls into view. */
-export interface Entry {
+interface Entry {
   id: string;
   isCaption?: boolean;
   draw(): ReactElement;

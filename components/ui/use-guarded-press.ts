@@ -36,7 +36,7 @@ const isStray = (first: Tap, second: Tap): boolean =>
   second.at - first.at < GUARD_MS &&
   Math.hypot(second.x - first.x, second.y - first.y) <= SAME_SPOT_POINTS;
 
-export type GuardedPress = (event?: GestureResponderEvent) => void;
+type GuardedPress = (event?: GestureResponderEvent) => void;
 
 /**
  * Every control's press goes through this. The second half of a double tap does nothing if another control has come

@@ -15,7 +15,7 @@ import { ascending, later, type Instant, type Period } from '../time/calendar';
 const rentalsByState = openIndex('bikeRentals', (rental) => (rental.end ? undefined : 'open'));
 
 /** Out or booked, oldest first. After a sync, two can name one bike. */
-export const openRentals = (books: Books): BikeRental[] =>
+const openRentals = (books: Books): BikeRental[] =>
   rentalsByState(books, 'open')
     .filter(({ id }) => !readRental(books, id)?.end)
     .sort((a, b) => ascending(a.start, b.start));

@@ -3,7 +3,7 @@ import { expenses as es } from '@/lib/i18n/es/expenses';
 import { expenses as vi } from '@/lib/i18n/vi/expenses';
 import { foldText } from '../text/text';
 
-export type UsualCategory = keyof typeof en.categories;
+type UsualCategory = keyof typeof en.categories;
 
 const BY_NAME = new Map(
   [en, vi, es].flatMap(({ categories }) =>

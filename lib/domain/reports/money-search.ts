@@ -16,7 +16,7 @@ interface Findable<Item> {
   amount: number;
 }
 
-export interface MoneyIndex {
+interface MoneyIndex {
   debts: Findable<FolioBalance>[];
   payments: Findable<MoneyLine>[];
 }
