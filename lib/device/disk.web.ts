@@ -36,6 +36,12 @@ async function read(path: string): Promise<string | undefined> {
   return pieces.length > 0 ? pieces.join('') : undefined;
 }
 
+/** Chromium's `encode` takes twice as long, which is longer than parsing the same text. */
+function bytesOf(text: string): Uint8Array<ArrayBuffer> {
+  const room = new Uint8Array(3 * text.length);
+  return room.subarray(0, new TextEncoder().encodeInto(text, room).written);
+}
+
 const disk: Disk = {
   read,
   async list(folder) {
@@ -43,7 +49,7 @@ const disk: Disk = {
     return [...new Set((keys as PieceKey[]).map(([path]) => path.slice(folder.length + 1).replace(/\/.*/, '')))];
   },
   async digest(path, text) {
-    const bytes = new TextEncoder().encode(text ?? (await read(path)));
+    const bytes = bytesOf(text ?? (await read(path)) ?? '');
     return hex.encode(new Uint8Array(await crypto.subtle.digest('SHA-1', bytes)));
   },
   size: async (path) => (await read(path))?.length ?? 0,
@@ -59,7 +65,11 @@ const disk: Disk = {
   append: (path, text) =>
     change((files) => {
       const last = files.openKeyCursor(fileRange(path), 'prev');
-      last.onsuccess = () => files.add(text, [path, last.result ? (last.result.key as PieceKey)[1] + 1 : 0]);
+      last.onsuccess = () => {
+        files.add(text, [path, last.result ? (last.result.key as PieceKey)[1] + 1 : 0]);
+        // Or the flush would first wait for this thread to hear that the piece was added.
+        files.transaction.commit();
+      };
     }),
   moveFolder: (from, to) =>
     change((files) => {
