@@ -41,6 +41,7 @@ export function RoomScreen({ id }: { id: string }): ReactElement {
         },
       ]}
       items={reservations.filter((stay) => stay.id !== featured?.id)}
+      firstRows={1}
       renderItem={(stay) => <AccountRow folioId={stay.id} />}
       empty={<Text tone="neutral">{t('rooms.noneComing')}</Text>}
     >

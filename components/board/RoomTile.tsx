@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Balance } from '@/components/folio/Balance';
 import { PaymentSheet } from '@/components/folio/PaymentSheet';
@@ -69,7 +69,7 @@ function TileFoot({ roomId, headline, stays, folioId, balance, standing }: TileF
   );
 }
 
-export const RoomTile = memo(function RoomTile(facts: TileFacts): ReactElement {
+export function RoomTile(facts: TileFacts): ReactElement {
   const { roomId, name, state, headline, detail, alert } = facts;
   const { t } = useWords();
   const colors = useColors();
@@ -104,4 +104,4 @@ export const RoomTile = memo(function RoomTile(facts: TileFacts): ReactElement {
       <TileFoot {...facts} />
     </Card>
   );
-});
+}

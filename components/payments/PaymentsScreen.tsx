@@ -49,6 +49,7 @@ export function PaymentsScreen(): ReactElement {
         },
       ]}
       items={found ? foundList(words, found) : lists[filter]}
+      firstRows={4}
       renderItem={({ draw }) => draw()}
       empty={
         <EmptyState

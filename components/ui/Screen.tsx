@@ -136,11 +136,13 @@ interface ListScreenProps<Item> extends ScreenProps {
   items: readonly Item[];
   renderItem(item: Item): ReactElement;
   empty: ReactElement;
+  /** How many rows the first frame has: fewer where the children take most of the screen. */
+  firstRows?: number;
 }
 
 /** A virtualised list, with the screen's children above it. */
 export function ListScreen<Item extends { id: string }>(props: ListScreenProps<Item>): ReactElement {
-  const { items, renderItem, empty, children } = props;
+  const { items, renderItem, empty, firstRows = 8, children } = props;
   const contentStyle = useContentStyle(props);
   return (
     <Frame {...props}>
@@ -149,7 +151,7 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
         renderItem={({ item }) => renderItem(item)}
         ListHeaderComponent={children ? <Column>{children}</Column> : undefined}
         ListEmptyComponent={empty}
-        initialNumToRender={8}
+        initialNumToRender={firstRows}
         maxToRenderPerBatch={6}
         windowSize={3}
         keyboardShouldPersistTaps="handled"

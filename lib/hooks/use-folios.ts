@@ -18,7 +18,7 @@ import { usualMethod } from '@/lib/domain/folio/payment-rules';
 import { recentCharges } from '@/lib/domain/folio/recent-charges';
 import {
   creditElsewhere,
-  creditToUse,
+  isAnyCreditFree,
   leftToPay,
   openAccounts,
   otherAccounts,
@@ -65,8 +65,7 @@ export const useHasRoomToDiscount = folioHook((books, account) => totalOfRuns(ro
 
 /** Something is left to pay here, and some other folio has credit. */
 export const useIsCreditOnOffer = folioHook(
-  (books, account, now) =>
-    leftToPay(books, account) > 0 && openAccounts(books, now).some((other) => creditToUse(other) > 0),
+  (books, account, now) => leftToPay(books, account) > 0 && isAnyCreditFree(books, now),
 );
 
 export const useOtherAccounts = (id: string): Account[] => useBooks(otherAccounts, id, useStartOfToday());

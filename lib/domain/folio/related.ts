@@ -52,6 +52,9 @@ export const otherAccounts = (books: Books, folioId: string, now: Instant): Acco
 /** A deposit for a stay to come, or rent paid ahead, is spoken for. */
 export const creditToUse = ({ standing, folio }: Account): number => (standing === 'held' ? 0 : amountInCredit(folio));
 
+export const isAnyCreditFree = (books: Books, now: Instant): boolean =>
+  ledgers.open(books).some(({ id }) => creditToUse(readAccount(books, id, now)) > 0);
+
 export const creditElsewhere = (books: Books, folioId: string, now: Instant): number =>
   sumOf(otherAccounts(books, folioId, now), creditToUse);
 

@@ -50,8 +50,14 @@ function stateOf(room: Room, isOccupied: boolean, isExpected: boolean): RoomStat
   return isExpected ? 'reserved' : 'vacant';
 }
 
-export function roomStatus(books: Books, room: Room, now: Instant, tomorrow = startOfTomorrow(books, now)): RoomStatus {
-  const stays = activeStays(books, room.id);
+export function roomStatus(
+  books: Books,
+  room: Room,
+  now: Instant,
+  tomorrow = startOfTomorrow(books, now),
+  active = allActiveStays(books),
+): RoomStatus {
+  const stays = activeStays(books, room.id, active);
   const checkedIn = stays.filter((stay) => stay.status === 'checked_in');
   const reservations = stays.filter((stay) => stay.status === 'reserved');
   const occupants = checkedIn.map((stay) => readAccount(books, stay.id, now));
@@ -84,11 +90,12 @@ export interface Board {
 
 export function readBoard(books: Books, now: Instant): Board {
   const tomorrow = startOfTomorrow(books, now);
+  const active = allActiveStays(books);
   const tiles = sortedRooms(books)
-    .map((room) => roomStatus(books, room, now, tomorrow))
+    .map((room) => roomStatus(books, room, now, tomorrow, active))
     // Another device can archive a room while this one books it.
     .filter((tile) => !tile.room.archived || tile.occupants.length + tile.reservations.length > 0);
-  const roomless = allActiveStays(books)
+  const roomless = active
     .filter((stay) => !books.get('rooms', stay.roomId))
     .map((stay) => readAccount(books, stay.id, now));
   const inHouse = [

@@ -12,10 +12,8 @@ export const wrongStatus = ({ status }: Stay): Refusal => new Refusal(`stays.ref
 export const isOverdue = (stay: Stay, now: Instant): boolean => stay.status === 'checked_in' && stay.plannedEnd < now;
 
 /** A room's checked-in and reserved stays, earliest first. */
-export function activeStays(books: Books, roomId: string): Stay[] {
-  return allActiveStays(books)
-    .filter((stay) => stay.roomId === roomId)
-    .sort((a, b) => ascending(a.plannedStart, b.plannedStart));
+export function activeStays(books: Books, roomId: string, all = allActiveStays(books)): Stay[] {
+  return all.filter((stay) => stay.roomId === roomId).sort((a, b) => ascending(a.plannedStart, b.plannedStart));
 }
 
 /** When a stay needs a room. A guest who has not left is in it regardless of the booking. */
