@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { BackupNotice } from '@/components/data/BackupNotice';
 import { ReviewNotice } from '@/components/data/ReviewNotice';
 import { AccountRow } from '@/components/folio/AccountRow';
@@ -17,17 +17,45 @@ import type { DeskList } from '@/lib/domain/rooms/desk-lists';
 import { useIsManager } from '@/lib/hooks/use-access';
 import { useProperty, useWords } from '@/lib/hooks/use-property';
 import { useBannerRooms } from '@/lib/hooks/use-reminders';
-import { useBoard } from '@/lib/hooks/use-rooms';
+import { useBoard, useHasRooms } from '@/lib/hooks/use-rooms';
 import { DeskLists } from './DeskLists';
 import { MissedNotice } from './MissedArrivals';
 import { RoomGrid } from './RoomGrid';
 
-export function BoardScreen(): ReactElement {
+function Rooms({ list, onChange }: { list: DeskList | undefined; onChange(list: DeskList): void }): ReactElement {
   const { t, format } = useWords();
-  const property = useProperty();
   const isManager = useIsManager();
   const { tiles, roomless, dueInHouse } = useBoard();
-  const leaving = useBannerRooms();
+  const occupied = tiles.filter(({ state }) => state === 'occupied').length;
+  const hasTiles = tiles.length > 0;
+  return (
+    <>
+      {hasTiles ? (
+        <StatStrip
+          label={t('rooms.board.dueInHouse')}
+          value={format.money(dueInHouse)}
+          aside={t('rooms.board.occupancy', { occupied, total: tiles.length })}
+          progress={occupied / tiles.length}
+        />
+      ) : (
+        <NoRooms />
+      )}
+      {roomless.map(({ id }) => (
+        <AccountRow key={id} folioId={id} />
+      ))}
+      {list ? <DeskLists list={list} onChange={onChange} /> : <RoomGrid tiles={tiles} />}
+      {hasTiles && isManager && !list && (
+        <Button kind="plain" icon="plus" label={t('rooms.add')} onPress={openNewRoom} />
+      )}
+    </>
+  );
+}
+
+/** Apart from the rooms and the banner, which every save renders again. */
+const BoardPage = memo(function BoardPage({ hasBanner }: { hasBanner: boolean }): ReactElement {
+  const { t } = useWords();
+  const property = useProperty();
+  const hasRooms = useHasRooms();
   const switchUser = useSwitchUserActions();
   const [list, setList] = useState<DeskList>();
   const narrow: ButtonProps = list
@@ -38,49 +66,38 @@ export function BoardScreen(): ReactElement {
         testID: 'narrow-board',
         onPress: () => setList('arrivingToday'),
       };
-  const occupied = tiles.filter(({ state }) => state === 'occupied').length;
-  const hasRooms = tiles.length > 0;
+  return (
+    <Screen
+      kind="tab"
+      wide
+      title={t('rooms.board.title')}
+      subtitle={property?.name}
+      actions={[...(hasRooms ? [narrow] : []), ...switchUser]}
+      add={
+        hasRooms
+          ? { label: t('stays.new'), testID: 'new-reservation', onPress: () => router.push('/stays/new') }
+          : undefined
+      }
+    >
+      <BackupNotice />
+      <ReviewNotice />
+      <SyncNotices />
+      <FutureNotice />
+      <ShiftNotices />
+      {list !== 'missed' && <MissedNotice onShowAll={() => setList('missed')} />}
+      <Rooms list={list} onChange={setList} />
+      {/* Below the tiles, so that none moves when an ad arrives. */}
+      <AdBanner />
+      {hasBanner && <BannerClearance />}
+    </Screen>
+  );
+});
+
+export function BoardScreen(): ReactElement {
+  const leaving = useBannerRooms();
   return (
     <>
-      <Screen
-        kind="tab"
-        wide
-        title={t('rooms.board.title')}
-        subtitle={property?.name}
-        actions={[...(hasRooms ? [narrow] : []), ...switchUser]}
-        add={
-          hasRooms
-            ? { label: t('stays.new'), testID: 'new-reservation', onPress: () => router.push('/stays/new') }
-            : undefined
-        }
-      >
-        <BackupNotice />
-        <ReviewNotice />
-        <SyncNotices />
-        <FutureNotice />
-        <ShiftNotices />
-        {list !== 'missed' && <MissedNotice onShowAll={() => setList('missed')} />}
-        {hasRooms ? (
-          <StatStrip
-            label={t('rooms.board.dueInHouse')}
-            value={format.money(dueInHouse)}
-            aside={t('rooms.board.occupancy', { occupied, total: tiles.length })}
-            progress={occupied / tiles.length}
-          />
-        ) : (
-          <NoRooms />
-        )}
-        {roomless.map(({ id }) => (
-          <AccountRow key={id} folioId={id} />
-        ))}
-        {list ? <DeskLists list={list} onChange={setList} /> : <RoomGrid tiles={tiles} />}
-        {hasRooms && isManager && !list && (
-          <Button kind="plain" icon="plus" label={t('rooms.add')} onPress={openNewRoom} />
-        )}
-        {/* Below the tiles, so that none moves when an ad arrives. */}
-        <AdBanner />
-        {leaving.length > 0 && <BannerClearance />}
-      </Screen>
+      <BoardPage hasBanner={leaving.length > 0} />
       {leaving.length > 0 && <ReminderBanner rooms={leaving} />}
     </>
   );

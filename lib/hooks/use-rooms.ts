@@ -7,10 +7,12 @@ import { readBoard, roomStatus, sortedRooms, type Board, type RoomStatus } from 
 import { ascending } from '@/lib/domain/time/calendar';
 import { useTier } from './use-access';
 import { useAction } from './use-action';
-import { useBooks } from './use-books';
+import { useBooks, useSelected } from './use-books';
 import { useNow } from './use-now';
 
 export const useRooms = (): Room[] => useBooks(sortedRooms);
+
+export const useHasRooms = (): boolean => useSelected((books) => books.all('rooms').some(({ archived }) => !archived));
 
 export const useRoom = (id: string | undefined): Room | undefined => useBooks(readRoom, id);
 
