@@ -5,7 +5,7 @@ import { useSelected } from './use-books';
 import { useStore } from './use-store';
 
 const TURN_MS = 4;
-const WAIT_MS = { busy: 200, rest: 30_000, firstCheck: 15_000, nextCheck: 500 };
+const WAIT_MS = { firstIndex: 50, rest: 30_000, firstCheck: 15_000, nextCheck: 500 };
 
 /** An index that needs history is left to the screen that wants it. */
 function isDone(steps: Generator<void>): boolean {
@@ -17,21 +17,20 @@ function isDone(steps: Generator<void>): boolean {
   }
 }
 
-/** Uses idle moments after launch, so that no later screen waits for an index and no tap waits for this. */
-function useIndexes(isDeskBusy: () => boolean, rests: number): void {
+/** In short turns from launch on, so that no screen waits for an index and no tap waits long for this. */
+function useIndexes(rests: number): void {
   const books = useSelected((current) => current);
   useEffect(() => {
     const steps = warmUpSteps(books);
     const takeTurn = (): void => {
-      if (isDeskBusy()) return void (timer = setTimeout(takeTurn, WAIT_MS.busy));
       const end = performance.now() + TURN_MS;
       while (!isDone(steps)) {
         if (performance.now() >= end) return void (timer = setTimeout(takeTurn));
       }
     };
-    let timer = setTimeout(takeTurn, WAIT_MS.busy);
+    let timer = setTimeout(takeTurn, WAIT_MS.firstIndex);
     return () => clearTimeout(timer);
-  }, [books, isDeskBusy, rests]);
+  }, [books, rests]);
 }
 
 /** Looks through the history for damage, a shard at a time, so that it is listed before anybody asks for those records. */
@@ -56,7 +55,7 @@ function useHistoryCheck(isDeskBusy: () => boolean): void {
 export function useWarmUp(isDeskBusy: () => boolean, isOnBoard: boolean): void {
   const store = useStore();
   const [rests, setRests] = useState(0);
-  useIndexes(isDeskBusy, rests);
+  useIndexes(rests);
   useHistoryCheck(isDeskBusy);
   useEffect(() => {
     if (!isOnBoard) return undefined;

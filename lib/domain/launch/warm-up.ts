@@ -6,19 +6,14 @@ import { methodCounts } from '../folio/payment-rules';
 import { latestView } from '../folio/recent-charges';
 import { directoryView } from '../guests/search';
 
-const FOLIOS_PER_STEP = 50;
+const FOLIOS_PER_STEP = 20;
 
-const VIEWS: View<unknown>[] = [
-  methodCounts,
-  ...guestViews,
-  ledgers.view,
-  directoryView,
-  latestView,
-  expensesInMonth.view,
-];
+const FOR_A_PAYMENT: View<unknown>[] = [methodCounts, ...guestViews, ledgers.view];
+const FOR_LATER: View<unknown>[] = [expensesInMonth.view, latestView, directoryView];
 
 /** Builds the indexes that the board does not need, a short step at a time. */
 export function* warmUpSteps(books: Books): Generator<void> {
-  for (const view of VIEWS) while (!books.prepare(view)) yield;
+  for (const view of FOR_A_PAYMENT) while (!books.prepare(view)) yield;
   while (!ledgers.refresh(books, FOLIOS_PER_STEP)) yield;
+  for (const view of FOR_LATER) while (!books.prepare(view)) yield;
 }
