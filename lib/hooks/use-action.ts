@@ -8,7 +8,7 @@ import { workingManagers } from '@/lib/domain/staff/profiles';
 import { ManagerNeeded } from '@/lib/domain/staff/roles';
 import { HistoryNeeded } from '@/lib/storage/history/needed';
 import { askManager } from '@/lib/stores/approval-store';
-import { noteSave, questionClock } from '@/lib/stores/clock-store';
+import { onRightClock } from '@/lib/stores/clock-store';
 import { useDevice } from '@/lib/stores/device-store';
 import { useEntitlement } from '@/lib/stores/entitlement-store';
 import { askUser } from '@/lib/stores/question-store';
@@ -48,7 +48,11 @@ const answered = (granted: Grants, { key }: Question): Grants => ({
   confirmed: [...(granted.confirmed ?? []), key],
 });
 
-export function useAction<Input, Result>(action: Action<Input, Result>): BoundAction<Input, Result> {
+/** What is done from the PIN screen `trustsClock`, since no question can be shown there. */
+export function useAction<Input, Result>(
+  action: Action<Input, Result>,
+  { trustsClock = false } = {},
+): BoundAction<Input, Result> {
   const store = useStore();
   const [, renderAgain] = useReducer((renders: number) => renders + 1, 0);
 
@@ -85,13 +89,9 @@ export function useAction<Input, Result>(action: Action<Input, Result>): BoundAc
 
   return {
     run(input) {
-      const now = currentInstant();
-      const performed = questionClock(now).then(() => performOrAsk(input));
+      const performed = trustsClock ? performOrAsk(input) : onRightClock(currentInstant(), () => performOrAsk(input));
       performed.then(
-        () => {
-          signalOutcome(true);
-          noteSave(now);
-        },
+        () => signalOutcome(true),
         () => signalOutcome(false),
       );
       return performed;

@@ -74,6 +74,8 @@ const deviceSecrets = (): DeviceSecrets => ({
   remembered: useRememberedManagers.getState().managers,
 });
 
+const AT_THE_GATE = { trustsClock: true };
+
 function admit({ profile, recoveryCode }: SavedProfile, signsIn: boolean): void {
   const { id: staffId, name } = profile;
   if (signsIn) signInAs(staffId);
@@ -82,20 +84,20 @@ function admit({ profile, recoveryCode }: SavedProfile, signsIn: boolean): void 
 
 /** The first manager is signed in at once. */
 export function useSaveStaff(): (input: StaffInput) => Promise<void> {
-  const { run } = useAction(saveStaff);
+  const { run } = useAction(saveStaff, AT_THE_GATE);
   const isFirst = useCurrentProfile() === undefined;
   return async (input) => admit(await run({ ...input, ...deviceSecrets() }), isFirst && input.active);
 }
 
 export function useSignIn(): (profile: Staff, proof: Proof) => Promise<void> {
-  const { run } = useAction(signIn);
+  const { run } = useAction(signIn, AT_THE_GATE);
   return async (profile, proof) => {
     const attempt = (): Promise<SavedProfile> => run({ staffId: profile.id, proof, ...deviceSecrets() });
     admit(await limitTries(hashFor(profile, proof), fieldOf(proof), attempt), true);
   };
 }
 
-export const useAdoptRecoveryCode = (): BoundAction<IssuedCode, void> => useAction(adoptRecoveryCode);
+export const useAdoptRecoveryCode = (): BoundAction<IssuedCode, void> => useAction(adoptRecoveryCode, AT_THE_GATE);
 
 /** Gives the manager who has a PIN, without signing them in. A wrong try is one at all the managers' PINs together. */
 export function useFindApprover(): (pin: string) => Promise<string> {

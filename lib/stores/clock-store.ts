@@ -8,10 +8,10 @@ import { savePeers, usePeers } from './sync-store';
 /** What this device's clock said at its last save. */
 const useLastSave = persistedStore<{ at?: Instant }>('last-save', () => ({}));
 
-export const noteSave = (at: Instant): void => void useLastSave.setState({ at });
+const noteSave = (at: Instant): void => void useLastSave.setState({ at });
 
 /** Asks about a clock that has jumped, or that a paired desk disagrees with. A yes is not asked for again. */
-export async function questionClock(now: Instant): Promise<void> {
+async function questionClock(now: Instant): Promise<void> {
   const { at: last = now } = useLastSave.getState();
   const doubt = clockDoubt(last, now);
   if (doubt) {
@@ -24,4 +24,11 @@ export async function questionClock(now: Instant): Promise<void> {
   await askUser(new Question('clock.disagrees', { values: { name }, moments: { now, theirs } }));
   const told = { clock: { ...clock, isTold: true } };
   await savePeers(usePeers.getState().peers.map((peer) => (peer.deviceId === deviceId ? { ...peer, ...told } : peer)));
+}
+
+export async function onRightClock<Result>(now: Instant, save: () => Promise<Result>): Promise<Result> {
+  await questionClock(now);
+  const result = await save();
+  noteSave(now);
+  return result;
 }

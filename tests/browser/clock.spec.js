@@ -1,4 +1,5 @@
 const { test, expect } = require('./support/fixtures');
+const { setUpManager, signIn } = require('./support/staff');
 
 test('a clock that jumps is questioned once, and what it dated in the future is put right', async ({ desk }) => {
   await desk.open();
@@ -31,4 +32,16 @@ test('a clock that jumps is questioned once, and what it dated in the future is 
   await desk.save();
   await desk.tab('payments');
   await expect(desk.id('day-received')).toHaveText('$50.00');
+});
+
+test('a clock that has jumped locks nobody out, and is questioned at the first save', async ({ desk, page }) => {
+  await desk.open({ plan: 'business' });
+  await setUpManager(desk);
+  await desk.setClock('2027-01-01T00:00:00Z');
+  await page.reload();
+  await signIn(desk, 'Lan', '2580');
+  await desk.button('Open a shift').click();
+  await desk.id('amount').fill('100');
+  await desk.id('save').click();
+  await expect(desk.id('question')).toContainText('before its last save');
 });

@@ -1,5 +1,7 @@
 const { createBooks } = require('@/lib/domain/books/books');
-const { bookingsOf } = require('@/lib/domain/guests/balance');
+const { keyIndex } = require('@/lib/domain/books/group-index');
+
+const bookingsOf = keyIndex('stays', 'guestId');
 
 test('an index that is half built when a row changes ends up right', () => {
   const stays = Array.from({ length: 1200 }, (_, index) => ({ id: `stay-${index}`, guestId: 'ana' }));

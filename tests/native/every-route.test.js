@@ -1,19 +1,17 @@
+const { randomUUID } = require('node:crypto');
 const { device } = require('../fakes/expo-file-system');
 const { launch, screen } = require('./support/app');
 const { NOW, crowdedHotel } = require('../support/crowded-hotel');
 const { ROUTES } = require('../support/routes');
 const { open } = require('../storage/on-device');
-const { TABLE_SCHEMAS } = require('@/lib/domain/records/tables');
+const { restoreInto } = require('../support/backups');
 const { useEntitlement } = require('@/lib/stores/entitlement-store');
 const { settingsLoaded } = require('@/lib/stores/persisted');
 
 beforeAll(async () => {
   device.reset();
-  const tables = Object.entries(crowdedHotel.tables).map(([table, rows]) => [
-    table,
-    TABLE_SCHEMAS[table].array().parse(rows),
-  ]);
-  await (await open()).replace(() => ({ tables: Object.fromEntries(tables), pictures: new Map() }));
+  const actor = { now: NOW, newId: randomUUID, deviceId: 'desk', tier: 'business' };
+  await restoreInto({ store: await open(), actor }, JSON.stringify(crowdedHotel));
   await settingsLoaded();
   useEntitlement.setState({ entitlement: { tier: 'business', removeAds: false, lastCheckedAt: NOW } });
 });

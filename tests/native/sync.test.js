@@ -54,7 +54,10 @@ test('acceptance 8: two devices each check a guest into room 3, and after a sync
   await press('new-reservation');
   await type('Guest name', 'Ana Silva');
   await press(screen.getByRole('checkbox', { name: /Check in now/ }));
-  await save();
+  await press('save');
+  await shows('question', /and Phone tablet says 10 Jun 2027/);
+  await press('confirm');
+  await find('folio-balance');
 
   await launch('/sync');
   await press('sync-now');
