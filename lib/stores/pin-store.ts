@@ -26,6 +26,7 @@ const launchedAt = performance.now();
 const lastWrongAt = new Map<string, number>();
 
 function checkWaitOver(hash: string, count: number, field: string): void {
+  if (waitAfter(count) === 0) return;
   const seconds = Math.ceil(((lastWrongAt.get(hash) ?? launchedAt) + waitAfter(count) - performance.now()) / 1000);
   if (seconds > 60)
     throw new Refusal('staff.refused.waitMinutes', { field, values: { count: Math.ceil(seconds / 60) } });

@@ -164,6 +164,7 @@ test("a guest's balance covers every stay, and booking a guest who owes says so"
   await desk.fillBooking({ room: '102', guest: 'ana', walkIn: true, deposit: '75' });
   await desk.button(/Ana Silva/).click();
   await expect(desk.id('guest-owes')).toHaveText('Ana Silva still owes $25.00.');
+  await desk.choose('Keep as credit');
   await desk.save();
   await desk.menu('Guest details');
   await expect(desk.id('guest-balance')).toHaveText('$0.00 Settled');

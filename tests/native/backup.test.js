@@ -1,8 +1,8 @@
 const { readFileSync } = require('node:fs');
-const { act, waitFor } = require('@testing-library/react-native');
+const { act } = require('@testing-library/react-native');
 const { Platform } = require('react-native');
 const { device } = require('../fakes/expo-file-system');
-const { find, launch, press, screen, shows } = require('./support/app');
+const { find, goes, launch, press, shows } = require('./support/app');
 const { useDailyBackups } = require('@/lib/stores/backup-store');
 
 test('a picked backup leaves no copy behind, and the board’s notice saves a new one', async () => {
@@ -19,7 +19,7 @@ test('a picked backup leaves no copy behind, and the board’s notice saves a ne
   await shows('toast', /Records restored/);
   await press('backup-notice');
   await shows('toast', /Backup saved/);
-  await waitFor(() => expect(screen.queryByTestId('backup-notice')).toBeNull());
+  await goes('backup-notice');
   expect([device.files('/cache'), device.files('/picked').length]).toEqual([[], 2]);
 
   if (!device.isAndroid) return;

@@ -4,7 +4,7 @@ const { fakeAppState } = require('../fakes/app-state');
 const { device } = require('../fakes/expo-file-system');
 const { keychain } = require('../fakes/expo-secure-store');
 const { PHONE_ADDRESS, wifi } = require('../fakes/tcp-sockets');
-const { button, find, launch, press, save, screen, shows, type } = require('./support/app');
+const { button, find, goes, launch, press, save, screen, shows, type } = require('./support/app');
 const { createDesks } = require('../sync/desks');
 const { useDevice } = require('@/lib/stores/device-store');
 const { useEntitlement } = require('@/lib/stores/entitlement-store');
@@ -45,6 +45,14 @@ async function join() {
   await find(`room-${roomId}`);
 }
 
+/** The other desk's clock stands still on another day. */
+async function saveDespiteClock() {
+  await press('save');
+  await shows('question', /and Phone tablet says 10 Jun 2027/);
+  await press('confirm');
+  await goes('save');
+}
+
 const expectListening = (isOn) => waitFor(() => expect(wifi.isListening(PHONE_ADDRESS)).toBe(isOn));
 
 test('acceptance 8: two devices each check a guest into room 3, and after a sync "2 stays" lists both', async () => {
@@ -54,15 +62,12 @@ test('acceptance 8: two devices each check a guest into room 3, and after a sync
   await press('new-reservation');
   await type('Guest name', 'Ana Silva');
   await press(screen.getByRole('checkbox', { name: /Check in now/ }));
-  await press('save');
-  await shows('question', /and Phone tablet says 10 Jun 2027/);
-  await press('confirm');
-  await find('folio-balance');
+  await saveDespiteClock();
 
   await launch('/sync');
   await press('sync-now');
   await shows('peer', /Last synced.*3 received, 3 sent/);
-  expect(other.books.all('stays').map(({ status }) => status)).toEqual(['checked_in', 'checked_in']);
+  expect(other.books.all('stays').map(({ id }) => other.stay(id).status)).toEqual(['checked_in', 'checked_in']);
 
   await launch('/');
   await shows(`room-conflict-${roomId}`, /2 stays/);
@@ -81,7 +86,7 @@ test('the phone keeps in step by itself, catches up on coming to the front, and 
 
   await press('new-reservation');
   await type('Guest name', 'Ana Silva');
-  await save();
+  await saveDespiteClock();
   await waitFor(() => expect(other.books.all('guests')).toMatchObject([{ fullName: 'Ana Silva' }]), PATIENCE);
 
   await launch('/sync');
@@ -105,7 +110,7 @@ test('the board says once that the clocks disagree, and says when the other desk
   await screen.findByText(/Out of touch with Phone tablet since/, {}, { timeout: 200_000, interval: 2000 });
   await desks.readdress(other, '127.0.0.5');
   for (const state of ['background', 'active']) await act(() => switchApp(state));
-  await waitFor(() => expect(screen.queryByTestId('out-of-touch')).toBeNull(), PATIENCE);
+  await goes('out-of-touch');
   expect(usePeers.getState().peers).toMatchObject([{ address: '127.0.0.5' }]);
 });
 

@@ -40,12 +40,15 @@ async function type(label, text) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
+/** By a count, since each failed try would otherwise print the whole tree of components. */
+const goes = (testID) => waitFor(() => expect(screen.queryAllByTestId(testID).length).toBe(0), PATIENCE);
+
 async function save() {
   await press('save');
-  await waitFor(() => expect(screen.queryByTestId('save')).toBeNull(), PATIENCE);
+  await goes('save');
 }
 
 /** Waits until the element with a testID has the text. */
 const shows = (testID, text) => waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text), PATIENCE);
 
-module.exports = { button, find, launch, press, save, screen, shows, type };
+module.exports = { button, find, goes, launch, press, save, screen, shows, type };
