@@ -1,19 +1,15 @@
-const { buildPhones } = require('./lib/bundles');
 const { installBrowser, installPackages } = require('./lib/install');
 const { failures } = require('./lib/results');
-const { tool } = require('./lib/run');
+const { runAside } = require('./lib/run');
 const { finish, runJest, runPlaywright, step } = require('./lib/suites');
 
 installPackages();
 installBrowser();
 
-const results = [
-  ...step('Prettier', () => tool('prettier', ['--check', '.'])),
-  ...step('ESLint', () => tool('eslint', ['.', '--max-warnings', '0'])),
-  ...step('TypeScript', () => tool('typescript', ['--noEmit'])),
-  ...step('Knip', () => tool('knip', [])),
-  ...runJest(),
-  ...runPlaywright(),
-  ...step('Android and iOS bundles', buildPhones),
-];
-finish(results, failures(results));
+// The test runners each leave a core free, and these checks take it.
+const checks = runAside('scripts/check.js');
+const tests = [...runJest(), ...runPlaywright()];
+checks.then(({ succeeded, output }) => {
+  const results = [...tests, ...step('Lint, types and bundles', () => (console.log(output), succeeded))];
+  finish(results, failures(results));
+});

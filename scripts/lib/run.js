@@ -1,4 +1,7 @@
-const { spawnSync } = require('node:child_process');
+const { spawn, spawnSync } = require('node:child_process');
+const { once } = require('node:events');
+const { mkdirSync, openSync, readFileSync } = require('node:fs');
+const { constants, setPriority } = require('node:os');
 const path = require('node:path');
 
 const ROOT = path.resolve(__dirname, '../..');
@@ -23,8 +26,19 @@ function tool(packageName, args, options) {
   return run(process.execPath, [path.join(folder, script), ...args], options);
 }
 
+/** Runs a script beside other work and behind it in priority. Its output waits in a file, since nobody is reading a pipe. */
+async function runAside(script) {
+  const log = path.join(ROOT, 'build', `${path.basename(script, '.js')}.log`);
+  mkdirSync(path.dirname(log), { recursive: true });
+  const file = openSync(log, 'w');
+  const child = spawn(process.execPath, [script], { cwd: ROOT, stdio: ['ignore', file, file] });
+  setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  const [status] = await once(child, 'exit');
+  return { succeeded: status === 0, output: readFileSync(log, 'utf8') };
+}
+
 function orExit(succeeded) {
   if (!succeeded) process.exit(1);
 }
 
-module.exports = { ROOT, orExit, run, tool };
+module.exports = { ROOT, orExit, run, runAside, tool };
