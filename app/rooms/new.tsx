@@ -1,1 +1,4 @@
-export { RoomFormScreen as default } from '@/components/rooms/RoomFormScreen';
+import { RoomFormScreen } from '@/components/rooms/RoomFormScreen';
+import { withParams } from '@/components/shell/with-params';
+
+export default withParams(RoomFormScreen);

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExpenseSheet } from '@/components/expenses/ExpenseSheet';
 import { ChargeSheet } from '@/components/folio/ChargeSheet';
 import { PaymentSheet } from '@/components/folio/PaymentSheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -15,6 +16,7 @@ import { useAttempt } from '@/components/ui/use-failure';
 import { joinDetails } from '@/lib/documents/wording';
 import { useWords } from '@/lib/hooks/use-property';
 import { useReview, useSetAside, type SetAside } from '@/lib/hooks/use-review';
+import { RebookSheet } from './RebookSheet';
 
 const EXCERPT_LENGTH = 600;
 
@@ -45,9 +47,21 @@ function ReviewButtons({ ids, children }: { ids: string[]; children?: ReactNode 
 }
 
 /** Opens the record's own form, filled in with what could be read. */
-function wayToEnter({ id, folioId, payment, charge, guest }: SetAside): (() => void) | undefined {
+function wayToEnter({
+  id,
+  folioId,
+  payment,
+  charge,
+  guest,
+  room,
+  booking,
+  expense,
+}: SetAside): (() => void) | undefined {
   if (folioId && payment) return () => openSheet(<PaymentSheet folioId={folioId} lost={payment} />);
   if (folioId && charge) return () => openSheet(<ChargeSheet folioId={folioId} lost={charge} />);
+  if (booking) return () => openSheet(<RebookSheet lost={booking} />);
+  if (expense) return () => openSheet(<ExpenseSheet lost={expense} />);
+  if (room) return () => router.push({ pathname: '/rooms/new', params: { lost: id } });
   return guest && (() => router.push({ pathname: '/guests/new', params: { lost: id } }));
 }
 

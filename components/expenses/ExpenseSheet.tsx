@@ -18,12 +18,20 @@ import { useDeleteExpense, useSaveExpense } from '@/lib/hooks/use-expenses';
 import { currentInstant } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 
-export function ExpenseSheet({ expense, onSaved }: { expense?: Expense; onSaved(date: Day): void }): ReactElement {
+interface ExpenseSheetProps {
+  expense?: Expense;
+  /** What could be read of one that is entered again. */
+  lost?: Partial<Expense>;
+  onSaved?(date: Day): void;
+}
+
+export function ExpenseSheet({ expense, lost, onSaved }: ExpenseSheetProps): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const isManager = useIsManager();
   const rules = useRules();
-  const id = useRecordId(expense?.id);
+  const known = expense ?? lost;
+  const id = useRecordId(known?.id);
   const saveExpense = useSaveExpense();
   const deleteExpense = useDeleteExpense();
   const form = useActionForm({
@@ -35,17 +43,17 @@ export function ExpenseSheet({ expense, onSaved }: { expense?: Expense; onSaved(
       fromDrawer: z.boolean(),
     }),
     defaults: {
-      amount: format.typed(expense?.amount),
-      category: expense?.category ? categoryName(words, expense.category) : '',
-      date: expense?.date ?? dayOf(currentInstant(), format.zone),
-      note: expense?.note ?? '',
+      amount: format.typed(known?.amount),
+      category: known?.category ? categoryName(words, known.category) : '',
+      date: known?.date ?? dayOf(currentInstant(), format.zone),
+      note: known?.note ?? '',
       // The drawer is all that desk staff have to pay from.
       fromDrawer: expense ? expense.fromDrawer === true : !isManager,
     },
     async save({ note = '', ...fields }) {
       await saveExpense.run({ id, note, ...fields });
       closeSheet();
-      onSaved(fields.date);
+      onSaved?.(fields.date);
       showToast({ message: t('expenses.saved') });
     },
   });

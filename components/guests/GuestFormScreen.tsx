@@ -12,7 +12,7 @@ import { openSheet, showToast } from '@/components/ui/overlays';
 import { goBack } from '@/components/ui/Screen';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useGuest, useRequiredGuestFields, useSaveChosenGuest, useSaveGuest } from '@/lib/hooks/use-guests';
-import { useLostGuest } from '@/lib/hooks/use-review';
+import { useLostRow } from '@/lib/hooks/use-review';
 import { useSaveWithScan } from '@/lib/hooks/use-scan';
 import { guestDefaults, guestShape } from './guest-schema';
 import { GuestFields } from './GuestFields';
@@ -24,7 +24,7 @@ import { useGuestChoice } from './use-guest-choice';
 export function GuestFormScreen({ id: existingId, lost: recordId }: { id?: string; lost?: string }): ReactElement {
   const { t } = useTranslation();
   const rules = useRules();
-  const lost = useLostGuest(recordId);
+  const lost = useLostRow(recordId)?.guest;
   const id = useRecordId(existingId ?? lost?.id);
   const guest = useGuest(existingId);
   const required = useRequiredGuestFields();

@@ -15,16 +15,24 @@ import { Text } from '@/components/ui/Text';
 import { roomDetails } from '@/lib/documents/wording';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useWords } from '@/lib/hooks/use-property';
+import { useLostRow } from '@/lib/hooks/use-review';
 import { useNewestRoom, useRoom, useSaveRoom } from '@/lib/hooks/use-rooms';
 
-function RoomForm({ id: existingId }: { id?: string }): ReactElement {
+interface RoomFormProps {
+  id?: string;
+  /** The set-aside record of a room that is entered again. */
+  lost?: string;
+}
+
+function RoomForm({ id: existingId, lost: recordId }: RoomFormProps): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rules = useRules();
-  const id = useRecordId(existingId);
+  const lost = useLostRow(recordId)?.room;
+  const id = useRecordId(existingId ?? lost?.id);
   const room = useRoom(existingId);
   const newest = useNewestRoom();
-  const model = room ?? newest;
+  const model = room ?? lost ?? newest;
   const saveRoom = useSaveRoom();
   const form = useActionForm({
     schema: z
@@ -44,7 +52,7 @@ function RoomForm({ id: existingId }: { id?: string }): ReactElement {
         firstHours: firstPrice === undefined ? undefined : { hours: firstCount, price: firstPrice },
       })),
     defaults: {
-      name: room?.name ?? '',
+      name: (room ?? lost)?.name ?? '',
       type: model?.type ?? '',
       capacity: String(model?.capacity ?? 2),
       rateNight: format.typed(model?.rateNight),
@@ -103,11 +111,11 @@ function RoomForm({ id: existingId }: { id?: string }): ReactElement {
   );
 }
 
-export function RoomFormScreen({ id }: { id?: string }): ReactElement {
+export function RoomFormScreen(props: RoomFormProps): ReactElement {
   const { t } = useWords();
   return (
     <ManagerGate title={t('rooms.title')}>
-      <RoomForm id={id} />
+      <RoomForm {...props} />
     </ManagerGate>
   );
 }

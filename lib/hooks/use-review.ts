@@ -1,11 +1,11 @@
-import { deleteSetAside, exportSetAside } from '@/lib/actions/review';
+import { deleteSetAside, exportSetAside, rebook } from '@/lib/actions/review';
 import { shareFile } from '@/lib/device/save-file';
 import type { Books } from '@/lib/domain/books/books';
-import { readLostRow, type LostGuest, type LostRow } from '@/lib/domain/folio/lost-row';
+import { readLostRow, type LostRow } from '@/lib/domain/folio/lost-row';
 import type { QuarantineRecord } from '@/lib/domain/records/quarantine';
 import type { TableName } from '@/lib/domain/records/tables';
 import { UNKNOWN_TABLE, isTableName, reasonOf, type DamageReason } from '@/lib/storage/damage';
-import { currentActor } from './use-action';
+import { currentActor, useAction } from './use-action';
 import { useBooks, useSelected } from './use-books';
 import { useStore } from './use-store';
 
@@ -36,12 +36,14 @@ function readSetAside(books: Books): SetAside[] {
 
 export const useSetAside = (): SetAside[] => useBooks(readSetAside);
 
-function readLostGuest(books: Books, recordId: string | undefined): LostGuest | undefined {
+function readLost(books: Books, recordId: string | undefined): LostRow | undefined {
   const record = books.get('quarantine', recordId);
-  return record && readLostRow(books, record).guest;
+  return record && readLostRow(books, record);
 }
 
-export const useLostGuest = (recordId: string | undefined): LostGuest | undefined => useBooks(readLostGuest, recordId);
+export const useLostRow = (recordId: string | undefined): LostRow | undefined => useBooks(readLost, recordId);
+
+export const useRebook = () => useAction(rebook);
 
 export function useReview(): Record<'share' | 'remove', (ids: string[]) => Promise<void>> {
   const store = useStore();

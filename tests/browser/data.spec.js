@@ -176,6 +176,32 @@ test('a damaged payment marks its folio, is shown in words, and is entered again
   await expect(desk.id('folio-incomplete')).toBeHidden();
 });
 
+test('a booking, its room and an expense are entered again, with what could be read of them', async ({
+  desk,
+  page,
+}) => {
+  await start(page);
+  await corrupt(page, '/stays.json', /"plannedEnd":"2027/, '"plannedEnd":"2o27');
+  await corrupt(page, '/rooms.json', /"archived":false/, '"archived":fals');
+  await corrupt(page, '/expenses.json', /"updatedAt"/, '"updatedAd"');
+  await page.goto('/review');
+  const enter = (kind) => desk.id('set-aside').filter({ hasText: kind }).first().getByTestId('enter-again').click();
+  for (const kind of [/^.?Rooms/u, /^.?Expenses/u]) {
+    await enter(kind);
+    await desk.save();
+  }
+  await enter(/^.?Stays/u);
+  await desk.id('save').click();
+  await expect(desk.error).toBeVisible();
+  await desk.field('End: date').fill('2027-03-06');
+  await desk.field('End: time').fill('11:00');
+  await expect(desk.sentence).toContainText('54.50');
+  await desk.save();
+  await expect(desk.text('in the books again')).toHaveCount(3);
+  await desk.board();
+  await expect(desk.id('room-room-a')).toContainText(/Occupied.*Inês Conceição.*54\.50/);
+});
+
 test('a guest who is entered again returns to their stay', async ({ desk, page }) => {
   await start(page);
   await corrupt(page, 'guests.json', '"id":"guest-a"', '"id":"guest-#"');

@@ -1,12 +1,12 @@
 import type { Books } from '../books/books';
 import { readGuest } from '../books/guests';
-import { amount as amountField, day, instant } from '../records/fields';
+import { amount as amountField, instant } from '../records/fields';
 import { PAYMENT_METHODS, type PaymentMethod } from '../records/ledger';
-import type { Guest } from '../records/lodging';
 import { fieldIn, type QuarantineRecord } from '../records/quarantine';
 import { TABLE_NAMES } from '../records/tables';
 import type { Instant } from '../time/calendar';
 import { ownerOf } from './account';
+import { readLostForms, type LostForms } from './lost-forms';
 
 /** Each takes the lost row's id, so that it is entered only once, and another desk's copy does not double it. */
 export interface LostPayment {
@@ -24,10 +24,8 @@ export interface LostCharge {
   unitPrice?: number;
 }
 
-export type LostGuest = Partial<Guest>;
-
 /** What can still be read of a row that was set aside. Any of it may be what was damaged. */
-export interface LostRow {
+export interface LostRow extends LostForms {
   name?: string;
   roomName?: string;
   amount?: number;
@@ -37,10 +35,7 @@ export interface LostRow {
   /** What its form can be opened with. */
   payment?: LostPayment;
   charge?: LostCharge;
-  guest?: LostGuest;
 }
-
-const GUEST_TEXTS = ['fullName', 'phone', 'idType', 'idNumber', 'nationality', 'note'] as const;
 
 export function readLostRow(
   books: Books,
@@ -61,7 +56,6 @@ export function readLostRow(
   const isBack = held !== undefined && (table === 'payments' || table === 'charges' || held.updatedAt >= foundAt);
   const isLine = !isBack && (owner?.stay ?? owner?.rental ?? owner?.guest) !== undefined;
   const method = PAYMENT_METHODS.find((each) => each === text('method'));
-  const guestTexts = GUEST_TEXTS.flatMap((field) => (text(field) ? [[field, text(field)]] : []));
   return {
     name:
       owner?.payer ?? (owner?.guest ?? readGuest(books, text('guestId')))?.fullName ?? text('fullName') ?? text('name'),
@@ -77,10 +71,6 @@ export function readLostRow(
       (kind === 'extra' || kind === 'service') && {
         charge: { id, kind, description: text('description'), qty, unitPrice },
       }),
-    ...(!isBack &&
-      table === 'guests' &&
-      id !== undefined && {
-        guest: { ...Object.fromEntries(guestTexts), id, birthDate: day.safeParse(text('birthDate')).data },
-      }),
+    ...(!isBack && id !== undefined && readLostForms(books, table, id, rawJson)),
   };
 }

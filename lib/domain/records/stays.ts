@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { amount, day, entry, flag, id, instant, optional, percent, span, stamped, taxTerms } from './fields';
 import { RATE_TYPES, firstHoursSchema } from './lodging';
 
-const status = z.enum(['reserved', 'checked_in', 'checked_out', 'cancelled', 'no_show']);
+export const stayStatus = z.enum(['reserved', 'checked_in', 'checked_out', 'cancelled', 'no_show']);
 
 /** The time that is billed, already counted, so that no bill depends on today's time zone. */
 const periodSchema = z.object({
@@ -28,7 +28,7 @@ const stayFields = periodSchema.extend({
   rateType: z.enum(RATE_TYPES),
   rate: amount,
   firstHours: optional(firstHoursSchema),
-  status,
+  status: stayStatus,
   actualIn: optional(instant),
   actualOut: optional(instant),
   adults: z.int().min(1).default(1),
@@ -67,7 +67,7 @@ const change = entry.extend({
 /** Each holds one thing, as absolute values. `tax` is for the time that the change brings onto the bill. */
 export const stayChangeSchema = z.discriminatedUnion('kind', [
   // Without `realAt`, it undoes a move.
-  change.extend({ kind: z.literal('status'), status, realAt: optional(instant), tax: optional(taxTerms) }),
+  change.extend({ kind: z.literal('status'), status: stayStatus, realAt: optional(instant), tax: optional(taxTerms) }),
   change.extend({ kind: z.literal('arrival'), realAt: instant }),
   change.extend({ kind: z.literal('departure'), realAt: instant }),
   change.extend({ kind: z.literal('period'), period: periodSchema, tax: optional(taxTerms) }),
@@ -94,7 +94,7 @@ export const stayChangeSchema = z.discriminatedUnion('kind', [
 
 export type Booking = z.output<typeof bookingSchema>;
 export type StayPeriod = z.output<typeof periodSchema>;
-export type StayStatus = z.output<typeof status>;
+export type StayStatus = z.output<typeof stayStatus>;
 export type RoomDiscount = z.output<typeof roomDiscountSchema>;
 export type StayChange = z.output<typeof stayChangeSchema>;
 export type ChangeOf<Kind extends StayChange['kind']> = Extract<StayChange, { kind: Kind }>;

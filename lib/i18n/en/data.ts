@@ -85,6 +85,7 @@ export const data = {
     room: 'Room {{name}}',
     enterAgain: 'Enter it again',
     isBack: 'This record is in the books again. Check it, then delete this card.',
+    asBooked: 'As it was first booked. Later changes and payments apply by themselves.',
   },
   backup: {
     title: 'Backup',

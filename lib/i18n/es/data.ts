@@ -85,6 +85,7 @@ export const data = {
     room: 'Habitación {{name}}',
     enterAgain: 'Registrarlo de nuevo',
     isBack: 'Este registro ya está de nuevo en los libros. Revíselo y borre esta tarjeta.',
+    asBooked: 'Tal como se reservó. Los cambios y pagos posteriores se aplican solos.',
   },
   backup: {
     title: 'Copia de seguridad',

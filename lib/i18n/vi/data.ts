@@ -82,6 +82,7 @@ export const data = {
     room: 'Phòng {{name}}',
     enterAgain: 'Nhập lại',
     isBack: 'Bản ghi này đã có lại trong sổ. Hãy kiểm tra rồi xóa thẻ này.',
+    asBooked: 'Như khi đặt lần đầu. Các thay đổi và khoản thu sau đó tự được áp dụng.',
   },
   backup: {
     title: 'Sao lưu',
