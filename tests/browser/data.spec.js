@@ -180,6 +180,7 @@ test('a booking, its room and an expense are entered again, with what could be r
   desk,
   page,
 }) => {
+  await desk.setClock('2027-03-06T09:00:00Z');
   await start(page);
   await corrupt(page, '/stays.json', /"plannedEnd":"2027/, '"plannedEnd":"2o27');
   await corrupt(page, '/rooms.json', /"archived":false/, '"archived":fals');
