@@ -10,7 +10,7 @@ import { shiftMonth, startOfDay } from '@/lib/domain/time/calendar';
 import { useDayView, useMoneySearch } from '@/lib/hooks/use-day-book';
 import { useWords } from '@/lib/hooks/use-property';
 import { DayStrip } from './DayStrip';
-import { FILTERS, foundList, paymentLists, type Filter } from './payment-lists';
+import { FILTERS, entriesOf, foundList, paymentLists, rowCount, type Filter } from './payment-lists';
 import { PeriodStepper, useChosenPeriod } from './PeriodStepper';
 
 /** How far back a search looks until it is asked for more, since older payments are not in memory. */
@@ -48,7 +48,7 @@ export function PaymentsScreen(): ReactElement {
           onPress: () => attempt(() => view.share(period.name)),
         },
       ]}
-      items={found ? foundList(words, found) : lists[filter]}
+      items={entriesOf(found ? foundList(words, found) : lists[filter])}
       firstRows={4}
       renderItem={({ draw }) => draw()}
       empty={
@@ -86,7 +86,7 @@ export function PaymentsScreen(): ReactElement {
           options={FILTERS.map((value) => ({
             value,
             label: t(`payments.filter.${value}`),
-            count: lists[value].filter(({ isCaption }) => !isCaption).length,
+            count: rowCount(lists[value]),
             testID: value === 'changes' ? 'day-changes' : undefined,
           }))}
           value={filter}

@@ -5,6 +5,7 @@ import { joinDetails, type Words } from '@/lib/documents/wording';
 import type { FolioBalance } from '@/lib/domain/folio/balances';
 import type { MoneyLine } from '@/lib/domain/folio/lines';
 import { sumOf } from '@/lib/domain/money/arithmetic';
+import type { Amendment } from '@/lib/domain/reports/amendments';
 import { DEBT_GROUPS } from '@/lib/domain/reports/debts';
 import type { DayView } from '@/lib/hooks/use-day-book';
 import { AmendmentRow } from './AmendmentRow';
@@ -13,43 +14,51 @@ import { DebtRow, HistoryRow, SecurityRow } from './PaymentRows';
 export const FILTERS = ['due', 'received', 'changes', 'held'] as const;
 export type Filter = (typeof FILTERS)[number];
 
+type Item = FolioBalance | MoneyLine | Amendment;
+
+/** Rows of one kind, under a caption if it has one. */
+interface Group {
+  caption?: string;
+  items: Item[];
+  draw(item: Item): ReactElement;
+}
+
+const groupOf = <Each extends Item>(items: Each[], draw: (item: Each) => ReactElement, caption?: string): Group => ({
+  caption,
+  items,
+  draw,
+});
+
 /** A row or a caption, drawn only once it scrolls into view. */
-interface Entry {
-  id: string;
-  isCaption?: boolean;
-  draw(): ReactElement;
-}
+export const entriesOf = (groups: Group[]): { id: string; draw(): ReactElement }[] =>
+  groups.flatMap(({ caption, items, draw }, index) => [
+    ...(caption && items.length > 0 ? [{ id: `${index}`, draw: () => <Caption>{caption}</Caption> }] : []),
+    ...items.map((item) => ({ id: `${index} ${item.id}`, draw: () => draw(item) })),
+  ]);
 
-const rows = <Item extends { id: string }>(items: Item[], draw: (item: Item) => ReactElement): Entry[] =>
-  items.map((item) => ({ id: item.id, draw: () => draw(item) }));
-
-function under(caption: string, entries: Entry[], key = caption): Entry[] {
-  if (entries.length === 0) return [];
-  const heading = { id: key, isCaption: true, draw: () => <Caption>{caption}</Caption> };
-  return [heading, ...entries.map((entry) => ({ ...entry, id: `${key} ${entry.id}` }))];
-}
+export const rowCount = (groups: Group[]): number => sumOf(groups, ({ items }) => items.length);
 
 const drawDebt = (debt: FolioBalance): ReactElement => <DebtRow debt={debt} />;
 const drawPayment = (payment: MoneyLine): ReactElement => <HistoryRow payment={payment} />;
 const drawHeld = ({ id }: FolioBalance): ReactElement => <AccountRow folioId={id} tone="blue" />;
 
-export function paymentLists({ t, format }: Words, { book, position }: DayView): Record<Filter, Entry[]> {
-  const group = (name: string, folios: FolioBalance[], draw: typeof drawDebt): Entry[] =>
-    under(joinDetails(name, format.money(sumOf(folios, ({ balance }) => Math.abs(balance)))), rows(folios, draw), name);
+export function paymentLists({ t, format }: Words, { book, position }: DayView): Record<Filter, Group[]> {
+  const totalled = (name: string, folios: FolioBalance[], draw: typeof drawDebt): Group =>
+    groupOf(folios, draw, joinDetails(name, format.money(sumOf(folios, ({ balance }) => Math.abs(balance)))));
   return {
-    due: DEBT_GROUPS.flatMap((name) => group(t(`payments.debts.${name}`), position.debts[name], drawDebt)),
-    received: rows(book.moves, drawPayment),
-    changes: rows(book.amendments, (amendment) => <AmendmentRow amendment={amendment} />),
+    due: DEBT_GROUPS.map((name) => totalled(t(`payments.debts.${name}`), position.debts[name], drawDebt)),
+    received: [groupOf(book.moves, drawPayment)],
+    changes: [groupOf(book.amendments, (amendment) => <AmendmentRow amendment={amendment} />)],
     held: [
-      ...group(t('payments.credits'), position.credit.folios, drawHeld),
-      ...group(t('payments.held'), position.held.folios, drawHeld),
-      ...group(t('folio.standing.ahead'), position.ahead.folios, drawHeld),
-      ...group(t('payments.security'), position.security.folios, (held) => <SecurityRow held={held} />),
+      totalled(t('payments.credits'), position.credit.folios, drawHeld),
+      totalled(t('payments.held'), position.held.folios, drawHeld),
+      totalled(t('folio.standing.ahead'), position.ahead.folios, drawHeld),
+      totalled(t('payments.security'), position.security.folios, (held) => <SecurityRow held={held} />),
     ],
   };
 }
 
-export const foundList = ({ t }: Words, found: { debts: FolioBalance[]; payments: MoneyLine[] }): Entry[] => [
-  ...under(t('payments.filter.due'), rows(found.debts, drawDebt)),
-  ...under(t('payments.filter.received'), rows(found.payments, drawPayment)),
+export const foundList = ({ t }: Words, found: { debts: FolioBalance[]; payments: MoneyLine[] }): Group[] => [
+  groupOf(found.debts, drawDebt, t('payments.filter.due')),
+  groupOf(found.payments, drawPayment, t('payments.filter.received')),
 ];

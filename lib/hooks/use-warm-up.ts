@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { warmUpSteps } from '@/lib/domain/launch/warm-up';
 import { HistoryNeeded } from '@/lib/storage/history/needed';
 import { useSelected } from './use-books';
+import { currentInstant } from './use-now';
 import { useStore } from './use-store';
 
 const TURN_MS = 4;
@@ -21,7 +22,7 @@ function isDone(steps: Generator<void>): boolean {
 function useIndexes(rests: number): void {
   const books = useSelected((current) => current);
   useEffect(() => {
-    const steps = warmUpSteps(books);
+    const steps = warmUpSteps(books, currentInstant());
     const takeTurn = (): void => {
       const end = performance.now() + TURN_MS;
       while (!isDone(steps)) {

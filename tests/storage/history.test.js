@@ -65,7 +65,7 @@ test('a day at the desk reads no history, and still knows its invoice numbers an
   await hotel.store.foldIfDue();
   await hotel.reopen();
   const { books, now } = hotel;
-  Array.from(warmUpSteps(books));
+  Array.from(warmUpSteps(books, hotel.now));
   expect([invoice.number, usualMethod(books), books.count('stays')]).toEqual(['INV-13', 'card', 13]);
   expect([readBoard(books, now).dueInHouse, openBalances(books, now).due.total]).toEqual([3000, 3000]);
   const day = { start: hotel.at('2027-09-01 00:00'), end: hotel.at('2027-09-02 00:00') };

@@ -98,13 +98,12 @@ function addUp(arranged: FolioLine[], now: Instant, before?: Instant): Folio {
   return Object.assign(sumEffects(counted), { lines, upcoming, toCome, owedSince: counted[lastClear + 1]?.at });
 }
 
-// A screen asks for one folio many times over, so a long one is added up once for each moment.
-const LONG_FOLIO = 50;
+// Screens ask for one folio many times over, and for every open one after each save, so it is added up once for a moment.
 const sums = new WeakMap<FolioLine[], { now: Instant; folio: Folio }>();
 
 /** The one place where a balance is worked out. With `before`, it is the folio as of that moment. */
 export function computeFolio(arranged: FolioLine[], now: Instant, before?: Instant): Folio {
-  if (before !== undefined || arranged.length < LONG_FOLIO) return addUp(arranged, now, before);
+  if (before !== undefined) return addUp(arranged, now, before);
   const known = sums.get(arranged);
   const folio = known?.now === now ? known.folio : addUp(arranged, now);
   sums.set(arranged, { now, folio });
