@@ -48,7 +48,8 @@ test('an overdue guest fills today, a past stay the nights it took, and undoing 
 test('a stay that ended this morning leaves tonight free', async () => {
   const hotel = await openHotel({ now: '2027-06-10 01:30' });
   const night = await hotel.walkIn({ start: '2027-06-10 01:30', end: '2027-06-10 11:00' });
-  const hours = await hotel.walkIn({ rateType: 'hour', start: '2027-06-10 01:30', end: '2027-06-10 09:30' });
+  hotel.setClock('2027-06-10 07:30');
+  const hours = await hotel.walkIn({ rateType: 'hour', start: '2027-06-10 07:30', end: '2027-06-10 09:30' });
   expect(picture(hotel)).toEqual(['1....', '.1...']);
   hotel.setClock('2027-06-10 09:30');
   for (const stay of [night, hours]) await hotel.checkOut(stay);
