@@ -5,6 +5,7 @@ import { Chips } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { ListScreen } from '@/components/ui/Screen';
+import { useAfterPaint } from '@/components/ui/use-after-paint';
 import { useAttempt } from '@/components/ui/use-failure';
 import { shiftMonth, startOfDay } from '@/lib/domain/time/calendar';
 import { useDayView, useMoneySearch } from '@/lib/hooks/use-day-book';
@@ -30,6 +31,8 @@ export function PaymentsScreen(): ReactElement {
     search?.isWhole ? '' : startOfDay(since, format.zone),
   );
   const lists = paymentLists(words, view);
+  // The day's figures are painted first, and the list under them a frame later.
+  const hasRows = useAfterPaint();
   const empty = found ? 'search' : filter;
 
   return (
@@ -48,15 +51,17 @@ export function PaymentsScreen(): ReactElement {
           onPress: () => attempt(() => view.share(period.name)),
         },
       ]}
-      items={entriesOf(found ? foundList(words, found) : lists[filter])}
+      items={hasRows ? entriesOf(found ? foundList(words, found) : lists[filter]) : []}
       firstRows={4}
       renderItem={({ draw }) => draw()}
       empty={
-        <EmptyState
-          icon={found ? 'magnify' : 'check-circle-outline'}
-          title={t(`payments.empty.${empty}.title`)}
-          message={t(`payments.empty.${empty}.message`)}
-        />
+        hasRows ? (
+          <EmptyState
+            icon={found ? 'magnify' : 'check-circle-outline'}
+            title={t(`payments.empty.${empty}.title`)}
+            message={t(`payments.empty.${empty}.message`)}
+          />
+        ) : null
       }
     >
       {search ? (
@@ -80,7 +85,7 @@ export function PaymentsScreen(): ReactElement {
           onPress={() => setSearch({ query: '', ...search, isWhole: true })}
         />
       )}
-      {!found && (
+      {hasRows && !found && (
         <Chips
           label={t('payments.title')}
           options={FILTERS.map((value) => ({

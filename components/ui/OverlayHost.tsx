@@ -1,17 +1,13 @@
-import { Suspense, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Suspense, type ReactElement, type ReactNode } from 'react';
 import { Layer } from './Layer';
 import { useOverlays } from './overlays';
 import { WhenRead } from './Reading';
 import { ToastBar } from './ToastBar';
+import { useAfterPaint } from './use-after-paint';
 
 /** The new balance is painted first, and its toast a frame later. */
 function AfterPaint({ children }: { children: ReactNode }): ReactNode {
-  const [isDue, setIsDue] = useState(false);
-  useEffect(() => {
-    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(() => setIsDue(true))));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return isDue && children;
+  return useAfterPaint() && children;
 }
 
 /** The screens, and above them the toast, the sheet and the dialog. */

@@ -135,7 +135,7 @@ export function Screen(props: ScreenProps): ReactElement {
 interface ListScreenProps<Item> extends ScreenProps {
   items: readonly Item[];
   renderItem(item: Item): ReactElement;
-  empty: ReactElement;
+  empty: ReactElement | null;
   /** How many rows the first frame has: fewer where the children take most of the screen. */
   firstRows?: number;
 }
@@ -153,7 +153,7 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
         ListEmptyComponent={empty}
         initialNumToRender={firstRows}
         maxToRenderPerBatch={6}
-        windowSize={3}
+        windowSize={2}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
       />
