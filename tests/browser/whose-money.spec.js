@@ -140,7 +140,12 @@ test('credit that was kept pays toward the next stay, and the rest is written of
   await desk.save();
   await expect(desk.balance).toHaveText('$0.00 Settled');
   await desk.menu('Guest details');
-  await expect(desk.text('Written off').last().locator('..')).toHaveText('Written off$20.00');
+  await expect(
+    desk
+      .text(/^Written off$/)
+      .last()
+      .locator('..'),
+  ).toHaveText('Written off$20.00');
 });
 
 test('an old debt goes on the guest, is paid with the stay, and shows on their statement', async ({ desk, page }) => {

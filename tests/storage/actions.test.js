@@ -24,7 +24,9 @@ async function restored(text = fixture, disk = createMemoryDisk()) {
 
 test('the format-1 backup restores to its balances', async () => {
   const { books } = await restored();
-  expect(['stay-a', 'stay-b'].map((id) => readAccount(books, id).folio.balance)).toEqual([5450, 0]);
+  expect(['stay-a', 'stay-b'].map((id) => readAccount(books, id, '2027-06-10T00:00:00.000Z').folio.balance)).toEqual([
+    5450, 0,
+  ]);
 });
 
 test('a backup is named for the property and its clock, in the user’s language', async () => {
@@ -101,7 +103,8 @@ test('a backup from the files needs a manager, also when the staff table is what
 
 test('a set-aside payment marks its folio until it is deleted, and can be exported first', async () => {
   const store = await restored(fixture.replace('"amount":3000', '"amount":"thirty"'));
-  const incomplete = () => ['stay-a', 'stay-b'].map((id) => readAccount(store.books, id).incomplete);
+  const incomplete = () =>
+    ['stay-a', 'stay-b'].map((id) => readAccount(store.books, id, '2027-06-10T00:00:00.000Z').incomplete);
   const ids = [store.books.all('quarantine').at(-1).id];
   expect([incomplete(), totalsIncomplete(store.books)]).toEqual([[true, false], true]);
   expect(JSON.parse(exportSetAside(store, owner, ids).content)).toMatchObject([
