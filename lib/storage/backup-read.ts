@@ -7,12 +7,12 @@ import { Refusal } from '@/lib/domain/refusals/refusal';
 import { isKnownZone } from '@/lib/domain/time/zone';
 import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_GB } from './backup-format';
 import { parseBackup, type BackupFile, type BackupParts } from './backup-parse';
-import { UNKNOWN_TABLE, isTableName, toQuarantine, type Damage } from './damage';
+import { isTableName, toQuarantine, type Damage } from './damage';
 import { isObject } from './json';
 import { schemasOf, upgrade } from './migrations/formats';
 import { pictureNames } from './pictures';
 import { partOf } from './progress';
-import { checkRows, rawText } from './salvage';
+import { checkRows, ofUnknownTable } from './salvage';
 import type { Contents, OnProgress, StoreEnv } from './store-types';
 
 export interface Backup extends Contents {
@@ -34,16 +34,7 @@ async function checkTables(parts: BackupParts, damage: Damage[], onProgress?: On
       const rows = sound.get(table) ?? new Map<string, Row>();
       sound.set(table, rows);
       checkRows(table, candidates, rows, damage, schemasOf(parts.version));
-    } else {
-      damage.push(
-        ...candidates.map((row): Damage => ({
-          table: UNKNOWN_TABLE,
-          raw: rawText(row),
-          reason: 'unknown',
-          detail: table === UNKNOWN_TABLE ? undefined : table,
-        })),
-      );
-    }
+    } else damage.push(...candidates.map((row) => ofUnknownTable(table, row)));
   };
   const total = sumOf(parts.tables, ([, candidates]) => candidates.length);
   let done = 0;

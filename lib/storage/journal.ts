@@ -44,7 +44,7 @@ function toChanges(entries: Entry[], damage: Damage[], schemas: Schemas): Change
   for (const [table, value] of entries) {
     if (table === 'quarantine' && typeof value === 'string') removed.push(value);
     else if (isTableName(table)) {
-      const row = checkRow(table, value, damage, schemas);
+      const row = checkRow(table, value, damage, schemas[table]);
       if (row) (put[table] ??= []).push(row);
     } else {
       const raw = value instanceof Unparsed ? value.raw : JSON.stringify([table, value]);

@@ -1,5 +1,6 @@
+import { forBatch } from '@/lib/domain/records/batch';
 import { TABLE_SCHEMAS, type Row, type TableName } from '@/lib/domain/records/tables';
-import type { Damage } from './damage';
+import { UNKNOWN_TABLE, type Damage } from './damage';
 import { parseJson } from './json';
 import type { Schemas } from './migrations/formats';
 
@@ -12,18 +13,25 @@ export function rawText(candidate: unknown): string {
   return candidate instanceof Unparsed ? candidate.raw : JSON.stringify(candidate ?? null);
 }
 
+export const ofUnknownTable = (name: string, candidate: unknown): Damage => ({
+  table: UNKNOWN_TABLE,
+  raw: rawText(candidate),
+  reason: 'unknown',
+  detail: name === UNKNOWN_TABLE ? undefined : name,
+});
+
 /** The row as its schema reads it, or undefined once the reason has been added to `damage`. */
 export function checkRow(
   table: TableName,
   candidate: unknown,
   damage: Damage[],
-  schemas: Schemas = TABLE_SCHEMAS,
+  schema: Schemas[TableName] = TABLE_SCHEMAS[table],
 ): Row | undefined {
   if (candidate instanceof Unparsed) {
     damage.push({ table, raw: candidate.raw, reason: 'unreadable' });
     return undefined;
   }
-  const result = schemas[table].safeParse(candidate);
+  const result = schema.safeParse(candidate);
   if (result.success) return result.data as Row;
   const fields = new Set(result.error.issues.map((issue) => issue.path.join('.')));
   damage.push({ table, raw: rawText(candidate), reason: 'invalid', detail: [...fields].join(', ') });
@@ -38,8 +46,9 @@ export function checkRows(
   damage: Damage[],
   schemas: Schemas,
 ): void {
+  const schema = forBatch(schemas[table], candidates.length);
   for (const candidate of candidates) {
-    const row = checkRow(table, candidate, damage, schemas);
+    const row = checkRow(table, candidate, damage, schema);
     if (!row) continue;
     const first = rows.get(row.id);
     if (!first) rows.set(row.id, row);

@@ -1,8 +1,9 @@
 import { createBooks, type Books, type WritableBooks } from '@/lib/domain/books/books';
-import { SYNCED_TABLES, contentOf, type Row, type TableName } from '@/lib/domain/records/tables';
+import { forBatch } from '@/lib/domain/records/batch';
+import { SYNCED_TABLES, TABLE_SCHEMAS, contentOf, type Row, type TableName } from '@/lib/domain/records/tables';
 import { supersedes } from '@/lib/domain/sync/precedence';
-import { UNKNOWN_TABLE, isTableName, type Damage } from '@/lib/storage/damage';
-import { checkRow, rawText } from '@/lib/storage/salvage';
+import type { Damage } from '@/lib/storage/damage';
+import { checkRow, ofUnknownTable } from '@/lib/storage/salvage';
 import type { Packed } from './messages';
 import { unpack } from './packing';
 import { eachInSlices } from './slices';
@@ -17,30 +18,35 @@ export interface Inbox {
 
 export const createInbox = (epochs: string): Inbox => ({ epochs, rows: createBooks(), damage: [] });
 
-export function isNews(books: Books, table: TableName, row: Row): boolean {
-  const held = books.get(table, row.id);
-  return !held || supersedes(row, held);
-}
+const outranks = (row: Row, held: Row | undefined): boolean => !held || supersedes(row, held);
+
+export const isNews = (books: Books, table: TableName, row: Row): boolean => outranks(row, books.get(table, row.id));
 
 /** Says whether any of the rows was news. */
 export function receiveRows({ rows, damage }: Inbox, books: Books, packed: Packed): boolean {
-  const put: Record<string, Row[]> = {};
-  const arrived = [...unpack(packed)];
   // Any history that they need is asked for first, so that nothing is noted twice when this runs again.
-  for (const [name, { id }] of arrived) if (isTableName(name)) books.get(name, String(id));
-  for (const [name, candidate] of arrived) {
+  const arrived = unpack(packed).map(({ name, candidates }) => {
     const table = SYNCED_TABLES.find((each) => each === name);
+    const versions = candidates.map(({ id }) => (table && typeof id === 'string' ? books.get(table, id) : undefined));
+    return { name, table, candidates, versions };
+  });
+  let hasNews = false;
+  for (const { name, table, candidates, versions } of arrived) {
     if (!table) {
-      damage.push({ table: UNKNOWN_TABLE, raw: rawText(candidate), reason: 'unknown', detail: name });
+      damage.push(...candidates.map((candidate) => ofUnknownTable(name, candidate)));
       continue;
     }
-    const held = books.get(table, String(candidate.id));
-    if (held && contentOf(held) === contentOf(candidate)) continue;
-    const row = checkRow(table, candidate, damage);
-    if (row && isNews(books, table, row) && isNews(rows, table, row)) (put[table] ??= []).push(row);
+    const schema = forBatch(TABLE_SCHEMAS[table], candidates.length);
+    const news = candidates.flatMap((candidate, index) => {
+      const held = versions[index];
+      if (held && contentOf(held) === contentOf(candidate)) return [];
+      const row = checkRow(table, candidate, damage, schema);
+      return row && outranks(row, held) && outranks(row, rows.held(table, row.id)) ? row : [];
+    });
+    rows.apply({ put: { [table]: news } });
+    hasNews ||= news.length > 0;
   }
-  rows.apply({ put });
-  return Object.keys(put).length > 0;
+  return hasNews;
 }
 
 /** Visits each row of a table that is still news, with the version that it would replace. */

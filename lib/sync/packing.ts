@@ -26,16 +26,19 @@ export function pack(entries: Entry[]): Packed {
   };
 }
 
+type Candidate = Record<string, unknown>;
+
 /** The rows have yet to be validated. */
-export function unpack({ values, tables }: Packed): [table: string, candidate: Record<string, unknown>][] {
-  return tables.flatMap(({ name, fields, rows }) =>
-    rows.map((cells): [string, Record<string, unknown>] => {
-      const candidate: Record<string, unknown> = {};
-      fields.forEach((field, column) => {
+export function unpack({ values, tables }: Packed): { name: string; candidates: Candidate[] }[] {
+  return tables.map(({ name, fields, rows }) => ({
+    name,
+    candidates: rows.map((cells) => {
+      const candidate: Candidate = {};
+      for (let column = 0; column < fields.length; column++) {
         const place = cells[column];
-        if (typeof place === 'number') candidate[field] = values[place];
-      });
-      return [name, candidate];
+        if (typeof place === 'number') candidate[fields[column] as string] = values[place];
+      }
+      return candidate;
     }),
-  );
+  }));
 }

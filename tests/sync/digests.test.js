@@ -93,6 +93,13 @@ test('a row that one desk set aside is not sought at every sync, and hides no la
   expect([a.books.get('payments', missed).amount, a.books.count('quarantine')]).toEqual([20, 1]);
 });
 
+test('a bad row among the many of a first sync is set aside, and the rest arrives', async () => {
+  a.books.all('payments')[1000].amount = -1;
+  const b = await desks.joined('b', a);
+  expect(b.books.all('quarantine')).toMatchObject([{ table: 'payments', error: 'invalid: amount', stayId: stay }]);
+  expect(b.account(stay)).toMatchObject({ incomplete: true, folio: { balance: 8001 } });
+});
+
 describe('a first sync that is cut', () => {
   let b, code, whole;
   beforeEach(async () => {

@@ -9,8 +9,13 @@ export const amount = z.int().min(0).max(MAX_AMOUNT);
 export const percent = z.number().min(0).max(100);
 export const day = z.iso.date();
 
+/** Of valid instants, only those in UTC with milliseconds have their "Z" where `NEVER` has it. */
+const isNormal = (value: string): boolean => value[NEVER.length - 1] === 'Z';
+
 /** Normalised to UTC with milliseconds, so that instants compare and sort as strings. */
-export const instant = z.iso.datetime({ offset: true }).transform((value) => new Date(value).toISOString());
+export const instant = z.iso
+  .datetime({ offset: true })
+  .transform((value) => (isNormal(value) ? value : new Date(value).toISOString()));
 
 /** A field that may be left out or null. */
 export function optional<Schema extends z.ZodType>(schema: Schema) {

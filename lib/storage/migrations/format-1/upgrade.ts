@@ -1,5 +1,6 @@
 import { invoiceLineOf } from '@/lib/domain/invoices/lines';
 import { priceLine } from '@/lib/domain/money/arithmetic';
+import { forBatch } from '@/lib/domain/records/batch';
 import type { Invoice } from '@/lib/domain/records/invoices';
 import { markId, type Mark } from '@/lib/domain/records/marks';
 import { TABLE_SCHEMAS, type TableName, type Tables } from '@/lib/domain/records/tables';
@@ -53,9 +54,9 @@ export function toFormat2(old: OldTables): Tables {
     invoices: (old.invoices ?? []).map(carryInvoice),
   };
   // Through the schemas, which drop format 1's own fields and put the rest in the order that every desk has them in.
-  const checked = Object.entries(changed).map(([table, rows]) => [
-    table,
-    rows.map((row) => TABLE_SCHEMAS[table as TableName].parse(row)),
-  ]);
+  const checked = Object.entries(changed).map(([table, rows]) => {
+    const schema = forBatch(TABLE_SCHEMAS[table as TableName], rows.length);
+    return [table, rows.map((row) => schema.parse(row))];
+  });
   return { ...(old as Tables), ...Object.fromEntries(checked) };
 }
