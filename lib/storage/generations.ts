@@ -1,6 +1,7 @@
 import type { Disk, WriteOptions } from '@/lib/device/disk-types';
 import { createBooks, type Books } from '@/lib/domain/books/books';
-import { TABLE_NAMES, type Row } from '@/lib/domain/records/tables';
+import { folioIdOf, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
+import { isActive, readStay } from '@/lib/domain/stays/history';
 import type { History } from './history/history';
 import { planShards, rowsOutside } from './history/plan';
 import { HISTORY, writeShard, type Filed, type Shard } from './history/shards';
@@ -80,9 +81,18 @@ export async function sweepShards(disk: Disk): Promise<void> {
   for (const name of unnamed) await disk.remove(`${HISTORY}/${name}`);
 }
 
-async function fill(disk: Disk, folder: string, books: Books, shards: Shard[], head: Head, onProgress?: OnProgress) {
+function roomHeldBy(books: Books, row: Row, table: TableName): string | undefined {
+  const stay = (table === 'stays' || table === 'stayChanges') && readStay(books, folioIdOf(row, table));
+  return stay && isActive(stay) ? stay.roomId : undefined;
+}
+
+async function fill(disk: Disk, folder: string, desk: Tables, shards: Shard[], head: Head, onProgress?: OnProgress) {
   const unflushed = { flush: false };
-  const tables = await writeTableFiles(disk, folder, books, TABLE_NAMES, onProgress);
+  const books = createBooks(desk);
+  const { written: tables } = await writeTableFiles(disk, folder, desk, {
+    roomOf: (row, table) => roomHeldBy(books, row, table),
+    onProgress,
+  });
   let history: Manifest['history'];
   if (shards.length > 0) {
     const text = arrayOfLines(shards.map((shard) => JSON.stringify(shard)));
@@ -124,10 +134,10 @@ export async function writeGeneration(
       filed.push(await writeShard(disk, `${number}-${origin}-${index}`, shard));
       await onProgress?.(filed.length / (planned.length + 1));
     }
-    const books = createBooks(rowsOutside(tables, planned));
+    const desk = rowsOutside(tables, planned);
     const shards = [...history.shards, ...filed.map(({ shard }) => shard)];
     const onFilling = partOf(onProgress, filed.length / (filed.length + 1), 1);
-    await writeFolder(disk, folderOf(generation), (folder) => fill(disk, folder, books, shards, head, onFilling));
+    await writeFolder(disk, folderOf(generation), (folder) => fill(disk, folder, desk, shards, head, onFilling));
   } catch (error) {
     // A move that reports an error may have happened all the same, and the next opening would read it.
     if (!(await listGenerations(disk)).some((found) => found.number === number)) {

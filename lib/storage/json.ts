@@ -1,3 +1,5 @@
+import { hashText } from '@/lib/domain/text/hash';
+
 /** Undefined for text that is not JSON. */
 export function parseJson(text: string): unknown {
   try {
@@ -24,15 +26,18 @@ export function checksum(text: string): number {
   return hash >>> 0;
 }
 
+/** By the name that a wrapper gives its checksum. The second is several times as quick on long text. */
+const SUMS = { sum: checksum, hash: hashText };
+
 /** Wraps JSON text with its checksum. The result is JSON too. */
-export function withChecksum(json: string): string {
-  return `{"sum":${checksum(json)},"data":${json}}`;
+export function withChecksum(json: string, by: keyof typeof SUMS = 'sum'): string {
+  return `{"${by}":${SUMS[by](json)},"data":${json}}`;
 }
 
 /** The value that `withChecksum` wrapped, or undefined if any of the text has changed. */
 export function parseChecked(text: string): unknown {
-  const head = /^\{"sum":(\d+),"data":/.exec(text);
+  const head = /^\{"(sum|hash)":(-?\d+),"data":/.exec(text);
   if (!head || !text.endsWith('}')) return undefined;
   const json = text.slice(head[0].length, -1);
-  return checksum(json) === Number(head[1]) ? parseJson(json) : undefined;
+  return SUMS[head[1] as keyof typeof SUMS](json) === Number(head[2]) ? parseJson(json) : undefined;
 }

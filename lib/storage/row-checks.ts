@@ -1,5 +1,6 @@
 import type { Disk } from '@/lib/device/disk-types';
 import { folioIdOf, type Row, type TableName } from '@/lib/domain/records/tables';
+import { hashOf } from '@/lib/domain/sync/digest';
 import type { Damage } from './damage';
 import { checksum, isObject, parseChecked, withChecksum } from './json';
 import { checkRow, rawText } from './salvage';
@@ -7,7 +8,14 @@ import { checkRow, rawText } from './salvage';
 /** What was saved, kept apart from the row itself so that damage to one spares the other. */
 export type Label = [rowId: string, folioId?: string | null, roomId?: string | null];
 export type Check = [sum: number, ...Label];
-export type Checks = Partial<Record<TableName, Check[]>>;
+export type Checks = Partial<Record<TableName, Check[]>> & {
+  /** The sums are `sumOfRow`. The first stores of format 2 have the `checksum` of each line instead. */
+  byContent?: true;
+};
+
+/** From the hash that sync's digest takes of the row, so that filing reads each row's text once. */
+export const sumOfRow = (contentHash: number, seq: unknown): number =>
+  contentHash + (typeof seq === 'number' ? seq : 0);
 
 const checksPath = (folder: string): string => `${folder}/checks.json`;
 
@@ -18,7 +26,9 @@ export function labelOf(row: Row, table: TableName, roomId?: string): Label {
 }
 
 export const writeChecks = (disk: Disk, folder: string, checks: Checks): Promise<void> =>
-  disk.write(checksPath(folder), withChecksum(JSON.stringify(checks)), { flush: false });
+  disk.write(checksPath(folder), withChecksum(JSON.stringify({ ...checks, byContent: true }), 'hash'), {
+    flush: false,
+  });
 
 /** They are read only once a table is in doubt. Undefined if they are damaged, or the format has none. */
 export function checksIn(disk: Disk, folder: string): () => Promise<Checks | undefined> {
@@ -60,13 +70,15 @@ export function blame(pieces: Damage[], lost: [table: string, label: Label][]): 
 export function verifyRows(
   table: TableName,
   candidates: unknown[],
-  checks: Check[],
+  { [table]: checks = [], byContent }: Checks,
 ): { rows: Row[]; damage: Damage[] } {
+  const sumOf = (row: Record<string, unknown>): number =>
+    byContent ? sumOfRow(hashOf(row), row.seq) : checksum(JSON.stringify(row));
   const sums = new Map<unknown, number>(checks.map(([sum, id]) => [id, sum]));
   const rows = new Map<unknown, Row>();
   const pieces: Damage[] = [];
   for (const candidate of candidates) {
-    if (isObject(candidate) && sums.get(candidate.id) === checksum(JSON.stringify(candidate))) {
+    if (isObject(candidate) && sums.get(candidate.id) === sumOf(candidate)) {
       rows.set(candidate.id, candidate as Row);
     } else pieces.push(unsound(table, candidate));
   }

@@ -1,12 +1,12 @@
 import type { Disk } from '@/lib/device/disk-types';
-import type { Books } from '@/lib/domain/books/books';
-import { folioIdOf, type Row, type TableName } from '@/lib/domain/records/tables';
-import { isActive, readStay } from '@/lib/domain/stays/history';
+import { TABLE_NAMES, contentOf, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
+import { digestView, type Digest } from '@/lib/domain/sync/digest';
+import { hashText } from '@/lib/domain/text/hash';
 import type { Damage } from './damage';
-import { arrayOfLines, checksum, parseJson } from './json';
+import { arrayOfLines, parseJson } from './json';
 import type { Written } from './manifest';
 import { FORMAT, schemasOf } from './migrations/formats';
-import { labelOf, verifyRows, writeChecks, type Check, type Checks } from './row-checks';
+import { labelOf, sumOfRow, verifyRows, writeChecks, type Check, type Checks } from './row-checks';
 import { checkRows, salvageLine } from './salvage';
 import type { OnProgress } from './store-types';
 
@@ -31,35 +31,43 @@ export async function writeFolder<Result>(
   }
 }
 
-function roomHeldBy(books: Books, row: Row, table: TableName): string | undefined {
-  const stay = (table === 'stays' || table === 'stayChanges') && readStay(books, folioIdOf(row, table));
-  return stay && isActive(stay) ? stay.roomId : undefined;
+interface Filing {
+  /** The room that a row keeps occupied, which stays so if the row is damaged. */
+  roomOf?(row: Row, table: TableName): string | undefined;
+  onProgress?: OnProgress;
 }
 
+/** Writes a file for each table that `tables` has, and the checks of them all. Gives sync's digest of the rows too. */
 export async function writeTableFiles(
   disk: Disk,
   folder: string,
-  books: Books,
-  tables: TableName[],
-  onProgress?: OnProgress,
-): Promise<Written> {
+  tables: Tables,
+  { roomOf, onProgress }: Filing = {},
+): Promise<{ written: Written; digest: Digest }> {
   const written: Written = {};
+  const digest: Digest = {};
   const checks: Checks = {};
-  for (const [index, table] of tables.entries()) {
+  const names = TABLE_NAMES.filter((table) => tables[table]);
+  for (const [index, table] of names.entries()) {
+    const lines: string[] = [];
+    const rowChecks: Check[] = (checks[table] = []);
+    let sum = 0;
+    for (const row of tables[table] ?? []) {
+      const content = contentOf(row);
+      const hash = hashText(content);
+      lines.push(row.seq === undefined ? content : `${content.slice(0, -1)},"seq":${row.seq}}`);
+      rowChecks.push([sumOfRow(hash, row.seq), ...labelOf(row, table, roomOf?.(row, table))]);
+      sum = digestView.combine(sum, hash);
+    }
     const path = tablePath(folder, table);
-    const rows: Row[] = books.all(table);
-    const lines = rows.map((row) => JSON.stringify(row));
     const text = `${arrayOfLines(lines)}\n`;
     await disk.write(path, text, { flush: false });
     written[table] = { rows: lines.length, digest: await disk.digest(path, text) };
-    checks[table] = rows.map((row, place): Check => [
-      checksum(lines[place] ?? ''),
-      ...labelOf(row, table, roomHeldBy(books, row, table)),
-    ]);
-    if (lines.length > 0) await onProgress?.((index + 1) / tables.length);
+    digest[table] = sum;
+    if (lines.length > 0) await onProgress?.((index + 1) / names.length);
   }
   await writeChecks(disk, folder, checks);
-  return written;
+  return { written, digest };
 }
 
 interface TableSource {
@@ -94,8 +102,8 @@ export async function readTableFile(disk: Disk, source: TableSource): Promise<Ta
   const hasEnd = text.trimEnd().endsWith(']');
   const lacksRows = written ? candidates.length < written.rows : !hasEnd;
   const state = { trusted: false, cutShort: lacksRows || !hasEnd };
-  const checks = (await source.checks())?.[table];
-  if (checks) return { ...verifyRows(table, candidates, checks), ...state };
+  const checks = await source.checks();
+  if (checks?.[table]) return { ...verifyRows(table, candidates, checks), ...state };
 
   const rows = new Map<string, Row>();
   const damage: Damage[] = [];

@@ -18,6 +18,7 @@ test.each([
   ['a broken journal row', 'journal.jsonl', '"method":', '"method"#', 'c', ['payments', 'unreadable', 'stay-c']],
   ['a changed journal row', 'journal.jsonl', '"amount":1', '"amount":9', 'c', ['payments', 'changed', 'stay-c']],
   ['a changed table', 'payments.json', '"amount":1', '"amount":9', 'a', ['payments', 'changed', 'stay-a']],
+  ['a changed commit number', 'payments.json', '"seq":2', '"seq":3', 'a', ['payments', 'changed', 'stay-a']],
   ['another folio’s id', 'payments.json', 'stay-a', 'stay-b', 'a', ['payments', 'changed', 'stay-a']],
   [
     'a journal row on another folio',

@@ -1,5 +1,8 @@
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
+const { createBooks } = require('@/lib/domain/books/books');
+const { digestView } = require('@/lib/domain/sync/digest');
+const { tablesOf } = require('@/lib/storage/load');
 const { createMemoryDisk } = require('../fakes/memory-disk');
 const { restoreInto } = require('../support/backups');
 const { figuresOf } = require('../support/figures');
@@ -15,6 +18,24 @@ test('a store of format 2 opens with the same figures, its history included', as
   const hotel = await openDevice({ ...clockOf(HOTEL), disk: diskOf('hotel') });
   expect(hotel.books.atHand('payments').length).toBeLessThan(hotel.books.count('payments'));
   expect(await figuresOf(hotel, HOTEL)).toEqual(HOTEL);
+});
+
+test('its checks still tell which row of a shard has changed', async () => {
+  const disk = diskOf('hotel');
+  const file = 'history/4-1-0/payments.json';
+  const [payment, ...others] = JSON.parse(disk.files.get(file));
+  disk.files.set(file, disk.files.get(file).replace('"amount":', '"amount":1'));
+  const { store } = await openDevice({ ...clockOf(HOTEL), disk });
+  const { payments, quarantine } = await store.read(tablesOf);
+  expect(quarantine).toMatchObject([{ error: 'changed', rowId: payment.id, stayId: payment.stayId }]);
+  expect(payments).toEqual(expect.arrayContaining(others));
+});
+
+test('its shards’ digests are those of their rows, before and after they are read', async () => {
+  const { store } = await openDevice({ ...clockOf(HOTEL), disk: diskOf('hotel') });
+  const before = store.books.view(digestView);
+  const afresh = createBooks(await store.read(tablesOf)).view(digestView);
+  expect([before, store.books.view(digestView)]).toEqual([afresh, afresh]);
 });
 
 test('a backup of format 2 restores with the same figures', async () => {

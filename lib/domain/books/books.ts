@@ -41,6 +41,8 @@ export interface WritableBooks extends Books {
   apply(changes: Changes): void;
   /** As `get`, among the rows in memory. */
   held: Books['get'];
+  /** Takes in rows that the shelf had. A view is given their totals, where those are known, rather than each row. */
+  recall(tables: Tables, totals: Record<string, Totals | undefined>): void;
   /** Drops from memory rows that the shelf has. */
   forget(tables: Tables): void;
 }
@@ -61,8 +63,7 @@ interface Derived {
 
 const hasTotals = (view: object): view is TotalsView => 'combine' in view;
 
-function combined({ combine }: TotalsView, parts: Totals[]): Totals {
-  const whole: Totals = {};
+function combined({ combine }: TotalsView, parts: Totals[], whole: Totals = {}): Totals {
   for (const part of parts) {
     for (const [key, value = 0] of Object.entries(part)) whole[key] = combine(whole[key] ?? 0, value);
   }
@@ -75,11 +76,11 @@ export function createBooks(tables: Tables = {}, shelf: Shelf = NO_SHELF): Writa
   };
   const views = new Map<View<unknown>, Derived>();
 
-  function write<Table extends TableName>(table: Table, id: string, after: Row<Table> | undefined): void {
+  function write<Table extends TableName>(table: Table, id: string, after: Row<Table> | undefined, told = views): void {
     const before = rows[table].get(id);
     if (after) rows[table].set(id, after);
     else rows[table].delete(id);
-    for (const [view, { state, backlog }] of views) {
+    for (const [view, { state, backlog }] of told) {
       if (!view.tables.includes(table)) continue;
       if (backlog.length > 0) backlog.push(() => view.update(state, before, after, table));
       else view.update(state, before, after, table);
@@ -133,6 +134,16 @@ export function createBooks(tables: Tables = {}, shelf: Shelf = NO_SHELF): Writa
         for (const row of put[table] ?? []) write(table, row.id, row);
       }
       for (const id of remove?.quarantine ?? []) write('quarantine', id, undefined);
+    },
+    recall(shelved, totals) {
+      const told = new Map(views);
+      for (const [view, { state }] of views) {
+        const known = hasTotals(view) && totals[view.name];
+        if (!known) continue;
+        combined(view, [known], state as Totals);
+        told.delete(view);
+      }
+      for (const table of TABLE_NAMES) for (const row of shelved[table] ?? []) write(table, row.id, row, told);
     },
     forget(shelved) {
       for (const table of TABLE_NAMES) for (const { id } of shelved[table] ?? []) rows[table].delete(id);

@@ -32,7 +32,12 @@ export const KEYS = {
 
 const present = (keys: (string | undefined)[]): string[] => keys.filter((key) => key !== undefined);
 
-export const keysOf = (row: Row): string[] => present(Object.values(KEYS).map((keyOf) => keyOf(row)));
+export function keysOf(rows: Row[]): Set<string> {
+  const keys = new Set<string | undefined>();
+  for (const keyOf of Object.values(KEYS)) for (const row of rows) keys.add(keyOf(row));
+  keys.delete(undefined);
+  return keys as Set<string>;
+}
 
 /** Rows that share one of these can change each other's folio. */
 export const tiesOf = ({ id, stayId, groupId, otherFolioId, claim }: Keyed): string[] =>

@@ -1,5 +1,6 @@
 import type { TotalsView } from '../books/books';
 import { SYNCED_TABLES, contentOf, type Row } from '../records/tables';
+import { hashText } from '../text/hash';
 
 /**
  * For each table, the sum of its rows' hashes in 32 bits. Order does not matter, so a commit moves it without
@@ -7,21 +8,7 @@ import { SYNCED_TABLES, contentOf, type Row } from '../records/tables';
  */
 export type Digest = Partial<Record<string, number>>;
 
-const encoder = new TextEncoder();
-const { imul } = Math;
-
-/** Four bytes at a time, since without a JIT the cost is in the steps. The spaces fill the last word. */
-function hashOf(row: Row | undefined): number {
-  if (!row) return 0;
-  const { buffer, length } = encoder.encode(`${contentOf(row)}   `);
-  const words = new Int32Array(buffer, 0, length >> 2);
-  let hash = length;
-  for (let index = words.length; index--;) {
-    hash = imul(hash ^ (words[index] ?? 0), 0x2c1b3c6d);
-    hash ^= hash >>> 15;
-  }
-  return hash;
-}
+export const hashOf = (row: object | undefined): number => (row ? hashText(contentOf(row)) : 0);
 
 /** A sum once a row has been added, replaced or removed. */
 export const sumAfter = (sum = 0, before: Row | undefined, after: Row | undefined): number =>

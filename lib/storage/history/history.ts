@@ -114,7 +114,8 @@ export class History {
 
   /** The rows of a shard and the marks of its damage reach the books at one moment. */
   private async bring(name: string): Promise<void> {
-    const { tables, damage, trusted } = await readShard(this.disk, name, this.standing.get(name)?.tables).catch(() => {
+    const shard = this.standing.get(name);
+    const { tables, damage, trusted } = await readShard(this.disk, name, shard?.tables).catch(() => {
       this.failedAt = performance.now();
       throw new Refusal('data.open.unreadable');
     });
@@ -122,8 +123,9 @@ export class History {
     const unheld = (table: TableName): Row[] =>
       ((tables[table] ?? []) as Row[]).filter(({ id }) => !books.held(table, id));
     const put: Tables = Object.fromEntries(TABLE_NAMES.map((table) => [table, unheld(table)]));
-    this.setAway(this.away.filter((shard) => shard.name !== name));
-    books.apply({ put });
+    this.setAway(this.away.filter((other) => other.name !== name));
+    const isAsSummed = trusted && TABLE_NAMES.every((table) => put[table]?.length === (tables[table]?.length ?? 0));
+    books.recall(put, (isAsSummed && shard?.totals) || {});
     if (trusted) return void this.inMemory.set(name, { tables: put });
     this.standing.delete(name);
     books.apply({ put: { quarantine: toQuarantine(damage, { get: books.held }, this.env) } });

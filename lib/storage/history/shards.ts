@@ -1,6 +1,6 @@
 import type { Disk } from '@/lib/device/disk-types';
 import { newestRecord } from '@/lib/domain/books/backup-due';
-import { createBooks, type TotalsView } from '@/lib/domain/books/books';
+import type { TotalsView } from '@/lib/domain/books/books';
 import type { Life } from '@/lib/domain/books/derived-index';
 import { keysOf } from '@/lib/domain/books/keys';
 import type { Totals } from '@/lib/domain/books/shelf';
@@ -36,18 +36,28 @@ export interface Filed {
   tables: Tables;
 }
 
+function totalsOf(view: TotalsView, tables: Tables): Totals {
+  const totals = view.create();
+  for (const table of view.tables) for (const row of tables[table] ?? []) view.update(totals, undefined, row, table);
+  return totals;
+}
+
 export async function writeShard(disk: Disk, name: string, { tables, ...life }: Planned): Promise<Filed> {
-  const books = createBooks(tables);
-  const filled = TABLE_NAMES.filter((table) => tables[table]);
-  const rows = filled.flatMap((table): Row[] => books.all(table));
-  const views: TotalsView[] = [methodCounts, usedNumbers, newestRecord, digestView];
+  const rows = Object.values<Row[]>(tables).flat();
+  const { written, digest } = await writeFolder(disk, folderOf(name), (folder) =>
+    writeTableFiles(disk, folder, tables),
+  );
+  const views: TotalsView[] = [methodCounts, usedNumbers, newestRecord];
   const shard: Shard = {
     name,
     ...life,
-    tables: await writeFolder(disk, folderOf(name), (folder) => writeTableFiles(disk, folder, books, filled)),
-    keys: filterOf(new Set(rows.flatMap(keysOf))),
+    tables: written,
+    keys: filterOf(keysOf(rows)),
     seq: rows.reduce((last, { seq = 0 }) => Math.max(last, seq), 0),
-    totals: Object.fromEntries(views.map((view) => [view.name, books.view(view)])),
+    totals: {
+      ...Object.fromEntries(views.map((view) => [view.name, totalsOf(view, tables)])),
+      [digestView.name]: digest,
+    },
   };
   return { shard, tables };
 }
