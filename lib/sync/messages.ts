@@ -37,11 +37,12 @@ export const introSchema = z.object({
 
 // Not item by item, since each row is validated once it is unpacked.
 const list = z.custom<unknown[]>(Array.isArray);
+const lists = z.custom<unknown[][]>((rows) => Array.isArray(rows) && rows.every(Array.isArray));
 
 const packedSchema = z.object({
   values: list,
   /** A row has, for each of the fields, the place of its value. */
-  tables: z.array(z.object({ name: z.string(), fields: z.array(z.string()), rows: z.array(list) })),
+  tables: z.array(z.object({ name: z.string(), fields: z.array(z.string()), rows: lists })),
 });
 
 export const rowsSchema = z.object({ rows: packedSchema, isLast: z.boolean() });

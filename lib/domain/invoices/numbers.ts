@@ -29,7 +29,9 @@ export const usedNumbers: TotalsView<'invoices'> = {
   tables: ['invoices'],
   create: () => ({}),
   update(highest, _before, invoice) {
-    if (invoice) highest[seriesOf(invoice)] = Math.max(highest[seriesOf(invoice)] ?? 0, invoice.sequence ?? 0);
+    if (!invoice) return;
+    const series = seriesOf(invoice);
+    highest[series] = Math.max(highest[series] ?? 0, invoice.sequence ?? 0);
   },
 };
 

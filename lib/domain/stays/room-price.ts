@@ -34,7 +34,7 @@ export interface Run extends Stretch {
 const NO_TAX: TaxTerms & { line?: number } = { taxRate: 0, taxIncluded: false };
 
 function stretchesOf({ stay, agreed, taxes, payers, discounts, waived, monthsBegun = Infinity }: Terms): Stretch[] {
-  const whole = spanOfPeriod({ ...stay, units: Math.min(stay.units, monthsBegun) });
+  const whole = spanOfPeriod({ firstUnit: stay.firstUnit, units: Math.min(stay.units, monthsBegun) });
   const flatEnd = whole.from + (agreed.firstHours?.hours ?? 0);
   // An amount off stays with the time that it was spread over, so other time never shares a stretch with that.
   const breaks = discounts.flatMap(({ shares = [] }) => shares.flatMap(({ from, to }) => [from, to]));
@@ -80,11 +80,25 @@ function savedOn(stretch: Stretch, total: number, { percent, folioId, shares = [
 /** The one place where a room is priced. */
 export function runsOf(terms: Terms): Run[] {
   return stretchesOf(terms).map((stretch) => {
-    const qty = stretch.isFlat ? 1 : lengthOf(stretch);
-    const price = priceLine({ ...stretch, qty });
-    const run: Run = { ...stretch, qty, price, savings: [], left: price };
+    // Field by field: without a JIT, spreading the stretch costs more than pricing it.
+    const { from, to, isFlat, unitPrice, folioId, taxRate, taxIncluded } = stretch;
+    const qty = isFlat ? 1 : lengthOf(stretch);
+    const price = priceLine({ qty, unitPrice, taxRate, taxIncluded });
+    const run: Run = {
+      from,
+      to,
+      isFlat,
+      unitPrice,
+      folioId,
+      taxRate,
+      taxIncluded,
+      qty,
+      price,
+      savings: [],
+      left: price,
+    };
     for (const discount of terms.discounts) {
-      const saving = reductionOf(run.left, savedOn(stretch, price.total, discount), stretch.taxRate);
+      const saving = reductionOf(run.left, savedOn(stretch, price.total, discount), taxRate);
       if (saving.total > 0) run.savings.push({ discount, price: saving });
       run.left = minus(run.left, saving);
     }

@@ -23,10 +23,13 @@ export function valuesFrom<Value>(layers: Layer<Value>[], first: number): (Value
 }
 
 export function without(spans: Span[], removed: Span[]): Span[] {
-  const cut = (left: Span[], { from, to }: Span): Span[] =>
-    left
-      .flatMap((span) => [overlapOf(span, { from: -Infinity, to: from }), overlapOf(span, { from: to, to: Infinity })])
-      .filter(lengthOf);
+  function cut(left: Span[], gap: Span): Span[] {
+    const kept: Span[] = [];
+    for (const { from, to } of left) {
+      kept.push({ from, to: Math.min(to, gap.from) }, { from: Math.max(from, gap.to), to });
+    }
+    return kept.filter(lengthOf);
+  }
   return removed.reduce(
     cut,
     spans.map(({ from, to }) => ({ from, to })),

@@ -38,7 +38,10 @@ export const hasArrived = ({ status }: Pick<Stay, 'status'>): boolean =>
 export const neverCame = (stay: Stay | undefined): boolean =>
   stay?.status === 'cancelled' || stay?.status === 'no_show';
 
-export const spanOfPeriod = ({ firstUnit, units }: StayPeriod): Span => ({ from: firstUnit, to: firstUnit + units });
+export const spanOfPeriod = ({ firstUnit, units }: Pick<StayPeriod, 'firstUnit' | 'units'>): Span => ({
+  from: firstUnit,
+  to: firstUnit + units,
+});
 
 export function termsAsBooked(booking: Booking): Terms {
   const tariff = { rates: [{ ...ALL_TIME, value: booking.rate }], firstHours: booking.firstHours };

@@ -8,37 +8,45 @@ const BITS = 6;
 /** From "#" to "b" no character but the backslash needs an escape in JSON. */
 const ZERO = 35;
 
-type KeyHash = [start: number, stride: number];
+/** A key's bits are at its start and at each stride after it. */
+interface KeyHash {
+  start: number;
+  stride: number;
+}
+
+const { imul } = Math;
 
 export function hashKey(key: string): KeyHash {
   let stride = key.length;
   for (let index = 0; index < key.length; index++) {
-    stride = Math.imul(stride ^ key.charCodeAt(index), 0x2c1b3c6d);
+    stride = imul(stride ^ key.charCodeAt(index), 0x2c1b3c6d);
     stride ^= stride >>> 15;
   }
-  return [checksum(key), stride | 1];
+  return { start: checksum(key), stride: stride | 1 };
 }
 
-const bitOf = ([start, stride]: KeyHash, probe: number, characters: number): number =>
-  ((start + Math.imul(probe, stride)) >>> 0) % (characters * BITS);
+const bitOf = (start: number, stride: number, probe: number, bits: number): number =>
+  ((start + probe * stride) >>> 0) % bits;
 
 export function filterOf(keys: Set<string>): string {
   const cells = new Uint8Array(keys.size * CHARACTERS_PER_KEY + 1);
+  const bits = cells.length * BITS;
   for (const key of keys) {
-    const hash = hashKey(key);
+    const { start, stride } = hashKey(key);
     for (let probe = 0; probe < PROBES; probe++) {
-      const bit = bitOf(hash, probe, cells.length);
-      const cell = Math.floor(bit / BITS);
+      const bit = bitOf(start, stride, probe, bits);
+      const cell = (bit / BITS) | 0;
       cells[cell] = (cells[cell] ?? 0) | (1 << (bit % BITS));
     }
   }
   return new TextDecoder().decode(cells.map((cell) => cell + ZERO));
 }
 
-export function mayHold(filter: string, hash: KeyHash): boolean {
+export function mayHold(filter: string, { start, stride }: KeyHash): boolean {
+  const bits = filter.length * BITS;
   for (let probe = 0; probe < PROBES; probe++) {
-    const bit = bitOf(hash, probe, filter.length);
-    if (((filter.charCodeAt(Math.floor(bit / BITS)) - ZERO) & (1 << (bit % BITS))) === 0) return false;
+    const bit = bitOf(start, stride, probe, bits);
+    if (((filter.charCodeAt((bit / BITS) | 0) - ZERO) & (1 << (bit % BITS))) === 0) return false;
   }
   return true;
 }

@@ -36,8 +36,13 @@ export interface Planned extends Life {
   tables: Tables;
 }
 
+interface Tied {
+  folioIds: string[];
+  rows: Bundle['rows'];
+}
+
 /** Whole folios, together with all those that share a stay, a receipt or a claim with them. */
-function tiedRows(books: Books): Bundle['rows'][] {
+function tiedFolios(books: Books): Tied[] {
   const parents = new Map<string, string>();
   function rootOf(key: string): string {
     let root = key;
@@ -45,30 +50,37 @@ function tiedRows(books: Books): Bundle['rows'][] {
     if (root !== key) parents.set(key, root);
     return root;
   }
-  const rows = TIED_TABLES.flatMap((table) =>
-    books.all(table).flatMap((row): Bundle['rows'] => (folioIdOf(row, table) ? [[table, row]] : [])),
-  );
-  for (const [table, row] of rows) {
-    const root = rootOf(folioIdOf(row, table) ?? row.id);
-    for (const other of tiesOf(row)) if (rootOf(other) !== root) parents.set(rootOf(other), root);
+  const folios = new Map<string, Bundle['rows']>();
+  for (const table of TIED_TABLES) {
+    for (const row of books.all(table)) {
+      const id = folioIdOf(row, table);
+      if (id === undefined) continue;
+      if (!folios.get(id)?.push([table, row])) folios.set(id, [[table, row]]);
+      const root = rootOf(id);
+      for (const key of tiesOf(row)) {
+        const other = key === id ? root : rootOf(key);
+        if (other !== root) parents.set(other, root);
+      }
+    }
   }
-  const groups = new Map<string, Bundle['rows']>();
-  for (const entry of rows) {
-    const root = rootOf(entry[1].id);
-    if (!groups.get(root)?.push(entry)) groups.set(root, [entry]);
+  const groups = new Map<string, Tied>();
+  for (const [id, rows] of folios) {
+    const group = groups.get(rootOf(id)) ?? { folioIds: [], rows: [] };
+    groups.set(rootOf(id), group);
+    group.folioIds.push(id);
+    for (const entry of rows) group.rows.push(entry);
   }
   return [...groups.values()];
 }
 
 function closedFolios(books: Books): Bundle[] {
   const wanted = new Set([...books.all('quarantine'), ...recentCharges(books)].map(({ stayId }) => stayId));
-  return tiedRows(books).flatMap((rows) => {
-    const ids = [...new Set(rows.map(([table, row]) => folioIdOf(row, table) ?? row.id))];
-    const parts = ids.flatMap((id) => [ledgers.get(books, id) ?? [], stayHistories.get(books, id) ?? []].flat());
+  return tiedFolios(books).flatMap(({ folioIds, rows }) => {
+    const parts = folioIds.flatMap((id) => [ledgers.get(books, id) ?? [], stayHistories.get(books, id) ?? []].flat());
     if (parts.some(({ id, isOpen }) => isOpen || wanted.has(id))) return [];
     const moments = [
       ...parts.flatMap(({ firstAt, lastAt }) => (lastAt ? [firstAt, lastAt] : [])),
-      ...ids.map((id) => books.get('bikeRentals', id)?.end),
+      ...folioIds.map((id) => books.get('bikeRentals', id)?.end),
     ];
     return { rows, ...lifeOf(moments) };
   });
@@ -133,11 +145,10 @@ export async function planShards(tables: Tables, env: StoreEnv, onProgress?: OnP
   );
   for (const id of staying) staying.add(keptGuestId(books, id));
   // A guest is filed with the others of their last visit, so that one month's lists need few shards.
-  const lastVisits = new Map(
-    folios
-      .flat()
-      .flatMap(({ rows, lastAt }) => rows.flatMap(([, row]) => guestsNamedBy(row).map((id) => [id, lastAt] as const))),
-  );
+  const lastVisits = new Map<string, Instant>();
+  for (const { rows, lastAt } of folios.flat()) {
+    for (const [, row] of rows) for (const id of guestsNamedBy(row)) lastVisits.set(id, lastAt);
+  }
   const drawers = new Set(books.all('shifts').map(drawerOf));
   const handovers = new Set([...drawers].flatMap((drawerId) => lastHandovers(books, drawerId)));
   const others = [
