@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BackupNotice } from '@/components/data/BackupNotice';
 import { ReviewNotice } from '@/components/data/ReviewNotice';
 import { AccountRow } from '@/components/folio/AccountRow';
@@ -15,8 +15,8 @@ import { Screen } from '@/components/ui/Screen';
 import { StatStrip } from '@/components/ui/StatStrip';
 import type { DeskList } from '@/lib/domain/rooms/desk-lists';
 import { useIsManager } from '@/lib/hooks/use-access';
+import { Unhurried } from '@/lib/hooks/use-books';
 import { useProperty, useWords } from '@/lib/hooks/use-property';
-import { useBannerRooms } from '@/lib/hooks/use-reminders';
 import { useBoard, useHasRooms } from '@/lib/hooks/use-rooms';
 import { DeskLists } from './DeskLists';
 import { MissedNotice } from './MissedArrivals';
@@ -51,8 +51,8 @@ function Rooms({ list, onChange }: { list: DeskList | undefined; onChange(list: 
   );
 }
 
-/** Apart from the rooms and the banner, which every save renders again. */
-const BoardPage = memo(function BoardPage({ hasBanner }: { hasBanner: boolean }): ReactElement {
+/** Apart from the rooms, which every save renders again. */
+export function BoardScreen(): ReactElement {
   const { t } = useWords();
   const property = useProperty();
   const hasRooms = useHasRooms();
@@ -67,38 +67,37 @@ const BoardPage = memo(function BoardPage({ hasBanner }: { hasBanner: boolean })
         onPress: () => setList('arrivingToday'),
       };
   return (
-    <Screen
-      kind="tab"
-      wide
-      title={t('rooms.board.title')}
-      subtitle={property?.name}
-      actions={[...(hasRooms ? [narrow] : []), ...switchUser]}
-      add={
-        hasRooms
-          ? { label: t('stays.new'), testID: 'new-reservation', onPress: () => router.push('/stays/new') }
-          : undefined
-      }
-    >
-      <BackupNotice />
-      <ReviewNotice />
-      <SyncNotices />
-      <FutureNotice />
-      <ShiftNotices />
-      {list !== 'missed' && <MissedNotice onShowAll={() => setList('missed')} />}
-      <Rooms list={list} onChange={setList} />
-      {/* Below the tiles, so that none moves when an ad arrives. */}
-      <AdBanner />
-      {hasBanner && <BannerClearance />}
-    </Screen>
-  );
-});
-
-export function BoardScreen(): ReactElement {
-  const leaving = useBannerRooms();
-  return (
     <>
-      <BoardPage hasBanner={leaving.length > 0} />
-      {leaving.length > 0 && <ReminderBanner rooms={leaving} />}
+      <Screen
+        kind="tab"
+        wide
+        title={t('rooms.board.title')}
+        subtitle={property?.name}
+        actions={[...(hasRooms ? [narrow] : []), ...switchUser]}
+        add={
+          hasRooms
+            ? { label: t('stays.new'), testID: 'new-reservation', onPress: () => router.push('/stays/new') }
+            : undefined
+        }
+      >
+        <Unhurried value>
+          <BackupNotice />
+          <ReviewNotice />
+          <SyncNotices />
+          <FutureNotice />
+          <ShiftNotices />
+          {list !== 'missed' && <MissedNotice onShowAll={() => setList('missed')} />}
+        </Unhurried>
+        <Rooms list={list} onChange={setList} />
+        {/* Below the tiles, so that none moves when an ad arrives. */}
+        <AdBanner />
+        <Unhurried value>
+          <BannerClearance />
+        </Unhurried>
+      </Screen>
+      <Unhurried value>
+        <ReminderBanner />
+      </Unhurried>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Balance } from '@/components/folio/Balance';
 import { PaymentSheet } from '@/components/folio/PaymentSheet';
@@ -69,39 +69,54 @@ function TileFoot({ roomId, headline, stays, folioId, balance, standing }: TileF
   );
 }
 
-export function RoomTile(facts: TileFacts): ReactElement {
-  const { roomId, name, state, headline, detail, alert } = facts;
-  const { t } = useWords();
+type FaceProps = Omit<TileFacts, 'balance' | 'standing'>;
+
+/** Apart from the foot, which a payment changes. */
+const TileFace = memo(function TileFace(facts: FaceProps): ReactElement {
+  const { roomId, name, state, headline, next, nextAt, rate, alert } = facts;
+  const { t, format } = useWords();
   const colors = useColors();
   const { icon, tone } = ROOM_LOOKS[state];
-  const { ink, tint } = colors.tones[tone];
+  const { ink } = colors.tones[tone];
   // A solid band sets an occupied room apart from a vacant one, whose tint is green too.
   const isOccupied = state === 'occupied';
   const color = isOccupied ? colors.onFill : ink;
+  const detail = next && nextAt ? t(`rooms.board.${next}`, { when: format.brief(nextAt) }) : rate;
   return (
-    <Card flush testID={`room-${roomId}`} style={[styles.fill, !isOccupied && { backgroundColor: tint }]}>
-      <Touchable style={styles.fill} onPress={() => router.push({ pathname: '/rooms/[id]', params: { id: roomId } })}>
-        <Inline spread wrap style={[styles.band, isOccupied && { backgroundColor: ink }]}>
-          <Text variant="title" numberOfLines={2} style={[styles.shrink, { color }]}>
-            {name}
+    <Touchable style={styles.fill} onPress={() => router.push({ pathname: '/rooms/[id]', params: { id: roomId } })}>
+      <Inline spread wrap style={[styles.band, isOccupied && { backgroundColor: ink }]}>
+        <Text variant="title" numberOfLines={2} style={[styles.shrink, { color }]}>
+          {name}
+        </Text>
+        <Inline gap="xs">
+          <Icon name={icon} color={color} size={14} />
+          <Text variant="label" style={{ color }}>
+            {t(`rooms.state.${state}`)}
           </Text>
-          <Inline gap="xs">
-            <Icon name={icon} color={color} size={14} />
-            <Text variant="label" style={{ color }}>
-              {t(`rooms.state.${state}`)}
-            </Text>
-          </Inline>
         </Inline>
-        <Column gap="none" style={styles.body}>
-          <Text variant={facts.folioId ? 'strong' : 'body'} numberOfLines={facts.stays > 1 ? 2 : 1}>
-            {headline}
-          </Text>
-          <Text variant={alert ? 'label' : 'caption'} tone={alert ? 'red' : isOccupied ? 'neutral' : tone}>
-            {alert ?? detail}
-          </Text>
-        </Column>
-      </Touchable>
-      <TileFoot {...facts} />
+      </Inline>
+      <Column gap="none" style={styles.body}>
+        <Text variant={facts.folioId ? 'strong' : 'body'} numberOfLines={facts.stays > 1 ? 2 : 1}>
+          {headline}
+        </Text>
+        <Text variant={alert ? 'label' : 'caption'} tone={alert ? 'red' : isOccupied ? 'neutral' : tone}>
+          {alert ? t(alert) : detail}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+});
+
+export function RoomTile({ balance, standing, ...face }: TileFacts): ReactElement {
+  const { tint } = useColors().tones[ROOM_LOOKS[face.state].tone];
+  return (
+    <Card
+      flush
+      testID={`room-${face.roomId}`}
+      style={[styles.fill, face.state !== 'occupied' && { backgroundColor: tint }]}
+    >
+      <TileFace {...face} />
+      <TileFoot {...face} balance={balance} standing={standing} />
     </Card>
   );
 }

@@ -1,17 +1,23 @@
 import { guestName, roomRates, type Words } from '@/lib/documents/wording';
 import { needsReview, type Standing } from '@/lib/domain/folio/account';
 import type { RoomState, RoomStatus } from '@/lib/domain/rooms/board';
+import type { Instant } from '@/lib/domain/time/calendar';
 
-/** What a tile shows, as plain values, so that a payment renders its own tile and no other. */
+type Alert = 'folio.needsReview' | 'stays.overdue' | 'board.notArrived' | 'rooms.board.doubleBooked';
+
+/** What a tile shows, as plain values that are quick to get, so that a payment renders its own tile and no other. */
 export interface TileFacts {
   roomId: string;
   name: string;
   state: RoomState;
   /** The guest, or else the room's type. */
   headline: string;
-  detail: string;
-  /** Takes the place of the detail, in red. */
-  alert?: string;
+  /** What happens next in the room, and when. With nothing booked, the tile has its `rate`. */
+  next?: 'until' | 'arrives' | 'next';
+  nextAt?: Instant;
+  rate?: string;
+  /** Takes the place of those, in red. */
+  alert?: Alert;
   /** How many guests are checked in. */
   stays: number;
   folioId?: string;
@@ -19,20 +25,22 @@ export interface TileFacts {
   standing?: Standing;
 }
 
-function detailOf(words: Words, { room, featured, reservations, missed }: RoomStatus): string {
-  const { t, format } = words;
+function detailOf(
+  words: Words,
+  { room, featured, reservations, missed }: RoomStatus,
+): Pick<TileFacts, 'next' | 'nextAt' | 'rate'> {
   const stay = featured?.stay;
   const next = stay ?? reservations.find((reservation) => !missed.includes(reservation));
-  if (stay?.status === 'checked_in') return t('rooms.board.until', { when: format.brief(stay.plannedEnd) });
-  if (next) return t(stay ? 'rooms.board.arrives' : 'rooms.board.next', { when: format.brief(next.plannedStart) });
-  return roomRates(words, room)[0] ?? '';
+  if (stay?.status === 'checked_in') return { next: 'until', nextAt: stay.plannedEnd };
+  if (next) return { next: stay ? 'arrives' : 'next', nextAt: next.plannedStart };
+  return { rate: roomRates(words, room)[0] };
 }
 
-function alertOf({ t }: Words, { overdue, doubleBooked, featured, missed, inDoubt }: RoomStatus): string | undefined {
-  if (inDoubt || (featured && needsReview(featured))) return t('folio.needsReview');
-  if (overdue) return t('stays.overdue');
-  if (missed.some(({ id }) => id === featured?.id)) return t('board.notArrived');
-  return doubleBooked ? t('rooms.board.doubleBooked') : undefined;
+function alertOf({ overdue, doubleBooked, featured, missed, inDoubt }: RoomStatus): Alert | undefined {
+  if (inDoubt || (featured && needsReview(featured))) return 'folio.needsReview';
+  if (overdue) return 'stays.overdue';
+  if (missed.some(({ id }) => id === featured?.id)) return 'board.notArrived';
+  return doubleBooked ? 'rooms.board.doubleBooked' : undefined;
 }
 
 export function tileFacts(words: Words, status: RoomStatus): TileFacts {
@@ -46,8 +54,8 @@ export function tileFacts(words: Words, status: RoomStatus): TileFacts {
       guests.map((account) => guestName(words, account)).join(', ') ||
       room.type ||
       words.t('rooms.sleeps', { count: room.capacity }),
-    detail: detailOf(words, status),
-    alert: alertOf(words, status),
+    ...detailOf(words, status),
+    alert: alertOf(status),
     stays: occupants.length,
     folioId: featured?.id,
     balance: featured?.folio.balance,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/ui/Notice';
 import { roomList } from '@/lib/documents/room-list';
+import { useBannerRooms } from '@/lib/hooks/use-reminders';
 import { RADIUS, SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
 
 /** With more rooms than this, the banner counts them and stays one line. */
@@ -28,10 +29,12 @@ const styles = StyleSheet.create({
 });
 
 /** It floats above the tab bar, so that no tile moves when it comes or goes. */
-export function ReminderBanner({ rooms }: { rooms: string[] }): ReactElement {
+export function ReminderBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const rooms = useBannerRooms();
   const count = rooms.length;
+  if (count === 0) return null;
   return (
     <View aria-live="polite" style={[styles.place, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
       <View style={styles.banner}>
@@ -51,4 +54,5 @@ export function ReminderBanner({ rooms }: { rooms: string[] }): ReactElement {
 }
 
 /** Ends a screen's content, so that it can scroll out from under the banner. */
-export const BannerClearance = (): ReactElement => <View style={styles.clearance} />;
+export const BannerClearance = (): ReactElement | false =>
+  useBannerRooms().length > 0 && <View style={styles.clearance} />;

@@ -1,7 +1,7 @@
 import { Stack, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
-import { useOverlays } from '@/components/ui/overlays';
+import { hasOpenSheet } from '@/components/ui/overlays';
 import { useBackupChores } from '@/lib/hooks/use-daily-backup';
 import { usePlanCheck } from '@/lib/hooks/use-plans';
 import { useProperty } from '@/lib/hooks/use-property';
@@ -10,8 +10,6 @@ import { useBackgroundFold } from '@/lib/hooks/use-store';
 import { useSyncListener } from '@/lib/hooks/use-sync';
 import { useWarmUp } from '@/lib/hooks/use-warm-up';
 import { useColors } from '@/lib/theme/paper-theme';
-
-const hasOpenSheet = (): boolean => useOverlays.getState().sheet !== undefined;
 
 /** Apart from the stack, which would otherwise render again on every route. */
 function IdleWork(): null {

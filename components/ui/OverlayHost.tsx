@@ -1,31 +1,25 @@
 import { Suspense, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Layer } from './Layer';
 import { useOverlays } from './overlays';
 import { WhenRead } from './Reading';
 import { ToastBar } from './ToastBar';
-import { useAfterPaint } from './use-after-paint';
 
-/** The new balance is painted first, and its toast a frame later. */
-function AfterPaint({ children }: { children: ReactNode }): ReactNode {
-  return useAfterPaint() && children;
-}
+const styles = StyleSheet.create({ closed: { display: 'none' } });
 
 /** The screens, and above them the toast, the sheet and the dialog. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const { sheet, dialog, toast } = useOverlays();
+  const { sheet, closedSheet, dialog, toast } = useOverlays();
+  const mounted = sheet ?? closedSheet;
   return (
     <>
-      <Layer covered={Boolean(sheet ?? dialog)}>
+      <Layer covered={Boolean(sheet ?? dialog)} inert={Boolean(mounted ?? dialog)}>
         {children}
-        {toast && (
-          <AfterPaint key={toast.key}>
-            <ToastBar toast={toast} />
-          </AfterPaint>
-        )}
+        {toast && <ToastBar key={toast.key} toast={toast} />}
       </Layer>
-      {sheet && (
-        <Layer covered={Boolean(dialog)}>
-          <WhenRead>{sheet}</WhenRead>
+      {mounted && (
+        <Layer covered={Boolean(dialog)} style={!sheet && styles.closed}>
+          <WhenRead>{mounted}</WhenRead>
         </Layer>
       )}
       <Suspense>{dialog}</Suspense>

@@ -11,7 +11,7 @@ import { Button } from './Button';
 import { RowGroup } from './Card';
 import { IconTile, type Emblem } from './Icon';
 import { Column, Inline } from './Layout';
-import { closeSheet } from './overlays';
+import { closeSheet, hasOpenSheet } from './overlays';
 import { Row, type RowProps } from './Row';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
@@ -49,7 +49,7 @@ export function Sheet({ title, subtitle, footer, onDismiss, tall, children, ...e
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
   const room = useWindowDimensions().height - insets.top - keyboard - HANDLE_HEIGHT - SPACE.lg;
-  const dismiss = onDismiss ?? closeSheet;
+  const dismiss = (): void => void (hasOpenSheet() && (onDismiss ?? closeSheet)());
   const bounds = { [tall ? 'height' : 'maxHeight']: room, paddingBottom: keyboard ? 0 : insets.bottom };
   return (
     <Backdrop onDismiss={dismiss} style={styles.center}>

@@ -1,6 +1,7 @@
 import { cloneElement, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+import { afterPaint } from '@/lib/hooks/after-paint';
 
 export interface Toast {
   message: string;
@@ -11,6 +12,8 @@ export interface Toast {
 
 interface Overlays {
   sheet?: ReactElement;
+  /** It leaves sight at once, and is taken apart a frame later, which takes longer than showing what it saved. */
+  closedSheet?: ReactElement;
   dialog?: ReactElement;
   /** The key gives each toast its own full time. */
   toast?: Toast & { key: number };
@@ -26,17 +29,31 @@ function open(slot: 'sheet' | 'dialog', element: ReactElement): void {
   useOverlays.setState({ [slot]: cloneElement(element, { key: `overlay-${++opened}` }) });
 }
 
-function close(slot: 'sheet' | 'dialog'): void {
-  useOverlays.setState({ [slot]: undefined });
-}
-
 /** Shows an element that renders a Sheet, in place of any other. */
 export const openSheet = (element: ReactElement): void => open('sheet', element);
-export const closeSheet = (): void => close('sheet');
+
+export const hasOpenSheet = (): boolean => useOverlays.getState().sheet !== undefined;
+
+export function closeSheet(): void {
+  const { sheet } = useOverlays.getState();
+  if (!sheet) return;
+  useOverlays.setState({ sheet: undefined, closedSheet: sheet });
+  afterPaint(() => useOverlays.setState({ closedSheet: undefined }));
+}
 
 /** Shows an element that renders a Dialog, above any sheet. */
 export const openDialog = (element: ReactElement): void => open('dialog', element);
-export const closeDialog = (): void => close('dialog');
+export const closeDialog = (): void => useOverlays.setState({ dialog: undefined });
 
-export const showToast = (toast: Toast): void => useOverlays.setState({ toast: { ...toast, key: ++opened } });
-export const hideToast = (): void => useOverlays.setState({ toast: undefined });
+let callOffToast: (() => void) | undefined;
+
+/** The new balance is painted first, and its toast a frame later. */
+export function showToast(toast: Toast): void {
+  callOffToast?.();
+  callOffToast = afterPaint(() => useOverlays.setState({ toast: { ...toast, key: ++opened } }));
+}
+
+export function hideToast(): void {
+  callOffToast?.();
+  useOverlays.setState({ toast: undefined });
+}

@@ -1,18 +1,18 @@
 import { useEffect, useEffectEvent } from 'react';
 
-let openOverlays = 0;
+const listeners = new Set<unknown>();
 
 /** Escape dismisses the overlay that was opened last. */
 export function useDismissKey(onDismiss: () => void): void {
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => {
-    const depth = ++openOverlays;
     const onKey = (event: KeyboardEvent): void => {
-      if (event.key === 'Escape' && depth === openOverlays) dismiss();
+      if (event.key === 'Escape' && [...listeners].at(-1) === onKey) dismiss();
     };
+    listeners.add(onKey);
     document.addEventListener('keyup', onKey);
     return () => {
-      openOverlays--;
+      listeners.delete(onKey);
       document.removeEventListener('keyup', onKey);
     };
   }, []);

@@ -16,6 +16,8 @@ const fileRange = (path: string): IDBKeyRange => IDBKeyRange.bound([path, 0], [p
 const folderRange = (path: string): IDBKeyRange => IDBKeyRange.bound([`${path}/`], [`${path}/\uffff`]);
 
 let database: IDBDatabase | undefined;
+/** Of the files read since the last change, so that a save need not ask first. Only this tab changes them. */
+const pieceCounts = new Map<string, number>();
 
 /** A browser flushes a transaction before confirming it only if it is strict, which idb-keyval has no option for. */
 async function change(work: (files: IDBObjectStore) => void, flush = true): Promise<void> {
@@ -28,12 +30,26 @@ async function change(work: (files: IDBObjectStore) => void, flush = true): Prom
     // The browser may have closed it.
     database = undefined;
     throw error instanceof DOMException && error.name === 'QuotaExceededError' ? new DiskFullError() : error;
+  } finally {
+    pieceCounts.clear();
   }
 }
 
 async function read(path: string): Promise<string | undefined> {
   const pieces = await withFiles('readonly', (files) => promisifyRequest<string[]>(files.getAll(fileRange(path))));
+  pieceCounts.set(path, pieces.length);
   return pieces.length > 0 ? pieces.join('') : undefined;
+}
+
+async function append(path: string, text: string): Promise<void> {
+  const count =
+    pieceCounts.get(path) ?? (await withFiles('readonly', (files) => promisifyRequest(files.count(fileRange(path)))));
+  await change((files) => {
+    files.add(text, [path, count]);
+    // Or the flush would first wait for this thread to hear that the piece was added.
+    files.transaction.commit();
+  });
+  pieceCounts.set(path, count + 1);
 }
 
 /** Chromium's `encode` takes twice as long, which is longer than parsing the same text. */
@@ -62,15 +78,7 @@ const disk: Disk = {
       files.delete(fileRange(path));
       files.add(text, [path, 0]);
     }, options?.flush),
-  append: (path, text) =>
-    change((files) => {
-      const last = files.openKeyCursor(fileRange(path), 'prev');
-      last.onsuccess = () => {
-        files.add(text, [path, last.result ? (last.result.key as PieceKey)[1] + 1 : 0]);
-        // Or the flush would first wait for this thread to hear that the piece was added.
-        files.transaction.commit();
-      };
-    }),
+  append,
   moveFolder: (from, to) =>
     change((files) => {
       const pieces = files.openCursor(folderRange(from));

@@ -1,26 +1,31 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { NavigationContext, NavigationRouteContext } from 'expo-router/react-navigation';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import type { Books } from '@/lib/domain/books/books';
+import { afterPaint } from './after-paint';
 import { useStore } from './use-store';
 
 const COVERED_SCREEN_DELAY_MS = 400;
 
+/** Around the parts of a screen that show no balance, and so can follow a commit a frame after those that do. */
+export const Unhurried = createContext(false);
+
 /**
- * The screen in sight follows a commit at once, and a sheet before the next frame, by when a saved one has closed.
+ * The screen in sight follows a commit at once, and a sheet a frame later, by when a saved one is gone.
  * A covered screen follows a moment later, since a swipe can uncover it. Another tab waits until it is chosen.
  */
 function useRevision(): number {
   const store = useStore();
   const navigation = useContext(NavigationContext);
   const routeKey = useContext(NavigationRouteContext)?.key;
+  const isUnhurried = useContext(Unhurried);
   const subscribe = useCallback(
     (notify: () => void) => {
       let timer: ReturnType<typeof setTimeout> | undefined;
       const stopCommits = store.subscribe(() => {
         clearTimeout(timer);
-        if (!navigation?.getParent()) return requestAnimationFrame(notify);
-        if (navigation.isFocused()) return notify();
+        if (!navigation?.getParent()) return afterPaint(notify);
+        if (navigation.isFocused()) return isUnhurried ? afterPaint(notify) : notify();
         const { type, routes, index } = navigation.getState();
         if (type !== 'tab' || routes[index]?.key === routeKey) timer = setTimeout(notify, COVERED_SCREEN_DELAY_MS);
       });
@@ -31,7 +36,7 @@ function useRevision(): number {
         stopFocus?.();
       };
     },
-    [store, navigation, routeKey],
+    [store, navigation, routeKey, isUnhurried],
   );
   return useSyncExternalStore(subscribe, () => store.revision);
 }

@@ -98,15 +98,19 @@ function addUp(arranged: FolioLine[], now: Instant, before?: Instant): Folio {
   return Object.assign(sumEffects(counted), { lines, upcoming, toCome, owedSince: counted[lastClear + 1]?.at });
 }
 
-// Screens ask for one folio many times over, and for every open one after each save, so it is added up once for a moment.
-const sums = new WeakMap<FolioLine[], { now: Instant; folio: Folio }>();
+// Screens ask for one folio many times over, and for every open one after each save, so its sum is kept.
+const sums = new WeakMap<FolioLine[], { months: FolioLine[]; begun: number; folio: Folio }>();
 
 /** The one place where a balance is worked out. With `before`, it is the folio as of that moment. */
 export function computeFolio(arranged: FolioLine[], now: Instant, before?: Instant): Folio {
   if (before !== undefined) return addUp(arranged, now, before);
   const known = sums.get(arranged);
-  const folio = known?.now === now ? known.folio : addUp(arranged, now);
-  sums.set(arranged, { now, folio });
+  // Only a month falling due changes it.
+  const months = known?.months ?? arranged.filter(({ waitsFor }) => waitsFor === 'month');
+  const begun = months.filter((line) => !isUpcoming(line, now)).length;
+  if (known?.begun === begun) return known.folio;
+  const folio = addUp(arranged, now);
+  sums.set(arranged, { months, begun, folio });
   return folio;
 }
 
