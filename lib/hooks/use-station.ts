@@ -6,7 +6,7 @@ import { sockets } from '@/lib/device/sockets';
 import { deviceSuffix } from '@/lib/domain/text/codes';
 import type { Store } from '@/lib/storage/store-types';
 import { useDevice } from '@/lib/stores/device-store';
-import { savePeers, useAnswering, usePeers } from '@/lib/stores/sync-store';
+import { peerList, useAnswering, usePeers } from '@/lib/stores/sync-store';
 import type { Station } from '@/lib/sync/station';
 import { useStore } from './use-store';
 
@@ -23,7 +23,7 @@ function createStation(store: Store): Station {
     sockets,
     secrets,
     cipherWith,
-    peers: { all: () => usePeers.getState().peers, save: savePeers },
+    peers: peerList,
     pairCode: {
       current: () => useAnswering.getState().pairCode,
       spend: () => useAnswering.setState({ pairCode: undefined }),

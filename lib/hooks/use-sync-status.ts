@@ -1,7 +1,7 @@
 import type { Instant } from '@/lib/domain/time/calendar';
 import { usePeers } from '@/lib/stores/sync-store';
 import { isOutOfTouch } from '@/lib/sync/health';
-import { updatePeer } from '@/lib/sync/peers';
+import { markClockTold } from '@/lib/sync/peers';
 import type { Peer } from '@/lib/sync/station';
 import { useHasFeature } from './use-access';
 import { useStation } from './use-station';
@@ -14,5 +14,5 @@ export function useIsOutOfTouch(peer: Peer, now: Instant): boolean {
 
 export function useMarkClockTold(): (peer: Peer) => void {
   const station = useStation();
-  return ({ deviceId, clock }) => void updatePeer(station, deviceId, { clock: clock && { ...clock, isTold: true } });
+  return ({ deviceId }) => void markClockTold(station, deviceId);
 }

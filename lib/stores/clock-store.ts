@@ -1,9 +1,10 @@
 import { Question } from '@/lib/domain/refusals/refusal';
 import { toInstant, type Instant } from '@/lib/domain/time/calendar';
 import { clockDoubt } from '@/lib/domain/time/clock';
+import { markClockTold } from '@/lib/sync/peers';
 import { persistedStore } from './persisted';
 import { askUser } from './question-store';
-import { savePeers, usePeers } from './sync-store';
+import { peerList } from './sync-store';
 
 /** What this device's clock said at its last save. */
 const useLastSave = persistedStore<{ at?: Instant }>('last-save', () => ({}));
@@ -18,12 +19,12 @@ async function questionClock(now: Instant): Promise<void> {
     await askUser(new Question(`clock.${doubt}`, { moments: { now, last } }));
     noteSave(now);
   }
-  const { name, deviceId, clock } = usePeers.getState().peers.find((peer) => peer.clock?.isTold === false) ?? {};
-  if (!name || !clock) return;
+  const peer = peerList.all().find(({ clock }) => clock?.isTold === false);
+  if (!peer?.clock) return;
+  const { name, deviceId, clock } = peer;
   const theirs = toInstant(Date.parse(now) + clock.aheadMs);
   await askUser(new Question('clock.disagrees', { values: { name }, moments: { now, theirs } }));
-  const told = { clock: { ...clock, isTold: true } };
-  await savePeers(usePeers.getState().peers.map((peer) => (peer.deviceId === deviceId ? { ...peer, ...told } : peer)));
+  await markClockTold({ peers: peerList }, deviceId);
 }
 
 export async function onRightClock<Result>(now: Instant, save: () => Promise<Result>): Promise<Result> {

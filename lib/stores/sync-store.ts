@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Peer } from '@/lib/sync/station';
+import type { Peer, Station } from '@/lib/sync/station';
 import { useDevice } from './device-store';
 import { persistedStore } from './persisted';
 
@@ -11,11 +11,14 @@ interface Pairings {
 
 export const usePeers = persistedStore<Pairings>('peers', () => ({ peers: [], isAutomatic: true }));
 
-/** Resolves once they are stored. */
-export async function savePeers(peers: Peer[]): Promise<void> {
-  if (peers.length > 0 && !useDevice.getState().hasPaired) await useDevice.setState({ hasPaired: true });
-  await usePeers.setState({ peers });
-}
+export const peerList: Station['peers'] = {
+  all: () => usePeers.getState().peers,
+  /** Resolves once they are stored. */
+  async save(peers) {
+    if (peers.length > 0 && !useDevice.getState().hasPaired) await useDevice.setState({ hasPaired: true });
+    await usePeers.setState({ peers });
+  },
+};
 
 interface Answering {
   /** Set only while a manager has it on the screen. */

@@ -2,7 +2,9 @@ import type { FoundDevice, Peer, Station } from './station';
 
 const secretName = (deviceId: string): string => `peer.${deviceId}`;
 
-export const findPeer = ({ peers }: Station, deviceId: string): Peer | undefined =>
+type HasPeers = Pick<Station, 'peers'>;
+
+export const findPeer = ({ peers }: HasPeers, deviceId: string): Peer | undefined =>
   peers.all().find((peer) => peer.deviceId === deviceId);
 
 const othersThan = ({ peers }: Station, deviceId: string): Peer[] =>
@@ -18,8 +20,14 @@ export async function addPeer(station: Station, device: FoundDevice, secret: str
 }
 
 /** Does nothing to a peer that has been removed meanwhile. */
-export function updatePeer({ peers }: Station, deviceId: string, changes: Partial<Peer>): Promise<void> {
+export function updatePeer({ peers }: HasPeers, deviceId: string, changes: Partial<Peer>): Promise<void> {
   return peers.save(peers.all().map((peer) => (peer.deviceId === deviceId ? { ...peer, ...changes } : peer)));
+}
+
+/** Somebody has read that the peer's clock differs. */
+export function markClockTold(station: HasPeers, deviceId: string): Promise<void> {
+  const clock = findPeer(station, deviceId)?.clock;
+  return updatePeer(station, deviceId, { clock: clock && { ...clock, isTold: true } });
 }
 
 export async function forgetPeer(station: Station, deviceId: string): Promise<void> {
