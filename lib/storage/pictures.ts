@@ -35,9 +35,13 @@ export function openPictures(disk: Disk, env: StoreEnv): Pictures {
   };
 }
 
+/** What the books mark as deleted, pictures among it. */
+export const deletedIn = (books: Pick<Books, 'all'>): string[] =>
+  books.all('marks').flatMap(({ kind, targetId }) => (kind === 'deleted' ? targetId : []));
+
 /** The pictures that records name: logos, then documents from the newest, then those of set-aside rows. */
 export function pictureNames(books: Pick<Books, 'all'>): string[] {
-  const deleted = new Set(books.all('marks').map(({ targetId }) => targetId));
+  const deleted = new Set(deletedIn(books));
   const guests = books.all('guests').filter(({ docImageUri }) => docImageUri && !deleted.has(docImageUri));
   const names = [
     ...books.all('property').map((property) => property.logoUri),

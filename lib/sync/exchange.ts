@@ -1,3 +1,4 @@
+import { isMarked } from '@/lib/domain/books/marks';
 import { sumOf } from '@/lib/domain/money/arithmetic';
 import { SYNCED_TABLES } from '@/lib/domain/records/tables';
 import { digestView, gapIn } from '@/lib/domain/sync/digest';
@@ -92,8 +93,12 @@ export async function exchange(channel: Channel, station: Station, terms: Terms)
   inboxes.set(peerId, inbox);
 
   const { sent, futileGap } = await store.keeping(() => gather(channel, station, inbox, checkpoint));
-  await swapPictures(channel, store.pictures, pictureNames(inbox.rows));
-  const { received, setAside, merged, epoch, reached } = await merge(station, inbox, epochs.own);
+  // A peer that has yet to hear of a deletion still names the picture, and still has it.
+  const named = await store.read((books) =>
+    pictureNames(inbox.rows).filter((name) => !isMarked(books, 'deleted', name)),
+  );
+  await swapPictures(channel, store.pictures, named);
+  const { received, setAside, merged, epoch, reached } = await channel.during(merge(station, inbox, epochs.own));
   inboxes.delete(peerId);
 
   // From "done" on, the peer counts on these commits, whether or not its own "done" arrives.

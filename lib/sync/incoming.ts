@@ -5,9 +5,10 @@ import { SYNCED_TABLES, contentOf, type Tables } from '@/lib/domain/records/tabl
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { isKnownZone } from '@/lib/domain/time/zone';
 import { toQuarantine, type Damage } from '@/lib/storage/damage';
-import { discardUnused } from '@/lib/storage/pictures';
+import { deletedIn, discardUnused } from '@/lib/storage/pictures';
 import { isNews, type Inbox } from './inbox';
 import type { Intro } from './messages';
+import { takingPauses } from './slices';
 import type { Checkpoint, Station, Tally } from './station';
 
 /** Amounts in two currencies can't share books any more than two properties can. */
@@ -65,9 +66,9 @@ export async function merge(station: Station, inbox: Inbox, startEpoch: string):
     await store.replace((books) => {
       if (findProperty(books)) throw new Refusal('sync.failed.otherProperty');
       return { tables: decide(books), pictures: new Map() };
-    });
+    }, takingPauses());
   }
   const { epoch, seq: reached } = store;
-  await discardUnused(store, [...oldPictures, ...inbox.rows.all('marks').map(({ targetId }) => targetId)]);
+  await discardUnused(store, [...oldPictures, ...deletedIn(inbox.rows)]);
   return { ...counts, epoch, reached };
 }

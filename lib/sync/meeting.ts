@@ -46,8 +46,8 @@ function checkpointFor(station: Station, { device, pairing }: Meeting): Checkpoi
 }
 
 /** A device takes part in one sync at a time. */
-function inTurn(station: Station, work: () => Promise<Tally>): Promise<Tally> {
-  const result = Promise.resolve(station.queue).then(work);
+function inTurn(station: Station, channel: Channel, work: () => Promise<Tally>): Promise<Tally> {
+  const result = channel.during(Promise.resolve(station.queue)).then(work);
   const leave = (): void => void (station.queue === queue && (station.queue = undefined));
   const queue: Promise<void> = (station.queue = result.then(leave, leave));
   return result;
@@ -75,7 +75,7 @@ export async function meet(station: Station, meeting: Meeting): Promise<Tally> {
   const aheadMs = meeting.theirNow - station.env.now().getTime();
   // The lower id always takes its turn first, so devices that call one another at once never wait in a ring.
   const heard = deviceId < station.deviceId ? await meeting.channel.receive(introSchema) : undefined;
-  return inTurn(station, async () => {
+  return inTurn(station, meeting.channel, async () => {
     if (!clockAfter(undefined, aheadMs)) await mendStamps(station);
     const tally = await introduceAndExchange(station, meeting, heard);
     await updatePeer(station, deviceId, {

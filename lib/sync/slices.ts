@@ -1,14 +1,16 @@
+import { pauseEvery } from '@/lib/storage/progress';
+import type { OnProgress } from '@/lib/storage/store-types';
+
 const SLICE_MS = 12;
 const ITEMS_PER_STEP = 100;
 
-/** Repeats a short step until it says that all is done, with pauses in which a tap gets through. */
+/** For a long job to call between its steps. In the pauses a tap gets through, and so does the word to the peer. */
+export const takingPauses = (): OnProgress => pauseEvery(SLICE_MS);
+
+/** Repeats a short step until it says that all is done. */
 export async function inSlices(step: () => boolean): Promise<void> {
-  let start = performance.now();
-  while (!step()) {
-    if (performance.now() - start < SLICE_MS) continue;
-    await new Promise((resolve) => setTimeout(resolve));
-    start = performance.now();
-  }
+  const pauseIfDue = takingPauses();
+  while (!step()) await pauseIfDue(0);
 }
 
 export function eachInSlices<Item>(items: Item[], visit: (item: Item) => void): Promise<void> {

@@ -62,18 +62,54 @@ test('a payment is saved while a sync hangs, and follows it', async () => {
   expect(b.balance(stay)).toBe(7000);
 });
 
+/** Lets three times the patience pass, with the network running. */
+async function waitLong() {
+  for (let waited = 0; waited < 3 * a.station.patienceMs; waited += 1000) {
+    jest.advanceTimersByTime(1000);
+    await tick();
+  }
+}
+
 test('a desk that takes minutes to read a long history is waited for', async () => {
   await b.pay(stay, 3000);
   const reading = jest.spyOn(b.books, 'prepare').mockImplementation(() => (jest.advanceTimersByTime(100), false));
   const outcome = desks.sync(a, b).catch(({ key }) => key);
   while (reading.mock.calls.length === 0) await tick();
-  for (let waited = 0; waited < 3 * a.station.patienceMs; waited += 1000) {
-    jest.advanceTimersByTime(1000);
-    await tick();
-  }
+  await waitLong();
   reading.mockRestore();
   await pass(1);
   expect(await outcome).toMatchObject({ received: 1 });
+});
+
+test('a new desk that takes minutes to file the history is waited for', async () => {
+  const c = await desks.fresh('c');
+  const { moveFolder } = c.disk;
+  let release;
+  const slow = jest.spyOn(c.disk, 'moveFolder');
+  slow.mockImplementationOnce((...args) =>
+    new Promise((resolve) => (release = resolve)).then(() => moveFolder(...args)),
+  );
+  const outcome = desks.pair(c, a).catch(({ key }) => key);
+  while (!release) await tick();
+  await waitLong();
+  release();
+  await pass(1);
+  expect(await outcome).toMatchObject({ setAside: 0 });
+  expect([c.balance(stay), a.station.peers.all().filter(({ failure }) => failure)]).toEqual([10000, []]);
+});
+
+test.each(['a', 'b'])('a call waits its turn while %s is in a long sync with another desk', async (busy) => {
+  await b.pay(stay, 3000);
+  const { station } = { a, b }[busy];
+  let release;
+  const other = (station.queue = new Promise((resolve) => (release = resolve)));
+  const outcome = desks.sync(a, b).catch(({ key }) => key);
+  while (station.queue === other) await tick();
+  await waitLong();
+  release();
+  await pass(1);
+  expect(await outcome).toMatchObject({ received: 1 });
+  expect([peerOf(a).failure, peerOf(b).failure]).toEqual([undefined, undefined]);
 });
 
 test('a payment taken at any point of a sync follows within 3 seconds', async () => {

@@ -85,7 +85,9 @@ describe('an edited record', () => {
     await setPicture(undefined);
     await rename(b, 'Later');
     await sync();
-    expect([guestOf(b).docImageUri, await b.store.pictures.read(name)]).toEqual([undefined, undefined]);
+    for (const desk of [a, b]) {
+      expect([guestOf(desk).docImageUri, await desk.store.pictures.read(name)]).toEqual([undefined, undefined]);
+    }
   });
 });
 
