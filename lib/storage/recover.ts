@@ -10,7 +10,7 @@ import type { StoreEnv } from './store-types';
 /** In characters. The first is some hundreds of commits, which replay in less time than the tables take to parse. */
 export const FOLD_AT = { whenIdle: 70_000, onOpening: 600_000 };
 
-interface OpenBooks {
+export interface OpenBooks {
   generation: Generation;
   history: History;
   epoch: string;
@@ -18,6 +18,15 @@ interface OpenBooks {
   safetyCopyAt: string | undefined;
   journalLength: number;
   journalEndsOpen: boolean;
+}
+
+/** What the parts of an open store share. A fold or a restore puts another `state` here. */
+export interface Opened {
+  readonly disk: Disk;
+  readonly env: StoreEnv;
+  state: OpenBooks;
+  /** Tells the listeners that the books have changed. */
+  announce(): void;
 }
 
 async function writeNext(disk: Disk, env: StoreEnv, open: OpenBooks): Promise<OpenBooks> {

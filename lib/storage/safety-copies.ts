@@ -26,7 +26,7 @@ interface OpenGeneration {
   safetyCopyAt: string | undefined;
 }
 
-interface SafetyCopies {
+export interface SafetyCopies {
   list(): Promise<SafetyCopy[]>;
   read(id: number): Promise<Contents>;
   remove(id: number): Promise<void>;

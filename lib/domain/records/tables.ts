@@ -49,6 +49,12 @@ export const contentOf = (row: object): string => JSON.stringify({ ...row, seq: 
 
 export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
 
+/** Leaves out the tables that have no rows. */
+export function mapTables(tables: Tables, change: (rows: Row[], table: TableName) => Row[]): Tables {
+  const filled = TABLE_NAMES.filter((table) => tables[table]?.length);
+  return Object.fromEntries(filled.map((table) => [table, change(tables[table] ?? [], table)]));
+}
+
 /** What a device has set aside stays on it. */
 export const SYNCED_TABLES = TABLE_NAMES.filter((table) => table !== 'quarantine');
 

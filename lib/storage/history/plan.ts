@@ -138,6 +138,7 @@ export async function planShards(tables: Tables, env: StoreEnv, onProgress?: OnP
     intoShards(bundles, toInstant(env.now().getTime() - QUIET_MS), shardRows);
 
   const folios = cut(closedFolios(books));
+  await onProgress?.(0);
   const planned = folios.map(toPlanned);
   const left = rowsOutside(tables, planned);
   const staying = new Set(
