@@ -1,13 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { CheckField } from '@/components/forms/ChoiceField';
 import { Field } from '@/components/forms/Field';
 import { SearchField } from '@/components/forms/TextField';
+import { WhenRead } from '@/components/ui/Reading';
 import { Text } from '@/components/ui/Text';
 import { folioName } from '@/lib/documents/line-wording';
 import { balanceText, joinDetails, periodText } from '@/lib/documents/wording';
-import type { Account } from '@/lib/domain/folio/account';
+import type { OpenSum } from '@/lib/domain/books/shelf';
 import { foldText, matcherFor } from '@/lib/domain/text/text';
-import { useOpenAccounts } from '@/lib/hooks/use-folios';
+import { useAccountReader, useOpenFolios } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 
 const SHOWN = 6;
@@ -19,20 +20,20 @@ interface ChooserProps {
 }
 
 /** Folios to tick, with a search once there are many. What is ticked stays in view. */
-export function FolioChooser({
-  label,
-  accounts,
-  chosenIds,
-  onToggle,
-}: ChooserProps & { accounts: Account[] }): ReactElement {
+export function FolioChooser({ label, ids, chosenIds, onToggle }: ChooserProps & { ids: string[] }): ReactElement {
   const words = useWords();
+  const readAccount = useAccountReader();
   const [query, setQuery] = useState('');
-  const matches = matcherFor(query);
-  const found = accounts.filter((account) => !query || matches(foldText(folioName(words, account)))).slice(0, SHOWN);
-  const shown = accounts.filter((account) => found.includes(account) || chosenIds.includes(account.id));
+  const sought = useDeferredValue(query);
+  const matches = matcherFor(sought);
+  // Old folios are read only as far down the list as it takes.
+  let places = SHOWN;
+  const isFound = (id: string): boolean =>
+    places > 0 && (!sought || matches(foldText(folioName(words, readAccount(id))))) && places-- > 0;
+  const shown = ids.filter((id) => isFound(id) || chosenIds.includes(id)).map(readAccount);
   return (
     <Field label={label}>
-      {accounts.length > SHOWN && <SearchField label={words.t('folio.find')} value={query} onChange={setQuery} />}
+      {ids.length > SHOWN && <SearchField label={words.t('folio.find')} value={query} onChange={setQuery} />}
       {shown.map((account) => (
         <CheckField
           key={account.id}
@@ -47,10 +48,17 @@ export function FolioChooser({
   );
 }
 
-/** Chooses among all that are open, which are read only once this is shown. */
+/** Chooses among all that are open. */
 export function OpenFolioChooser({
   offers,
   ...chooser
-}: ChooserProps & { offers(account: Account): boolean }): ReactElement {
-  return <FolioChooser accounts={useOpenAccounts().filter(offers)} {...chooser} />;
+}: ChooserProps & { offers(folio: OpenSum): boolean }): ReactElement {
+  const ids = useOpenFolios()
+    .filter(offers)
+    .map(({ id }) => id);
+  return (
+    <WhenRead>
+      <FolioChooser ids={ids} {...chooser} />
+    </WhenRead>
+  );
 }

@@ -136,12 +136,14 @@ export function PaymentSheet({ folioId, paysAll, linksToFolio, lost }: PaymentSh
         />
       )}
       <MethodField {...form.bind('method')} />
-      {ownDebts.length > 0 && <FolioChooser label={t('folio.payment.ownDebts')} accounts={ownDebts} {...chooser} />}
+      {ownDebts.length > 0 && <FolioChooser label={t('folio.payment.ownDebts')} ids={ownIds} {...chooser} />}
       <Column gap="xs">
         <Collapsed label={t('folio.payment.otherRooms')}>
           <OpenFolioChooser
             label={t('folio.payment.otherRooms')}
-            offers={(other) => other.id !== folioId && !ownIds.includes(other.id) && totalDue([other]) > 0}
+            offers={(other) =>
+              other.id !== folioId && !ownIds.includes(other.id) && other.balance > 0 && !other.isAdvance
+            }
             {...chooser}
           />
         </Collapsed>

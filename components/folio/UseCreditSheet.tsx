@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { openSheet } from '@/components/ui/overlays';
 import { standingSentence } from '@/lib/documents/line-wording';
 import { joinSentences } from '@/lib/documents/money-sentences';
-import { creditToUse } from '@/lib/domain/folio/related';
+import { creditToUse } from '@/lib/domain/folio/open-sums';
 import { useRecordId } from '@/lib/hooks/use-action';
 import { useAccount, useAccountReader, useApplyCredit, useFolioLinks } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
@@ -56,7 +56,7 @@ export function UseCreditSheet({ folioId }: { folioId: string }): ReactElement {
       <Collapsed label={t('folio.credit.chooseSource')} open={ownCredit === 0}>
         <OpenFolioChooser
           label={t('folio.credit.source')}
-          offers={(other) => other.id !== folioId && creditToUse(other) > 0}
+          offers={(other) => other.id !== folioId && other.freeCredit > 0}
           chosenIds={fromFolioId ? [fromFolioId] : []}
           onToggle={(toggled, isChosen) => {
             const chosen = isChosen ? toggled : undefined;

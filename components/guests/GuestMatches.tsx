@@ -16,15 +16,15 @@ interface GuestMatchesProps {
 
 function Found({ query, exceptId, onChoose }: GuestMatchesProps): ReactElement {
   const { t } = useWords();
-  const found = useGuestSearch(query).filter(({ id }) => id !== exceptId);
+  const { guests, total } = useGuestSearch(query, { limit: MOST_MATCHES, exceptId });
   return (
     <>
-      {found.slice(0, MOST_MATCHES).map((match) => (
+      {guests.map((match) => (
         <GuestRow key={match.id} guest={match} testID="guest-match" onPress={() => onChoose(match)} />
       ))}
-      {found.length > MOST_MATCHES && (
+      {total > MOST_MATCHES && (
         <Text variant="caption" tone="neutral">
-          {t('guests.moreMatches', { count: found.length - MOST_MATCHES })}
+          {t('guests.moreMatches', { count: total - MOST_MATCHES })}
         </Text>
       )}
     </>

@@ -8,15 +8,20 @@ import { Text } from '@/components/ui/Text';
 import { useGuestSearch } from '@/lib/hooks/use-guests';
 import { GuestRow } from './GuestRow';
 
+/** Guests are read from the history a page at a time. */
+const PAGE = 15;
+
 export function GuestsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [{ query, limit }, setSearch] = useState({ query: '', limit: PAGE });
+  const { guests } = useGuestSearch(query, { limit });
   const add = { label: t('guests.add'), onPress: () => router.push('/guests/new') };
   return (
     <ListScreen
       title={t('guests.title')}
       add={add}
-      items={useGuestSearch(query)}
+      items={guests}
+      onEndReached={() => setSearch({ query, limit: guests.length + PAGE })}
       renderItem={(guest) => (
         <GuestRow guest={guest} onPress={() => router.push({ pathname: '/guests/[id]', params: { id: guest.id } })} />
       )}
@@ -33,7 +38,11 @@ export function GuestsScreen(): ReactElement {
         )
       }
     >
-      <SearchField label={t('guests.search')} value={query} onChange={setQuery} />
+      <SearchField
+        label={t('guests.search')}
+        value={query}
+        onChange={(typed) => setSearch({ query: typed, limit: PAGE })}
+      />
     </ListScreen>
   );
 }

@@ -1,12 +1,23 @@
-import { Suspense, type ReactElement, type ReactNode } from 'react';
+import {
+  Suspense,
+  useCallback,
+  useLayoutEffect,
+  useReducer,
+  useRef,
+  type RefObject,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { OnHistoryRead } from '@/lib/hooks/use-books';
 import { useColors } from '@/lib/theme/paper-theme';
 import { SPACE } from '@/lib/theme/tokens';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({
   place: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: SPACE.md },
+  row: { height: 72 },
 });
 
 /**
@@ -28,7 +39,25 @@ export function ReadingScreen(): ReactElement {
   return <Reading ground={useColors().page} />;
 }
 
-/** Lets a part of a screen wait by itself. What was typed in it is kept meanwhile. */
-export function WhenRead({ children }: { children: ReactNode }): ReactElement {
-  return <Suspense fallback={<Reading />}>{children}</Suspense>;
+function Waiting({ isShownRef, isRow }: { isShownRef: RefObject<boolean>; isRow?: boolean }): ReactElement {
+  useLayoutEffect(() => {
+    isShownRef.current = true;
+    return () => void (isShownRef.current = false);
+  }, [isShownRef]);
+  return isRow ? <View testID="reading-history" style={styles.row} /> : <Reading />;
+}
+
+/**
+ * Lets a part of a screen wait by itself, and a row of a list without a word. What was typed in it is kept meanwhile.
+ * Left to itself, React would keep it waiting for 300 ms however quick the read, so it is rendered again at once.
+ */
+export function WhenRead({ isRow, children }: { isRow?: boolean; children: ReactNode }): ReactElement {
+  const [, renderAgain] = useReducer((renders: number) => renders + 1, 0);
+  const isWaiting = useRef(false);
+  const onRead = useCallback(() => void (isWaiting.current && renderAgain()), []);
+  return (
+    <OnHistoryRead value={onRead}>
+      <Suspense fallback={<Waiting isShownRef={isWaiting} isRow={isRow} />}>{children}</Suspense>
+    </OnHistoryRead>
+  );
 }

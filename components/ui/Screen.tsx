@@ -9,6 +9,7 @@ import { MOTION_MS, SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import { Column, Inline } from './Layout';
+import { WhenRead } from './Reading';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { useKeepToastsAbove } from './toast-floor';
@@ -138,6 +139,7 @@ interface ListScreenProps<Item> extends ScreenProps {
   empty: ReactElement | null;
   /** How many rows the first frame has: fewer where the children take most of the screen. */
   firstRows?: number;
+  onEndReached?(): void;
 }
 
 /** A virtualised list, with the screen's children above it. */
@@ -148,7 +150,8 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
     <Frame {...props}>
       <FlatList
         data={items}
-        renderItem={({ item }) => renderItem(item)}
+        renderItem={({ item }) => <WhenRead isRow>{renderItem(item)}</WhenRead>}
+        onEndReached={props.onEndReached}
         ListHeaderComponent={children ? <Column>{children}</Column> : undefined}
         ListEmptyComponent={empty}
         initialNumToRender={firstRows}

@@ -15,7 +15,10 @@ const hasLines = ({ lines }: Ledger): boolean => lines.length > 0;
 
 /** A line that was set aside as unreadable is money too. */
 export const isCurrencyLocked = (books: Books): boolean =>
-  ledgers.open(books).some(hasLines) || LINE_TABLES.some((table) => books.count(table) > 0) || totalsIncomplete(books);
+  ledgers.open(books).some(hasLines) ||
+  books.shelved.openSums().length > 0 ||
+  LINE_TABLES.some((table) => books.count(table) > 0) ||
+  totalsIncomplete(books);
 
 const PRICED_TABLES = ['rooms', 'stays', 'stayChanges', 'bikes', 'bikeRentals', 'expenses', 'shifts'] as const;
 const AMOUNT_FIELD = /^(rate(Hour|Night|Month)?|dailyRate|price|deposit|amount|\w+Cash)$/;

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { NavigationContext, NavigationRouteContext } from 'expo-router/react-navigation';
 import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import type { Books } from '@/lib/domain/books/books';
+import { HistoryNeeded } from '@/lib/storage/history/needed';
 import { afterPaint } from './after-paint';
 import { useStore } from './use-store';
 
@@ -43,6 +44,23 @@ function useRevision(): number {
 
 type Reader<Args extends unknown[], Value> = (books: Books, ...args: Args) => Value;
 
+/** From the nearest part of the screen that waits for history: told as soon as that has been read. */
+export const OnHistoryRead = createContext((): void => undefined);
+
+/** Asks the books during a render. Where that needs history from the disk, the component is suspended until it is read. */
+export function useAsk(): <Value>(ask: (books: Books) => Value) => Value {
+  const store = useStore();
+  const onRead = useContext(OnHistoryRead);
+  return (ask) => {
+    try {
+      return ask(store.books);
+    } catch (error) {
+      if (error instanceof HistoryNeeded) error.then(onRead, onRead);
+      throw error;
+    }
+  };
+}
+
 const readerNumbers = new WeakMap<object, number>();
 let readersSeen = 0;
 
@@ -53,16 +71,15 @@ function numberOf(reader: object): number | undefined {
 
 /**
  * Something worked out from the books, in the render itself and once per commit, so there is no loading state.
- * Where that needs history from the disk, the component is suspended until it has been read.
  * Its key is the reader and its arguments, which are plain data, so no figure can go stale. Define the reader outside
  * the component, or it is worked out again on every render.
  */
 export function useBooks<Args extends unknown[], Value>(read: Reader<Args, Value>, ...args: Args): Value {
-  const store = useStore();
+  const ask = useAsk();
   const queryKey = [numberOf(read), args, useRevision()];
   // Not left to `initialData`, which an effect may call too, where nothing can suspend.
   const initialData = useQueryClient().getQueryData<{ value: Value }>(queryKey) ?? {
-    value: read(store.books, ...args),
+    value: ask((books) => read(books, ...args)),
   };
   return useQuery({ queryKey, queryFn: () => initialData, initialData, gcTime: 0 }).data.value;
 }

@@ -9,6 +9,7 @@ import { undoEntry } from '@/lib/actions/undo';
 import { restoreLine, voidLine } from '@/lib/actions/voids';
 import type { Books } from '@/lib/domain/books/books';
 import { currentTax } from '@/lib/domain/books/property';
+import type { OpenSum } from '@/lib/domain/books/shelf';
 import { ownerOf, readAccount, roomRunsOf, type Account, type FolioOwner } from '@/lib/domain/folio/account';
 import { reducibles, type Reducible } from '@/lib/domain/folio/discounts';
 import { receiptLines } from '@/lib/domain/folio/groups';
@@ -20,7 +21,7 @@ import {
   creditElsewhere,
   isAnyCreditFree,
   leftToPay,
-  openAccounts,
+  openFolios,
   otherAccounts,
   payerAccounts,
 } from '@/lib/domain/folio/related';
@@ -29,7 +30,7 @@ import type { Charge, PaymentMethod } from '@/lib/domain/records/ledger';
 import { totalOfRuns } from '@/lib/domain/stays/room-price';
 import type { Instant } from '@/lib/domain/time/calendar';
 import { useAction } from './use-action';
-import { useBooks, useSelected } from './use-books';
+import { useAsk, useBooks, useSelected } from './use-books';
 import { useStore } from './use-store';
 import { useStartOfToday } from './use-today';
 
@@ -39,9 +40,9 @@ export const useAccount = (id: string): Account => useBooks(readAccount, id, use
 
 /** For folios that a form names as it is filled in. */
 export function useAccountReader(): (id: string) => Account {
-  const store = useStore();
+  const ask = useAsk();
   const now = useStartOfToday();
-  return (id) => readAccount(store.books, id, now);
+  return (id) => ask((books) => readAccount(books, id, now));
 }
 
 export const useOwner = (folioId: string): FolioOwner => useBooks(ownerOf, folioId);
@@ -77,7 +78,7 @@ export const useFolioLinks = folioHook((books, account, now) => ({
   payerParts: payerAccounts(books, account, now),
 }));
 
-export const useOpenAccounts = (): Account[] => useBooks(openAccounts, useStartOfToday());
+export const useOpenFolios = (): OpenSum[] => useBooks(openFolios, useStartOfToday());
 
 function readReceiptParts(books: Books, folioId: string, lineId: string): PaymentLine[] {
   const line = ledgerOf(books, folioId).lines.find(({ id }) => id === lineId);

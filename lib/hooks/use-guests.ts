@@ -1,9 +1,11 @@
+import { useDeferredValue } from 'react';
 import { mergeGuests, saveChosenGuest, saveGuest } from '@/lib/actions/guests';
 import { readGuest } from '@/lib/domain/books/guests';
 import { requiredFields, type DeclarationField } from '@/lib/domain/declarations/declarations';
 import type { Account } from '@/lib/domain/folio/account';
 import { guestAccounts, guestBalance, writtenOffFor, type GuestBalance } from '@/lib/domain/guests/balance';
-import { guestsLike, searchGuests } from '@/lib/domain/guests/search';
+import type { FoundGuests } from '@/lib/domain/guests/directory';
+import { guestsLike, searchGuests, type SearchScope } from '@/lib/domain/guests/search';
 import type { Guest } from '@/lib/domain/records/lodging';
 import { discardUnused } from '@/lib/storage/pictures';
 import { useTier } from './use-access';
@@ -14,7 +16,9 @@ import { useStartOfToday } from './use-today';
 
 export const useGuest = (id: string | undefined): Guest | undefined => useBooks(readGuest, id);
 
-export const useGuestSearch = (query: string): Guest[] => useBooks(searchGuests, query);
+/** The last result stays until the next has been read, so typing waits for nothing. */
+export const useGuestSearch = (query: string, { limit, exceptId }: SearchScope): FoundGuests =>
+  useBooks(searchGuests, useDeferredValue(query), { limit: useDeferredValue(limit), exceptId });
 
 export const useGuestBalance = (id: string): GuestBalance => useBooks(guestBalance, id, useStartOfToday());
 

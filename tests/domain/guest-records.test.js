@@ -28,7 +28,7 @@ describe('on one desk', () => {
   ])('a guest saved with %s, sought by %s: %s', async (phone, typed, isSame) => {
     await add('Lan', { phone });
     const expected = isSame ? ['Lan'] : [];
-    expect(namesOf(searchGuests(hotel.books, typed))).toEqual(expected);
+    expect(namesOf(searchGuests(hotel.books, typed).guests)).toEqual(expected);
     expect(namesOf(guestsLike(hotel.books, { fullName: 'Mai', phone: typed }))).toEqual(expected);
   });
 
@@ -36,13 +36,13 @@ describe('on one desk', () => {
     await add('Lan', { phone: '+84 91 555 0000' });
     await add('Mai', { phone: '091 555 1111' });
     for (const typed of ['091555', '+8491555'])
-      expect(namesOf(searchGuests(hotel.books, typed))).toEqual(['Lan', 'Mai']);
+      expect(namesOf(searchGuests(hotel.books, typed).guests)).toEqual(['Lan', 'Mai']);
     expect(guestsLike(hotel.books, { fullName: '091555' })).toEqual([]);
   });
 
   test('the guest with the very name comes first, and is the only one like it', async () => {
     for (const name of ['Ann Lee', 'Lée', 'Leeroy']) await add(name);
-    expect(namesOf(searchGuests(hotel.books, 'lee '))).toEqual(['Lée', 'Ann Lee', 'Leeroy']);
+    expect(namesOf(searchGuests(hotel.books, 'lee ').guests)).toEqual(['Lée', 'Ann Lee', 'Leeroy']);
     expect(namesOf(guestsLike(hotel.books, { fullName: 'LEE' }))).toEqual(['Lée']);
   });
 
@@ -135,7 +135,7 @@ describe('merging two guests', () => {
     await desks.sync(a, b);
     expect(sharedBooks(a)).toEqual(sharedBooks(b));
     for (const { books, now } of [a, b]) {
-      expect(searchGuests(books, '').map(({ id }) => id)).toEqual(['lan']);
+      expect(searchGuests(books, '').guests.map(({ id }) => id)).toEqual(['lan']);
       expect(guestBalance(books, 'lan', now).due).toBe(amount);
       expect(guestAccounts(books, 'lan', now).map(({ guest }) => guest.id)).toEqual(Array(folioCount).fill('lan'));
     }

@@ -12,7 +12,7 @@ beforeEach(async () => {
   await hotel.do(saveGuest, { id: 'jose', fullName: JOSE, phone: '+34 600 11 22 33' });
 });
 
-const found = (query) => searchGuests(hotel.books, query).map(({ fullName }) => fullName);
+const found = (query) => searchGuests(hotel.books, query).guests.map(({ fullName }) => fullName);
 
 test.each([
   ['', [LAN, JOSE, SEAN]],

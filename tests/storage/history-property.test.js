@@ -1,14 +1,17 @@
 const fc = require('fast-check');
 const { perform } = require('@/lib/actions/desk');
+const { mergeGuests } = require('@/lib/actions/guests');
 const { issueInvoice } = require('@/lib/actions/invoices');
+const { readFleet } = require('@/lib/domain/bikes/fleet');
 const { readAccount } = require('@/lib/domain/folio/account');
-const { openBalances } = require('@/lib/domain/folio/balances');
 const { linesWithin } = require('@/lib/domain/folio/ledger');
 const { methodCounts } = require('@/lib/domain/folio/payment-rules');
-const { guestAccounts } = require('@/lib/domain/guests/balance');
-const { searchGuests } = require('@/lib/domain/guests/search');
+const { openFolios, otherAccounts } = require('@/lib/domain/folio/related');
+const { guestAccounts, guestBalance } = require('@/lib/domain/guests/balance');
+const { guestsLike, searchGuests } = require('@/lib/domain/guests/search');
 const { TABLE_NAMES } = require('@/lib/domain/records/tables');
 const { Refusal } = require('@/lib/domain/refusals/refusal');
+const { readPosition } = require('@/lib/domain/reports/debts');
 const { buildReport } = require('@/lib/domain/reports/report');
 const { readBoard } = require('@/lib/domain/rooms/board');
 const { digestView } = require('@/lib/domain/sync/digest');
@@ -75,6 +78,14 @@ async function settledStay({ hotel, folios, dice }) {
 const STEPS = {
   settledStay,
   anotherSettledStay: settledStay,
+  async leftOwing({ hotel, folios, dice }) {
+    const id = await arrive(hotel, folios, dice);
+    if (dice % 4 === 0) await hotel.setPayer(id, 'Acme');
+    hotel.wait({ days: 1 });
+    await hotel.checkOut(id);
+  },
+  merge: ({ hotel, id, folios, dice }) =>
+    hotel.do(mergeGuests, { keptId: guestOf(hotel, id), otherId: guestOf(hotel, pick(folios, dice >> 3)) }),
   arrival: ({ hotel, folios, dice }) => arrive(hotel, folios, dice),
   checkOut: ({ hotel, id }) => hotel.checkOut(id),
   charge: ({ hotel, id }) => hotel.charge(id, 700),
@@ -105,6 +116,9 @@ const STEPS = {
   restart: ({ twin }) => twin.reopen(),
 };
 
+const namesIn = ({ guests, total }) => [guests.map(({ fullName }) => fullName), total];
+const idsOf = (rows) => rows.map(({ id }) => id).sort();
+
 function questions({ hotel, id, dice }) {
   const { now } = hotel;
   const period = { start: daysFrom(now, -(dice % 80)), end: daysFrom(now, (dice % 9) - (dice % 80)) };
@@ -114,15 +128,17 @@ function questions({ hotel, id, dice }) {
     (books) => buildReport(books, { first: period.start.slice(0, 10), last: period.end.slice(0, 10) }, now),
     (books) => linesWithin(books, period, now),
     (books) => guestAccounts(books, guestId, now).sort((a, b) => a.id.localeCompare(b.id)),
-    (books) => searchGuests(books, '').length,
-    (books) => [openBalances(books, now), readBoard(books, now)],
+    (books) => namesIn(searchGuests(books, pick(['', 'guest', `${dice % 10}`], dice), { limit: 1 + (dice % 3) })),
+    (books) => idsOf(guestsLike(books, hotel.account(id).guest)),
+    (books) => [guestBalance(books, guestId, now), otherAccounts(books, id, now)],
+    (books) => [readPosition(books, now), openFolios(books, now), readFleet(books, now), readBoard(books, now)],
     (books) => [books.view(methodCounts), books.view(digestView), TABLE_NAMES.map(books.count)],
   ];
 }
 
 test('books with their history on the disk do and answer all that books wholly in memory do', async () => {
   const step = fc.tuple(fc.constantFrom(...Object.keys(STEPS), 'weeks', 'weeks'), fc.noBias(fc.nat(9999)));
-  let stepsWithHistoryAway = 0;
+  let [stepsWithHistoryAway, stepsWithDebtsAway] = [0, 0];
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 50 }), async (steps) => {
       const { hotel, twin } = await openTwins();
@@ -132,6 +148,7 @@ test('books with their history on the disk do and answer all that books wholly i
         const scene = { hotel, twin, folios, dice, id: pick(folios, dice) };
         await twin.store.rest();
         if (twin.store.books.atHand('stays').length < folios.length) stepsWithHistoryAway++;
+        if (twin.store.books.shelved.openSums().length > 0) stepsWithDebtsAway++;
         hotel.wait({ minutes: 20 });
         await outcomeOf((async () => STEPS[name](scene))());
         for (const ask of questions(scene)) {
@@ -144,4 +161,5 @@ test('books with their history on the disk do and answer all that books wholly i
     { seed: 20270110, numRuns: 20, endOnFailure: true },
   );
   expect(stepsWithHistoryAway).toBeGreaterThan(300);
+  expect(stepsWithDebtsAway).toBeGreaterThan(200);
 });

@@ -3,6 +3,8 @@ const { readAccount } = require('@/lib/domain/folio/account');
 const { openBalances } = require('@/lib/domain/folio/balances');
 const { linesWithin, takingsOf } = require('@/lib/domain/folio/ledger');
 const { usualMethod } = require('@/lib/domain/folio/payment-rules');
+const { otherAccounts } = require('@/lib/domain/folio/related');
+const { guestsLike, searchGuests } = require('@/lib/domain/guests/search');
 const { warmUpSteps } = require('@/lib/domain/launch/warm-up');
 const { readBoard } = require('@/lib/domain/rooms/board');
 const { HistoryNeeded } = require('@/lib/storage/history/needed');
@@ -95,6 +97,35 @@ test('a late charge brings an old folio back to the desk, through a restart and 
     await pause();
     expect(openBalances(hotel.books, hotel.now).due.folios).toMatchObject([{ id: stays[3], balance: 1200 }]);
   }
+});
+
+test('old debts are totalled without being read, and are found when their guest comes back', async () => {
+  const hotel = await openHotel();
+  const stays = await workJune(hotel);
+  for (const folioId of stays.slice(0, 4)) await hotel.charge(folioId, 1200, { kind: 'fee' });
+  const guest = { id: hotel.account(stays[0]).guest.id };
+  const reads = await fileHistory(hotel);
+  const outstanding = () => openBalances(hotel.books, hotel.now).due.total;
+  expect([hotel.books.atHand('stays'), outstanding(), reads]).toEqual([[], 4800, []]);
+
+  const folioId = await hotel.walkIn({ guest, start: '2027-09-01 14:00', end: '2027-09-02 11:00' });
+  const others = await hotel.store.read((books) => otherAccounts(books, folioId, hotel.now));
+  expect(others.map(({ id }) => id)).toEqual([stays[0]]);
+  await hotel.pay(folioId, 6200, { alsoFolioIds: [stays[0]] });
+  await hotel.reopen();
+  expect(outstanding()).toBe(3600);
+});
+
+test('a guest search counts every match, and reads only the guests that it shows', async () => {
+  const { hotel, reads } = await oldHotel();
+  const search = (query) => hotel.store.read((books) => searchGuests(books, query, { limit: 1 }));
+  expect([await search('Nobody'), guestsLike(hotel.books, { fullName: 'Guest' }), reads]).toEqual([
+    { guests: [], total: 0 },
+    [],
+    [],
+  ]);
+  expect(await search('guest 1')).toMatchObject({ guests: [{ fullName: 'Guest 1' }], total: 3 });
+  expect(reads).toHaveLength(1);
 });
 
 test('a backup, a restore and the way back from it cover the history', async () => {

@@ -3,7 +3,7 @@ import type { Books } from '../books/books';
 import { readGuest } from '../books/guests';
 import { openIndex } from '../books/group-index';
 import { readRoom } from '../books/rooms';
-import { ledgers } from '../folio/ledger';
+import { openSums } from '../folio/open-sums';
 import { readRental } from '../folio/rentals';
 import type { Bike, BikeRental } from '../records/bikes';
 import type { Guest, Room } from '../records/lodging';
@@ -64,11 +64,10 @@ export function readFleet(books: Books, now: Instant): Fleet {
       .sort((a, b) => ascending(naturalKey(a.plate), naturalKey(b.plate))),
     out,
     booked: rentals.filter((rental) => !hasStarted(rental, now)),
-    unsettledIds: ledgers
-      .open(books)
-      .filter(({ id }) => readRental(books, id)?.end)
-      .sort((a, b) => ascending(a.firstAt, b.firstAt))
-      .map(({ id }) => id),
+    unsettledIds: openSums(books, now)
+      .filter(({ isRental, isAdvance }) => isRental && !isAdvance)
+      .map(({ id }) => id)
+      .reverse(),
   };
 }
 

@@ -27,6 +27,8 @@ export interface Books {
   all<Table extends TableName>(table: Table): Row<Table>[];
   count(table: TableName): number;
   need: Shelf['need'];
+  /** What is known of the rows that are not in memory. */
+  shelved: Pick<Shelf, 'openSums' | 'directories'>;
   /** Only the rows in memory. */
   atHand<Table extends TableName>(table: Table): Row<Table>[];
   /** A view knows saved rows only. */
@@ -107,6 +109,7 @@ export function createBooks(tables: Tables = {}, shelf: Shelf = NO_SHELF): Writa
     held,
     atHand,
     need: shelf.need,
+    shelved: shelf,
     get(table, id) {
       const row = held(table, id);
       if (!row && id !== undefined) shelf.need({ tables: [table], key: id });

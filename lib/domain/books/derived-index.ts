@@ -6,7 +6,7 @@ import { pendingRows } from './draft';
 /** Something worked out from several rows, such as a stay or a folio. */
 export interface Derived {
   id: string;
-  /** The desk still has work to do on it, so it is always in memory. */
+  /** The desk still has work to do on it. */
   isOpen: boolean;
   /** The first and the last moment that anything in it is dated or was entered. */
   firstAt: Instant;
@@ -36,7 +36,7 @@ interface Cache<Value> {
 interface DerivedIndex<Value> {
   view: View<unknown>;
   get(books: Books, id: string): Value | undefined;
-  /** Oldest first, whatever order their rows were read in. */
+  /** Those in memory, which all that are under way are. Oldest first, whatever order their rows were read in. */
   open(books: Books): Value[];
   /** Those whose life touches the period. */
   within(books: Books, period: Period): Value[];

@@ -7,7 +7,7 @@ import type { Want } from './shelf';
 /** Finds a table's rows by a key. The array it returns changes with later commits: copy it to keep it. */
 interface GroupIndex<Table extends TableName> {
   (books: Books, key: string): readonly Row<Table>[];
-  /** Only among the rows in memory, which all that is open is. */
+  /** Only among the rows in memory, which all that is under way is. */
   atHand(books: Books, key: string): readonly Row<Table>[];
   view: View<unknown>;
 }

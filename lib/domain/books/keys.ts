@@ -10,6 +10,7 @@ interface Keyed {
   claim?: { key: string };
   guestId?: string;
   companionIds?: string[];
+  targetId?: string;
   intoId?: string;
   shiftId?: string;
   docImageUri?: string;
@@ -43,5 +44,5 @@ export function keysOf(rows: Row[]): Set<string> {
 export const tiesOf = ({ id, stayId, groupId, otherFolioId, claim }: Keyed): string[] =>
   present([id, stayId, groupId, otherFolioId, claim?.key]);
 
-export const guestsNamedBy = ({ guestId, intoId, companionIds = [] }: Keyed): string[] =>
-  present([guestId, intoId, ...companionIds]);
+export const guestsNamedBy = ({ guestId, targetId, intoId, companionIds = [] }: Keyed): string[] =>
+  present([guestId, intoId && targetId, intoId, ...companionIds]);

@@ -1,6 +1,7 @@
 import type { Books } from '../books/books';
 import { readGuest } from '../books/guests';
 import { readRoom } from '../books/rooms';
+import type { Standing } from '../books/shelf';
 import type { BikeRental } from '../records/bikes';
 import type { Guest, Room } from '../records/lodging';
 import type { Stay } from '../records/stays';
@@ -16,8 +17,7 @@ import { counts, type FolioLine } from './lines';
 import { mayHaveLostRows, wasOnAFolio } from './lost';
 import { readRental } from './rentals';
 
-/** `held` and `noDeposit` are a reservation's, and `ahead` is rent paid before its month. */
-export type Standing = 'due' | 'credit' | 'settled' | 'held' | 'ahead' | 'noDeposit';
+export type { Standing };
 
 /** Whose a folio is. Any part can be missing, where its row was set aside as unreadable. */
 export interface FolioOwner {

@@ -1,9 +1,10 @@
 import type { Books } from '../books/books';
 import { sumOf } from '../money/arithmetic';
 import { ascending, type Instant } from '../time/calendar';
-import { ownerOf, standingOf, totalsIncomplete } from './account';
+import { totalsIncomplete } from './account';
 import { computeFolio } from './folio';
 import { ledgers } from './ledger';
+import { openSums } from './open-sums';
 
 export interface FolioBalance {
   id: string;
@@ -32,15 +33,11 @@ type Listed = 'due' | 'credit' | 'held' | 'ahead' | 'security';
 export type OpenBalances = Record<Listed, BalanceGroup> & { incomplete: boolean };
 
 /** Every folio that is not settled. Debts, credits and deposits are kept apart: one never offsets another. */
-export function openBalances(books: Books, now: Instant): OpenBalances {
+export function openBalances(books: Books, now: Instant, sums = openSums(books, now)): OpenBalances {
   const groups: Record<Listed, FolioBalance[]> = { due: [], credit: [], held: [], ahead: [], security: [] };
-  const newestFirst = ledgers.open(books).sort((a, b) => ascending(b.lastAt, a.lastAt) || ascending(a.id, b.id));
-  for (const { id, lines } of newestFirst) {
-    const folio = computeFolio(lines, now);
-    const standing = folio.balance > 0 ? 'due' : standingOf(ownerOf(books, id), folio);
-    if (standing !== 'settled' && standing !== 'noDeposit')
-      groups[standing].push({ id, balance: folio.balance, owedSince: folio.owedSince });
-    if (folio.security > 0) groups.security.push({ id, balance: folio.security, owedSince: undefined });
+  for (const { id, standing, balance, owedSince, security } of sums) {
+    if (standing !== 'settled' && standing !== 'noDeposit') groups[standing].push({ id, balance, owedSince });
+    if (security > 0) groups.security.push({ id, balance: security, owedSince: undefined });
   }
   return {
     due: toGroup(groups.due.sort(oldestDebtFirst)),
@@ -54,12 +51,12 @@ export function openBalances(books: Books, now: Instant): OpenBalances {
 
 /** The debts as they stood just before a moment, oldest first. Each is still open, or has been touched since. */
 export function debtsAsOf(books: Books, moment: Instant, now: Instant): BalanceGroup {
-  const candidates = new Set([...ledgers.open(books), ...ledgers.within(books, { start: moment, end: moment })]);
-  const debts: FolioBalance[] = [];
-  for (const { id, lines, firstAt } of candidates) {
-    if (firstAt >= moment) continue;
-    const { balance, owedSince } = computeFolio(lines, now, moment);
-    if (balance > 0) debts.push({ id, balance, owedSince });
-  }
+  const untouched = openSums(books, now).filter(({ lastAt }) => lastAt < moment);
+  const touched = ledgers
+    .within(books, { start: moment, end: moment })
+    .map(({ id, lines }) => ({ id, ...computeFolio(lines, now, moment) }));
+  const debts = [...untouched, ...touched].flatMap(({ id, balance, owedSince }) =>
+    balance > 0 ? { id, balance, owedSince } : [],
+  );
   return toGroup(debts.sort(oldestDebtFirst));
 }

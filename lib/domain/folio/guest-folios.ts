@@ -11,7 +11,7 @@ const namingsOf = keyIndex('stayChanges', 'guestId');
 
 export const guestViews = [...byGuest, namingsOf].map(({ view }) => view);
 
-/** The folios that are or once were a guest's. Those `atHand` include all that are open, and need no history. */
+/** The folios that are or once were a guest's. Those `atHand` include all that are under way, and need no history. */
 export function foliosNaming(books: Books, guestId: string, among: 'ever' | 'atHand'): string[] {
   const ids = idsOfGuest(books, guestId).flatMap((each) => [
     ...byGuest.flatMap((index) => (among === 'ever' ? index : index.atHand)(books, each).map(({ id }) => id)),

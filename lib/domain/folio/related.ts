@@ -1,12 +1,14 @@
 import type { Books } from '../books/books';
-import { keptGuestId } from '../books/guests';
+import { idsOfGuest, keptGuestId } from '../books/guests';
+import type { OpenSum } from '../books/shelf';
 import { sumOf } from '../money/arithmetic';
+import { allActiveStays } from '../stays/history';
 import { foldText, naturalKey } from '../text/text';
 import { ascending, type Instant } from '../time/calendar';
 import { expectedTotal, readAccount, roomRunsOf, type Account, type FolioOwner } from './account';
-import { amountInCredit } from './folio';
 import { foliosNaming } from './guest-folios';
-import { ledgerOf, ledgers, payerFoliosOf, type Ledger } from './ledger';
+import { ledgerOf, payerFoliosOf, type Ledger } from './ledger';
+import { creditToUse, openSums } from './open-sums';
 
 type Debtor = Partial<Pick<Ledger, 'guestId' | 'payer'>>;
 
@@ -20,8 +22,16 @@ export const oldestFirst = (a: Account, b: Account): number =>
 
 /** Old debts pile up over the years, so a payment must not have to work out everybody's. */
 function candidatesFor(books: Books, { guestId, payer }: Debtor): string[] {
-  if (!payer) return guestId ? foliosNaming(books, guestId, 'atHand') : [];
-  return books.atHand('folios').flatMap((folio) => (isSameDebtor(books, { payer }, folio) ? folio.id : []));
+  const shelved = books.shelved.openSums();
+  if (payer) {
+    return [...books.atHand('folios'), ...shelved].flatMap((folio) =>
+      isSameDebtor(books, { payer }, folio) ? folio.id : [],
+    );
+  }
+  if (!guestId) return [];
+  const guestIds = idsOfGuest(books, guestId);
+  const theirs = shelved.filter((sum) => sum.guestId !== undefined && guestIds.includes(sum.guestId));
+  return [...foliosNaming(books, guestId, 'atHand'), ...theirs.map(({ id }) => id)];
 }
 
 /** A guest's or a payer's folios that are under way or not settled, the oldest debt before the newer. */
@@ -33,27 +43,29 @@ export function openAccountsOf(books: Books, debtor: Debtor, now: Instant): Acco
     .sort(oldestFirst);
 }
 
-/** Every folio that is under way or not settled: the guests in the house first, by room. */
-export function openAccounts(books: Books, now: Instant): Account[] {
-  const keyOf = ({ stay, room }: Account): string =>
-    `${stay?.status === 'checked_in' ? 0 : 1} ${naturalKey(room?.name ?? '')}`;
-  return ledgers
-    .open(books)
-    .map(({ id }) => readAccount(books, id, now))
-    .map((account) => ({ account, key: keyOf(account) }))
-    .sort((a, b) => ascending(a.key, b.key))
-    .map(({ account }) => account);
+/** Every folio that is under way or not settled: the guests in the house by room, and then the latest first. */
+export function openFolios(books: Books, now: Instant): OpenSum[] {
+  const sums = openSums(books, now);
+  const rooms = new Map(
+    allActiveStays(books)
+      .filter(({ status }) => status === 'checked_in')
+      .flatMap(({ id, roomId }) => {
+        const room = naturalKey(books.get('rooms', roomId)?.name ?? '');
+        return [{ id }, ...payerFoliosOf(books, id)].map((folio) => [folio.id, room] as const);
+      }),
+  );
+  return [
+    ...sums.filter(({ id }) => rooms.has(id)).sort((a, b) => ascending(rooms.get(a.id) ?? '', rooms.get(b.id) ?? '')),
+    ...sums.filter(({ id }) => !rooms.has(id)),
+  ];
 }
 
 /** The other open folios of whoever owes this one. */
 export const otherAccounts = (books: Books, folioId: string, now: Instant): Account[] =>
   openAccountsOf(books, ledgerOf(books, folioId), now).filter(({ id }) => id !== folioId);
 
-/** A deposit for a stay to come, or rent paid ahead, is spoken for. */
-export const creditToUse = ({ standing, folio }: Account): number => (standing === 'held' ? 0 : amountInCredit(folio));
-
 export const isAnyCreditFree = (books: Books, now: Instant): boolean =>
-  ledgers.open(books).some(({ id }) => creditToUse(readAccount(books, id, now)) > 0);
+  openSums(books, now).some(({ freeCredit }) => freeCredit > 0);
 
 export const creditElsewhere = (books: Books, folioId: string, now: Instant): number =>
   sumOf(otherAccounts(books, folioId, now), creditToUse);

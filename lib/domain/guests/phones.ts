@@ -26,7 +26,7 @@ const formsOf = ({ digits }: Phone): string[] =>
 export function isSamePhone(a: Phone, b: Phone): boolean {
   const [short, long] = a.digits.length < b.digits.length ? [a, b] : [b, a];
   if (short.hasCountryCode || short.digits.length < SHORTEST_NUMBER) return a.digits === b.digits;
-  return formsOf(long).includes(short.digits);
+  return long.digits.endsWith(short.digits) && long.digits.length - short.digits.length <= LONGEST_COUNTRY_CODE;
 }
 
 /** Whether a number starts as the one being typed does, where only one of them has its country code. */

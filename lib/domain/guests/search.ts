@@ -1,65 +1,34 @@
-import type { Books, View } from '../books/books';
-import { keptGuestId } from '../books/guests';
+import type { Books } from '../books/books';
 import type { Guest } from '../records/lodging';
-import { foldText, matcherFor, tidyLine } from '../text/text';
-import { ascending } from '../time/calendar';
+import { matcherFor } from '../text/text';
+import { hasName, lookUp, phoneIn, plain, type FoundGuests, type Lookup } from './directory';
 import { isSamePhone, readPhone, startsLike, type Phone } from './phones';
 
-interface Entry {
-  guest: Guest;
-  name: string;
-  phone: Phone | undefined;
-  /** The name, the ID number and the phone. */
-  text: string;
+type Test = Lookup['isWanted'];
+
+function byPhone(text: string, isLike: (phone: Phone, typed: Phone) => boolean): Test {
+  const typed = readPhone(text);
+  return (line) => {
+    const phone = typed && phoneIn(line);
+    return phone ? isLike(phone, typed) : false;
+  };
 }
 
-interface Directory {
-  entries: Entry[];
-  sorted: boolean;
+function exactly(text: string): Test {
+  const [name, hasPhone] = [plain(text), byPhone(text, isSamePhone)];
+  return (line) => hasName(line, name) || hasPhone(line);
 }
 
-// People space and punctuate the same number in many ways.
-const plain = (text: string): string => foldText(tidyLine(text.replace(/[()+./-]/g, '')));
-
-export const directoryView: View<Directory, 'guests'> = {
-  tables: ['guests'],
-  create: () => ({ entries: [], sorted: true }),
-  update(directory, before, guest) {
-    if (before) directory.entries = directory.entries.filter((entry) => entry.guest !== before);
-    if (!guest) return;
-    const { fullName, idNumber, phone = '' } = guest;
-    const name = plain(fullName);
-    const numbers = plain([idNumber, phone].map((number) => number.replace(/\s/g, '')).join(' '));
-    directory.entries.push({ guest, name, phone: readPhone(phone), text: `${name} ${numbers}` });
-    directory.sorted = false;
-  },
-};
-
-/** In the order of their names, without those who were merged into another. */
-function entriesThat(books: Books, isWanted: (entry: Entry) => boolean): Entry[] {
-  const directory = books.view(directoryView);
-  if (!directory.sorted) directory.entries.sort((a, b) => ascending(a.text, b.text));
-  directory.sorted = true;
-  return directory.entries.filter((entry) => isWanted(entry) && keptGuestId(books, entry.guest.id) === entry.guest.id);
-}
-
-function exactly(text: string): (entry: Entry) => boolean {
-  const [name, phone] = [plain(text), readPhone(text)];
-  return (entry) => entry.name === name || Boolean(phone && entry.phone && isSamePhone(phone, entry.phone));
-}
+export type SearchScope = Pick<Lookup, 'limit' | 'exceptId'>;
 
 /** Guests by name, ID number or phone, whatever the accents and case. Exact matches come first. */
-export function searchGuests(books: Books, query: string): Guest[] {
-  const [hasWords, isExact, phone] = [matcherFor(plain(query)), exactly(query), readPhone(query)];
-  const found = entriesThat(
-    books,
-    (entry) => hasWords(entry.text) || Boolean(phone && entry.phone && startsLike(entry.phone, phone)),
-  );
-  return [...found.filter(isExact), ...found.filter((entry) => !isExact(entry))].map(({ guest }) => guest);
+export function searchGuests(books: Books, query: string, scope?: SearchScope): FoundGuests {
+  const [hasWords, hasPhone] = [matcherFor(plain(query)), byPhone(query, startsLike)];
+  return lookUp(books, { ...scope, isWanted: (line) => hasWords(line) || hasPhone(line), isBest: exactly(query) });
 }
 
 /** The known guests who have the very name or phone that was typed for a new one. */
 export function guestsLike(books: Books, { fullName, phone }: Pick<Guest, 'fullName' | 'phone'>): Guest[] {
   const tests = [fullName, phone].flatMap((text) => (text ? exactly(text) : []));
-  return entriesThat(books, (entry) => tests.some((isExact) => isExact(entry))).map(({ guest }) => guest);
+  return lookUp(books, { isWanted: (line) => tests.some((isExact) => isExact(line)) }).guests;
 }

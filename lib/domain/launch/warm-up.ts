@@ -6,7 +6,7 @@ import { guestViews } from '../folio/guest-folios';
 import { ledgers } from '../folio/ledger';
 import { methodCounts } from '../folio/payment-rules';
 import { latestView } from '../folio/recent-charges';
-import { directoryView } from '../guests/search';
+import { directoryView } from '../guests/directory';
 import { readDayBook } from '../reports/day-book';
 import { readPosition } from '../reports/debts';
 import { dayOf, startOfDay, type Instant } from '../time/calendar';

@@ -1,7 +1,7 @@
 import type { Books } from '../books/books';
 import { keptGuestId } from '../books/guests';
 import { openBalances, type FolioBalance, type OpenBalances } from '../folio/balances';
-import { ledgerOf } from '../folio/ledger';
+import { openSums } from '../folio/open-sums';
 import { allActiveStays } from '../stays/history';
 import type { Instant } from '../time/calendar';
 
@@ -15,14 +15,15 @@ export interface Position extends OpenBalances {
 
 /** What is owed and held now. */
 export function readPosition(books: Books, now: Instant): Position {
-  const balances = openBalances(books, now);
+  const sums = openSums(books, now);
+  const balances = openBalances(books, now, sums);
   const debtorOf = ({ id, guestId }: { id: string; guestId?: string }): string =>
     guestId ? keptGuestId(books, guestId) : id;
   const here = new Set(allActiveStays(books).flatMap((stay) => (stay.status === 'checked_in' ? debtorOf(stay) : [])));
   const debts: Position['debts'] = { inHouse: [], left: [], payers: [] };
-  for (const debt of [...balances.due.folios].reverse()) {
-    const ledger = ledgerOf(books, debt.id);
-    debts[ledger.payer ? 'payers' : here.has(debtorOf(ledger)) ? 'inHouse' : 'left'].push(debt);
-  }
+  const groups = new Map<string, DebtGroup>(
+    sums.map((sum) => [sum.id, sum.payer ? 'payers' : here.has(debtorOf(sum)) ? 'inHouse' : 'left']),
+  );
+  for (const debt of [...balances.due.folios].reverse()) debts[groups.get(debt.id) ?? 'left'].push(debt);
   return { ...balances, debts };
 }

@@ -2,15 +2,16 @@ import type { Disk } from '@/lib/device/disk-types';
 import { createBooks, type WritableBooks } from '@/lib/domain/books/books';
 import { touches } from '@/lib/domain/books/derived-index';
 import { guestsNamedBy, tiesOf } from '@/lib/domain/books/keys';
-import type { Shelf, Want } from '@/lib/domain/books/shelf';
+import type { OpenSum, Shelf, Want } from '@/lib/domain/books/shelf';
 import { sumOf } from '@/lib/domain/money/arithmetic';
 import { TABLE_NAMES, type Changes, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { toQuarantine } from '../damage';
 import type { StoreEnv } from '../store-types';
+import { TIED_TABLES } from './bundles';
 import { hashKey, mayHold } from './key-filter';
 import { HistoryNeeded } from './needed';
-import { TIED_TABLES, rowsOutside } from './plan';
+import { rowsOutside } from './plan';
 import { readShard, type Filed, type Shard } from './shards';
 
 /** How long a screen is told that a shard can't be read, before the disk is tried again. */
@@ -18,13 +19,14 @@ const FAILURE_MS = 2000;
 
 const holds = (shard: Shard, tables: readonly TableName[]): boolean => tables.some((table) => shard.tables[table]);
 
-function matching(shards: Shard[], { tables, key, period, afterSeq = -1 }: Want): Shard[] {
+function matching(shards: Shard[], { tables, key, period, parts, afterSeq = -1 }: Want): Shard[] {
   const hash = key !== undefined && shards.length > 0 && hashKey(key);
   return shards.filter(
     (shard) =>
       (!hash || mayHold(shard.keys, hash)) &&
       holds(shard, tables) &&
       shard.seq > afterSeq &&
+      (!parts || parts.includes(shard.name)) &&
       (!period || touches(shard, period)),
   );
 }
@@ -58,6 +60,7 @@ export class History {
   private readonly absent = new Set<string>();
   /** By table, the shards that hold it and are away. */
   private readonly awayWith = new Map<TableName, Shard[]>();
+  private awaySums: OpenSum[] | undefined;
   private failedAt = -Infinity;
 
   constructor(
@@ -77,6 +80,7 @@ export class History {
 
   private setAway(shards: Shard[]): void {
     this.away = shards;
+    this.awaySums = undefined;
     for (const table of TABLE_NAMES) this.awayWith.set(table, matching(shards, { tables: [table] }));
   }
 
@@ -108,6 +112,12 @@ export class History {
         const shards = matching(this.away, { tables });
         insist(shards.filter(({ totals }) => !totals[name]));
         return shards.map(({ totals }) => totals[name] ?? {});
+      },
+      openSums: () => (this.awaySums ??= this.away.flatMap(({ openSums = [] }) => openSums)),
+      directories: () => {
+        const shards = this.awayWith.get('guests') ?? [];
+        insist(shards.filter(({ directory }) => !directory));
+        return shards.map(({ name, directory = '' }) => ({ part: name, lines: directory }));
       },
     };
   }

@@ -3,8 +3,9 @@ import { newestRecord } from '@/lib/domain/books/backup-due';
 import type { TotalsView } from '@/lib/domain/books/books';
 import type { Life } from '@/lib/domain/books/derived-index';
 import { keysOf } from '@/lib/domain/books/keys';
-import type { Totals } from '@/lib/domain/books/shelf';
+import type { OpenSum, Totals } from '@/lib/domain/books/shelf';
 import { methodCounts } from '@/lib/domain/folio/payment-rules';
+import { directoryOf } from '@/lib/domain/guests/directory';
 import { usedNumbers } from '@/lib/domain/invoices/numbers';
 import { TABLE_NAMES, type Row, type Tables } from '@/lib/domain/records/tables';
 import { digestView } from '@/lib/domain/sync/digest';
@@ -20,7 +21,7 @@ export const HISTORY = 'history';
 
 const folderOf = (name: string): string => `${HISTORY}/${name}`;
 
-/** What is known of a folder of settled records without reading it. The folder never changes. */
+/** What is known of a folder of old records without reading it. The folder never changes. */
 export interface Shard extends Life {
   name: string;
   tables: Written;
@@ -29,6 +30,10 @@ export interface Shard extends Life {
   /** The last commit that wrote any of its rows. */
   seq: number;
   totals: Record<string, Totals | undefined>;
+  /** Of its folios that are not settled. */
+  openSums?: OpenSum[];
+  /** Of its guests. Without one, a search reads them. */
+  directory?: string;
 }
 
 export interface Filed {
@@ -42,7 +47,7 @@ function totalsOf(view: TotalsView, tables: Tables): Totals {
   return totals;
 }
 
-export async function writeShard(disk: Disk, name: string, { tables, ...life }: Planned): Promise<Filed> {
+export async function writeShard(disk: Disk, name: string, { tables, ...known }: Planned): Promise<Filed> {
   const rows = Object.values<Row[]>(tables).flat();
   const { written, digest } = await writeFolder(disk, folderOf(name), (folder) =>
     writeTableFiles(disk, folder, tables),
@@ -50,10 +55,11 @@ export async function writeShard(disk: Disk, name: string, { tables, ...life }: 
   const views: TotalsView[] = [methodCounts, usedNumbers, newestRecord];
   const shard: Shard = {
     name,
-    ...life,
+    ...known,
     tables: written,
     keys: filterOf(keysOf(rows)),
     seq: rows.reduce((last, { seq = 0 }) => Math.max(last, seq), 0),
+    directory: tables.guests && directoryOf(tables.guests),
     totals: {
       ...Object.fromEntries(views.map((view) => [view.name, totalsOf(view, tables)])),
       [digestView.name]: digest,
