@@ -4,7 +4,7 @@ import { keyIndex } from '../books/group-index';
 import { standingVoids, voidsOf } from '../books/voids';
 import { folioIdOf, LEDGER_TABLES } from '../records/tables';
 import { stayHistories } from '../stays/history';
-import { ascending, type Instant, type Period } from '../time/calendar';
+import { ascending, isWithin, type Instant, type Period } from '../time/calendar';
 import { claimsOn } from './claims';
 import { concernsOf, type Concern } from './concerns';
 import { sumEffects } from './effects';
@@ -69,11 +69,10 @@ export const ledgerOf = (books: Books, id: string): Ledger => ledgers.get(books,
 
 /** The lines of every folio that count and are dated in a period, oldest first. */
 export function linesWithin(books: Books, period: Period, now: Instant): FolioLine[] {
-  const isWithin = (line: FolioLine): boolean =>
-    line.at >= period.start && line.at < period.end && counts(line) && !isUpcoming(line, now);
+  const belongs = (line: FolioLine): boolean => isWithin(line.at, period) && counts(line) && !isUpcoming(line, now);
   return ledgers
     .within(books, period)
-    .flatMap(({ lines }) => lines.filter(isWithin))
+    .flatMap(({ lines }) => lines.filter(belongs))
     .sort((a, b) => ascending(a.at, b.at) || ascending(a.folioId, b.folioId));
 }
 
