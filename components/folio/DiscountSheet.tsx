@@ -5,10 +5,12 @@ import { MoneyField, NumberField } from '@/components/forms/TextField';
 import { useRules } from '@/components/forms/use-rules';
 import { lineTitle, standingSentence } from '@/lib/documents/line-wording';
 import { joinSentences } from '@/lib/documents/money-sentences';
+import { guestName } from '@/lib/documents/wording';
+import { holdsDeposit } from '@/lib/domain/folio/account';
 import { WHOLE_ROOM } from '@/lib/domain/folio/discounts';
 import type { BillingLine } from '@/lib/domain/folio/lines';
 import { useRecordId } from '@/lib/hooks/use-action';
-import { useAccount, useAddDiscount } from '@/lib/hooks/use-folios';
+import { useAccount, useAddDiscount, useFolioLinks } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import { FolioSheet } from './FolioSheet';
 import { LINE_EMBLEMS } from './looks';
@@ -23,6 +25,7 @@ export function DiscountSheet({ folioId, charge }: { folioId: string; charge?: B
   const { t, format } = words;
   const rules = useRules();
   const account = useAccount(folioId);
+  const isShared = useFolioLinks(folioId).payerParts.length > 0 || account.payer !== undefined;
   const id = useRecordId();
   const [mode, setMode] = useState<(typeof MODES)[number]>('amount');
   const isWholeRoom = !charge || (charge.type === 'room' && !charge.month);
@@ -53,7 +56,11 @@ export function DiscountSheet({ folioId, charge }: { folioId: string; charge?: B
       account={account}
       sentence={
         result &&
-        joinSentences(isWholeRoom && t(`folio.discount.follows.${mode}`), standingSentence(words, result.account))
+        joinSentences(
+          isShared && t('folio.discount.whose', { name: guestName(words, account) }),
+          isWholeRoom && t(`folio.discount.follows.${mode}`),
+          !holdsDeposit(account) && standingSentence(words, result.account),
+        )
       }
       saveLabel={result && t('folio.discount.save', { amount: format.money(result.amount ?? 0) })}
     >

@@ -16,7 +16,7 @@ import { isOverdue } from '@/lib/domain/stays/occupancy';
 import { initialsOf } from '@/lib/domain/text/text';
 import { useNow } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
-import { useExpectedTotal } from '@/lib/hooks/use-stays';
+import { useExpectedBill } from '@/lib/hooks/use-stays';
 import type { Tone } from '@/lib/theme/colors';
 import { StayFacts } from './StayFacts';
 import { useStayMoves } from './use-stay-moves';
@@ -47,8 +47,13 @@ const StayStatusLine = memo(function StayStatusLine({ stay }: { stay: Stay }): R
 
 function ExpectedTotal({ folioId }: { folioId: string }): ReactElement {
   const { t, format } = useWords();
-  const total = useExpectedTotal(folioId);
-  return <FigureRow label={t('stays.expectedTotal')} value={format.money(total)} />;
+  const { total, saved } = useExpectedBill(folioId);
+  return (
+    <Column gap="xs" testID="expected-bill">
+      {saved > 0 && <FigureRow label={t('folio.label.roomDiscount')} value={format.money(-saved)} />}
+      <FigureRow label={t('stays.expectedTotal')} value={format.money(total)} />
+    </Column>
+  );
 }
 
 interface StaySummaryProps {
@@ -73,9 +78,9 @@ export function StaySummary({ account, idPrefix = '', children }: StaySummaryPro
         <Column gap="xs" grow>
           <Text variant="title">{name}</Text>
           {stay && <StayStatusLine stay={stay} />}
-          {stay && <StayFacts stay={stay} />}
         </Column>
       </Inline>
+      {stay && <StayFacts stay={stay} />}
       <Balance size="large" balance={folio.balance} standing={standing} testID={`${idPrefix}folio-balance`} />
       {stay?.status === 'reserved' && <ExpectedTotal folioId={account.id} />}
       <FolioWarnings account={account} testID={`${idPrefix}folio-incomplete`} />

@@ -86,8 +86,12 @@ export function balanceParts({ t, format }: Words, folio: Folio): [label: string
 export const folioName = (words: Words, owner: FolioOwner): string =>
   joinDetails(placeName(words, owner), guestName(words, owner));
 
-export const standingSentence = ({ t, format }: Words, { folio, standing }: Account): string =>
-  t(`folio.result.${standing}`, { amount: format.figure(Math.abs(folio.balance)) });
+export function standingSentence({ t, format }: Words, { folio, standing, payer }: Account): string {
+  const amount = format.figure(Math.abs(folio.balance));
+  return payer && standing === 'credit'
+    ? t('folio.payer.inCredit', { payer, amount })
+    : t(`folio.result.${standing}`, { amount });
+}
 
 /** A folio after an action, and what the action posted. */
 interface Outcome {

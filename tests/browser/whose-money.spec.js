@@ -303,3 +303,23 @@ test('a clerk gives a reason for a discount, and a manager’s PIN for more than
   await expect(desk.balance).toHaveText('$70.00 Due');
   await expect(desk.lines.last()).toContainText(/Noisy street.*Mai · approved by Lan/);
 });
+
+test('a discount shows on a reservation, and says whose bill it lowers', async ({ desk }) => {
+  await desk.open();
+  await desk.book({ ...ANA, units: 2, payer: 'Agoda' });
+  await desk.id('payer-part').click();
+  await fromMenu(desk, 'discount-room');
+  await desk.id('amount').fill('15');
+  await expect(desk.sentence).toHaveText('It comes off Agoda’s bill. It is spread over the time now booked.');
+  await desk.save();
+  await expect(desk.id('expected-bill')).toHaveText('Discount on the room−$15.00Expected total$85.00');
+
+  await desk.id('guest-part').click();
+  await expect(desk.id('expected-bill')).toHaveText('Expected total$0.00');
+  await desk.id('check-in').click();
+  await desk.id('payer-part').click();
+  await desk.id('take-payment').click();
+  await desk.id('amount').fill('90');
+  await desk.choose('Keep as credit');
+  await expect(desk.sentence).toHaveText('Record 90.00 cash. Agoda has 5.00 in credit.');
+});

@@ -75,6 +75,12 @@ export function amountSaved({ full, left }: Reducible, saving: Saving): number {
   return saved;
 }
 
+/** What discounts take off the folio's part of the whole stay's room, billed or not. */
+export function savedOnRoom(books: Books, account: Account): number {
+  const { full, left } = ofRuns(WHOLE_ROOM, roomRunsOf(books, account));
+  return full - left;
+}
+
 /** The bill at the rooms' own rates with nothing off, and how much of that the desk has let go. */
 export function takenOff(books: Books, account: Account): { full: number; off: number } {
   const terms = account.stay && stayHistories.get(books, account.stay.id)?.terms;

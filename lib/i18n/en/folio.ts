@@ -115,7 +115,7 @@ export const folio = {
     open: 'Discount',
     as: 'Enter as',
     modes: { amount: 'Amount', percent: 'Percentage' },
-    saves: 'The guest saves, tax included',
+    saves: 'Off the bill, tax included',
 
     reason: 'Reason (optional)',
     save: 'Take off {{amount}}',
@@ -125,6 +125,7 @@ export const folio = {
       amount: 'It is spread over the time now booked.',
       percent: 'It also covers time added later.',
     },
+    whose: 'It comes off {{name}}’s bill.',
   },
   void: {
     open: 'Void',
@@ -203,6 +204,7 @@ export const folio = {
     keeps: '{{payer}} keeps the other {{amount}}',
     keepsHint: 'Such as its commission. That closes the debt.',
     kept: 'The payer keeps {{amount}}.',
+    inCredit: '{{payer}} has {{amount}} in credit.',
   },
   restore: {
     open: 'Take the void back',

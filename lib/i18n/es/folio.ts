@@ -115,7 +115,7 @@ export const folio = {
     open: 'Descuento',
     as: 'Indicar como',
     modes: { amount: 'Importe', percent: 'Porcentaje' },
-    saves: 'Ahorro del huésped, con impuesto',
+    saves: 'Descuento, con impuesto',
 
     reason: 'Motivo (opcional)',
     save: 'Descontar {{amount}}',
@@ -125,6 +125,7 @@ export const folio = {
       amount: 'Se reparte entre el tiempo reservado ahora.',
       percent: 'Cubre también el tiempo que se añada.',
     },
+    whose: 'Se descuenta de la cuenta de {{name}}.',
   },
   void: {
     open: 'Anular',
@@ -203,6 +204,7 @@ export const folio = {
     keeps: '{{payer}} retiene los {{amount}} restantes',
     keepsHint: 'Por ejemplo, su comisión. Eso cierra la deuda.',
     kept: 'El pagador retiene {{amount}}.',
+    inCredit: '{{payer}} tiene {{amount}} a favor.',
   },
   restore: {
     open: 'Deshacer la anulación',

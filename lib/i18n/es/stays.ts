@@ -229,8 +229,8 @@ export const stays = {
       'Dos dispositivos cambiaron esta estancia sin saber uno del otro. Si rige el cambio equivocado, cámbiala de nuevo.',
     doublePayment: 'Dos dispositivos anotaron este importe. Si el dinero se entregó una sola vez, anula uno.',
     repeat: 'Dos dispositivos hicieron lo mismo de distinta forma. Solo cuenta lo primero.',
-    holds: 'Cuenta',
-    lost: 'No cuenta',
+    holds: 'Se aplica',
+    lost: 'No se aplica',
     seen: 'Está bien así',
     unseenDates:
       'Un dispositivo cambió las fechas y otro registró la salida sin saberlo. Se cobran las fechas nuevas. Si no son correctas, deshaz la salida y regístrala de nuevo.',

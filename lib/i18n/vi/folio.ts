@@ -115,7 +115,7 @@ export const folio = {
     open: 'Giảm giá',
     as: 'Nhập theo',
     modes: { amount: 'Số tiền', percent: 'Phần trăm' },
-    saves: 'Khách được giảm, gồm thuế',
+    saves: 'Mức giảm, gồm thuế',
 
     reason: 'Lý do (không bắt buộc)',
     save: 'Giảm {{amount}}',
@@ -125,6 +125,7 @@ export const folio = {
       amount: 'Chia đều cho thời gian đang đặt.',
       percent: 'Áp dụng cả cho thời gian ở thêm.',
     },
+    whose: 'Trừ vào bảng kê của {{name}}.',
   },
   void: {
     open: 'Hủy dòng',
@@ -202,6 +203,7 @@ export const folio = {
     keeps: '{{payer}} giữ lại {{amount}} còn lại',
     keepsHint: 'Ví dụ tiền hoa hồng. Khoản nợ sẽ được tất toán.',
     kept: 'Bên trả giữ lại {{amount}}.',
+    inCredit: '{{payer}} còn dư {{amount}}.',
   },
   restore: {
     open: 'Khôi phục dòng',
