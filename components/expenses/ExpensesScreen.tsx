@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MonthStepper } from '@/components/ui/MonthStepper';
 import { openSheet } from '@/components/ui/overlays';
-import { CardRow } from '@/components/ui/Row';
+import { Amount, CardRow } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
 import { StatStrip } from '@/components/ui/StatStrip';
-import { Text } from '@/components/ui/Text';
 import { categoryName } from '@/lib/documents/expense-wording';
 import { joinDetails } from '@/lib/documents/wording';
 import { sumOf } from '@/lib/domain/money/arithmetic';
@@ -45,11 +44,7 @@ export function ExpensesScreen(): ReactElement {
           tone="brand"
           title={categoryName(words, expense.category)}
           details={joinDetails(format.day(expense.date), expense.fromDrawer && t('expenses.fromDrawer'), expense.note)}
-          trailing={
-            <Text variant="strong" figures>
-              {format.money(expense.amount)}
-            </Text>
-          }
+          amount={<Amount>{format.money(expense.amount)}</Amount>}
           onPress={isManager ? () => open(expense) : undefined}
           testID="expense"
         />

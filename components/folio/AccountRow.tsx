@@ -44,7 +44,7 @@ export function AccountRow({ folioId, byPlace, children, ...row }: AccountRowPro
         account.stay && t(`stays.status.${account.stay.status}`),
         account.rental?.cancelled && t('stays.status.cancelled'),
       )}
-      trailing={<Balance balance={account.folio.balance} standing={account.standing} />}
+      amount={<Balance balance={account.folio.balance} standing={account.standing} />}
       onPress={() => openFolio(folioId)}
       testID={`folio-${folioId}`}
       {...row}

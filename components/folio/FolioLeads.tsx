@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { openSheet } from '@/components/ui/overlays';
-import { CardRow } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Amount, CardRow } from '@/components/ui/Row';
 import type { Account } from '@/lib/domain/folio/account';
 import { amountInCredit } from '@/lib/domain/folio/folio';
 import { neverCame } from '@/lib/domain/stays/terms';
@@ -35,11 +34,7 @@ export function FolioLeads({ account }: { account: Account }): ReactElement {
           {...LINE_EMBLEMS.security}
           title={t('folio.kind.security')}
           details={t('folio.security.release')}
-          trailing={
-            <Text variant="strong" tone="blue" figures>
-              {format.money(folio.security)}
-            </Text>
-          }
+          amount={<Amount tone="blue">{format.money(folio.security)}</Amount>}
           testID="security-held"
           onPress={() => openSheet(<ReleaseSecuritySheet folioId={id} />)}
         />

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { openSheet } from '@/components/ui/overlays';
-import { Row } from '@/components/ui/Row';
+import { Amount, Opposite, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { folioName, lineTitle } from '@/lib/documents/line-wording';
 import { joinDetails, periodText, type Words } from '@/lib/documents/wording';
@@ -80,25 +80,29 @@ function LineRow({ line, isToCome, months }: LineRowProps): ReactElement {
       details={joinDetails(months, particularsOf(words, line))}
       struck={Boolean(struck)}
       onPress={() => openSheet(<LineSheet line={line} title={title} />)}
-      trailing={
-        <>
-          <Text variant="strong" figures struck={Boolean(struck)}>
-            {format.money(isSecurity ? Math.abs(effect.security) : effect.balance)}
-          </Text>
-          {!struck && footnote && (
-            <Text variant="caption" tone={isPaidAhead ? 'blue' : 'neutral'} figures>
-              {footnote}
-            </Text>
-          )}
-        </>
+      amount={
+        <Amount struck={Boolean(struck)}>
+          {format.money(isSecurity ? Math.abs(effect.security) : effect.balance)}
+        </Amount>
       }
     >
       {'otherFolioId' in record && !!record.otherFolioId && <OtherFolio id={record.otherFolioId} />}
-      <Text variant="caption" tone="neutral">
-        {waitsFor === 'month' || isToCome
-          ? t(waitsFor === 'month' ? 'folio.rent.dueOn' : 'folio.onArrival', { day: format.date(line.at) })
-          : joinDetails(timeOf(words, line), author, !!approver && t('folio.approvedBy', { name: approver }))}
-      </Text>
+      <Opposite
+        end={
+          !struck &&
+          footnote && (
+            <Text variant="caption" tone={isPaidAhead ? 'blue' : 'neutral'} figures>
+              {footnote}
+            </Text>
+          )
+        }
+      >
+        <Text variant="caption" tone="neutral">
+          {waitsFor === 'month' || isToCome
+            ? t(waitsFor === 'month' ? 'folio.rent.dueOn' : 'folio.onArrival', { day: format.date(line.at) })
+            : joinDetails(timeOf(words, line), author, !!approver && t('folio.approvedBy', { name: approver }))}
+        </Text>
+      </Opposite>
       {voidedBy && <VoidNote entry={voidedBy} />}
       {struck && struck !== 'voided' && (
         <Text variant="caption" tone="red">

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Column, Inline } from '@/components/ui/Layout';
+import { Column, Flexible, Inline } from '@/components/ui/Layout';
 import type { Day, WallTime } from '@/lib/domain/time/calendar';
 import { ClockInput } from './ClockInput';
 import { Field, type FieldProps } from './Field';
 import type { Binding } from './use-action-form';
 
-const styles = StyleSheet.create({ day: { flexGrow: 1, flexBasis: 152 }, time: { flexGrow: 1, flexBasis: 132 } });
+export const NARROWEST_DATE = 152;
+const NARROWEST_TIME = 132;
 
 interface DateFieldProps extends FieldProps, Binding<Day> {
   mode?: 'date' | 'time';
@@ -46,22 +46,22 @@ export function DateTimeField({ label, hint, error, value, onChange }: FieldProp
   return (
     <Field label={label} hint={hint} error={error}>
       <Inline wrap>
-        <View style={styles.day}>
+        <Flexible least={NARROWEST_DATE}>
           <ClockInput
             mode="date"
             label={t('common.datePart', { label })}
             value={value.day}
             onChange={(day) => onChange({ ...value, day })}
           />
-        </View>
-        <View style={styles.time}>
+        </Flexible>
+        <Flexible least={NARROWEST_TIME}>
           <ClockInput
             mode="time"
             label={t('common.timePart', { label })}
             value={value.time}
             onChange={(time) => onChange({ ...value, time })}
           />
-        </View>
+        </Flexible>
       </Inline>
     </Field>
   );

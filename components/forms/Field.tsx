@@ -1,6 +1,6 @@
 import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column, Inline } from '@/components/ui/Layout';
+import { Column, Flexible, Inline } from '@/components/ui/Layout';
 import { RevealContext } from '@/components/ui/Scroller';
 import { Text } from '@/components/ui/Text';
 
@@ -42,12 +42,12 @@ export function Field({ label, hint, error, children }: Partial<FieldProps> & { 
   );
 }
 
-/** Two short fields side by side. */
+/** Two short fields side by side, or with large text, one under the other. */
 export function FieldPair({ children: [left, right] }: { children: [ReactNode, ReactNode] }): ReactElement {
   return (
-    <Inline gap="md" style={{ alignItems: 'flex-start' }}>
-      <Column grow>{left}</Column>
-      <Column grow>{right}</Column>
+    <Inline wrap gap="md" style={{ alignItems: 'flex-start' }}>
+      <Flexible least={120}>{left}</Flexible>
+      <Flexible least={120}>{right}</Flexible>
     </Inline>
   );
 }

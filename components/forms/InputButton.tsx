@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
-  text: { flex: 1, fontSize: 16 },
+  text: { flex: 1, minWidth: 0, fontSize: 16 },
 });
 
 /** Looks like an input, and opens something to choose from. */

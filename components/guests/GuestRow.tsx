@@ -13,7 +13,7 @@ export function GuestRow({ guest, ...row }: Partial<RowProps> & { guest: Guest }
       initials={initialsOf(guest.fullName)}
       title={guest.fullName}
       details={joinDetails(guest.phone, guest.idNumber, guest.nationality)}
-      trailing={balance === 0 ? undefined : <Balance balance={balance} standing={standing} />}
+      amount={balance === 0 ? undefined : <Balance balance={balance} standing={standing} />}
       {...row}
     />
   );

@@ -4,7 +4,7 @@ import { Logo } from '@/components/business/Logo';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { FigureRow, Row } from '@/components/ui/Row';
+import { Amount, FigureRow, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { InvoiceContent } from '@/lib/domain/invoices/snapshots';
 import { useLogo } from '@/lib/hooks/use-business';
@@ -43,16 +43,7 @@ export function InvoicePreview({ invoice, children }: { invoice: InvoiceContent;
       {text.lines.length > 0 && (
         <RowGroup>
           {text.lines.map(({ title, details, sum, total }, index) => (
-            <Row
-              key={index}
-              title={title}
-              details={details}
-              trailing={
-                <Text variant="strong" figures>
-                  {total}
-                </Text>
-              }
-            >
+            <Row key={index} title={title} details={details} amount={<Amount>{total}</Amount>}>
               <Text variant="caption" tone="neutral" figures>
                 {sum}
               </Text>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { openFolio } from '@/components/folio/AccountRow';
-import { CardRow, type RowProps } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Amount, CardRow, type RowProps } from '@/components/ui/Row';
 import { guestName, joinDetails, placeName } from '@/lib/documents/wording';
 import { useOwner } from '@/lib/hooks/use-folios';
 import { useWords } from '@/lib/hooks/use-property';
 import type { Tone } from '@/lib/theme/colors';
 
-interface EntryRowProps extends Omit<RowProps, 'title'> {
+interface EntryRowProps extends Omit<RowProps, 'title' | 'amount'> {
   /** Absent for an expense. */
   folioId: string | undefined;
   what: string;
@@ -26,15 +25,5 @@ export function EntryRow({ folioId, what, amount, amountTone, ...row }: EntryRow
         onPress: () => openFolio(folioId),
       }
     : { title: what };
-  return (
-    <CardRow
-      {...heading}
-      {...row}
-      trailing={
-        <Text variant="strong" figures tone={amountTone} style={{ textAlign: 'right' }}>
-          {amount}
-        </Text>
-      }
-    />
-  );
+  return <CardRow {...heading} {...row} amount={<Amount tone={amountTone}>{amount}</Amount>} />;
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DateField } from '@/components/forms/DateField';
+import { StyleSheet } from 'react-native';
+import { DateField, NARROWEST_DATE } from '@/components/forms/DateField';
 import { useRules } from '@/components/forms/use-rules';
 import { Chips } from '@/components/ui/Chip';
-import { Inline } from '@/components/ui/Layout';
+import { Flexible, Inline } from '@/components/ui/Layout';
 import { useFailureText } from '@/components/ui/use-failure';
 import { QUICK_RANGES, rangeRefusal, type DayRange, type QuickRange } from '@/lib/domain/time/range';
 import { useToday } from '@/lib/hooks/use-now';
@@ -34,7 +34,7 @@ export function useDayRange(): RangeInput {
   return { typed, quick, errors: { first, last }, range: first || last ? undefined : typed, choose };
 }
 
-const styles = StyleSheet.create({ ends: { alignItems: 'flex-start' }, end: { flexGrow: 1, flexBasis: 152 } });
+const styles = StyleSheet.create({ ends: { alignItems: 'flex-start' } });
 
 export function DayRangeFields({ typed, quick, errors, choose }: RangeInput): ReactElement {
   const { t } = useWords();
@@ -48,14 +48,14 @@ export function DayRangeFields({ typed, quick, errors, choose }: RangeInput): Re
       />
       <Inline wrap style={styles.ends}>
         {ENDS.map((end) => (
-          <View key={end} style={styles.end}>
+          <Flexible key={end} least={NARROWEST_DATE}>
             <DateField
               label={t(`reports.range.${end}`)}
               value={typed[end]}
               error={errors[end]}
               onChange={(day) => choose({ ...typed, [end]: day })}
             />
-          </View>
+          </Flexible>
         ))}
       </Inline>
     </>

@@ -40,7 +40,15 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.15)',
   },
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingTop: 5, paddingBottom: 9, borderRadius: RADIUS.pill },
+  tab: {
+    minWidth: 56,
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    paddingTop: 5,
+    paddingBottom: 9,
+    borderRadius: RADIUS.pill,
+  },
 });
 
 function Tab({

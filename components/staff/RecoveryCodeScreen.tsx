@@ -22,7 +22,7 @@ export function RecoveryCodeScreen(issued: IssuedCode): ReactElement {
   return (
     <CoverScreen icon="key-outline" title={t('staff.recovery.title', { name })} subtitle={t('staff.recovery.message')}>
       <Card>
-        <Text variant="pageTitle" centered figures selectable testID="recovery-code">
+        <Text variant="title" centered selectable testID="recovery-code">
           {code}
         </Text>
       </Card>

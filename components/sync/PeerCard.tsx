@@ -32,8 +32,9 @@ export function PeerCard({ peer }: { peer: Peer }): ReactElement {
     });
 
   return (
-    <Card title={name} icon="cellphone-link" action={<Text tone="neutral">{address}</Text>} testID="peer">
+    <Card title={name} icon="cellphone-link" testID="peer">
       <Column gap="none" aria-live="polite">
+        <Text tone="neutral">{address}</Text>
         <Text>{lastSync ? t('sync.last', { time: format.moment(lastSync.at) }) : t('sync.never')}</Text>
         {lastSync && <Text tone="neutral">{t('sync.tally', { ...lastSync })}</Text>}
       </Column>

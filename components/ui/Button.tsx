@@ -73,7 +73,7 @@ const ButtonView = memo(function ButtonView(props: ButtonProps): ReactElement {
         <TouchableRipple {...control} role="button" borderless style={styles.ripple}>
           <Inline gap="none" style={[styles.content, styles.padded]}>
             {drawIcon?.()}
-            <Text variant="strong" centered style={[styles.label, { color }]}>
+            <Text variant="strong" centered={!icon || kind !== 'plain'} style={[styles.label, { color }]}>
               {label}
             </Text>
           </Inline>

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
-import { RADIUS, SPACE, TYPE } from '@/lib/theme/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '@/lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
@@ -19,8 +19,8 @@ export interface Option<Value> {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
-  chip: { borderWidth: 1, borderRadius: RADIUS.pill },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 3 },
+  chip: { borderWidth: 1, borderRadius: TOUCH_TARGET / 2 },
   wrapping: { paddingHorizontal: SPACE.md, paddingVertical: 9, justifyContent: 'center' },
   pill: { borderRadius: RADIUS.pill, paddingHorizontal: SPACE.sm, paddingVertical: 3 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Dialog as PaperDialog, Modal } from 'react-native-paper';
@@ -24,6 +24,9 @@ interface DialogProps {
   testID?: string;
   children?: ReactNode;
 }
+
+/** A field with its label and error. Where the actions would leave the body less, they scroll with it. */
+const LOWEST_BODY = 150;
 
 const styles = StyleSheet.create({
   surface: { alignSelf: 'center', borderRadius: RADIUS.card, borderWidth: 1 },
@@ -52,7 +55,16 @@ export function Dialog({
   const marginBottom = Math.max(useKeyboardHeight(), insets.bottom);
   const width = Math.min(WIDTH.dialog, screen.width - 2 * SPACE.lg);
   const maxHeight = screen.height - insets.top - marginBottom - 2 * SPACE.lg;
+  const [actionsHeight, setActionsHeight] = useState(0);
+  const isCramped = maxHeight - actionsHeight < LOWEST_BODY * screen.fontScale;
   useDismissKey(onCancel);
+
+  const buttons = (
+    <Column gap="sm" onLayout={({ nativeEvent }) => setActionsHeight(nativeEvent.layout.height)}>
+      {actions}
+      <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} testID="cancel" />
+    </Column>
+  );
   return (
     <Modal
       visible
@@ -68,12 +80,10 @@ export function Dialog({
               {title}
             </PaperDialog.Title>
             {children}
+            {isCramped && buttons}
           </Scroller>
         </PaperDialog.ScrollArea>
-        <Column gap="sm" style={styles.actions}>
-          {actions}
-          <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} testID="cancel" />
-        </Column>
+        {!isCramped && <View style={styles.actions}>{buttons}</View>}
       </View>
     </Modal>
   );

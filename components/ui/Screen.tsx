@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/lib/theme/paper-theme';
-import { MOTION_MS, SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
+import { HEADING_SCALE, MOTION_MS, SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import { Column, Inline } from './Layout';
@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
   footer: { borderTopWidth: 1, paddingTop: SPACE.md },
 });
 
+const HEADER_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: HEADING_SCALE };
+
 // It starts legible, so that motion never delays a figure.
 const ENTRANCE = {
   animationName: { from: { opacity: 0.6, transform: [{ translateY: SPACE.sm }] } },
@@ -67,11 +69,11 @@ function Header(props: ScreenProps): ReactElement {
         </View>
       )}
       <Column gap="none" grow>
-        <Text variant={kind === 'tab' ? 'pageTitle' : 'title'} role="heading" numberOfLines={2}>
+        <Text variant={kind === 'tab' ? 'pageTitle' : 'title'} role="heading" {...HEADER_TEXT}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text tone="neutral" numberOfLines={2}>
+          <Text tone="neutral" {...HEADER_TEXT}>
             {subtitle}
           </Text>
         )}

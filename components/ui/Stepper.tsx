@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SPACE } from '@/lib/theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Column, Inline } from './Layout';
@@ -18,7 +19,7 @@ export function Stepper({ label, previousLabel, nextLabel, atEnd, onStep }: Step
     <Card flush>
       <Inline>
         <Button kind="plain" icon="chevron-left" iconOnly label={previousLabel} onPress={() => onStep(-1)} />
-        <Column grow>
+        <Column grow style={{ paddingVertical: SPACE.xs }}>
           <Text variant="strong" centered aria-live="polite">
             {label}
           </Text>

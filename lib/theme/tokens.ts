@@ -15,6 +15,9 @@ export const PRESSED_SCALE = 0.98;
 
 export const DISABLED_OPACITY = 0.5;
 
+/** How far the phone's text size enlarges headings and large figures, so that they leave room for the rest. */
+export const HEADING_SCALE = 1.3;
+
 export const FONT = {
   regular: 'Inter_400Regular',
   strong: 'Inter_600SemiBold',

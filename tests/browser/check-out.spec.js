@@ -2,6 +2,23 @@ const { test, expect } = require('./support/fixtures');
 
 const ANA = { room: '101', guest: 'Ana Silva', walkIn: true };
 
+test('in the room that a keyboard leaves a small phone, the amount can still be typed and taken', async ({
+  desk,
+  page,
+}) => {
+  await desk.open();
+  await desk.book({ room: '101', guest: 'Ana Silva', walkIn: true });
+  await desk.id('check-out').click();
+  await page.setViewportSize({ width: 360, height: 280 });
+  await desk.id('amount').fill('20');
+  await expect(async () => {
+    await desk.id('amount').scrollIntoViewIfNeeded();
+    await expect(desk.id('amount')).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+  await desk.id('confirm').click();
+  await expect(desk.balance).toHaveText('$30.00 Due');
+});
+
 test('an hourly guest who stayed the night is offered its price, and pays and leaves in four taps', async ({
   desk,
 }) => {
