@@ -18,7 +18,7 @@ import { useNow } from '@/lib/hooks/use-now';
 import { useWords } from '@/lib/hooks/use-property';
 import { useExpectedBill } from '@/lib/hooks/use-stays';
 import type { Tone } from '@/lib/theme/colors';
-import { StayFacts } from './StayFacts';
+import { RentalFacts, StayFacts } from './StayFacts';
 import { useStayMoves } from './use-stay-moves';
 
 const STATUS_TONES: Record<StayStatus, Tone> = {
@@ -69,7 +69,7 @@ export function StaySummary({ account, idPrefix = '', children }: StaySummaryPro
   const words = useWords();
   const { t } = words;
   const moves = useStayMoves();
-  const { stay, folio, standing } = account;
+  const { stay, rental, folio, standing } = account;
   const name = guestName(words, account);
   return (
     <Card>
@@ -78,6 +78,7 @@ export function StaySummary({ account, idPrefix = '', children }: StaySummaryPro
         <Column gap="xs" grow>
           <Text variant="title">{name}</Text>
           {stay && <StayStatusLine stay={stay} />}
+          {rental && <RentalFacts rental={rental} />}
         </Column>
       </Inline>
       {stay && <StayFacts stay={stay} />}
