@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   ripple: { borderRadius: RADIUS.control - BORDER },
   content: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   padded: { paddingHorizontal: 6 },
+  withIcon: { paddingLeft: SPACE.md },
   label: { flexShrink: 1, marginHorizontal: 6, marginVertical: SPACE.md },
 });
 
@@ -71,7 +72,7 @@ const ButtonView = memo(function ButtonView(props: ButtonProps): ReactElement {
     return (
       <Animated.View style={frame}>
         <TouchableRipple {...control} role="button" borderless style={styles.ripple}>
-          <Inline gap="none" style={[styles.content, styles.padded]}>
+          <Inline gap="none" style={[styles.content, styles.padded, icon && styles.withIcon]}>
             {drawIcon?.()}
             <Text variant="strong" centered={!icon || kind !== 'plain'} style={[styles.label, { color }]}>
               {label}

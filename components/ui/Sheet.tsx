@@ -5,7 +5,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/lib/theme/paper-theme';
-import { MOTION_MS, RADIUS, SPACE, WIDTH } from '@/lib/theme/tokens';
+import { HEADING_SCALE, MOTION_MS, RADIUS, SPACE, WIDTH } from '@/lib/theme/tokens';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { RowGroup } from './Card';
@@ -30,6 +30,8 @@ export interface SheetProps extends Emblem {
 }
 
 const HANDLE_HEIGHT = 24;
+/** In less, as a keyboard and large text leave, the header scrolls with the content. */
+const LOWEST_ROOM = 320;
 const SLIDE = { duration: MOTION_MS };
 
 const styles = StyleSheet.create({
@@ -48,9 +50,27 @@ export function Sheet({ title, subtitle, footer, onDismiss, tall, children, ...e
   const { card } = useColors();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
-  const room = useWindowDimensions().height - insets.top - keyboard - HANDLE_HEIGHT - SPACE.lg;
+  const { height, fontScale } = useWindowDimensions();
+  const room = height - insets.top - keyboard - HANDLE_HEIGHT - SPACE.lg;
   const dismiss = (): void => void (hasOpenSheet() && (onDismiss ?? closeSheet)());
   const bounds = { [tall ? 'height' : 'maxHeight']: room, paddingBottom: keyboard ? 0 : insets.bottom };
+  const isCramped = !tall && room < LOWEST_ROOM * fontScale;
+  const header = (
+    <Inline gap="md" style={!isCramped && styles.header}>
+      <IconTile tone="brand" size={40} {...emblem} />
+      <Column gap="none" grow>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={HEADING_SCALE}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" tone="neutral" maxFontSizeMultiplier={HEADING_SCALE}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <Button kind="plain" tone="neutral" icon="close" iconOnly label={t('common.close')} onPress={dismiss} />
+    </Inline>
+  );
   return (
     <Backdrop onDismiss={dismiss} style={styles.center}>
       <View id="sheet" role="dialog" aria-modal aria-label={title} style={styles.area}>
@@ -68,22 +88,20 @@ export function Sheet({ title, subtitle, footer, onDismiss, tall, children, ...e
         >
           <BottomSheetView>
             <View style={bounds}>
-              <Inline gap="md" style={styles.header}>
-                <IconTile tone="brand" size={40} {...emblem} />
-                <Column gap="none" grow>
-                  <Text variant="title" role="heading">
-                    {title}
-                  </Text>
-                  {!!subtitle && (
-                    <Text variant="caption" tone="neutral">
-                      {subtitle}
-                    </Text>
-                  )}
-                </Column>
-                <Button kind="plain" tone="neutral" icon="close" iconOnly label={t('common.close')} onPress={dismiss} />
-              </Inline>
-              <Divider bold />
-              {tall ? children : <Scroller style={styles.body}>{children}</Scroller>}
+              {!isCramped && (
+                <>
+                  {header}
+                  <Divider bold />
+                </>
+              )}
+              {tall ? (
+                children
+              ) : (
+                <Scroller style={styles.body}>
+                  {isCramped && header}
+                  {children}
+                </Scroller>
+              )}
               {footer !== undefined && (
                 <>
                   <Divider bold />
