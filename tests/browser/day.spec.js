@@ -35,7 +35,7 @@ test('one tap shows the day, what came off a bill and who owes, and September’
   await expect(desk.id('day-cash')).toHaveText('$30.00');
   await expect(desk.text('In the house · $100.00')).toBeVisible();
   await desk.id('day-changes').click();
-  await expect(desk.id('amendment')).toHaveText([/Ana Silva.*Voided: Payment · Cash.*Owner · It was 30.*\$50\.00/]);
+  await expect(desk.id('amendment')).toHaveText([/Ana Silva.*\$50\.00.*Voided: Payment · Cash.*Owner · It was 30/]);
   const [file] = await Promise.all([page.waitForEvent('download'), desk.id('share-day').click()]);
   expect(await readFile(await file.path(), 'utf8')).toMatch(
     /^Lotus Guesthouse, Thu 10 Jun 2027\n\nMoney received: \$50\.00\n- Cash \$30\.00\n- Card \$20\.00\n.*It was 30.*Outstanding: \$100\.00/s,
@@ -63,7 +63,7 @@ test('one tap shows the day, what came off a bill and who owes, and September’
   await expect(desk.id('report-total-revenue')).toContainText('$50.00');
   await desk
     .id('amendment')
-    .filter({ hasText: /10 Jun 2027.*1 Aug.*Never came in.*\$30\.00/ })
+    .filter({ hasText: /\$30\.00.*10 Jun 2027.*1 Aug.*Never came in/ })
     .click();
   await expect(desk.balance).toContainText('$100.00');
 });

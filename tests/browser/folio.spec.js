@@ -143,8 +143,8 @@ test('the Payments tab lists who owes, keeps credits and deposits apart, and tak
   await desk.tab('payments');
   const rows = desk.page.locator('[data-testid^="folio-"]').filter({ visible: true });
   await expect(rows).toHaveText([
-    /Ben Okafor.*Owed since today.*\$30\.00/,
-    /Ana Silva.*Checked out.*Owed for 3 days.*\$50\.00/,
+    /Ben Okafor.*\$30\.00.*Owed since today/,
+    /Ana Silva.*\$50\.00.*Checked out.*Owed for 3 days/,
   ]);
   await expect(desk.id('total-outstanding')).toHaveText('$80.00');
   await expect(desk.id('total-held')).toHaveText('$40.00');

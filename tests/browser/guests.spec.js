@@ -115,7 +115,7 @@ test('check-in asks a returning guest for what the declaration needs, and a stay
 
   await page.goto('/guests');
   await expect(desk.button(/Ana Silva.*P111$/)).toBeVisible();
-  await expect(desk.button(/Ben Okafor.*P333.*\$50\.00 Due/)).toBeVisible();
+  await expect(desk.button(/Ben Okafor.*\$50\.00 Due.*P333/)).toBeVisible();
 });
 
 test('the declaration lists every guest who lacks a field', async ({ desk, page }) => {

@@ -77,7 +77,7 @@ test('a week at a twelve-room guesthouse, mistakes included, adds up', async ({ 
 
   await at('16T18:00');
   await desk.tab('payments');
-  await expect(desk.button(/Lan.*Owed for 6 days.*\$30\.00 Due/)).toBeVisible();
+  await expect(desk.button(/Lan.*\$30\.00 Due.*Owed for 6 days/)).toBeVisible();
   await expect(desk.button(/Marta.*\$300\.00 Due/)).toBeVisible();
   await expect(desk.id('total-outstanding')).toHaveText('$330.00');
   await expect(desk.id('total-held')).toHaveText('$25.00');

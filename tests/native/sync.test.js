@@ -72,7 +72,7 @@ test('acceptance 8: two devices each check a guest into room 3, and after a sync
   await launch('/');
   await shows(`room-conflict-${roomId}`, /2 stays/);
   await press(`room-conflict-${roomId}`);
-  expect(await button(/Ana Silva/)).toHaveTextContent(/Room 3.*\$50\.00 Due/);
+  expect(await button(/Ana Silva/)).toHaveTextContent(/\$50\.00 Due.*Room 3/);
   await press(await button(/Bao Tran/));
   await shows('folio-balance', '$100.00 Due');
 });
