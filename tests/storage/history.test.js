@@ -118,14 +118,19 @@ test('old debts are totalled without being read, and are found when their guest 
 
 test('a guest search counts every match, and reads only the guests that it shows', async () => {
   const { hotel, reads } = await oldHotel();
+  const guestReads = () => reads.filter((path) => path.endsWith('guests.json'));
   const search = (query) => hotel.store.read((books) => searchGuests(books, query, { limit: 1 }));
-  expect([await search('Nobody'), guestsLike(hotel.books, { fullName: 'Guest' }), reads]).toEqual([
+  expect([await search('Nobody'), guestsLike(hotel.books, { fullName: 'Guest' }), guestReads()]).toEqual([
     { guests: [], total: 0 },
     [],
     [],
   ]);
   expect(await search('guest 1')).toMatchObject({ guests: [{ fullName: 'Guest 1' }], total: 3 });
-  expect(reads).toHaveLength(1);
+  expect(guestReads()).toHaveLength(1);
+
+  edit(hotel, 'directory.txt', 'guest 10', (text) => text.replace('guest 10', 'guest 70'));
+  await hotel.reopen();
+  expect(await search('guest 10')).toMatchObject({ guests: [{ fullName: 'Guest 10' }], total: 1 });
 });
 
 test('a backup, a restore and the way back from it cover the history', async () => {

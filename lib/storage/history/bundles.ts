@@ -12,6 +12,8 @@ import type { Instant } from '@/lib/domain/time/calendar';
 /** The tables whose rows leave memory with the folio that they are tied to. */
 export const TIED_TABLES = [...FOLIO_TABLES, 'marks'] as const;
 
+export const isTied = (table: TableName): boolean => TIED_TABLES.some((each) => each === table);
+
 /** Rows that go into one shard together. */
 export interface Bundle extends Life {
   rows: [TableName, Row][];

@@ -1,37 +1,15 @@
 import type { Disk } from '@/lib/device/disk-types';
 import { createBooks, type WritableBooks } from '@/lib/domain/books/books';
-import { touches } from '@/lib/domain/books/derived-index';
 import { guestsNamedBy, tiesOf } from '@/lib/domain/books/keys';
-import type { OpenSum, Shelf, Want } from '@/lib/domain/books/shelf';
-import { sumOf } from '@/lib/domain/money/arithmetic';
+import type { Want } from '@/lib/domain/books/shelf';
 import { TABLE_NAMES, type Changes, type Row, type TableName, type Tables } from '@/lib/domain/records/tables';
 import { Refusal } from '@/lib/domain/refusals/refusal';
 import { toQuarantine } from '../damage';
 import type { StoreEnv } from '../store-types';
-import { TIED_TABLES } from './bundles';
-import { hashKey, mayHold } from './key-filter';
-import { HistoryNeeded } from './needed';
+import { Away, DIRECTORIES, matching } from './away';
+import { TIED_TABLES, isTied } from './bundles';
 import { rowsOutside } from './plan';
 import { readShard, type Filed, type Shard } from './shards';
-
-/** How long a screen is told that a shard can't be read, before the disk is tried again. */
-const FAILURE_MS = 2000;
-
-const holds = (shard: Shard, tables: readonly TableName[]): boolean => tables.some((table) => shard.tables[table]);
-
-function matching(shards: Shard[], { tables, key, period, parts, afterSeq = -1 }: Want): Shard[] {
-  const hash = key !== undefined && shards.length > 0 && hashKey(key);
-  return shards.filter(
-    (shard) =>
-      (!hash || mayHold(shard.keys, hash)) &&
-      holds(shard, tables) &&
-      shard.seq > afterSeq &&
-      (!parts || parts.includes(shard.name)) &&
-      (!period || touches(shard, period)),
-  );
-}
-
-const isTied = (table: TableName): boolean => TIED_TABLES.some((each) => each === table);
 
 /** What a new row can replace or change, and the guests that the desk will want beside it. */
 function reachOf(row: Row, table: TableName): Want[] {
@@ -55,13 +33,10 @@ export class History {
 
   private readonly standing = new Map<string, Shard>();
   private readonly inMemory = new Map<string, { tables: Tables }>();
-  private away: Shard[] = [];
-  /** Keys that no shard which is away holds. */
-  private readonly absent = new Set<string>();
-  /** By table, the shards that hold it and are away. */
-  private readonly awayWith = new Map<TableName, Shard[]>();
-  private awaySums: OpenSum[] | undefined;
-  private failedAt = -Infinity;
+  private readonly away = new Away({
+    hasFolio: (id) => (['stays', 'bikeRentals', 'folios'] as const).some((table) => this.books.held(table, id)),
+    fetch: (names) => this.fetch(names),
+  });
 
   constructor(
     private readonly disk: Disk,
@@ -70,70 +45,26 @@ export class History {
     shards: Shard[] = [],
   ) {
     for (const shard of shards) this.standing.set(shard.name, shard);
-    this.setAway(shards);
-    this.books = createBooks(tables, this.shelf());
+    this.away.reset(shards);
+    this.books = createBooks(tables, this.away);
   }
 
   get shards(): Shard[] {
     return [...this.standing.values()];
   }
 
-  private setAway(shards: Shard[]): void {
-    this.away = shards;
-    this.awaySums = undefined;
-    for (const table of TABLE_NAMES) this.awayWith.set(table, matching(shards, { tables: [table] }));
-  }
-
-  /** A folio is in memory whole or not at all, so the desk's own need no filter, and suffer none of its mistakes. */
-  private hasFolio(id: string): boolean {
-    const { held } = this.books;
-    return (held('stays', id) ?? held('bikeRentals', id) ?? held('folios', id)) !== undefined;
-  }
-
-  private shelf(): Shelf {
-    const insist = (shards: Shard[]): void => {
-      if (shards.length === 0) return;
-      if (performance.now() - this.failedAt < FAILURE_MS) throw new Refusal('data.open.unreadable');
-      const names = shards.map(({ name }) => name);
-      throw new HistoryNeeded(names, this.fetch);
-    };
-    return {
-      need: (want) => {
-        const { tables, key } = want;
-        if (!tables.some((table) => this.awayWith.get(table)?.length) || (key !== undefined && this.absent.has(key)))
-          return;
-        if (key !== undefined && tables.every(isTied) && this.hasFolio(key)) return;
-        const holders = key === undefined ? this.away : matching(this.away, { tables: TABLE_NAMES, key });
-        if (key !== undefined && holders.length === 0) this.absent.add(key);
-        insist(matching(holders, { ...want, key: undefined }));
-      },
-      count: (table) => sumOf(this.away, ({ tables }) => tables[table]?.rows ?? 0),
-      totals: (name, tables) => {
-        const shards = matching(this.away, { tables });
-        insist(shards.filter(({ totals }) => !totals[name]));
-        return shards.map(({ totals }) => totals[name] ?? {});
-      },
-      openSums: () => (this.awaySums ??= this.away.flatMap(({ openSums = [] }) => openSums)),
-      directories: () => {
-        const shards = this.awayWith.get('guests') ?? [];
-        insist(shards.filter(({ directory }) => !directory));
-        return shards.map(({ name, directory = '' }) => ({ part: name, lines: directory }));
-      },
-    };
-  }
-
   /** The rows of a shard and the marks of its damage reach the books at one moment. */
   private async bring(name: string): Promise<void> {
     const shard = this.standing.get(name);
     const { tables, damage, trusted } = await readShard(this.disk, name, shard?.tables).catch(() => {
-      this.failedAt = performance.now();
+      this.away.noteFailure();
       throw new Refusal('data.open.unreadable');
     });
     const { books } = this;
     const unheld = (table: TableName): Row[] =>
       ((tables[table] ?? []) as Row[]).filter(({ id }) => !books.held(table, id));
     const put: Tables = Object.fromEntries(TABLE_NAMES.map((table) => [table, unheld(table)]));
-    this.setAway(this.away.filter((other) => other.name !== name));
+    this.away.drop(name);
     const isAsSummed = trusted && TABLE_NAMES.every((table) => put[table]?.length === (tables[table]?.length ?? 0));
     books.recall(put, (isAsSummed && shard?.totals) || {});
     if (trusted) return void this.inMemory.set(name, { tables: put });
@@ -143,8 +74,9 @@ export class History {
   }
 
   /** One call at a time. Without names, it reads all that are away. */
-  async read(names = this.away.map(({ name }) => name)): Promise<void> {
-    for (const name of names) if (this.away.some((shard) => shard.name === name)) await this.bring(name);
+  async read(names = this.away.shards.map(({ name }) => name)): Promise<void> {
+    if (names.includes(DIRECTORIES)) await this.away.readDirectories(this.disk);
+    for (const name of names) if (this.away.has(name)) await this.bring(name);
   }
 
   async reopen(names: string[]): Promise<void> {
@@ -191,8 +123,7 @@ export class History {
     if (this.inMemory.size === 0) return false;
     for (const { tables } of this.inMemory.values()) this.books.forget(tables);
     this.inMemory.clear();
-    this.absent.clear();
-    this.setAway(this.shards);
+    this.away.reset(this.shards);
     return true;
   }
 }

@@ -7,6 +7,7 @@ import type { OpenSum, Totals } from '@/lib/domain/books/shelf';
 import { methodCounts } from '@/lib/domain/folio/payment-rules';
 import { directoryOf } from '@/lib/domain/guests/directory';
 import { usedNumbers } from '@/lib/domain/invoices/numbers';
+import type { Guest } from '@/lib/domain/records/lodging';
 import { TABLE_NAMES, type Row, type Tables } from '@/lib/domain/records/tables';
 import { digestView } from '@/lib/domain/sync/digest';
 import { UNKNOWN_TABLE, type Damage } from '../damage';
@@ -20,6 +21,7 @@ import type { Planned } from './plan';
 export const HISTORY = 'history';
 
 const folderOf = (name: string): string => `${HISTORY}/${name}`;
+const directoryPath = (folder: string): string => `${folder}/directory.txt`;
 
 /** What is known of a folder of old records without reading it. The folder never changes. */
 export interface Shard extends Life {
@@ -32,7 +34,7 @@ export interface Shard extends Life {
   totals: Record<string, Totals | undefined>;
   /** Of its folios that are not settled. */
   openSums?: OpenSum[];
-  /** Of its guests. Without one, a search reads them. */
+  /** The digest of its directory of guests. Without a sound one, a search reads the guests themselves. */
   directory?: string;
 }
 
@@ -47,11 +49,24 @@ function totalsOf(view: TotalsView, tables: Tables): Totals {
   return totals;
 }
 
+async function writeDirectory(disk: Disk, folder: string, guests: Guest[]): Promise<string | undefined> {
+  const text = directoryOf(guests);
+  await disk.write(directoryPath(folder), text, { flush: false });
+  return disk.digest(directoryPath(folder), text);
+}
+
+export async function readDirectory(disk: Disk, { name, directory }: Shard): Promise<string | undefined> {
+  const path = directoryPath(folderOf(name));
+  const text = directory && (await disk.read(path).catch(() => undefined));
+  return text && (await disk.digest(path, text)) === directory ? text : undefined;
+}
+
 export async function writeShard(disk: Disk, name: string, { tables, ...known }: Planned): Promise<Filed> {
   const rows = Object.values<Row[]>(tables).flat();
-  const { written, digest } = await writeFolder(disk, folderOf(name), (folder) =>
-    writeTableFiles(disk, folder, tables),
-  );
+  const { written, digest, directory } = await writeFolder(disk, folderOf(name), async (folder) => ({
+    ...(await writeTableFiles(disk, folder, tables)),
+    directory: tables.guests && (await writeDirectory(disk, folder, tables.guests)),
+  }));
   const views: TotalsView[] = [methodCounts, usedNumbers, newestRecord];
   const shard: Shard = {
     name,
@@ -59,7 +74,7 @@ export async function writeShard(disk: Disk, name: string, { tables, ...known }:
     tables: written,
     keys: filterOf(keysOf(rows)),
     seq: rows.reduce((last, { seq = 0 }) => Math.max(last, seq), 0),
-    directory: tables.guests && directoryOf(tables.guests),
+    directory,
     totals: {
       ...Object.fromEntries(views.map((view) => [view.name, totalsOf(view, tables)])),
       [digestView.name]: digest,
