@@ -11,6 +11,10 @@ import { languageOf, type Locale } from '@/lib/i18n/languages';
 // Functions, so that only the language in use is evaluated.
 const DATE_LOCALES = { en: () => enGB, vi: () => vi, es: () => es };
 
+/** Vietnamese numbers its weekdays and months, so a comma ends the one and no line breaks before the other. */
+const inVietnamese = (pattern: string): string =>
+  pattern.replace('EEE d', 'EEE, d').replace('d MMM', "d\u00a0'thg'\u00a0M");
+
 /** Writes amounts and dates in the property's currency and time zone, for screens and documents alike. */
 export interface Format {
   style: MoneyStyle;
@@ -43,8 +47,11 @@ export function createFormat(
   const style = moneyStyle(property, locale);
   const zone = property.timeZone;
   const today = (): Day => dayOf(new Date().toISOString(), zone);
+  const language = languageOf(locale);
   const day: Format['day'] = (value, pattern = 'd MMM yyyy') =>
-    formatDate(dayAsDate(value), pattern, { locale: DATE_LOCALES[languageOf(locale)]() });
+    formatDate(dayAsDate(value), language === 'vi' ? inVietnamese(pattern) : pattern, {
+      locale: DATE_LOCALES[language](),
+    });
   const shortDay = (value: Day): string => day(value, value.slice(0, 4) === today().slice(0, 4) ? 'd MMM' : undefined);
   const withTime = (instant: Instant, writeDay: (value: Day) => string): string => {
     const wall = toWallTime(instant, zone);

@@ -38,3 +38,9 @@ test.each([
   const t = i18n.getFixedT(language);
   expect(t('reminders.banner', { count: names.length, rooms: roomList(t, names) })).toBe(sentence);
 });
+
+test('a Vietnamese date keeps its numbers apart from the weekday’s, and on one line', () => {
+  const { day } = createFormat({ currency: 'VND', currencyDigits: 0, timeZone: 'UTC' }, 'vi-VN');
+  expect(day('2027-06-11', 'EEE d MMM')).toBe('Thứ 6, 11\u00a0thg\u00a06');
+  expect(day('2027-12-01')).toBe('1\u00a0thg\u00a012 2027');
+});
