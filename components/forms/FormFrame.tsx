@@ -12,6 +12,7 @@ import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/lib/theme/colors';
+import { LIMITED_SCALE } from '@/lib/theme/tokens';
 import type { FormStatus } from './use-action-form';
 
 interface SaveProps {
@@ -27,7 +28,7 @@ interface SaveProps {
 export function FormOutcome({ form, sentence }: Pick<SaveProps, 'form' | 'sentence'>): ReactElement | null {
   if (form.failure) return <Notice tone="red" message={form.failure} testID="field-error" />;
   return sentence ? (
-    <Text centered figures aria-live="polite" testID="sentence">
+    <Text centered figures maxFontSizeMultiplier={LIMITED_SCALE} aria-live="polite" testID="sentence">
       {sentence}
     </Text>
   ) : null;

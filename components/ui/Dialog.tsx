@@ -74,7 +74,9 @@ export function Dialog({
       contentContainerStyle={[styles.surface, { width, backgroundColor: card, borderColor: border }]}
     >
       <View role="dialog" aria-modal aria-label={title} testID={testID} style={{ maxHeight }}>
-        <PaperDialog.ScrollArea style={[styles.scrollArea, { borderTopWidth: 0, borderColor: border }]}>
+        <PaperDialog.ScrollArea
+          style={[styles.scrollArea, { borderTopWidth: 0, borderColor: isCramped ? 'transparent' : border }]}
+        >
           <Scroller style={styles.body}>
             <PaperDialog.Title role="heading" style={styles.title}>
               {title}

@@ -31,24 +31,26 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: 14, paddingVertical: SPACE.md },
   compact: { minHeight: TOUCH_TARGET, paddingVertical: 6 },
   pair: { rowGap: 2 },
-  heading: { alignItems: 'flex-start' },
   end: { marginLeft: 'auto', maxWidth: '100%' },
-  value: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
-  shrink: { flexShrink: 1 },
+  start: { flexShrink: 1 },
+  value: { textAlign: 'right' },
 });
 
-const NARROWEST_TEXT = 108;
+const NARROWEST_TEXT = 120;
 
-/** Text with something at its end, which drops to a line of its own before it can crush the text. */
+/** Text with a figure at its end, which drops to a line of its own where both don't fit. */
 export function Opposite({
   end,
-  style,
+  testID,
   children,
-  ...line
-}: ComponentProps<typeof Inline> & { end: ReactNode }): ReactElement {
+}: {
+  end: ReactNode;
+  testID?: string;
+  children: ReactNode;
+}): ReactElement {
   return (
-    <Inline wrap {...line} style={[styles.pair, style]}>
-      <Flexible least={NARROWEST_TEXT}>{children}</Flexible>
+    <Inline wrap style={styles.pair} testID={testID}>
+      <View style={styles.start}>{children}</View>
       <View style={styles.end}>{end}</View>
     </Inline>
   );
@@ -81,16 +83,17 @@ function RowView(props: RowProps): ReactElement {
       {(emblem.icon ?? emblem.initials) !== undefined && <IconTile {...emblem} size={compact ? 32 : undefined} />}
       {amount && !trailing ? (
         <Column gap="none" grow>
-          <Opposite end={amount} style={styles.heading}>
-            {heading}
-          </Opposite>
+          <Opposite end={amount}>{heading}</Opposite>
           {rest}
         </Column>
       ) : (
-        <Opposite grow end={trailing ?? (onPress && <Icon name="chevron-right" />)}>
-          {heading}
-          {rest}
-        </Opposite>
+        <Inline grow wrap>
+          <Flexible least={NARROWEST_TEXT}>
+            {heading}
+            {rest}
+          </Flexible>
+          <View style={styles.end}>{trailing ?? (onPress && <Icon name="chevron-right" />)}</View>
+        </Inline>
       )}
     </>
   );
@@ -139,11 +142,10 @@ interface FigureRowProps {
 /** A label with its value opposite. */
 export const FigureRow = memo(function FigureRow({ label, value, strong, tone, testID }: FigureRowProps): ReactElement {
   return (
-    <Inline wrap style={styles.pair} testID={testID}>
-      <Text variant={strong ? 'strong' : 'body'} tone={strong ? undefined : 'neutral'} style={styles.shrink}>
+    <Opposite end={<Amount tone={tone}>{value}</Amount>} testID={testID}>
+      <Text variant={strong ? 'strong' : 'body'} tone={strong ? undefined : 'neutral'}>
         {label}
       </Text>
-      <Amount tone={tone}>{value}</Amount>
-    </Inline>
+    </Opposite>
   );
 });

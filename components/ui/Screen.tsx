@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/lib/theme/paper-theme';
-import { HEADING_SCALE, MOTION_MS, SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
+import { LIMITED_SCALE, MOTION_MS, SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib/theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import { Column, Inline } from './Layout';
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   footer: { borderTopWidth: 1, paddingTop: SPACE.md },
 });
 
-const HEADER_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: HEADING_SCALE };
+const HEADER_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: LIMITED_SCALE };
 
 // It starts legible, so that motion never delays a figure.
 const ENTRANCE = {

@@ -5,7 +5,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/lib/theme/paper-theme';
-import { HEADING_SCALE, MOTION_MS, RADIUS, SPACE, WIDTH } from '@/lib/theme/tokens';
+import { LIMITED_SCALE, MOTION_MS, RADIUS, SPACE, WIDTH } from '@/lib/theme/tokens';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { RowGroup } from './Card';
@@ -59,11 +59,11 @@ export function Sheet({ title, subtitle, footer, onDismiss, tall, children, ...e
     <Inline gap="md" style={!isCramped && styles.header}>
       <IconTile tone="brand" size={40} {...emblem} />
       <Column gap="none" grow>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={HEADING_SCALE}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={LIMITED_SCALE}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" tone="neutral" maxFontSizeMultiplier={HEADING_SCALE}>
+          <Text variant="caption" tone="neutral" maxFontSizeMultiplier={LIMITED_SCALE}>
             {subtitle}
           </Text>
         )}

@@ -3,7 +3,7 @@ import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
-import { HEADING_SCALE, TYPE } from '@/lib/theme/tokens';
+import { LIMITED_SCALE, TYPE } from '@/lib/theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;
@@ -38,7 +38,7 @@ export const Text = memo(function Text({
   const color = shade ? colors.tones[shade].ink : colors.text;
   return (
     <PaperText
-      maxFontSizeMultiplier={TYPE[variant].fontSize > TYPE.title.fontSize ? HEADING_SCALE : undefined}
+      maxFontSizeMultiplier={TYPE[variant].fontSize > TYPE.title.fontSize ? LIMITED_SCALE : undefined}
       {...rest}
       style={[
         variants[variant],

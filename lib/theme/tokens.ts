@@ -15,8 +15,8 @@ export const PRESSED_SCALE = 0.98;
 
 export const DISABLED_OPACITY = 0.5;
 
-/** How far the phone's text size enlarges headings and large figures, so that they leave room for the rest. */
-export const HEADING_SCALE = 1.3;
+/** How far the phone's text size enlarges large type and text that never scrolls, so that the rest keeps its room. */
+export const LIMITED_SCALE = 1.3;
 
 export const FONT = {
   regular: 'Inter_400Regular',
