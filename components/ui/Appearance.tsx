@@ -11,7 +11,7 @@ export function Appearance({ children }: { children: ReactNode }): ReactElement 
   const choice = usePreferences((preferences) => preferences.theme);
   const theme = THEMES[(choice === 'system' ? system : choice) === 'dark' ? 'dark' : 'light'];
 
-  useEffect(() => void setBackgroundColorAsync(theme.app.page), [theme]);
+  useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
 
   return (
     <ThemeProvider theme={theme}>

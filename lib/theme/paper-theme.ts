@@ -2,8 +2,6 @@ import { MD3DarkTheme, MD3LightTheme, configureFonts, useTheme, type MD3Theme } 
 import { DARK, LIGHT, type Colors } from './colors';
 import { FONT, TYPE } from './tokens';
 
-type AppTheme = MD3Theme & { app: Colors };
-
 const INTER = configureFonts({ config: { fontFamily: FONT.regular, fontWeight: '400', letterSpacing: 0 } });
 
 /** Paper sets a button's label in `labelLarge`, and a dialog's title in `headlineSmall`. */
@@ -13,10 +11,9 @@ const FONTS = {
   headlineSmall: { ...INTER.headlineSmall, ...TYPE.title },
 };
 
-function themed(base: MD3Theme, app: Colors): AppTheme {
+function themed(base: MD3Theme, app: Colors): MD3Theme {
   return {
     ...base,
-    app,
     fonts: FONTS,
     // Paper's fades would delay a figure, and take no notice of the reduced-motion setting.
     animation: { scale: 0 },
@@ -39,7 +36,5 @@ function themed(base: MD3Theme, app: Colors): AppTheme {
 
 export const THEMES = { light: themed(MD3LightTheme, LIGHT), dark: themed(MD3DarkTheme, DARK) };
 
-/** Outside Paper's provider, as on the error screen, the colours are the light ones. */
-export function useColors(): Colors {
-  return useTheme<MD3Theme & { app?: Colors }>().app ?? LIGHT;
-}
+/** They are kept out of Paper's theme, which each of its buttons copies whole. */
+export const useColors = (): Colors => (useTheme().dark ? DARK : LIGHT);
