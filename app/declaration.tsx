@@ -1,1 +1,4 @@
-export { DeclarationScreen as default } from '@/components/declarations/DeclarationScreen';
+import { DeclarationScreen } from '@/components/declarations/DeclarationScreen';
+import { routeOf } from '@/components/shell/route-of';
+
+export default routeOf(DeclarationScreen);

@@ -1,1 +1,4 @@
-export { ExpensesScreen as default } from '@/components/expenses/ExpensesScreen';
+import { ExpensesScreen } from '@/components/expenses/ExpensesScreen';
+import { routeOf } from '@/components/shell/route-of';
+
+export default routeOf(ExpensesScreen);

@@ -1,1 +1,4 @@
-export { CalendarScreen as default } from '@/components/calendar/CalendarScreen';
+import { CalendarScreen } from '@/components/calendar/CalendarScreen';
+import { routeOf } from '@/components/shell/route-of';
+
+export default routeOf(CalendarScreen);

@@ -1,1 +1,4 @@
-export { PaymentsScreen as default } from '@/components/payments/PaymentsScreen';
+import { PaymentsScreen } from '@/components/payments/PaymentsScreen';
+import { routeOf } from '@/components/shell/route-of';
+
+export default routeOf(PaymentsScreen);

@@ -1,1 +1,4 @@
-export { ReportsScreen as default } from '@/components/reports/ReportsScreen';
+import { ReportsScreen } from '@/components/reports/ReportsScreen';
+import { routeOf } from '@/components/shell/route-of';
+
+export default routeOf(ReportsScreen);

@@ -1,1 +1,4 @@
-export { BikesScreen as default } from '@/components/bikes/BikesScreen';
+import { BikesScreen } from '@/components/bikes/BikesScreen';
+import { routeOf } from '@/components/shell/route-of';
+
+export default routeOf(BikesScreen);

@@ -1,4 +1,4 @@
 import { RentalScreen } from '@/components/bikes/RentalScreen';
-import { withParams } from '@/components/shell/with-params';
+import { routeOf } from '@/components/shell/route-of';
 
-export default withParams(RentalScreen);
+export default routeOf(RentalScreen);

@@ -1,1 +1,4 @@
-export { GuestsScreen as default } from '@/components/guests/GuestsScreen';
+import { GuestsScreen } from '@/components/guests/GuestsScreen';
+import { routeOf } from '@/components/shell/route-of';
+
+export default routeOf(GuestsScreen);

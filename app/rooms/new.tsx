@@ -1,4 +1,4 @@
 import { RoomFormScreen } from '@/components/rooms/RoomFormScreen';
-import { withParams } from '@/components/shell/with-params';
+import { routeOf } from '@/components/shell/route-of';
 
-export default withParams(RoomFormScreen);
+export default routeOf(RoomFormScreen);

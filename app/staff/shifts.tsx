@@ -1,1 +1,4 @@
-export { PastShiftsScreen as default } from '@/components/staff/PastShiftsScreen';
+import { routeOf } from '@/components/shell/route-of';
+import { PastShiftsScreen } from '@/components/staff/PastShiftsScreen';
+
+export default routeOf(PastShiftsScreen);

@@ -1,4 +1,4 @@
 import { ReservationScreen } from '@/components/stays/ReservationScreen';
-import { withParams } from '@/components/shell/with-params';
+import { routeOf } from '@/components/shell/route-of';
 
-export default withParams(ReservationScreen);
+export default routeOf(ReservationScreen);

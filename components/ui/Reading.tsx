@@ -39,25 +39,34 @@ export function ReadingScreen(): ReactElement {
   return <Reading ground={useColors().page} />;
 }
 
-function Waiting({ isShownRef, isRow }: { isShownRef: RefObject<boolean>; isRow?: boolean }): ReactElement {
+/** Keeps the place of a row in a list. */
+export const READING_ROW = <View testID="reading-history" style={styles.row} />;
+
+function Waiting({ isShownRef, children }: { isShownRef: RefObject<boolean>; children: ReactNode }): ReactNode {
   useLayoutEffect(() => {
     isShownRef.current = true;
     return () => void (isShownRef.current = false);
   }, [isShownRef]);
-  return isRow ? <View testID="reading-history" style={styles.row} /> : <Reading />;
+  return children;
 }
 
 /**
- * Lets a part of a screen wait by itself, and a row of a list without a word. What was typed in it is kept meanwhile.
+ * Lets a part of a screen wait by itself. What was typed in it is kept meanwhile.
  * Left to itself, React would keep it waiting for 300 ms however quick the read, so it is rendered again at once.
  */
-export function WhenRead({ isRow, children }: { isRow?: boolean; children: ReactNode }): ReactElement {
+export function WhenRead({
+  fallback = <Reading />,
+  children,
+}: {
+  fallback?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
   const [, renderAgain] = useReducer((renders: number) => renders + 1, 0);
   const isWaiting = useRef(false);
   const onRead = useCallback(() => void (isWaiting.current && renderAgain()), []);
   return (
     <OnHistoryRead value={onRead}>
-      <Suspense fallback={<Waiting isShownRef={isWaiting} isRow={isRow} />}>{children}</Suspense>
+      <Suspense fallback={<Waiting isShownRef={isWaiting}>{fallback}</Waiting>}>{children}</Suspense>
     </OnHistoryRead>
   );
 }

@@ -9,7 +9,7 @@ import { LIMITED_SCALE, MOTION_MS, SPACE, TAB_BAR_CLEARANCE, WIDTH } from '@/lib
 import { Button, type ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import { Column, Inline } from './Layout';
-import { WhenRead } from './Reading';
+import { READING_ROW, WhenRead } from './Reading';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { useKeepToastsAbove } from './toast-floor';
@@ -152,7 +152,7 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
     <Frame {...props}>
       <FlatList
         data={items}
-        renderItem={({ item }) => <WhenRead isRow>{renderItem(item)}</WhenRead>}
+        renderItem={({ item }) => <WhenRead fallback={READING_ROW}>{renderItem(item)}</WhenRead>}
         onEndReached={props.onEndReached}
         ListHeaderComponent={children ? <Column>{children}</Column> : undefined}
         ListEmptyComponent={empty}

@@ -4,7 +4,7 @@ import type { Changes, Tables } from '@/lib/domain/records/tables';
 export interface StoreEnv {
   now(): Date;
   newId(): string;
-  /** The fewest settled rows that are worth a shard of history. */
+  /** The fewest old rows that are worth a shard of history. */
   shardRows?: number;
 }
 

@@ -1,4 +1,4 @@
 import { GuestFormScreen } from '@/components/guests/GuestFormScreen';
-import { withParams } from '@/components/shell/with-params';
+import { routeOf } from '@/components/shell/route-of';
 
-export default withParams(GuestFormScreen);
+export default routeOf(GuestFormScreen);

@@ -1,4 +1,4 @@
 import { GuestScreen } from '@/components/guests/GuestScreen';
-import { withParams } from '@/components/shell/with-params';
+import { routeOf } from '@/components/shell/route-of';
 
-export default withParams(GuestScreen);
+export default routeOf(GuestScreen);

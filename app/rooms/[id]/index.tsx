@@ -1,4 +1,4 @@
 import { RoomScreen } from '@/components/board/RoomScreen';
-import { withParams } from '@/components/shell/with-params';
+import { routeOf } from '@/components/shell/route-of';
 
-export default withParams(RoomScreen);
+export default routeOf(RoomScreen);

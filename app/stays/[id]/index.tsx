@@ -1,4 +1,4 @@
 import { StayScreen } from '@/components/stays/StayScreen';
-import { withParams } from '@/components/shell/with-params';
+import { routeOf } from '@/components/shell/route-of';
 
-export default withParams(StayScreen);
+export default routeOf(StayScreen);

@@ -1,4 +1,4 @@
 import { InvoiceScreen } from '@/components/invoices/InvoiceScreen';
-import { withParams } from '@/components/shell/with-params';
+import { routeOf } from '@/components/shell/route-of';
 
-export default withParams(InvoiceScreen);
+export default routeOf(InvoiceScreen);
