@@ -1,12 +1,7 @@
-let waiting: Set<() => void> | undefined;
+const due = new Set<() => void>();
 
-function startWaiting(): Set<() => void> {
-  const batch = new Set<() => void>();
-  requestAnimationFrame(() => {
-    waiting = undefined;
-    requestAnimationFrame(() => batch.forEach((work) => work()));
-  });
-  return batch;
+function doAllDue(): void {
+  for (const work of due) if (due.delete(work)) work();
 }
 
 /**
@@ -14,6 +9,12 @@ function startWaiting(): Set<() => void> {
  * together, and so makes one render. Gives the function that calls it off.
  */
 export function afterPaint(work: () => void): () => void {
-  const batch = (waiting ??= startWaiting()).add(work);
-  return () => void batch.delete(work);
+  const frame = requestAnimationFrame(() => {
+    due.add(work);
+    requestAnimationFrame(doAllDue);
+  });
+  return () => {
+    cancelAnimationFrame(frame);
+    due.delete(work);
+  };
 }
