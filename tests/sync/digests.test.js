@@ -8,9 +8,13 @@ beforeEach(async () => {
   a = await desks.hotel('a');
   stay = await a.walkIn();
   const payment = a.books.get('payments', await a.pay(stay, 1));
-  await a.do((desk) => {
-    for (let count = 1; count < 2000; count++) desk.put('payments', { ...payment, id: a.newId() });
-  });
+  const earlier = (hours) => new Date(Date.parse(a.now) - hours * 3_600_000).toISOString();
+  const payments = Array.from({ length: 1999 }, (_, hours) => ({
+    ...payment,
+    id: a.newId(),
+    updatedAt: earlier(hours),
+  }));
+  await a.store.commit(() => ({ put: { payments } }));
 });
 afterEach(() => desks.close());
 
@@ -64,6 +68,21 @@ test('a row that differs under the same stamp ends the same on both', async () =
   await b.store.commit(() => ({ put: { guests: [{ ...guest, fullName: 'Ana Silvz' }] } }));
   skipUnsent(b);
   await desks.sync(a, b);
+  expect(sharedBooks(a)).toEqual(sharedBooks(b));
+});
+
+test('edits that the checkpoints missed are found, whatever days their versions are stamped', async () => {
+  const [guest] = a.books.all('guests');
+  const old = { ...guest, id: 'old', updatedAt: '1901-01-01T00:00:00.000Z' };
+  await a.store.commit(() => ({ put: { guests: [old] } }));
+  const b = await desks.joined('b', a);
+  expect(b.books.count('guests')).toBe(2);
+  for (const desk of [a, b]) desk.wait({ days: 3 });
+  await b.put('guests', { ...guest, fullName: 'Missed' });
+  skipUnsent(b);
+  await b.put('guests', { ...old, fullName: 'Sent' });
+  await desks.sync(a, b);
+  expect([guest, old].map(({ id }) => a.books.get('guests', id).fullName)).toEqual(['Missed', 'Sent']);
   expect(sharedBooks(a)).toEqual(sharedBooks(b));
 });
 
