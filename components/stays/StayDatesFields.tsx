@@ -11,6 +11,7 @@ import type { Offer } from '@/lib/domain/stays/quote';
 import type { Period, WallTime } from '@/lib/domain/time/calendar';
 import { useWords } from '@/lib/hooks/use-property';
 import { useQuote } from '@/lib/hooks/use-stay-changes';
+import { LIMITED_SCALE } from '@/lib/theme/tokens';
 
 interface StayDates {
   start: WallTime;
@@ -49,7 +50,7 @@ function StayLength({ offer, period, onChange }: StayLengthProps): ReactElement 
         onPress={() => onChange(units - 1, firstNight)}
       />
       <Column gap="none" grow testID="quote" aria-live="polite">
-        <Text variant="title" centered figures>
+        <Text variant="title" maxFontSizeMultiplier={LIMITED_SCALE} centered figures>
           {format.money(total)}
         </Text>
         <Text variant="caption" tone="neutral" centered>

@@ -22,7 +22,7 @@ interface CardProps {
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   padded: { padding: SPACE.lg },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   flushTitle: { minHeight: 46, paddingLeft: 14, paddingRight: 2 },
   caption: { textTransform: 'uppercase', letterSpacing: 0.6, paddingHorizontal: SPACE.xs, paddingTop: SPACE.sm },
 });
@@ -36,7 +36,7 @@ export function Card({ title, icon, action, flush, style, testID, children }: Ca
       style={[styles.card, { backgroundColor: card, borderColor: border }, !flush && styles.padded, style]}
     >
       {title !== undefined && (
-        <Inline style={flush && styles.flushTitle}>
+        <Inline wrap={action !== undefined} style={flush && styles.flushTitle}>
           {icon && <Icon name={icon} />}
           <Text variant="strong" role="heading" style={styles.title}>
             {title}

@@ -16,6 +16,9 @@ interface TextProps extends NativeTextProps {
   struck?: boolean;
 }
 
+/** Large text doubles the body, and enlarges a heading less, so that an amount still fits a line. */
+const LARGEST_BODY = 2 * TYPE.body.fontSize;
+
 const variants = StyleSheet.create(TYPE);
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
@@ -38,7 +41,7 @@ export const Text = memo(function Text({
   const color = shade ? colors.tones[shade].ink : colors.text;
   return (
     <PaperText
-      maxFontSizeMultiplier={TYPE[variant].fontSize > TYPE.title.fontSize ? LIMITED_SCALE : undefined}
+      maxFontSizeMultiplier={Math.max(LIMITED_SCALE, LARGEST_BODY / TYPE[variant].fontSize)}
       {...rest}
       style={[
         variants[variant],
