@@ -52,6 +52,7 @@ export function tileFacts(words: Words, status: RoomStatus): TileFacts {
     state,
     headline:
       guests.map((account) => guestName(words, account)).join(', ') ||
+      (status.inDoubt && guestName(words, {})) ||
       room.type ||
       words.t('rooms.sleeps', { count: room.capacity }),
     ...detailOf(words, status),

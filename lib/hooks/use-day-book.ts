@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { shareText } from '@/lib/device/share-text';
 import { dayText } from '@/lib/documents/day-text';
+import { ownerOf } from '@/lib/domain/folio/account';
 import type { FolioBalance } from '@/lib/domain/folio/balances';
 import type { MoneyLine } from '@/lib/domain/folio/lines';
 import { readDayBook, type DayBook } from '@/lib/domain/reports/day-book';
@@ -9,9 +10,9 @@ import { indexMoney, searchMoney } from '@/lib/domain/reports/money-search';
 import type { Instant } from '@/lib/domain/time/calendar';
 import type { DayRange } from '@/lib/domain/time/range';
 import { useBooks, useBooksIf } from './use-books';
-import { useOwnerLookup } from './use-folios';
 import { useProperty, useWords } from './use-property';
 import { useExpectedInDrawer } from './use-shifts';
+import { useStore } from './use-store';
 import { useStartOfToday } from './use-today';
 
 export interface DayView {
@@ -23,7 +24,7 @@ export interface DayView {
 }
 
 export function useDayView(range: DayRange): DayView {
-  const [words, property, ownerOf, today] = [useWords(), useProperty(), useOwnerLookup(), useStartOfToday()];
+  const [words, property, store, today] = [useWords(), useProperty(), useStore(), useStartOfToday()];
   const facts = {
     book: useBooks(readDayBook, range, today),
     position: useBooks(readPosition, today),
@@ -31,8 +32,12 @@ export function useDayView(range: DayRange): DayView {
   };
   return {
     ...facts,
-    share: (periodName) =>
-      shareText(dayText(words, { ...facts, ownerOf, heading: `${property?.name}, ${periodName}` })),
+    async share(periodName) {
+      const heading = `${property?.name}, ${periodName}`;
+      await shareText(
+        await store.read((books) => dayText(words, { ...facts, heading, ownerOf: (id) => ownerOf(books, id) })),
+      );
+    },
   };
 }
 

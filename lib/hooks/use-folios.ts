@@ -31,7 +31,6 @@ import { totalOfRuns } from '@/lib/domain/stays/room-price';
 import type { Instant } from '@/lib/domain/time/calendar';
 import { useAction } from './use-action';
 import { useAsk, useBooks, useSelected } from './use-books';
-import { useStore } from './use-store';
 import { useStartOfToday } from './use-today';
 
 export { UNDO_WINDOW_MS } from '@/lib/actions/undo';
@@ -49,8 +48,8 @@ export const useOwner = (folioId: string): FolioOwner => useBooks(ownerOf, folio
 
 /** Names the few folios of a long list that are shown. */
 export function useOwnerLookup(): (folioId: string) => FolioOwner {
-  const store = useStore();
-  return (folioId) => ownerOf(store.books, folioId);
+  const ask = useAsk();
+  return (folioId) => ask((books) => ownerOf(books, folioId));
 }
 
 /** A hook that reads something about one folio. */

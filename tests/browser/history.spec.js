@@ -1,3 +1,4 @@
+const { readFile } = require('node:fs/promises');
 const { test, expect } = require('./support/fixtures');
 
 const HOUR = 3_600_000;
@@ -32,6 +33,8 @@ test('years of history: old debts are listed and paid, and old guests are found'
 
   await desk.tab('payments');
   await expect(desk.id('total-outstanding')).toHaveText('$12,000.00');
+  const [day] = await Promise.all([page.waitForEvent('download'), desk.id('share-day').click()]);
+  expect(await readFile(await day.path(), 'utf8')).toContain('Guest 1200 · Room 101 · $30.00');
   await desk.id('folio-stay-1197').click();
   await desk.save();
   await expect(desk.id('total-outstanding')).toHaveText('$11,970.00');
@@ -56,6 +59,9 @@ test('years of history: old debts are listed and paid, and old guests are found'
   await desk.save();
   await desk.tab('payments');
   await expect(desk.id('total-outstanding')).toHaveText('$11,940.00');
+
+  await desk.tab('reports');
+  await expect(desk.text('Guest 0003 · Room 101')).toBeVisible();
 
   await page.goto('/guests');
   await desk.text(nameOf(1)).hover();

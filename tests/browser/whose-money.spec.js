@@ -144,7 +144,7 @@ test('credit that was kept pays toward the next stay, and the rest is written of
     desk
       .text(/^Written off$/)
       .last()
-      .locator('..'),
+      .locator('../..'),
   ).toHaveText('Written off$20.00');
 });
 

@@ -21,7 +21,7 @@ export const rooms = {
   housekeeping: { title: 'Housekeeping', clean: 'Clean', dirty: 'Dirty', out_of_order: 'Out of order' },
   board: {
     title: 'Room Board',
-    dueInHouse: 'Due from guests in house',
+    dueInHouse: 'Due on current stays',
     occupancy: '{{occupied}} of {{total}} occupied',
     until: 'Until {{when}}',
     arrives: 'Arrives {{when}}',

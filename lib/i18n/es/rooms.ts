@@ -27,7 +27,7 @@ export const rooms = {
   housekeeping: { title: 'Limpieza', clean: 'Limpia', dirty: 'Sucia', out_of_order: 'Fuera de servicio' },
   board: {
     title: 'Panel',
-    dueInHouse: 'Pendiente de los alojados',
+    dueInHouse: 'Pendiente de las estancias en curso',
     occupancy: '{{occupied}} de {{total}} ocupadas',
     until: 'Hasta {{when}}',
     arrives: 'Llega: {{when}}',

@@ -21,7 +21,7 @@ export const rooms = {
   housekeeping: { title: 'Buồng phòng', clean: 'Đã dọn', dirty: 'Chưa dọn', out_of_order: 'Đang sửa' },
   board: {
     title: 'Sơ đồ phòng',
-    dueInHouse: 'Khách đang ở còn nợ',
+    dueInHouse: 'Còn nợ của các lượt đang ở',
     occupancy: '{{occupied}}/{{total}} phòng có khách',
     until: 'Đến {{when}}',
     arrives: 'Khách đến {{when}}',
