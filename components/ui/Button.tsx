@@ -3,7 +3,15 @@ import { Animated, StyleSheet } from 'react-native';
 import { Button as PaperButton, IconButton, TouchableRipple } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
-import { DISABLED_OPACITY, PRESSED_SCALE, RADIUS, SPACE, TOUCH_TARGET } from '@/lib/theme/tokens';
+import {
+  DISABLED_OPACITY,
+  MOTION_MS,
+  PRESSED_OPACITY,
+  PRESSED_SCALE,
+  RADIUS,
+  SPACE,
+  TOUCH_TARGET,
+} from '@/lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { LOCK_ICON, useLocked, type Lockable } from './manager-lock';
@@ -40,30 +48,37 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, marginHorizontal: 6, marginVertical: SPACE.md },
 });
 
+function createPress() {
+  const depth = new Animated.Value(0);
+  const upTo = (pressed: number) => depth.interpolate({ inputRange: [0, 1], outputRange: [1, pressed] });
+  return {
+    style: { opacity: upTo(PRESSED_OPACITY), transform: [{ scale: upTo(PRESSED_SCALE) }] },
+    handlers: {
+      onPressIn: () => depth.setValue(1),
+      // Not at once, which would draw a frame between a tap and its result.
+      onPressOut: () => setTimeout(() => depth.setValue(0), MOTION_MS),
+    },
+  };
+}
+
 const ButtonView = memo(function ButtonView(props: ButtonProps): ReactElement {
   const { label, kind = 'outlined', tone, icon, iconOnly, grow, ...rest } = props;
   const colors = useColors();
   const mayWrap = useMayWrap(label);
-  const [scale] = useState(() => new Animated.Value(1));
+  const [press] = useState(createPress);
   const { ink } = colors.tones[tone ?? 'brand'];
   const { color, ...surface } = {
     filled: { backgroundColor: ink, borderColor: ink, color: colors.onFill },
     outlined: { backgroundColor: colors.card, borderColor: colors.border, color: tone ? ink : colors.text },
     plain: { backgroundColor: 'transparent', borderColor: 'transparent', color: ink },
   }[kind];
-  const frame = [
-    styles.frame,
-    surface,
-    grow && styles.grow,
-    rest.disabled && styles.disabled,
-    { transform: [{ scale }] },
-  ];
+  const frame = [styles.frame, surface, grow && styles.grow, press.style, rest.disabled && styles.disabled];
   const drawIcon = icon && (() => <Icon name={icon} color={color} size={iconOnly ? 22 : 18} />);
   const control = {
     ...rest,
     accessibilityLabel: label,
-    onPressIn: () => scale.setValue(PRESSED_SCALE),
-    onPressOut: () => scale.setValue(1),
+    ...press.handlers,
+    rippleColor: 'transparent',
   };
 
   if (iconOnly && drawIcon)
