@@ -3,15 +3,7 @@ import { Animated, StyleSheet } from 'react-native';
 import { Button as PaperButton, IconButton, TouchableRipple } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/paper-theme';
-import {
-  DISABLED_OPACITY,
-  MOTION_MS,
-  PRESSED_OPACITY,
-  PRESSED_SCALE,
-  RADIUS,
-  SPACE,
-  TOUCH_TARGET,
-} from '@/lib/theme/tokens';
+import { DISABLED_OPACITY, MOTION_MS, RADIUS, SPACE, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { LOCK_ICON, useLocked, type Lockable } from './manager-lock';
@@ -35,6 +27,8 @@ export interface ButtonProps extends Lockable {
 
 const MODES = { filled: 'contained', outlined: 'outlined', plain: 'text' } as const;
 const BORDER = 1;
+/** Any fainter, and the label would lose its contrast. */
+const PRESSED = { opacity: 0.9, scale: 0.96 };
 
 const styles = StyleSheet.create({
   frame: { borderRadius: RADIUS.control, borderWidth: BORDER, maxWidth: '100%' },
@@ -52,7 +46,7 @@ function createPress() {
   const depth = new Animated.Value(0);
   const upTo = (pressed: number) => depth.interpolate({ inputRange: [0, 1], outputRange: [1, pressed] });
   return {
-    style: { opacity: upTo(PRESSED_OPACITY), transform: [{ scale: upTo(PRESSED_SCALE) }] },
+    style: { opacity: upTo(PRESSED.opacity), transform: [{ scale: upTo(PRESSED.scale) }] },
     handlers: {
       onPressIn: () => depth.setValue(1),
       // Not at once, which would draw a frame between a tap and its result.

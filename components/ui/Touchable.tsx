@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { DISABLED_OPACITY, PRESSED_OPACITY, PRESSED_SCALE, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { DISABLED_OPACITY, PRESSED_SCALE, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { useGuardedPress } from './use-guarded-press';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -12,7 +12,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-  pressed: { opacity: PRESSED_OPACITY, transform: [{ scale: PRESSED_SCALE }] },
+  pressed: { opacity: 0.7, transform: [{ scale: PRESSED_SCALE }] },
   disabled: { opacity: DISABLED_OPACITY },
 });
 

@@ -11,7 +11,6 @@ export const TAB_BAR_CLEARANCE = 92;
 
 export const MOTION_MS = 180;
 
-export const PRESSED_OPACITY = 0.7;
 export const PRESSED_SCALE = 0.98;
 
 export const DISABLED_OPACITY = 0.5;
