@@ -27,10 +27,12 @@ export function FolioChooser({ label, ids, chosenIds, onToggle }: ChooserProps &
   const sought = useDeferredValue(query);
   const matches = matcherFor(sought);
   // Old folios are read only as far down the list as it takes.
-  let places = SHOWN;
-  const isFound = (id: string): boolean =>
-    places > 0 && (!sought || matches(foldText(folioName(words, readAccount(id))))) && places-- > 0;
-  const shown = ids.filter((id) => isFound(id) || chosenIds.includes(id)).map(readAccount);
+  const found: string[] = [];
+  for (const id of ids) {
+    if (found.length === SHOWN) break;
+    if (!sought || matches(foldText(folioName(words, readAccount(id))))) found.push(id);
+  }
+  const shown = ids.filter((id) => found.includes(id) || chosenIds.includes(id)).map(readAccount);
   return (
     <Field label={label}>
       {ids.length > SHOWN && <SearchField label={words.t('folio.find')} value={query} onChange={setQuery} />}

@@ -49,10 +49,15 @@ export interface Account extends FolioOwner {
 /** Whether any folio's row was set aside, so that totals over folios may be wrong. */
 export const totalsIncomplete = (books: Books): boolean => books.all('quarantine').some(wasOnAFolio);
 
+/** What a folio is for. Unlike its owner, that needs no guest, who may be in the history. */
+export const stayOrRentalOf = (books: Books, id: string): Pick<FolioOwner, 'stay' | 'rental'> => ({
+  stay: readStay(books, books.get('folios', id)?.stayId ?? id),
+  rental: readRental(books, id),
+});
+
 export function ownerOf(books: Books, id: string): FolioOwner {
   const record = books.get('folios', id);
-  const stay = readStay(books, record?.stayId ?? id);
-  const rental = readRental(books, id);
+  const { stay, rental } = stayOrRentalOf(books, id);
   const guest = readGuest(books, (stay ?? rental ?? record)?.guestId);
   return {
     id,

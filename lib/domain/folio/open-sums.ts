@@ -1,11 +1,9 @@
 import type { Books } from '../books/books';
 import type { OpenSum } from '../books/shelf';
-import { readStay } from '../stays/history';
 import { ascending, type Instant } from '../time/calendar';
-import { holdsDeposit, standingOf, type Account } from './account';
+import { holdsDeposit, standingOf, stayOrRentalOf, type Account } from './account';
 import { amountInCredit, computeFolio } from './folio';
 import { ledgers, type Ledger } from './ledger';
-import { readRental } from './rentals';
 
 /** A deposit for a stay to come, or rent paid ahead, is spoken for. */
 export const creditToUse = ({ standing, folio }: Pick<Account, 'standing' | 'folio'>): number =>
@@ -13,7 +11,7 @@ export const creditToUse = ({ standing, folio }: Pick<Account, 'standing' | 'fol
 
 export function openSumOf(books: Books, { id, lines, guestId, payer, lastAt }: Ledger, now: Instant): OpenSum {
   const folio = computeFolio(lines, now);
-  const owner = { stay: readStay(books, books.get('folios', id)?.stayId ?? id), rental: readRental(books, id) };
+  const owner = stayOrRentalOf(books, id);
   const standing = standingOf(owner, folio);
   const { balance, owedSince, security } = folio;
   return {
